@@ -1,0 +1,55 @@
+const forbid = (name, from, to) => ({ name, severity: "error", from, to });
+const shared = "^src/(rules|validation|utils)/";
+
+module.exports = {
+  forbidden: [
+    forbid("no-cycles", {}, { circular: true }),
+    forbid("only-the-app-imports-the-app", { pathNot: "^src/app/" }, { path: "^src/app/" }),
+    forbid(
+      "only-the-app-imports-screens",
+      { pathNot: "^src/(app|screens)/" },
+      { path: "^src/screens/" },
+    ),
+    forbid(
+      "screens-stand-alone",
+      { path: "^src/screens/([^/]+)/" },
+      { path: "^src/screens/", pathNot: "^src/screens/$1/" },
+    ),
+    forbid(
+      "components-only-present",
+      { path: "^src/components/" },
+      { path: "^src/(hooks|services)/" },
+    ),
+    forbid(
+      "services-draw-nothing",
+      { path: "^src/services/" },
+      { path: "^src/(hooks|components)/" },
+    ),
+    forbid(
+      "shared-code-is-pure",
+      { path: shared },
+      { pathNot: `${shared}|^node_modules/(zod|date-fns|@date-fns)/` },
+    ),
+    forbid(
+      "audio-and-photos-have-no-way-out",
+      { path: "^src/services/(device|voice|scan)/" },
+      { path: "^src/services/(api|sync)/|^node_modules/axios/", reachable: true },
+    ),
+    forbid(
+      "backend-takes-only-shared-code",
+      { path: "^backend/" },
+      { path: "^src/", pathNot: `${shared}|^src/(i18n/locales/|theme/)` },
+    ),
+    forbid("no-test-code-ships", {}, { path: "^testing/" }),
+    forbid("app-holds-no-backend", { path: "^src/" }, { path: "^backend/" }),
+  ],
+  options: {
+    doNotFollow: { path: "node_modules" },
+    exclude: { path: "\\.test\\.tsx?$" },
+    tsPreCompilationDeps: true,
+    enhancedResolveOptions: {
+      exportsFields: ["exports"],
+      conditionNames: ["import", "require", "default"],
+    },
+  },
+};

@@ -1,0 +1,40 @@
+const transform = { "\\.[cm]?[jt]sx?$": "babel-jest" };
+const esModules = ["cookie", "fastify-type-provider-zod"];
+const nativeModules = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "@gorhom",
+  "nativewind",
+];
+const untransformed = (packages) => [`/node_modules/(?!(${packages.join("|")}))`];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: "logic",
+      testEnvironment: "node",
+      roots: ["<rootDir>/src", "<rootDir>/backend", "<rootDir>/scripts"],
+      testMatch: ["**/*.test.ts"],
+      testPathIgnorePatterns: ["/src/services/device/"],
+      transform,
+      transformIgnorePatterns: untransformed([...esModules, "expo/virtual"]),
+      setupFilesAfterEnv: ["<rootDir>/testing/setupLogic.ts"],
+    },
+    {
+      displayName: "app",
+      preset: "jest-expo",
+      // testing/__mocks__ holds the device fakes, each named after the library that it replaces.
+      roots: ["<rootDir>/src", "<rootDir>/testing"],
+      testMatch: ["**/*.test.tsx", "**/src/services/device/**/*.test.ts"],
+      resolver: "react-native-worklets/jest/resolver.js",
+      moduleNameMapper: { "\\.css$": "<rootDir>/testing/noStyles.js" },
+      transformIgnorePatterns: untransformed([...esModules, ...nativeModules]),
+      setupFiles: ["react-native-gesture-handler/jestSetup"],
+      setupFilesAfterEnv: ["<rootDir>/testing/setupLogic.ts", "<rootDir>/testing/setupApp.ts"],
+    },
+  ],
+};

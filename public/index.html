@@ -1,0 +1,35 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Shot Log</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        background: #0a0a0a;
+        color-scheme: dark;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      /* VT323 joins "fi" and "fl" into one cell, and a quick double tap must not zoom. */
+      :where(#root *) {
+        font-variant-ligatures: none !important;
+        touch-action: manipulation;
+        -webkit-tap-highlight-color: transparent;
+      }
+      option {
+        background: #0a0a0a;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
