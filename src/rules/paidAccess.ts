@@ -1,0 +1,27 @@
+export type PlanStatus = "none" | "trial" | "active" | "lapsed";
+
+export type PlanDates = {
+  trialEndsAt: number | null;
+  subscribedFrom: number | null;
+  /** Null while the subscription runs on; the end of the last billed period once cancelled. */
+  subscribedUntil: number | null;
+};
+
+export const FREE_HISTORY_DAYS = 30;
+
+export const planStatusAt = (
+  { trialEndsAt, subscribedFrom, subscribedUntil }: PlanDates,
+  now: number,
+): PlanStatus => {
+  if (trialEndsAt !== null && now < trialEndsAt) return "trial";
+  if (subscribedFrom !== null && now < (subscribedUntil ?? Infinity)) return "active";
+  return trialEndsAt === null && subscribedFrom === null ? "none" : "lapsed";
+};
+
+/** The one rule that unlocks full history, Stats and Achievements. */
+export const hasPaidAccess = (
+  { premiumUntil, club }: { premiumUntil: number | null; club: PlanDates | null },
+  now: number,
+): boolean =>
+  (premiumUntil !== null && premiumUntil > now) ||
+  (club !== null && ["trial", "active"].includes(planStatusAt(club, now)));

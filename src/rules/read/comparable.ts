@@ -1,0 +1,19 @@
+import type { SessionSummary } from "../../validation/session";
+
+const MOST_COMPARED = 10;
+
+/** The latest earlier sessions of the same discipline, type and number of counted shots. */
+export const comparableTo = (
+  session: SessionSummary,
+  history: readonly SessionSummary[],
+): SessionSummary[] =>
+  history
+    .filter(
+      (other) =>
+        other.startedAt < session.startedAt &&
+        other.discipline === session.discipline &&
+        other.type === session.type &&
+        other.shotCount === session.shotCount,
+    )
+    .sort((a, b) => b.startedAt - a.startedAt)
+    .slice(0, MOST_COMPARED);

@@ -1,0 +1,56 @@
+import { z } from "zod";
+
+export const LANGUAGES = [
+  "en",
+  "de",
+  "fr",
+  "es",
+  "it",
+  "pt",
+  "pl",
+  "tr",
+  "ru",
+  "hi",
+  "zh",
+  "ja",
+  "ko",
+  "sv",
+  "nb",
+] as const;
+
+export const LIMITS = {
+  requestBytes: 256 * 1024,
+  textLength: 4000,
+  nameLength: 100,
+  minPlannedShots: 10,
+  maxPlannedShots: 60,
+  sighters: 200,
+  lanes: 200,
+  weeklyRepeats: 52,
+  entrants: 1000,
+} as const;
+
+export const idSchema = z.uuid();
+export const languageSchema = z.enum(LANGUAGES);
+export const disciplineSchema = z.enum(["rifle", "pistol"]);
+export const sessionTypeSchema = z.enum(["training", "match"]);
+export const handSchema = z.enum(["right", "left"]);
+export const roleSchema = z.enum(["athlete", "coach", "admin"]);
+
+/** Milliseconds since 1970, as every instant is held outside REST. */
+export const instantSchema = z.int().min(0).max(Date.UTC(9999, 0));
+
+/** A calendar day, `YYYY-MM-DD`. */
+export const daySchema = z.iso.date("date");
+
+// A schema's messages are codes, which the app words from `invalid` in the locale files.
+// PostgreSQL cannot store a NUL, so it is dropped where text comes in.
+const plainText = z.string().overwrite((text) => text.replaceAll("\0", ""));
+export const nameSchema = plainText.trim().min(1, "required").max(LIMITS.nameLength, "nameTooLong");
+export const longTextSchema = plainText.max(LIMITS.textLength, "textTooLong");
+
+export type Language = z.infer<typeof languageSchema>;
+export type Discipline = z.infer<typeof disciplineSchema>;
+export type SessionType = z.infer<typeof sessionTypeSchema>;
+export type Hand = z.infer<typeof handSchema>;
+export type Role = z.infer<typeof roleSchema>;

@@ -1,0 +1,72 @@
+import { z } from "zod";
+import { codeSchema, emailSchema, profileInputSchema } from "../accountInput";
+import { idSchema, languageSchema, roleSchema } from "../basics";
+import type { Call } from "./call";
+import { emptyReply, wireInstant } from "./wire";
+
+export const profileSchema = profileInputSchema.extend({
+  id: idSchema,
+  email: z.string(),
+  name: z.string(),
+  unfinished: z.boolean(),
+  role: roleSchema,
+  clubId: idSchema.nullable(),
+  premiumUntil: wireInstant.nullable(),
+  createdAt: wireInstant,
+  /** What the phone must know of the club while offline. */
+  club: z
+    .object({
+      name: z.string(),
+      lanes: z.int(),
+      timezone: z.string(),
+      trialEndsAt: wireInstant.nullable(),
+      subscribedFrom: wireInstant.nullable(),
+      subscribedUntil: wireInstant.nullable(),
+    })
+    .nullable(),
+});
+
+export type Profile = z.output<typeof profileSchema>;
+
+export const accountCalls = {
+  requestCode: {
+    method: "POST",
+    path: "/auth/code",
+    summary: "Send a one-time code to an email address",
+    access: "public",
+    body: z.object({ email: emailSchema, language: languageSchema.optional() }),
+    response: z.object({ delivery: z.enum(["mail", "console"]) }),
+  },
+  verifyCode: {
+    method: "POST",
+    path: "/auth/verify",
+    summary: "Exchange a code for a token and the profile",
+    access: "public",
+    body: z.object({ email: emailSchema, code: codeSchema }),
+    response: z.object({ token: z.string(), profile: profileSchema }),
+  },
+  signOut: {
+    method: "POST",
+    path: "/auth/sign-out",
+    summary: "Revoke this device's token",
+    access: "user",
+    response: emptyReply,
+  },
+  getProfile: {
+    method: "GET",
+    path: "/me",
+    summary: "Read the profile",
+    access: "user",
+    response: profileSchema,
+  },
+  saveProfile: {
+    method: "PUT",
+    path: "/me",
+    summary: "Set name, discipline, language and shooting hand",
+    access: "user",
+    body: profileInputSchema,
+    response: profileSchema,
+  },
+} as const satisfies Record<string, Call>;
+
+export const accountRefusals = { wrongCode: 401, tooManyCodes: 429 } as const;

@@ -1,0 +1,5 @@
+import type { Call } from "./call";
+
+export const clubCalls = {} as const satisfies Record<string, Call>;
+
+export const clubRefusals = {} as const;

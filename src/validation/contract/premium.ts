@@ -1,0 +1,5 @@
+import type { Call } from "./call";
+
+export const premiumCalls = {} as const satisfies Record<string, Call>;
+
+export const premiumRefusals = {} as const;
