@@ -1,0 +1,68 @@
+import axios, { type AxiosAdapter } from "axios";
+import { z } from "zod";
+import { calls } from "../../validation/contract";
+import type { Call, CallInput, CallOutput } from "../../validation/contract/call";
+import { ApiError, failureOf } from "./failure";
+
+const TIMEOUT_MS = 15_000;
+
+type Calls = typeof calls;
+
+/** One method for each call in the contract. */
+export type Api = {
+  [Name in keyof Calls]: (
+    ...input: keyof CallInput<Calls[Name]> extends never ? [] : [CallInput<Calls[Name]>]
+  ) => Promise<CallOutput<Calls[Name]>>;
+};
+
+export type Connection = {
+  serverUrl: string;
+  token(): Promise<string | null>;
+  /** The server no longer knows this token. */
+  onSignedOut(token: string | null): void;
+  /** Replaces the network, for the stand-in. */
+  transport?: AxiosAdapter;
+};
+
+type Parts = Partial<Record<"params" | "query" | "body", unknown>>;
+
+const encode = (schema: z.ZodType | undefined, value: unknown): unknown => {
+  if (!schema) return undefined;
+  const encoded = z.safeEncode(schema, value);
+  if (encoded.success) return encoded.data;
+  throw new ApiError({ kind: "refused", status: 400, code: "invalid", details: {} }, encoded.error);
+};
+
+export const createApi = ({ serverUrl, token, onSignedOut, transport }: Connection): Api => {
+  const http = axios.create({
+    baseURL: serverUrl,
+    timeout: TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
+    ...(transport && { adapter: transport }),
+  });
+
+  const send = async (call: Call, input: Parts = {}): Promise<unknown> => {
+    const params = encode(call.params, input.params) as Record<string, string>;
+    const request = {
+      method: call.method,
+      url: call.path.replace(/:(\w+)/g, (_, name: string) =>
+        encodeURIComponent(params[name] ?? ""),
+      ),
+      params: encode(call.query, input.query),
+      data: encode(call.body, input.body) ?? (call.method === "GET" ? undefined : {}),
+    };
+    const bearer = call.access === "public" ? null : await token();
+    try {
+      const headers = bearer === null ? {} : { Authorization: `Bearer ${bearer}` };
+      return call.response.parse((await http.request({ ...request, headers })).data);
+    } catch (error) {
+      const failure = failureOf(error);
+      if (failure.kind === "refused" && failure.code === "signedOut") onSignedOut(bearer);
+      throw new ApiError(failure, error);
+    }
+  };
+
+  return Object.fromEntries(
+    Object.entries(calls).map(([name, call]) => [name, (input?: Parts) => send(call, input)]),
+  ) as Api;
+};

@@ -1,0 +1,32 @@
+import { isAxiosError } from "axios";
+import { type RefusalCode, type RefusalDetails, refusalSchema } from "../../validation/contract";
+
+export type Failure =
+  | { kind: "offline" }
+  | { kind: "timeout" }
+  /** A 5xx, or an answer that this app cannot read. */
+  | { kind: "server" }
+  | { kind: "refused"; status: number; code: RefusalCode; details: RefusalDetails };
+
+/** The only error that an API call throws. */
+export class ApiError extends Error {
+  constructor(
+    readonly failure: Failure,
+    cause?: unknown,
+  ) {
+    super(failure.kind === "refused" ? failure.code : failure.kind, { cause });
+  }
+}
+
+export const failureOf = (error: unknown): Failure => {
+  if (!isAxiosError(error)) return { kind: "server" };
+  if (!error.response) return { kind: error.code === "ETIMEDOUT" ? "timeout" : "offline" };
+  const refusal = refusalSchema.safeParse(error.response.data).data;
+  if (!refusal) return { kind: "server" };
+  return {
+    kind: "refused",
+    status: error.response.status,
+    code: refusal.code,
+    details: refusal.details,
+  };
+};

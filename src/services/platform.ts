@@ -1,0 +1,14 @@
+import type { AxiosAdapter } from "axios";
+import type { Language } from "../validation/basics";
+import type { Disk, Vault } from "./store/disk";
+
+/** What the services take from the phone. Tests hand in their own. */
+export type Platform = {
+  openDisk(name: string): Disk;
+  vault: Vault;
+  now(): number;
+  newId(): string;
+  defaultServerUrl: string;
+  deviceLanguage: Language;
+  transport?: AxiosAdapter;
+};
