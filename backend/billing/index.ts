@@ -1,0 +1,3 @@
+import type { Resource } from "../http/route";
+
+export const billing: Resource = () => {};

@@ -1,0 +1,37 @@
+import { type Migration, sql } from "kysely";
+import { key, mentions, ownedBy, required } from "./columns";
+
+export const clubs: Migration = {
+  up: async ({ schema }) => {
+    await schema
+      .createTable("clubs")
+      .addColumn("id", "text", key)
+      .addColumn("name", "text", required)
+      .addColumn("lanes", "integer", required)
+      .addColumn("timezone", "text", required)
+      .addColumn("inviteCode", "text", (column) => column.notNull().unique())
+      .addColumn("ownerId", "text", mentions("users"))
+      .addColumn("trialEndsAt", "bigint")
+      .addColumn("subscribedFrom", "bigint")
+      .addColumn("subscribedUntil", "bigint")
+      .addColumn("createdAt", "bigint", required)
+      .execute();
+    await schema
+      .createTable("memberships")
+      .addColumn("id", "text", key)
+      .addColumn("userId", "text", ownedBy("users"))
+      .addColumn("clubId", "text", ownedBy("clubs"))
+      .addColumn("role", "text", required)
+      .addColumn("joinedAt", "bigint", required)
+      .addColumn("leftAt", "bigint")
+      .execute();
+    await schema.createIndex("membershipsByClub").on("memberships").column("clubId").execute();
+    await schema
+      .createIndex("oneClubAtATime")
+      .unique()
+      .on("memberships")
+      .column("userId")
+      .where(sql.ref("leftAt"), "is", null)
+      .execute();
+  },
+};

@@ -1,0 +1,13 @@
+import type { Migration } from "kysely";
+import { accounts } from "./001-accounts";
+import { records } from "./002-records";
+import { clubs } from "./003-clubs";
+import { range } from "./004-range";
+
+/** The database's format version is the last of these. A released one never changes. */
+export const migrations: Record<string, Migration> = {
+  "001-accounts": accounts,
+  "002-records": records,
+  "003-clubs": clubs,
+  "004-range": range,
+};

@@ -1,0 +1,1 @@
+export type RangeTables = Record<never, never>;

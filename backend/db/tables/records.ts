@@ -1,0 +1,36 @@
+import type { Badge } from "../../../src/validation/badge";
+import type { Goal } from "../../../src/validation/goal";
+import type { Reminder } from "../../../src/validation/reminder";
+import type { SessionSummary, Shot } from "../../../src/validation/session";
+import type { Verdict } from "../../../src/validation/verdict";
+
+/** SQLite has no booleans, so both databases hold 0 or 1. */
+type Flags<T> = { [Key in keyof T]: T[Key] extends boolean ? number : T[Key] };
+
+export type RecordKind = "session" | "verdict" | "goal" | "badge" | "reminder";
+
+export type RecordTables = {
+  sessions: Flags<SessionSummary>;
+  shots: Flags<Omit<Shot, "position">> & {
+    sessionId: string;
+    sighter: number;
+    index: number;
+    x: number | null;
+    y: number | null;
+  };
+  /** `content` is the read as JSON. */
+  reads: { sessionId: string; content: string };
+  verdicts: Omit<Verdict, "coachName">;
+  goals: Flags<Goal>;
+  badges: Badge;
+  reminders: Flags<Reminder>;
+  /** The latest change to each of a user's records. A deleted record leaves only this row. */
+  changes: {
+    userId: string;
+    kind: RecordKind;
+    recordId: string;
+    seq: number;
+    editedAt: number;
+    deleted: number;
+  };
+};

@@ -1,0 +1,45 @@
+import type { FastifyInstance, FastifyRequest } from "fastify";
+import type { Call, CallInput, CallOutput } from "../../src/validation/contract/call";
+import { authorise, type Member, type User } from "../accounts/tokens";
+import type { Backend } from "../backend";
+
+type CallerOf<C extends Call> = C["access"] extends "public"
+  ? null
+  : C["access"] extends "user"
+    ? User
+    : Member;
+
+type Handler<C extends Call> = (
+  input: CallInput<C> & { caller: CallerOf<C>; request: FastifyRequest },
+) => Promise<CallOutput<C>>;
+
+export type Route = <C extends Call>(call: C, handler: Handler<C>) => void;
+
+/** A folder of the backend: it serves its calls through `route`, and any pages through `server`. */
+export type Resource = (backend: Backend & { route: Route; server: FastifyInstance }) => void;
+
+/** Serves calls of the contract, checking access before the body is even read. */
+export const routeOn =
+  (server: FastifyInstance, { db }: Backend): Route =>
+  (call, handler) => {
+    const callers = new WeakMap<FastifyRequest, User | null>();
+    server.route({
+      method: call.method,
+      url: call.path,
+      schema: {
+        summary: call.summary,
+        ...(call.params && { params: call.params }),
+        ...(call.query && { querystring: call.query }),
+        ...(call.body && { body: call.body }),
+        response: { 200: call.response },
+      },
+      onRequest: async (request) => {
+        callers.set(request, await authorise(db, request.headers.authorization, call.access));
+      },
+      handler: (request) => {
+        const { params, query, body } = request;
+        const input = { params, query, body, request, caller: callers.get(request) };
+        return handler(input as unknown as Parameters<typeof handler>[0]);
+      },
+    });
+  };

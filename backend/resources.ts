@@ -1,0 +1,24 @@
+import { accounts } from "./accounts";
+import { billing } from "./billing";
+import { bookings } from "./bookings";
+import { clubs } from "./clubs";
+import { coaching } from "./coaching";
+import { competitions } from "./competitions";
+import { fees } from "./fees";
+import { guns } from "./guns";
+import { premium } from "./premium";
+import { sync } from "./sync";
+import type { Resource } from "./http/route";
+
+export const resources: Resource[] = [
+  accounts,
+  sync,
+  premium,
+  clubs,
+  coaching,
+  billing,
+  bookings,
+  guns,
+  fees,
+  competitions,
+];

@@ -1,0 +1,74 @@
+import { randomUUID } from "node:crypto";
+import { issueToken } from "../backend/accounts/tokens";
+import { ensureUser } from "../backend/accounts/users";
+import { readConfig } from "../backend/config";
+import { createServer } from "../backend/createServer";
+import { createApi } from "../src/services/api/api";
+import { createTransport } from "./standIn";
+import { openTestDatabase } from "./testDatabase";
+
+export const SERVER_URL = "http://backend.test";
+
+const open: { close(): Promise<void> }[] = [];
+
+afterEach(async () => {
+  await Promise.all(open.splice(0).map((backend) => backend.close()));
+});
+
+/** The real backend, in process, on an empty database. It closes when the test ends. */
+export const startBackend = async (environment = {}) => {
+  const { db, drop } = await openTestDatabase();
+  const codes = new Map<string, string>();
+  const clock = { offset: 0, set: (instant: number) => (clock.offset = instant - Date.now()) };
+  const now = () => Date.now() + clock.offset;
+  const mailer = {
+    delivery: "mail" as const,
+    sendCode: async (email, code) => void codes.set(email, code),
+  };
+  const backend = { config: readConfig(environment), db, mailer, now };
+  const server = await createServer(backend);
+  open.push({ close: () => server.close().then(drop) });
+
+  /** A signed-in user with a finished profile, and the real API client for them. */
+  const addUser = async (name = "Shooter", email = `${randomUUID()}@example.org`) => {
+    const id = await ensureUser(db, email, now());
+    await db.updateTable("users").set({ name }).where("id", "=", id).execute();
+    const token = await issueToken(db, id, now());
+    const api = createApi({
+      serverUrl: SERVER_URL,
+      token: async () => token,
+      onSignedOut: () => {},
+      transport: createTransport(server).transport,
+    });
+    return { id, name, email, token, api, headers: { authorization: `Bearer ${token}` } };
+  };
+
+  /** Makes a club of these users, keyed by id with their roles. The first owns it. */
+  const addClub = async (roles: Record<string, "athlete" | "coach" | "admin">, fields = {}) => {
+    const id = randomUUID();
+    await db
+      .insertInto("clubs")
+      .values({
+        id,
+        name: "Test club",
+        lanes: 10,
+        timezone: "Europe/Berlin",
+        inviteCode: id.slice(0, 8).toUpperCase(),
+        ownerId: Object.keys(roles)[0],
+        createdAt: now(),
+        ...fields,
+      })
+      .execute();
+    for (const [userId, role] of Object.entries(roles)) {
+      await db
+        .insertInto("memberships")
+        .values({ id: randomUUID(), userId, clubId: id, role, joinedAt: now() })
+        .execute();
+    }
+    return id;
+  };
+
+  return { ...backend, server, codes, clock, addUser, addClub };
+};
+
+export type TestBackend = Awaited<ReturnType<typeof startBackend>>;
