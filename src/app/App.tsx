@@ -1,0 +1,45 @@
+import { Handjet_400Regular } from "@expo-google-fonts/handjet/400Regular";
+import { VT323_400Regular } from "@expo-google-fonts/vt323/400Regular";
+import { useFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { Flash } from "../components";
+import { ServicesContext } from "../hooks";
+import type { Platform } from "../services/platform";
+import { createServices } from "../services/services";
+import { AccountGate } from "./AccountGate";
+import { CrashNotice } from "./CrashNotice";
+import { phonePlatform } from "./phonePlatform";
+
+type Props = { platform?: Platform };
+
+const Started = ({ platform }: Props): ReactElement => {
+  const [services] = useState(() => createServices(platform ?? phonePlatform()));
+  return (
+    <ServicesContext value={services}>
+      <AccountGate />
+    </ServicesContext>
+  );
+};
+
+export const App = ({ platform }: Props): ReactElement => {
+  const [fontsLoaded, fontError] = useFonts({ VT323_400Regular, Handjet_400Regular });
+  return (
+    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <View className="flex-1 items-center bg-ground">
+          <View className="w-full max-w-[480px] flex-1 overflow-hidden">
+            <CrashNotice>
+              {(fontsLoaded || fontError) && <Started platform={platform} />}
+            </CrashNotice>
+            <Flash />
+          </View>
+        </View>
+        <StatusBar style="light" />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};

@@ -1,0 +1,83 @@
+import { Children, type ReactElement, type ReactNode } from "react";
+import { Platform, Text, type TextProps, type TextStyle } from "react-native";
+import { i18n } from "../../i18n";
+import { fonts, type TextSize, textSizes } from "../../theme";
+import { type Script, scriptRuns } from "./scriptRuns";
+
+const SIZES: Record<TextSize, string> = {
+  tiny: "text-tiny",
+  tab: "text-tab",
+  small: "text-small",
+  body: "text-body",
+  large: "text-large",
+  heading: "text-heading",
+  key: "text-key",
+  title: "text-title",
+  figure: "text-figure",
+};
+
+const TONES = {
+  normal: "text-phosphor",
+  inverse: "text-ground",
+  /** Turns inverse while the `group` around it is pressed. */
+  pressable: "text-phosphor group-active:text-ground",
+  alarm: "text-alarm",
+  caution: "text-caution",
+  muted: "text-muted",
+};
+
+export type Tone = keyof typeof TONES;
+
+type Props = Omit<TextProps, "style"> & { size?: TextSize; tone?: Tone; upper?: boolean };
+
+// VT323 would squeeze "fi" and "fl" into one cell. The browser build says so in its page.
+const NO_LIGATURES = Platform.select<TextStyle>({
+  native: { fontVariant: ["no-common-ligatures"] },
+});
+
+const SYSTEM_FONT = Platform.select({ ios: "System", default: "sans-serif" });
+
+/** The other fonts draw larger than VT323 at one size. */
+const fontOf = (script: Exclude<Script, "latin">, size: TextSize): TextStyle =>
+  script === "cyrillic"
+    ? { fontFamily: fonts.cyrillic, fontSize: textSizes[size] * 0.95 }
+    : { fontFamily: SYSTEM_FONT, fontSize: textSizes[size] * 0.78 };
+
+const inScripts = (text: string, size: TextSize): ReactNode => {
+  const runs = scriptRuns(text);
+  if (runs.every((run) => run.script === "latin")) return text;
+  return runs.map((run, index) =>
+    run.script === "latin" ? (
+      run.text
+    ) : (
+      <Text key={index} style={fontOf(run.script, size)}>
+        {run.text}
+      </Text>
+    ),
+  );
+};
+
+/** All text in the app. Upper case is a style, so screen readers get the text as written. */
+export const AppText = ({
+  size = "body",
+  tone = "normal",
+  upper = false,
+  className = "",
+  children,
+  ...text
+}: Props): ReactElement => {
+  // textTransform does not know the app's language, and would lose the dot of a Turkish i.
+  const dotted = (words: string): string =>
+    upper && i18n.language === "tr" ? words.replaceAll("i", "İ") : words;
+  return (
+    <Text
+      className={`font-console ${SIZES[size]} ${TONES[tone]} ${upper ? "uppercase" : ""} ${className}`}
+      style={NO_LIGATURES}
+      {...text}
+    >
+      {Children.map(children, (child) =>
+        typeof child === "string" ? inScripts(dotted(child), size) : child,
+      )}
+    </Text>
+  );
+};

@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+import { ActivityIndicator, Pressable } from "react-native";
+import { colors, type TextSize } from "../../theme";
+import { AppText } from "../app-text/AppText";
+
+type Props = {
+  /** What a screen reader says, and what shows unless there is a `caption`. */
+  label: string;
+  caption?: string;
+  onPress(): void;
+  /** Shows a spinner and takes no presses. */
+  busy?: boolean;
+  disabled?: boolean;
+  /** Makes it a toggle, in inverse video while on. */
+  on?: boolean;
+  size?: TextSize;
+  className?: string;
+};
+
+export const Button = ({
+  label,
+  caption = label,
+  onPress,
+  busy = false,
+  disabled = false,
+  on,
+  size = "body",
+  className = "",
+}: Props): ReactElement => (
+  <Pressable
+    role={on === undefined ? "button" : "switch"}
+    aria-label={label}
+    aria-checked={on}
+    aria-busy={busy}
+    disabled={disabled || busy}
+    onPress={() => onPress()}
+    className={`group min-h-12 min-w-12 select-none flex-row items-center justify-center gap-2 border-2 px-2 ${disabled ? "border-muted" : "border-phosphor active:bg-phosphor"} ${on ? "bg-phosphor" : ""} ${className}`}
+  >
+    {busy && <ActivityIndicator aria-hidden color={colors.phosphor} />}
+    <AppText
+      upper
+      size={size}
+      tone={disabled ? "muted" : on ? "inverse" : "pressable"}
+      maxFontSizeMultiplier={1.4}
+      className="shrink text-center"
+    >
+      {caption}
+    </AppText>
+  </Pressable>
+);

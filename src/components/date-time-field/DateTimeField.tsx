@@ -1,0 +1,68 @@
+import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable } from "react-native";
+import DateTimePickerModal from "react-native-modal-datetime-picker";
+import { useFormat } from "../../i18n/format";
+import { colors } from "../../theme";
+import { AppText } from "../app-text/AppText";
+import { FieldFrame } from "../field-frame/FieldFrame";
+import { PromptLine } from "../field-frame/PromptLine";
+import type { DateTimeProps } from "./dateTimeProps";
+
+const PATTERNS = { date: "yyyy-MM-dd", time: "HH:mm" };
+
+export const DateTimeField = ({
+  label,
+  value,
+  onChange,
+  error,
+  mode,
+}: DateTimeProps): ReactElement => {
+  const { t, i18n } = useTranslation();
+  const format = useFormat();
+  const [openAt, setOpenAt] = useState<Date>();
+  const shown = value === "" ? t("common.choose") : mode === "date" ? format.day(value) : value;
+  const open = (): void =>
+    setOpenAt(
+      value === "" ? new Date() : parseISO(mode === "date" ? value : `2001-01-15T${value}`),
+    );
+  return (
+    <FieldFrame label={label} error={error}>
+      <PromptLine>
+        <Pressable
+          role="button"
+          aria-label={label}
+          aria-valuetext={shown}
+          onPress={open}
+          className="group flex-1 justify-center px-1 active:bg-phosphor"
+        >
+          <AppText size="large" tone="pressable">
+            {shown}
+          </AppText>
+        </Pressable>
+      </PromptLine>
+      {openAt && (
+        <DateTimePickerModal
+          isVisible
+          isDarkModeEnabled
+          is24Hour
+          mode={mode}
+          date={openAt}
+          locale={i18n.language}
+          themeVariant="dark"
+          textColor={colors.phosphor}
+          buttonTextColorIOS={colors.phosphor}
+          confirmTextIOS={t("common.confirm")}
+          cancelTextIOS={t("common.cancel")}
+          onCancel={() => setOpenAt(undefined)}
+          onConfirm={(picked) => {
+            setOpenAt(undefined);
+            onChange(lightFormat(picked, PATTERNS[mode]));
+          }}
+        />
+      )}
+    </FieldFrame>
+  );
+};

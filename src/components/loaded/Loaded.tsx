@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type { Remote } from "../../types/remote";
+import { Button } from "../button/Button";
+import { EmptyLine } from "../empty-line/EmptyLine";
+import { Notice } from "../notice/Notice";
+
+type Props<T> = { remote: Remote<T>; children(data: T): ReactNode };
+
+/** Server data with its loading line, its error with Retry, and a button for the next page. */
+export const Loaded = <T,>({
+  remote: { data, error, retry, more },
+  children,
+}: Props<T>): ReactElement => {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Notice message={error} action={{ label: t("common.retry"), onPress: retry }} />
+      {data === undefined ? !error && <EmptyLine message={t("common.loading")} /> : children(data)}
+      {more && <Button label={t("common.more")} onPress={more} />}
+    </>
+  );
+};

@@ -1,0 +1,63 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useNavigation, useNavigationState, useRoute } from "@react-navigation/native";
+import { type ReactElement, type ReactNode, useContext } from "react";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Scanlines } from "../scanlines/Scanlines";
+import { TitleBar } from "./TitleBar";
+
+type Props = {
+  title: string;
+  /** The title is the user's own text, and keeps its case. */
+  verbatim?: boolean;
+  /** Sits at the title's right. */
+  action?: ReactNode;
+  /** The main actions, in a row within the thumb's reach. */
+  foot?: ReactNode;
+  /** For content that fills the screen or scrolls itself. */
+  fixed?: boolean;
+  /** Replaces going back one screen. */
+  onBack?: () => void;
+  children?: ReactNode;
+};
+
+/** The frame of every screen: safe area, keyboard, title, content and foot. */
+export const Screen = ({
+  title,
+  verbatim,
+  action,
+  foot,
+  fixed = false,
+  onBack,
+  children,
+}: Props): ReactElement => {
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  const { top, bottom } = useSafeAreaInsets();
+  const inTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const first = useNavigationState((state) => state.routes[0]?.key === key);
+  return (
+    <View
+      className="flex-1 bg-ground"
+      style={{ paddingTop: top, paddingBottom: inTab ? 0 : bottom }}
+    >
+      <Scanlines />
+      <KeyboardAvoidingView behavior="padding" className="flex-1">
+        <TitleBar
+          title={title}
+          verbatim={verbatim}
+          action={action}
+          onBack={onBack ?? (inTab || first ? undefined : () => navigation.goBack())}
+        />
+        {fixed ? (
+          <View className="flex-1 px-4">{children}</View>
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} className="flex-1">
+            <View className="gap-4 px-4 pb-4 pt-2">{children}</View>
+          </ScrollView>
+        )}
+        {foot ? <View className="flex-row gap-2 px-4 pb-4 pt-2">{foot}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+};

@@ -1,0 +1,61 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors } from "../../theme";
+import { AppText } from "../app-text/AppText";
+import { Button } from "../button/Button";
+
+type Props = { title: string; onClose(): void; children: ReactNode };
+
+// These libraries take styles, not classes.
+const styles = StyleSheet.create({
+  root: { flex: 1, width: "100%", maxWidth: 480, alignSelf: "center" },
+  panel: { backgroundColor: colors.ground, borderTopWidth: 2, borderColor: colors.phosphor },
+});
+
+/** A bottom sheet, open while it is mounted. It covers flash messages, so show errors inside it. */
+export const Sheet = ({ title, onClose, children }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-ground/80">
+        <GestureHandlerRootView style={styles.root}>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
+          <BottomSheet
+            enablePanDownToClose
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            topInset={top}
+            handleComponent={null}
+            backgroundComponent={null}
+            style={styles.panel}
+            onClose={onClose}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View className="gap-4 p-4" style={{ marginBottom: bottom }}>
+                <View className="flex-row items-center gap-2">
+                  <AppText role="heading" upper size="heading" className="flex-1">
+                    {title}
+                  </AppText>
+                  <Button label={t("common.close")} onPress={onClose} />
+                </View>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </GestureHandlerRootView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+};

@@ -1,0 +1,72 @@
+import { memo, type ReactElement } from "react";
+import Svg, { Circle, G, Text } from "react-native-svg";
+import { PELLET_RADIUS, reachOf, TARGETS } from "../../rules/scoring";
+import { colors, fonts } from "../../theme";
+import type { Discipline } from "../../validation/basics";
+
+type Props = {
+  discipline: Discipline;
+  /** The side of the square, in points. */
+  size: number;
+  /** From the centre to the square's edge, in hundredths of a millimetre. */
+  span: number;
+  /** The point of the face that lies in the middle of the square. */
+  centre?: { x: number; y: number };
+};
+
+const RINGS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
+const SIDES = [
+  [1, 0],
+  [-1, 0],
+  [0, 1],
+  [0, -1],
+] as const;
+const NUMBER_SIZE = 18;
+
+/** A ring's line is touched by the edge of a pellet that just scores it. */
+const ringRadius = (discipline: Discipline, ring: number): number =>
+  reachOf(discipline, ring * 10) - PELLET_RADIUS;
+
+const Face = ({ discipline, size, span, centre = { x: 0, y: 0 } }: Props): ReactElement => {
+  const scale = size / 2 / span;
+  const { blackRadius, innerTenReach, step } = TARGETS[discipline];
+  const ringWidth = 10 * step * scale;
+  const numberSize = Math.min(NUMBER_SIZE, ringWidth);
+  return (
+    <Svg width={size} height={size} style={{ backgroundColor: colors.ground }}>
+      <G transform={`translate(${size / 2 - centre.x * scale} ${size / 2 + centre.y * scale})`}>
+        <Circle r={blackRadius * scale} fill={colors.faint} />
+        <G stroke={colors.phosphor} strokeWidth={1} strokeOpacity={0.75} fill="none">
+          {RINGS.map((ring) => (
+            <Circle key={ring} r={ringRadius(discipline, ring) * scale} />
+          ))}
+          {discipline === "pistol" ? (
+            <Circle r={(innerTenReach - PELLET_RADIUS) * scale} />
+          ) : (
+            <Circle r={ringRadius(discipline, 10) * scale} fill={colors.phosphor} />
+          )}
+        </G>
+        <G fill={colors.phosphor} opacity={0.75}>
+          {RINGS.slice(0, 8).flatMap((ring) => {
+            const middle = ringRadius(discipline, ring) * scale - ringWidth / 2;
+            return SIDES.map(([x, y]) => (
+              <Text
+                key={`${ring} ${x} ${y}`}
+                x={x * middle}
+                y={y * middle + numberSize * 0.28}
+                textAnchor="middle"
+                fontFamily={fonts.latin}
+                fontSize={numberSize}
+              >
+                {ring}
+              </Text>
+            ));
+          })}
+        </G>
+      </G>
+    </Svg>
+  );
+};
+
+/** The ISSF face, to scale. Shots are a layer of their own, so that it is drawn once. */
+export const TargetFace = memo(Face);

@@ -1,0 +1,37 @@
+import { useMemo, useSyncExternalStore } from "react";
+import type { Collection } from "../services/store/collection";
+import type { StoredSession } from "../services/store/sessionPacking";
+import type { Preferences } from "../validation/preferences";
+import type { RunningSession } from "../validation/runningSession";
+import { useLocalChange } from "./useLocalChange";
+import { useWorkspace } from "./useServices";
+
+export const useRecord = <T, S>(collection: Collection<T, S>, id: string): T | undefined =>
+  useSyncExternalStore(collection.subscribe, () => collection.get(id));
+
+export const useRecords = <T, S>(collection: Collection<T, S>): readonly T[] =>
+  useSyncExternalStore(collection.subscribe, collection.all);
+
+/** The finished sessions, newest first, with their shots still packed. */
+export const useSessionSummaries = (): StoredSession[] => {
+  const { sessions } = useWorkspace();
+  const rows = useSyncExternalStore(sessions.subscribe, sessions.list);
+  return useMemo(
+    () => rows.map((row) => row.data).sort((a, b) => b.startedAt - a.startedAt),
+    [rows],
+  );
+};
+
+export const useRunningSession = (): RunningSession | undefined => {
+  const { logbook } = useWorkspace();
+  return useSyncExternalStore(logbook.subscribe, logbook.running);
+};
+
+export const usePreferences = (): [Preferences, (changes: Partial<Preferences>) => void] => {
+  const { preferences } = useWorkspace();
+  const change = useLocalChange();
+  return [
+    useSyncExternalStore(preferences.subscribe, preferences.get),
+    (changes) => void change(() => preferences.update(changes)),
+  ];
+};

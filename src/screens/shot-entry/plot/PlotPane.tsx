@@ -1,0 +1,3 @@
+import type { PaneProps } from "../pane";
+
+export const PlotPane: (props: PaneProps) => null = () => null;

@@ -1,0 +1,3 @@
+import type { PaneProps } from "../pane";
+
+export const ScanPane: (props: PaneProps) => null = () => null;

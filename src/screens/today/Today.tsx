@@ -1,0 +1,5 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Screen } from "../../components";
+
+export const Today = (): ReactElement => <Screen title={useTranslation().t("tabs.Today.name")} />;

@@ -1,0 +1,1 @@
+export type ClubRoutes = { Plan: undefined };

@@ -1,0 +1,1 @@
+export type ProgressRoutes = { Goals: undefined; Achievements: undefined; Subscription: undefined };

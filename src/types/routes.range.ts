@@ -1,0 +1,7 @@
+export type RangeRoutes = {
+  Timetable: undefined;
+  DayBoard: undefined;
+  Guns: undefined;
+  Fees: undefined;
+  Competitions: undefined;
+};

@@ -1,0 +1,1 @@
+export type ReadRoutes = { SessionRead: { sessionId: string } };

@@ -1,0 +1,1 @@
+export type ToolRoutes = { Simulator: undefined; Reminders: undefined };

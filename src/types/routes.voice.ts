@@ -1,0 +1,1 @@
+export type VoiceRoutes = { VoiceSettings: undefined };
