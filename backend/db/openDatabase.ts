@@ -18,7 +18,12 @@ const postgres = (connectionString: string): Dialect => {
   const parsers = new TypeOverrides();
   parsers.setTypeParser(types.builtins.INT8, Number);
   parsers.setTypeParser(types.builtins.NUMERIC, Number);
-  return new PostgresDialect({ pool: new Pool({ connectionString, types: parsers }) });
+  const pool = new Pool({ connectionString, types: parsers, connectionTimeoutMillis: 10_000 });
+  // A lost connection fails the query that was using it, and the pool then opens another.
+  // Unheard, the same error would also end the process.
+  pool.on("error", () => {});
+  pool.on("connect", (client) => client.on("error", () => {}));
+  return new PostgresDialect({ pool });
 };
 
 /** Opens the database and brings it to the latest format. */
