@@ -1,3 +1,56 @@
+import { planStatusAt } from "../../src/rules/paidAccess";
+import type { Role } from "../../src/validation/basics";
+import { calls } from "../../src/validation/contract";
+import type { ClubRecord } from "../../src/validation/contract/clubs";
+import { changePlan } from "../billing/changePlan";
+import type { ClubRow } from "../db/tables/clubs";
 import type { Resource } from "../http/route";
+import { createClub, joinClub, newInviteCode } from "./enterClub";
+import { leaveClub } from "./leaveClub";
+import { members } from "./members";
+import { scoreboard } from "./scoreboard";
+import { updateClub } from "./updateClub";
 
-export const clubs: Resource = () => {};
+export const clubs: Resource = (backend) => {
+  const { route, db, now } = backend;
+
+  const shownTo = (role: Role, club: ClubRow): ClubRecord => ({
+    ...club,
+    inviteCode: role === "athlete" ? null : club.inviteCode,
+    planStatus: planStatusAt(club, now()),
+    trialUsed: club.trialEndsAt !== null,
+  });
+
+  route(calls.createClub, async ({ caller, body }) =>
+    shownTo("admin", await createClub(backend, caller.userId, body)),
+  );
+
+  route(calls.joinClub, async ({ caller, body }) =>
+    shownTo(caller.role ?? "athlete", await joinClub(backend, caller, body.code)),
+  );
+
+  route(calls.leaveClub, async ({ caller }) => {
+    await db.transaction().execute((transaction) => leaveClub(transaction, caller.userId, now()));
+    return {};
+  });
+
+  route(calls.getClub, async ({ caller }) => {
+    const club = db.selectFrom("clubs").selectAll().where("id", "=", caller.clubId);
+    return shownTo(caller.role, await club.executeTakeFirstOrThrow());
+  });
+
+  route(calls.saveClub, async ({ caller, body }) =>
+    shownTo(caller.role, await updateClub(db, caller.clubId, body)),
+  );
+
+  route(calls.renewInviteCode, async ({ caller }) =>
+    shownTo(caller.role, await updateClub(db, caller.clubId, { inviteCode: newInviteCode() })),
+  );
+
+  route(calls.startTrial, async ({ caller }) =>
+    shownTo(caller.role, await changePlan(backend, caller.clubId, "trial")),
+  );
+
+  members(backend);
+  scoreboard(backend);
+};

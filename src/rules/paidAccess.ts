@@ -1,4 +1,6 @@
-export type PlanStatus = "none" | "trial" | "active" | "lapsed";
+export const PLAN_STATUSES = ["none", "trial", "active", "lapsed"] as const;
+
+export type PlanStatus = (typeof PLAN_STATUSES)[number];
 
 export type PlanDates = {
   trialEndsAt: number | null;

@@ -33,5 +33,16 @@ export const clubs: Migration = {
       .column("userId")
       .where(sql.ref("leftAt"), "is", null)
       .execute();
+    await schema
+      .createTable("invoices")
+      .addColumn("id", "text", key)
+      .addColumn("idempotencyKey", "text", (column) => column.notNull().unique())
+      .addColumn("clubId", "text", ownedBy("clubs"))
+      .addColumn("periodStart", "bigint", required)
+      .addColumn("periodEnd", "bigint", required)
+      .addColumn("amountCents", "integer", required)
+      .addColumn("paidAt", "bigint")
+      .execute();
+    await schema.createIndex("invoicesByClub").on("invoices").column("clubId").execute();
   },
 };

@@ -8,6 +8,7 @@ export type ClubTables = {
     lanes: number;
     timezone: string;
     inviteCode: string;
+    /** Null once the last member has left, which closes the club. */
     ownerId: string | null;
     createdAt: number;
   };
@@ -19,4 +20,17 @@ export type ClubTables = {
     joinedAt: number;
     leftAt: number | null;
   };
+  invoices: {
+    id: string;
+    /** The club and the start of the period. It is unique, so no period is billed twice. */
+    idempotencyKey: string;
+    clubId: string;
+    periodStart: number;
+    periodEnd: number;
+    amountCents: number;
+    paidAt: number | null;
+  };
 };
+
+export type ClubRow = ClubTables["clubs"];
+export type InvoiceRow = ClubTables["invoices"];

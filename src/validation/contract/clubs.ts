@@ -1,5 +1,141 @@
+import { z } from "zod";
+import { PLAN_STATUSES } from "../../rules/paidAccess";
+import { disciplineSchema, idSchema, roleSchema } from "../basics";
+import { clubInputSchema, inviteCodeSchema } from "../clubInput";
 import type { Call } from "./call";
+import { emptyReply, idParams, pageOf, pageQuery, wireInstant, wireTenths } from "./wire";
 
-export const clubCalls = {} as const satisfies Record<string, Call>;
+const clubSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  lanes: z.int(),
+  timezone: z.string(),
+  ownerId: idSchema.nullable(),
+  /** Null for an athlete. */
+  inviteCode: z.string().nullable(),
+  planStatus: z.enum(PLAN_STATUSES),
+  trialUsed: z.boolean(),
+  trialEndsAt: wireInstant.nullable(),
+  subscribedFrom: wireInstant.nullable(),
+  subscribedUntil: wireInstant.nullable(),
+});
 
-export const clubRefusals = {} as const;
+const memberSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  clubId: idSchema,
+  name: z.string(),
+  role: roleSchema,
+  joinedAt: wireInstant,
+  leftAt: wireInstant.nullable(),
+});
+
+const clubStandingSchema = z.object({
+  rank: z.int(),
+  userId: idSchema,
+  name: z.string(),
+  total: wireTenths,
+  innerTens: z.int(),
+  startedAt: wireInstant,
+});
+
+export type ClubRecord = z.output<typeof clubSchema>;
+export type ClubMember = z.output<typeof memberSchema>;
+export type ClubStanding = z.output<typeof clubStandingSchema>;
+
+export const clubCalls = {
+  createClub: {
+    method: "POST",
+    path: "/clubs",
+    summary: "Create a club, and become its owner and admin",
+    access: "user",
+    body: clubInputSchema,
+    response: clubSchema,
+  },
+  joinClub: {
+    method: "POST",
+    path: "/club/join",
+    summary: "Join a club as an athlete, by its invite code",
+    access: "user",
+    body: z.object({ code: inviteCodeSchema }),
+    response: clubSchema,
+  },
+  leaveClub: {
+    method: "POST",
+    path: "/club/leave",
+    summary: "Leave the club and keep every session",
+    access: "user",
+    response: emptyReply,
+  },
+  getClub: {
+    method: "GET",
+    path: "/club",
+    summary: "Read the caller's club and its plan",
+    access: "member",
+    response: clubSchema,
+  },
+  saveClub: {
+    method: "PUT",
+    path: "/club",
+    summary: "Set the club's name, lanes and time zone",
+    access: "admin",
+    body: clubInputSchema,
+    response: clubSchema,
+  },
+  renewInviteCode: {
+    method: "POST",
+    path: "/club/invite-code",
+    summary: "Replace the invite code",
+    access: "admin",
+    response: clubSchema,
+  },
+  startTrial: {
+    method: "POST",
+    path: "/club/trial",
+    summary: "Start the club plan's one trial",
+    access: "admin",
+    response: clubSchema,
+  },
+  listMembers: {
+    method: "GET",
+    path: "/club/members",
+    summary: "List the current members by name",
+    access: "member",
+    query: pageQuery,
+    response: pageOf(memberSchema),
+  },
+  setMemberRole: {
+    method: "PUT",
+    path: "/club/members/:id",
+    summary: "Set the role of the member with this user id",
+    access: "admin",
+    params: idParams,
+    body: z.object({ role: roleSchema }),
+    response: emptyReply,
+  },
+  removeMember: {
+    method: "DELETE",
+    path: "/club/members/:id",
+    summary: "Remove the member with this user id",
+    access: "admin",
+    params: idParams,
+    response: emptyReply,
+  },
+  listClubStandings: {
+    method: "GET",
+    path: "/club/scoreboard",
+    summary: "Rank the members by their best 60-shot match of the last 90 days",
+    access: "member",
+    query: pageQuery.extend({ discipline: disciplineSchema, decimal: z.stringbool() }),
+    response: pageOf(clubStandingSchema),
+  },
+} as const satisfies Record<string, Call>;
+
+export const clubRefusals = {
+  unknownInvite: 404,
+  alreadyInClub: 409,
+  lastAdmin: 409,
+  ownerStays: 409,
+  trialUsed: 409,
+  planActive: 409,
+} as const;

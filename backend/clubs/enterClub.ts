@@ -1,0 +1,61 @@
+import { randomInt, randomUUID } from "node:crypto";
+import type { Role } from "../../src/validation/basics";
+import { type ClubInput, INVITE_ALPHABET, INVITE_LENGTH } from "../../src/validation/clubInput";
+import type { Backend } from "../backend";
+import type { Db } from "../db/tables";
+import type { ClubRow } from "../db/tables/clubs";
+import { Refusal } from "../http/refusal";
+import { lockClubBy } from "./lockClub";
+
+export const newInviteCode = (): string =>
+  Array.from({ length: INVITE_LENGTH }, () =>
+    INVITE_ALPHABET.charAt(randomInt(INVITE_ALPHABET.length)),
+  ).join("");
+
+type Entrant = { userId: string; clubId: string; role: Role; joinedAt: number };
+
+/** The index that allows one club at a time settles a race between two clubs. */
+const addMember = async (transaction: Db, entrant: Entrant): Promise<void> => {
+  const added = await transaction
+    .insertInto("memberships")
+    .values({ id: randomUUID(), ...entrant })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning("id")
+    .executeTakeFirst();
+  if (!added) throw new Refusal("alreadyInClub");
+};
+
+export const createClub = (
+  { db, now }: Backend,
+  userId: string,
+  input: ClubInput,
+): Promise<ClubRow> =>
+  db.transaction().execute(async (transaction) => {
+    const club = await transaction
+      .insertInto("clubs")
+      .values({
+        ...input,
+        id: randomUUID(),
+        inviteCode: newInviteCode(),
+        ownerId: userId,
+        createdAt: now(),
+      })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await addMember(transaction, { userId, clubId: club.id, role: "admin", joinedAt: now() });
+    return club;
+  });
+
+/** Joining one's own club again changes nothing, so a lost reply can be retried. */
+export const joinClub = (
+  { db, now }: Backend,
+  { userId, clubId }: { userId: string; clubId: string | null },
+  code: string,
+): Promise<ClubRow> =>
+  db.transaction().execute(async (transaction) => {
+    const club = await lockClubBy(transaction, "inviteCode", code);
+    if (!club?.ownerId) throw new Refusal("unknownInvite");
+    if (club.id !== clubId)
+      await addMember(transaction, { userId, clubId: club.id, role: "athlete", joinedAt: now() });
+    return club;
+  });

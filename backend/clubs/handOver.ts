@@ -1,0 +1,21 @@
+import type { Db } from "../db/tables";
+import type { ClubRow } from "../db/tables/clubs";
+import { Refusal } from "../http/refusal";
+import { currentMembers } from "./currentMembers";
+import { updateClub } from "./updateClub";
+
+/**
+ * Call it under the club's lock before a member leaves or takes a lesser role. It refuses the last
+ * admin, and passes ownership to the admin who has been in the club longest.
+ */
+export const handOver = async (transaction: Db, club: ClubRow, userId: string): Promise<void> => {
+  const heir = await currentMembers(transaction, club.id)
+    .select("userId")
+    .where("role", "=", "admin")
+    .where("userId", "!=", userId)
+    .orderBy("joinedAt")
+    .limit(1)
+    .executeTakeFirst();
+  if (!heir) throw new Refusal("lastAdmin");
+  if (club.ownerId === userId) await updateClub(transaction, club.id, { ownerId: heir.userId });
+};
