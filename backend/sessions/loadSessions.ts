@@ -1,0 +1,45 @@
+import type { Session, SessionSummary, Shot } from "../../src/validation/session";
+import { sessionReadSchema } from "../../src/validation/sessionRead";
+import type { Db, Tables } from "../db/tables";
+
+export const summaryOfRow = (row: Tables["sessions"]): SessionSummary => ({
+  ...row,
+  decimal: row.decimal === 1,
+});
+
+const shotOfRow = ({ id, tenths, innerTen, x, y, source, at }: Tables["shots"]): Shot => ({
+  id,
+  tenths,
+  innerTen: innerTen === 1,
+  position: x === null || y === null ? null : { x, y },
+  source,
+  at,
+});
+
+/** Whole sessions, in the order of `ids` and without those that do not exist. Checks no access. */
+export const loadSessions = async (db: Db, ids: readonly string[]): Promise<Session[]> => {
+  if (ids.length === 0) return [];
+  const heads = await db
+    .selectFrom("sessions")
+    .leftJoin("reads", "reads.sessionId", "sessions.id")
+    .selectAll("sessions")
+    .select("reads.content")
+    .where("sessions.id", "in", ids)
+    .execute();
+  const sessions = new Map<string, Session>();
+  for (const { content, ...row } of heads) {
+    const { shotCount, totalTenths, innerTens, ...head } = summaryOfRow(row);
+    // A read in a shape that this version does not know must not hide the shots.
+    const read = sessionReadSchema.safeParse(JSON.parse(content ?? "null")).data ?? null;
+    sessions.set(head.id, { ...head, shots: [], sighters: [], read });
+  }
+  const shots = await db
+    .selectFrom("shots")
+    .selectAll()
+    .where("sessionId", "in", ids)
+    .orderBy("index")
+    .execute();
+  for (const shot of shots)
+    sessions.get(shot.sessionId)?.[shot.sighter ? "sighters" : "shots"].push(shotOfRow(shot));
+  return ids.flatMap((id) => sessions.get(id) ?? []);
+};

@@ -1,0 +1,54 @@
+import { summaryOf } from "../../src/rules/scoring";
+import type { Session } from "../../src/validation/session";
+import type { Db, Tables } from "../db/tables";
+import { found } from "../http/refusal";
+
+const shotRows = (session: Session, list: "shots" | "sighters"): Tables["shots"][] =>
+  session[list].map(({ id, tenths, innerTen, position, source, at }, index) => ({
+    sessionId: session.id,
+    id,
+    sighter: Number(list === "sighters"),
+    index,
+    tenths,
+    innerTen: Number(innerTen),
+    x: position?.x ?? null,
+    y: position?.y ?? null,
+    source,
+    at,
+  }));
+
+/**
+ * Writes or replaces a session with its shots and read, and refuses an id that is another user's.
+ * Phones hear of it only through a `recordChange` in the same transaction.
+ */
+export const saveSession = async (transaction: Db, session: Session): Promise<void> => {
+  const { id, userId, read } = session;
+  const head = { ...summaryOf(session), decimal: Number(session.decimal) };
+  const created = await transaction
+    .insertInto("sessions")
+    .values(head)
+    .onConflict((conflict) => conflict.column("id").doNothing())
+    .returning("id")
+    .executeTakeFirst();
+  if (!created) {
+    found(
+      await transaction
+        .updateTable("sessions")
+        .set(head)
+        .where("id", "=", id)
+        .where("userId", "=", userId)
+        .returning("id")
+        .executeTakeFirst(),
+    );
+    await transaction.deleteFrom("shots").where("sessionId", "=", id).execute();
+    await transaction.deleteFrom("reads").where("sessionId", "=", id).execute();
+  }
+  await transaction
+    .insertInto("shots")
+    .values([...shotRows(session, "shots"), ...shotRows(session, "sighters")])
+    .execute();
+  if (read) {
+    const content = JSON.stringify(read);
+    await transaction.insertInto("reads").values({ sessionId: id, content }).execute();
+  }
+};

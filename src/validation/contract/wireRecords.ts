@@ -1,0 +1,114 @@
+import { z } from "zod";
+import { positionFromMillimetres, totalOf } from "../../rules/scoring";
+import { badgeSchema } from "../badge";
+import { idSchema, LIMITS } from "../basics";
+import { goalSchema } from "../goal";
+import { reminderSchema } from "../reminder";
+import {
+  MAX_TENTHS,
+  type Session,
+  sessionSchema,
+  sessionSummarySchema,
+  type Shot,
+  shotSchema,
+} from "../session";
+import { verdictSchema } from "../verdict";
+import { wireInstant, wireTenths } from "./wire";
+
+const millimetres = z.number().min(-1000).max(1000).nullable();
+
+const restShotSchema = shotSchema.pick({ id: true, innerTen: true, source: true }).extend({
+  sessionId: idSchema,
+  /** The shot's place in its list, from 0. */
+  index: z.int(),
+  score: wireTenths.refine((tenths) => tenths <= MAX_TENTHS, "must be from 0 to 10.9"),
+  x: millimetres,
+  y: millimetres,
+  at: wireInstant,
+});
+
+type RestShot = z.output<typeof restShotSchema>;
+
+const fromRest = ({ id, score, innerTen, x, y, source, at }: RestShot): Shot => ({
+  id,
+  tenths: score,
+  innerTen,
+  position: x === null || y === null ? null : positionFromMillimetres(x, y),
+  source,
+  at,
+});
+
+const toRest = (shots: Shot[], sessionId: string): RestShot[] =>
+  shots.map(({ id, tenths, innerTen, position, source, at }, index) => ({
+    id,
+    sessionId,
+    index,
+    score: tenths,
+    innerTen,
+    x: position && position.x / 100,
+    y: position && position.y / 100,
+    source,
+    at,
+  }));
+
+const restHead = { startedAt: wireInstant, finishedAt: wireInstant.nullable(), total: wireTenths };
+
+const restSessionSchema = sessionSchema
+  .extend({
+    ...restHead,
+    shots: z.array(restShotSchema).max(LIMITS.maxPlannedShots),
+    sighters: z.array(restShotSchema).max(LIMITS.sighters),
+  })
+  .superRefine((session, context) => {
+    for (const list of ["shots", "sighters"] as const) {
+      session[list].forEach(({ sessionId, index, x, y }, place) => {
+        const refuse = (field: keyof RestShot, message: string): void =>
+          context.addIssue({ code: "custom", path: [list, place, field], message });
+        if (sessionId !== session.id) refuse("sessionId", "must be the session's id");
+        if (index !== place) refuse("index", "must count from 0, in order");
+        if ((x === null) !== (y === null)) refuse("x", "must be null exactly when y is");
+      });
+    }
+  });
+
+// The REST side checks every field, so the session is not walked a second time.
+export const wireSession = z.codec(restSessionSchema, z.custom<Session>(), {
+  decode: ({ total, ...rest }, { issues }) => {
+    const shots = rest.shots.map(fromRest);
+    if (total !== totalOf(shots)) {
+      const message = "must be the sum of the shots";
+      issues.push({ code: "custom", path: ["total"], input: total, message });
+    }
+    return { ...rest, shots, sighters: rest.sighters.map(fromRest) };
+  },
+  encode: (session) => ({
+    ...session,
+    total: totalOf(session.shots),
+    shots: toRest(session.shots, session.id),
+    sighters: toRest(session.sighters, session.id),
+  }),
+});
+
+export const wireSessionSummary = z.codec(
+  sessionSummarySchema.omit({ totalTenths: true }).extend(restHead),
+  sessionSummarySchema,
+  {
+    decode: ({ total, ...summary }) => ({ ...summary, totalTenths: total }),
+    encode: ({ totalTenths, ...summary }) => ({ ...summary, total: totalTenths }),
+  },
+);
+
+export const wireVerdict = verdictSchema.extend({ createdAt: wireInstant });
+
+export const wireGoal = z.codec(
+  goalSchema.omit({ targetTenths: true }).extend({ target: wireTenths }),
+  goalSchema,
+  {
+    decode: ({ target, ...goal }) => ({ ...goal, targetTenths: target }),
+    encode: ({ targetTenths, ...goal }) => ({ ...goal, target: targetTenths }),
+  },
+);
+
+export const wireBadge = badgeSchema.extend({ earnedAt: wireInstant });
+
+export const wireReminder = reminderSchema.extend({ fireAt: wireInstant });
