@@ -6,7 +6,7 @@ import { type PlanDates, planStatusAt } from "./paidAccess";
 export const TRIAL_DAYS = 14;
 export const PLAN_CENTS_PER_MONTH = 2900;
 
-export type Period = { periodStart: number; periodEnd: number };
+type Period = { periodStart: number; periodEnd: number };
 
 // Counted from the first day each time, so that February does not pull later periods off the 31st.
 const monthsAfter = (instant: number, months: number): number =>
@@ -31,10 +31,9 @@ export const periodsBegun = (
 export const renews = ({ subscribedFrom, subscribedUntil }: PlanDates): boolean =>
   subscribedFrom !== null && subscribedUntil === null;
 
-export const trialRefusal = (
-  plan: PlanDates,
-  now: number,
-): "trialUsed" | "planActive" | undefined => {
+export type TrialFault = "trialUsed" | "planActive";
+
+export const trialRefusal = (plan: PlanDates, now: number): TrialFault | undefined => {
   if (plan.trialEndsAt !== null) return "trialUsed";
   return planStatusAt(plan, now) === "active" ? "planActive" : undefined;
 };
@@ -59,4 +58,17 @@ export const cancelling = (plan: PlanDates, now: number): Subscription => {
     subscribedFrom: last ? plan.subscribedFrom : null,
     subscribedUntil: last?.periodEnd ?? null,
   };
+};
+
+type PlanNote = { code: "trialEnds" | "nextInvoice" | "planEnds"; at: number };
+
+/** The dates ahead that an owner should know of. */
+export const planNotes = (plan: PlanDates, now: number): PlanNote[] => {
+  const nextInvoice = periodsBegun(plan, now).at(-1)?.periodEnd ?? plan.subscribedFrom;
+  const dates = [
+    ["trialEnds", plan.trialEndsAt],
+    ["nextInvoice", renews(plan) ? nextInvoice : null],
+    ["planEnds", plan.subscribedUntil],
+  ] as const;
+  return dates.flatMap(([code, at]) => (at !== null && at > now ? [{ code, at }] : []));
 };

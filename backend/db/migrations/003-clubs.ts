@@ -44,5 +44,11 @@ export const clubs: Migration = {
       .addColumn("paidAt", "bigint")
       .execute();
     await schema.createIndex("invoicesByClub").on("invoices").column("clubId").execute();
+    await schema
+      .createTable("billingVisits")
+      .addColumn("hash", "text", key)
+      .addColumn("userId", "text", ownedBy("users"))
+      .addColumn("expiresAt", "bigint", required)
+      .execute();
   },
 };

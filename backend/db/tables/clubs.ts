@@ -30,6 +30,8 @@ export type ClubTables = {
     amountCents: number;
     paidAt: number | null;
   };
+  /** Sign-ins on the billing page. Unlike a phone's token, one expires and opens nothing else. */
+  billingVisits: { hash: string; userId: string; expiresAt: number };
 };
 
 export type ClubRow = ClubTables["clubs"];

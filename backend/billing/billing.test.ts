@@ -1,0 +1,157 @@
+import { startClub, statusOf } from "../../testing/accessTable";
+import { startBackend } from "../../testing/testBackend";
+import { listOpenInvoices, markInvoicePaid } from "./invoices";
+
+const DAY = 86_400_000;
+
+/** A browser without scripts: it keeps cookies, follows redirects and sends the page's token. */
+const openPage = async ({ server, codes }) => {
+  const cookies = {};
+  let token;
+  const load = async (url, form?) => {
+    const reply = await server.inject({
+      url,
+      cookies,
+      ...(form && {
+        method: "POST",
+        headers: { "content-type": "application/x-www-form-urlencoded" },
+        payload: String(new URLSearchParams({ _csrf: token, ...form })),
+      }),
+    });
+    for (const { name, value } of reply.cookies) cookies[name] = value;
+    token = /name="_csrf" value="([^"]+)"/.exec(reply.body)?.[1] ?? token;
+    return reply;
+  };
+  const post = (action, form = {}) => load(`/billing/${action}`, form);
+  const signIn = async (email) => {
+    await post("code", { email: ` ${email.toUpperCase()}` });
+    return post("sign-in", { email, code: codes.get(email) });
+  };
+  const text = async () => (await load("/billing")).body;
+  await text();
+  return { cookies, post, signIn, text };
+};
+
+const ownerAtPage = async (fields = {}) => {
+  const club = await startClub(fields);
+  const page = await openPage(club.backend);
+  const signedIn = await page.signIn(club.admin.email);
+  const wait = (days) => (club.backend.clock.offset += days * DAY);
+  const open = () => listOpenInvoices(club.backend.db, club.backend.now());
+  return { ...club, page, signedIn, wait, open };
+};
+
+test("of 50 trials at once one starts, and it gives the members 14 days", async () => {
+  const { admin, athlete, backend } = await startClub();
+  const statuses = await Promise.all(
+    Array.from({ length: 50 }, () => statusOf(admin.api.startTrial())),
+  );
+  expect(statuses.sort()).toEqual([200, ...Array(49).fill(409)]);
+  backend.clock.offset = 13.9 * DAY;
+  expect(await athlete.api.getClub()).toMatchObject({ planStatus: "trial", trialUsed: true });
+  backend.clock.offset = 14 * DAY;
+  expect(await athlete.api.getClub()).toMatchObject({ planStatus: "lapsed" });
+  await expect(admin.api.startTrial()).rejects.toMatchObject({ failure: { code: "trialUsed" } });
+});
+
+test("the first period starts when the trial ends, and none is billed twice", async () => {
+  const { page, admin, wait, open } = await ownerAtPage();
+  await page.post("trial");
+  await Promise.all([page.post("subscribe"), page.post("subscribe")]);
+  expect(await open()).toEqual([]);
+  wait(14 + 35);
+  await Promise.all([open(), open(), open()]);
+  const [first, second, ...others] = await open();
+  expect(first.periodStart).toBe((await admin.api.getClub()).trialEndsAt);
+  expect(second).toMatchObject({ periodStart: first.periodEnd, amountCents: 2900 });
+  expect(others).toEqual([]);
+});
+
+test("a cancelled plan runs to the end of its period, and resuming bills nothing more", async () => {
+  const { page, admin, wait, open } = await ownerAtPage();
+  for (const action of ["subscribe", "cancel", "subscribe", "cancel"]) await page.post(action);
+  expect(await page.text()).toContain("The plan is cancelled");
+  expect((await admin.api.getClub()).planStatus).toBe("active");
+  expect((await page.post("trial")).statusCode).toBe(409);
+  wait(100);
+  expect((await admin.api.getClub()).planStatus).toBe("lapsed");
+  expect(await open()).toHaveLength(1);
+});
+
+test("a club that closes is billed no further", async () => {
+  const { backend, outsider } = await startClub();
+  const page = await openPage(backend);
+  await page.signIn(outsider.email);
+  await page.post("subscribe");
+  await outsider.api.leaveClub();
+  expect(await listOpenInvoices(backend.db, backend.now() + 100 * DAY)).toHaveLength(1);
+});
+
+test("an invoice that the operator marks shows as paid", async () => {
+  const { page, backend, open } = await ownerAtPage();
+  await page.post("subscribe");
+  expect(await page.text()).toContain("Open: €29.00");
+  expect(await markInvoicePaid(backend.db, "unknown", backend.now())).toBe(false);
+  expect(await markInvoicePaid(backend.db, (await open())[0].id, backend.now())).toBe(true);
+  expect(await page.text()).toContain("Paid: €29.00");
+  expect(await open()).toEqual([]);
+});
+
+test("the club's name is text", async () => {
+  const { page } = await ownerAtPage({ name: "<b>O'Neil</b>" });
+  expect(await page.text()).toContain("&#60;b&#62;O&#39;Neil&#60;/b&#62;");
+});
+
+test("the cookie is hidden from scripts and other sites, and opens no REST call", async () => {
+  const { signedIn, backend } = await ownerAtPage();
+  const [cookie] = signedIn.cookies;
+  expect(cookie).toMatchObject({ httpOnly: true, sameSite: "Strict", path: "/billing" });
+  const headers = { authorization: `Bearer ${cookie.value}` };
+  expect((await backend.server.inject({ url: "/me", headers })).statusCode).toBe(401);
+});
+
+test.each(["trial", "subscribe", "cancel", "sign-out", "code", "sign-in"])(
+  "%s is refused without the page's token",
+  async (action) => {
+    const { page, admin } = await ownerAtPage();
+    const reply = await page.post(action, { _csrf: "stale" });
+    expect([reply.statusCode, (await admin.api.getClub()).planStatus]).toEqual([403, "none"]);
+    expect(reply.body).toContain("This page has expired");
+  },
+);
+
+test.each(["athlete", "coach", "leaver"])("the %s cannot manage billing", async (who) => {
+  const club = await startClub();
+  const page = await openPage(club.backend);
+  expect((await page.signIn(club[who].email)).body).toContain("does not own a club");
+  expect((await page.post("subscribe")).statusCode).toBe(401);
+});
+
+test.each([
+  ["after an hour", ({ wait }) => wait(1 / 24)],
+  ["on signing out", ({ page }) => page.post("sign-out")],
+  [
+    "when the owner hands over",
+    async ({ admin, coach }) => {
+      await admin.api.setMemberRole({ params: coach, body: { role: "admin" } });
+      await admin.api.leaveClub();
+    },
+  ],
+])("a visit ends %s", async (_, end) => {
+  const visit = await ownerAtPage();
+  const kept = { ...visit.page.cookies };
+  await end(visit);
+  Object.assign(visit.page.cookies, kept);
+  expect((await visit.page.post("subscribe")).statusCode).toBe(401);
+});
+
+test("a bad email, a wrong code and too many codes each say so", async () => {
+  const page = await openPage(await startBackend());
+  const email = "owner@example.org";
+  expect((await page.post("code", { email: "owner@" })).body).toMatch(
+    /value="owner@".*Type an email/s,
+  );
+  expect((await page.post("sign-in", { email, code: "12" })).body).toContain("That code is wrong");
+  for (let sent = 0; sent < 5; sent++) await page.post("code", { email });
+  expect((await page.post("code", { email })).body).toContain("Too many codes");
+});

@@ -1,0 +1,34 @@
+import type { FastifyReply } from "fastify";
+import { type Language, LANGUAGES } from "../../../src/validation/basics";
+import { wordingFor } from "../../wording";
+import { frame, type View } from "./frame";
+
+const POLICY = [
+  "default-src 'none'",
+  "style-src 'self'",
+  "font-src 'self'",
+  "img-src 'self'",
+  "form-action 'self'",
+  "frame-ancestors 'none'",
+  "base-uri 'none'",
+].join("; ");
+
+/** The first of the browser's languages that we have. */
+export const browserLanguage = ({ request }: FastifyReply): Language =>
+  (request.headers["accept-language"] ?? "")
+    .split(",")
+    .flatMap((tag) =>
+      LANGUAGES.filter((language) => language === tag.trim().split(/[-;]/)[0]),
+    )[0] ?? "en";
+
+export const show = (
+  reply: FastifyReply,
+  view: View,
+  language = browserLanguage(reply),
+): FastifyReply => {
+  const viewer = { language, t: wordingFor(language), csrfToken: reply.generateCsrf() };
+  return reply
+    .type("text/html; charset=utf-8")
+    .headers({ "cache-control": "no-store", "content-security-policy": POLICY })
+    .send(frame(viewer, view(viewer)).source);
+};
