@@ -6,6 +6,7 @@ export * from "./choice/Choice";
 export * from "./confirm-button/ConfirmButton";
 export * from "./confirm-dialog/ConfirmDialog";
 export * from "./date-time-field/DateTimeField";
+export * from "./dial/Dial";
 export * from "./empty-line/EmptyLine";
 export * from "./fact/Fact";
 export * from "./field-frame/PromptLine";

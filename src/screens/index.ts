@@ -1,3 +1,4 @@
+export * from "./corrections/Corrections";
 export * from "./book/Book";
 export * from "./club/Club";
 export * from "./debrief/Debrief";

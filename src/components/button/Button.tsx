@@ -13,6 +13,8 @@ type Props = {
   disabled?: boolean;
   /** Makes it a toggle, in inverse video while on. */
   on?: boolean;
+  /** Inverse video for the one thing left to do. */
+  filled?: boolean;
   size?: TextSize;
   className?: string;
 };
@@ -24,6 +26,7 @@ export const Button = ({
   busy = false,
   disabled = false,
   on,
+  filled = on,
   size = "body",
   className = "",
 }: Props): ReactElement => (
@@ -34,13 +37,13 @@ export const Button = ({
     aria-busy={busy}
     disabled={disabled || busy}
     onPress={() => onPress()}
-    className={`group min-h-12 min-w-12 select-none flex-row items-center justify-center gap-2 border-2 px-2 ${disabled ? "border-muted" : "border-phosphor active:bg-phosphor"} ${on ? "bg-phosphor" : ""} ${className}`}
+    className={`group min-h-12 min-w-12 select-none flex-row items-center justify-center gap-2 border-2 px-2 ${disabled ? "border-muted" : "border-phosphor active:bg-phosphor"} ${filled ? "bg-phosphor" : ""} ${className}`}
   >
     {busy && <ActivityIndicator aria-hidden color={colors.phosphor} />}
     <AppText
       upper
       size={size}
-      tone={disabled ? "muted" : on ? "inverse" : "pressable"}
+      tone={disabled ? "muted" : filled ? "inverse" : "pressable"}
       maxFontSizeMultiplier={1.4}
       className="shrink text-center"
     >

@@ -1,8 +1,9 @@
 import { memo, type ReactElement } from "react";
 import Svg, { Circle, G, Text } from "react-native-svg";
 import { PELLET_RADIUS, reachOf, TARGETS } from "../../rules/scoring";
-import { colors, fonts } from "../../theme";
+import { colors, fonts, textSizes } from "../../theme";
 import type { Discipline } from "../../validation/basics";
+import type { Position } from "../../validation/session";
 
 type Props = {
   discipline: Discipline;
@@ -11,7 +12,7 @@ type Props = {
   /** From the centre to the square's edge, in hundredths of a millimetre. */
   span: number;
   /** The point of the face that lies in the middle of the square. */
-  centre?: { x: number; y: number };
+  centre?: Position;
 };
 
 const RINGS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
@@ -21,48 +22,59 @@ const SIDES = [
   [0, 1],
   [0, -1],
 ] as const;
-const NUMBER_SIZE = 18;
 
 /** A ring's line is touched by the edge of a pellet that just scores it. */
 const ringRadius = (discipline: Discipline, ring: number): number =>
   reachOf(discipline, ring * 10) - PELLET_RADIUS;
 
-const Face = ({ discipline, size, span, centre = { x: 0, y: 0 } }: Props): ReactElement => {
-  const scale = size / 2 / span;
+const Print = ({ discipline, scale }: { discipline: Discipline; scale: number }): ReactElement => {
   const { blackRadius, innerTenReach, step } = TARGETS[discipline];
   const ringWidth = 10 * step * scale;
-  const numberSize = Math.min(NUMBER_SIZE, ringWidth);
+  const numberSize = Math.min(textSizes.small, ringWidth * 1.2);
+  return (
+    <>
+      <Circle r={blackRadius * scale} fill={colors.faint} />
+      <G stroke={colors.phosphor} strokeWidth={1} strokeOpacity={0.75} fill="none">
+        {RINGS.map((ring) => (
+          <Circle key={ring} r={ringRadius(discipline, ring) * scale} />
+        ))}
+        {discipline === "pistol" ? (
+          <Circle r={(innerTenReach - PELLET_RADIUS) * scale} />
+        ) : (
+          <Circle r={ringRadius(discipline, 10) * scale} fill={colors.phosphor} />
+        )}
+      </G>
+      <G fill={colors.phosphor} fillOpacity={0.75}>
+        {RINGS.slice(0, 9).flatMap((ring) => {
+          const middle = ringRadius(discipline, ring) * scale - ringWidth / 2;
+          // The 9 is numbered only where a close view leaves room for it.
+          if (ring === 9 && ringWidth < 2 * numberSize) return [];
+          return SIDES.map(([x, y]) => (
+            <Text
+              key={`${ring} ${x} ${y}`}
+              x={x * middle}
+              y={y * middle + numberSize * 0.28}
+              textAnchor="middle"
+              fontFamily={fonts.latin}
+              fontSize={numberSize}
+            >
+              {ring}
+            </Text>
+          ));
+        })}
+      </G>
+    </>
+  );
+};
+
+const PrintedOnce = memo(Print);
+
+const Face = ({ discipline, size, span, centre = { x: 0, y: 0 } }: Props): ReactElement => {
+  const scale = size / 2 / span;
   return (
     <Svg width={size} height={size} style={{ backgroundColor: colors.ground }}>
       <G transform={`translate(${size / 2 - centre.x * scale} ${size / 2 + centre.y * scale})`}>
-        <Circle r={blackRadius * scale} fill={colors.faint} />
-        <G stroke={colors.phosphor} strokeWidth={1} strokeOpacity={0.75} fill="none">
-          {RINGS.map((ring) => (
-            <Circle key={ring} r={ringRadius(discipline, ring) * scale} />
-          ))}
-          {discipline === "pistol" ? (
-            <Circle r={(innerTenReach - PELLET_RADIUS) * scale} />
-          ) : (
-            <Circle r={ringRadius(discipline, 10) * scale} fill={colors.phosphor} />
-          )}
-        </G>
-        <G fill={colors.phosphor} opacity={0.75}>
-          {RINGS.slice(0, 8).flatMap((ring) => {
-            const middle = ringRadius(discipline, ring) * scale - ringWidth / 2;
-            return SIDES.map(([x, y]) => (
-              <Text
-                key={`${ring} ${x} ${y}`}
-                x={x * middle}
-                y={y * middle + numberSize * 0.28}
-                textAnchor="middle"
-                fontFamily={fonts.latin}
-                fontSize={numberSize}
-              >
-                {ring}
-              </Text>
-            ));
-          })}
-        </G>
+        <PrintedOnce discipline={discipline} scale={scale} />
       </G>
     </Svg>
   );

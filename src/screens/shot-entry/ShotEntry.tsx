@@ -1,22 +1,17 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { type ReactElement, useCallback, useState } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { type ReactElement, useCallback, useEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
-import { Button, ConfirmDialog, EmptyLine, Screen, TextTabs } from "../../components";
-import {
-  useAwake,
-  useKeypad,
-  useLogged,
-  usePreferences,
-  useRejection,
-  useRunningSession,
-  useWorkspace,
-} from "../../hooks";
+import { EmptyLine, Screen, TextTabs } from "../../components";
+import { useAwake, useKeypad, usePreferences, useRejection, useRunningSession } from "../../hooks";
 import type { ShotInput } from "../../rules/shotChanges";
 import { openListOf } from "../../services/logbook/logbook";
+import type { ScreenProps } from "../../types/routes";
 import type { RunningSession } from "../../validation/runningSession";
+import { FinishButton } from "./FinishButton";
 import { KeypadPane } from "./KeypadPane";
+import type { Entry } from "./pane";
 import { PlotPane } from "./plot/PlotPane";
 import { ScanPane } from "./scan/ScanPane";
 import { Scoreboard } from "./Scoreboard";
@@ -31,55 +26,61 @@ const styles = StyleSheet.create({ fill: { flex: 1 } });
 const Shooting = ({ running }: { running: RunningSession }): ReactElement => {
   useAwake();
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
-  const { logbook } = useWorkspace();
   const [{ entryMode, scanEnabled, leftThumb }, update] = usePreferences();
-  const [askingAboutPending, setAskingAboutPending] = useState(false);
   const { session } = running;
   const list = openListOf(running);
   const modes = MODES.filter((mode) => scanEnabled || mode !== "scan");
   const mode = modes.includes(entryMode) ? entryMode : "keypad";
 
   const { reject, shake } = useRejection();
-  const unwrap = useLogged(reject);
   const entry = useEntry(session.id, reject);
   const keys = useKeypad({
     decimal: session.decimal,
-    listening: useIsFocused() && !askingAboutPending && (mode === "keypad" || mode === "voice"),
+    listening: useIsFocused() && (mode === "keypad" || mode === "voice"),
     onShot: useCallback((shot: ShotInput) => entry.add([shot]), [entry]),
     onUndo: entry.undo,
     onReject: reject,
   });
+  // A ring left pending behind a shot from another mode would spoil the next one keyed.
+  const { clear } = keys;
+  const paneEntry = useMemo<Entry>(
+    () => ({
+      ...entry,
+      add: (shots) => {
+        const added = entry.add(shots);
+        if (added) clear();
+        return added;
+      },
+    }),
+    [clear, entry],
+  );
 
-  const finish = (): void => {
-    keys.clear();
-    setAskingAboutPending(false);
-    if (unwrap(logbook.setStage("debrief"))) navigate("Debrief");
-  };
   const full = session.shots.length >= session.plannedShots;
   const number = session[list].length + (full ? 0 : 1);
-  const pane = { session, list, entry };
+  const pane = { session, list, entry: paneEntry };
   const keypad = <KeypadPane decimal={session.decimal} leftThumb={leftThumb} keys={keys} />;
+  const finish = <FinishButton full={full} keys={keys} />;
 
   return (
     <Screen
       fixed
       title={t(`entry.title.${list}`, { number, planned: session.plannedShots })}
-      action={
-        <Button
-          label={t("entry.finish")}
-          onPress={keys.pending === null ? finish : () => setAskingAboutPending(true)}
-        />
-      }
+      action={!full && finish}
     >
       <Animated.View style={[styles.fill, shake]}>
         <Scoreboard session={session} list={list} />
         <SeriesStrip session={session} list={list} />
-        <TextTabs
-          tabs={modes.map((value) => ({ value, label: t(`entry.modes.${value}`) }))}
-          value={mode}
-          onChange={(next) => update({ entryMode: next })}
-        />
+        <View className="h-[50px] justify-end">
+          {full ? (
+            finish
+          ) : (
+            <TextTabs
+              tabs={modes.map((value) => ({ value, label: t(`entry.modes.${value}`) }))}
+              value={mode}
+              onChange={(next) => update({ entryMode: next })}
+            />
+          )}
+        </View>
         <View className="flex-1 pb-2 pt-1">
           {mode === "keypad" && keypad}
           {mode === "voice" && <VoicePane {...pane} keypad={keypad} />}
@@ -87,21 +88,15 @@ const Shooting = ({ running }: { running: RunningSession }): ReactElement => {
           {mode === "scan" && <ScanPane {...pane} />}
         </View>
       </Animated.View>
-      {askingAboutPending && (
-        <ConfirmDialog
-          question={t("entry.pendingQuestion", { ring: keys.pending === "one" ? 1 : keys.pending })}
-          confirmLabel={t("entry.finish")}
-          onConfirm={finish}
-          onCancel={() => setAskingAboutPending(false)}
-        />
-      )}
     </Screen>
   );
 };
 
-export const ShotEntry = (): ReactElement => {
+export const ShotEntry = ({ navigation }: ScreenProps<"ShotEntry">): ReactElement => {
   const { t } = useTranslation();
   const running = useRunningSession();
+  // On iOS, a drag across the target face would otherwise also swipe the screen away.
+  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
   if (running) return <Shooting key={running.session.id} running={running} />;
   return (
     <Screen title={t("appName")}>

@@ -1,0 +1,100 @@
+import { realSession } from "./support/checkData";
+import { fingerOnFace } from "./support/face";
+import { button, finishSession, openTab, shown, snap, startSession, tap } from "./support/steps";
+import { expect, signedInTest as test } from "./support/test";
+
+const showView = (page, name) => page.getByRole("switch", { name }).tap();
+
+test("a real pistol match goes in by plot and reads 564-17x with the snatch flag", async ({
+  page,
+}) => {
+  test.skip(!process.env.CHECK_DATA, "needs CHECK_DATA");
+  await startSession(page, "Pistol", "Match");
+  await openTab(page, "Plot");
+  const finger = await fingerOnFace(page, "pistol", "seven");
+  for (const [index, { x_mm, y_mm }] of realSession("pistol-564").entries()) {
+    await finger.tap(Number(x_mm), Number(y_mm));
+    await expect(shown(page, `Shot ${Math.min(index + 2, 60)}/60`)).toBeVisible();
+  }
+  await expect(page.getByTestId("total")).toHaveText("564-17x");
+  await snap(page, "plot-pistol");
+  await finishSession(page);
+  await expect(shown(page, "564-17x")).toBeVisible();
+  await expect(shown(page, /snatch/i)).toBeVisible();
+});
+
+test("holding shows the loupe, dragging is geared, and a cancelled touch stores nothing", async ({
+  page,
+}) => {
+  await startSession(page);
+  await openTab(page, "Plot");
+  await snap(page, "plot-empty");
+  const finger = await fingerOnFace(page, "rifle", "seven");
+  const loupe = page.getByTestId("loupe");
+
+  await finger.down(1.37, 0);
+  await expect(loupe).toContainText("10.4*3 o'clock");
+  await finger.drag(18, 0);
+  await finger.drag(18, 0);
+  await expect(loupe).toContainText("10.1");
+  if (process.env.SCREENSHOTS)
+    await page.screenshot({ path: `${process.env.SCREENSHOTS}/loupe-360.png` });
+  await page.waitForTimeout(150);
+  await finger.lift();
+  await expect(page.getByTestId("last")).toHaveText("10.1");
+  await expect(loupe).toBeHidden();
+
+  await finger.down(0, 5);
+  await finger.drag(0, 30);
+  await expect(loupe).toBeVisible();
+  await finger.cancel();
+  await expect(loupe).toBeHidden();
+  await finger.down(0, 5);
+  await finger.cancel();
+
+  await finger.down(0, -3.1);
+  await expect(loupe).toContainText("9.7");
+  await finger.lift();
+  await expect(page.getByTestId("total")).toHaveText("19.8");
+  await tap(page, "Move the last shot one score higher");
+  await expect(page.getByTestId("total")).toHaveText("19.9");
+  await snap(page, "plot-rifle");
+});
+
+test("nine tens and a miss are ten shots and 90, and the miss leaves the group alone", async ({
+  page,
+}) => {
+  await startSession(page, "Pistol", "10");
+  await openTab(page, "Plot");
+  await showView(page, "Show 9 and better");
+  const finger = await fingerOnFace(page, "pistol", "nine");
+  for (let shot = 0; shot < 9; shot++) await finger.tap(6, 0);
+  await expect(page.getByTestId("total")).toHaveText("90-0x");
+  const group = await page.getByTestId("group").textContent();
+  expect(group).toContain("x +6.0 y 0.0 spread 0.0 mm");
+  await tap(page, "Miss");
+  await expect(page.getByTestId("last")).toHaveText("0");
+  await expect(page.getByTestId("group")).toHaveText(group!);
+  await expect(button(page, "Move the last shot one score higher")).toBeDisabled();
+  await finishSession(page);
+  await tap(page, "Back");
+  await expect(button(page, /^Pistol training, 90-0x, .*10 shots/)).toBeVisible();
+});
+
+test("a shot can be plotted by numbers alone, and the view is remembered", async ({ page }) => {
+  await startSession(page);
+  await openTab(page, "Plot");
+  await showView(page, "Show the whole face");
+  await tap(page, "Plot by numbers");
+  await page.getByRole("slider", { name: "Ring" }).press("ArrowDown");
+  await tap(page, "Increase: Tenth");
+  await tap(page, "Decrease: O'clock");
+  await snap(page, "plot-by-numbers");
+  await tap(page, "Add 9.1 at 11 o'clock");
+  await page.reload();
+  await expect(
+    page.getByRole("img", { name: "Target face. Last shot 9.1 at 11 o'clock." }),
+  ).toBeVisible();
+  await expect(page.getByRole("switch", { name: "Show the whole face" })).toBeChecked();
+  await snap(page, "plot-whole");
+});

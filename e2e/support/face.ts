@@ -1,0 +1,31 @@
+import type { Page } from "@playwright/test";
+import { type PlotView, spanOf } from "../../src/rules/plot";
+import type { Discipline } from "../../src/validation/basics";
+
+/** One finger on the target face, placed in millimetres and dragged in points. */
+export const fingerOnFace = async (page: Page, discipline: Discipline, view: PlotView) => {
+  const box = (await page.getByTestId("face").boundingBox())!;
+  const pointsPerMillimetre = box.width / 2 / (spanOf(discipline, view) / 100);
+  const devtools = await page.context().newCDPSession(page);
+  let point = { x: 0, y: 0 };
+  const send = (type, touchPoints) =>
+    devtools.send("Input.dispatchTouchEvent", { type, touchPoints });
+  const finger = {
+    down: (x: number, y: number) => {
+      point = {
+        x: box.x + box.width / 2 + x * pointsPerMillimetre,
+        y: box.y + box.height / 2 - y * pointsPerMillimetre,
+      };
+      return send("touchStart", [point]);
+    },
+    drag: (x: number, y: number) =>
+      send("touchMove", [(point = { x: point.x + x, y: point.y + y })]),
+    lift: () => send("touchEnd", []),
+    cancel: () => send("touchCancel", []),
+    tap: async (x: number, y: number) => {
+      await finger.down(x, y);
+      await finger.lift();
+    },
+  };
+  return finger;
+};

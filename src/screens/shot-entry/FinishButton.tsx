@@ -1,0 +1,31 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, ConfirmButton } from "../../components";
+import { type KeypadState, useLogged, useWorkspace } from "../../hooks";
+
+type Props = { full: boolean; keys: KeypadState };
+
+/** Leads to the debrief, asking first about a ring that was keyed and not logged. */
+export const FinishButton = ({ full, keys: { pending, clear } }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { logbook } = useWorkspace();
+  const unwrap = useLogged();
+  const button = {
+    label: t("entry.finish"),
+    caption: full ? t("entry.allLogged") : undefined,
+    filled: full,
+    onPress: () => {
+      clear();
+      if (unwrap(logbook.setStage("debrief"))) navigate("Debrief");
+    },
+  };
+  if (pending === null) return <Button {...button} />;
+  return (
+    <ConfirmButton
+      {...button}
+      question={t("entry.pendingQuestion", { ring: pending === "one" ? 1 : pending })}
+    />
+  );
+};

@@ -1,0 +1,37 @@
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "../../../components";
+import { usePreferences } from "../../../hooks";
+import { LOWEST_RING, type PlotView } from "../../../rules/plot";
+
+type Props = { inRow: boolean; onDial(open: true): void };
+
+const VIEWS = Object.keys(LOWEST_RING) as PlotView[];
+
+const Buttons = ({ inRow, onDial }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const [{ plotView }, update] = usePreferences();
+  return (
+    <View className={`gap-1.5 ${inRow ? "flex-row self-stretch" : "w-12"}`}>
+      {VIEWS.map((view) => (
+        <Button
+          key={view}
+          label={t(`plot.views.${view}`)}
+          caption={`${LOWEST_RING[view]}+`}
+          on={view === plotView}
+          onPress={() => update({ plotView: view })}
+          className="grow"
+        />
+      ))}
+      <Button
+        label={t("plot.byNumbers")}
+        caption="123"
+        onPress={() => onDial(true)}
+        className="grow"
+      />
+    </View>
+  );
+};
+
+export const ViewButtons = memo(Buttons);

@@ -1,0 +1,169 @@
+import { randomUUID } from "node:crypto";
+import fc from "fast-check";
+import { buildSession, shotInput } from "../../../testing/builders";
+import { memoryDisk } from "../../../testing/memoryDisk";
+import { openRecords } from "../store/records";
+import { openStore } from "../store/store";
+import { openLogbook } from "./logbook";
+
+const PLAN = {
+  discipline: "rifle",
+  type: "training",
+  plannedShots: 10,
+  decimal: true,
+  hand: "right",
+} as const;
+const userId = randomUUID();
+
+/** Each call is a new launch over the same disk. */
+const launch = (disk = memoryDisk()) => {
+  const store = openStore(disk);
+  const { sessions } = openRecords(store, Date.now);
+  const logbook = openLogbook({ store, sessions, userId, now: Date.now, newId: randomUUID });
+  const add = (...shots) => logbook.add(shots.map(shotInput));
+  const scores = () => logbook.running()?.session.shots.map((shot) => shot.tenths);
+  return { disk, sessions, logbook, add, scores };
+};
+
+const started = (plan = {}) => {
+  const phone = launch();
+  phone.logbook.start({ ...PLAN, ...plan });
+  return { ...phone, id: phone.logbook.running()!.session.id };
+};
+
+test("starting or finishing twice makes one session", () => {
+  const { logbook, sessions, add, id } = started();
+  expect(logbook.start({ ...PLAN, discipline: "pistol" })).toMatchObject({
+    session: { id, discipline: "rifle" },
+  });
+  add(9.4);
+  logbook.finish();
+  expect(logbook.finish()).toEqual({ fault: "noSession" });
+  expect(sessions.all()).toMatchObject([{ id, status: "finished", read: { sessionId: id } }]);
+});
+
+test("several shots go in together or not at all", () => {
+  const { add, scores } = started();
+  expect(add(9.4, 11)).toEqual({ fault: "outOfRange" });
+  add(...Array(9).fill(10));
+  expect(add(9, 9)).toEqual({ fault: "sessionFull" });
+  expect(scores()).toHaveLength(9);
+});
+
+test("sighters are kept, count in nothing, and end with the first counted shot", () => {
+  const { logbook, sessions, add } = started();
+  logbook.setStage("sighting");
+  add(...Array(200).fill(5));
+  expect(add(5)).toEqual({ fault: "tooManySighters" });
+  expect(logbook.finish()).toEqual({ fault: "needsAShot" });
+  logbook.setStage("shooting");
+  add(10.5);
+  expect(logbook.setStage("sighting")).toEqual({ fault: "sightersOver" });
+  logbook.finish();
+  expect(sessions.list()[0].data).toMatchObject({ shotCount: 1, totalTenths: 105 });
+  expect(sessions.all()[0].sighters).toHaveLength(200);
+  expect(sessions.all()[0].read?.flags).toEqual([]);
+});
+
+test("a typed correction clears the position, also after finishing, and the read is made again", () => {
+  const { logbook, sessions, add, id } = started();
+  add([1, 1], [0, 2]);
+  logbook.finish();
+  const correct = (score) =>
+    logbook.change(id, { list: "shots", index: 0, remove: 1, insert: [shotInput(score)] });
+  expect(correct(11)).toEqual({ fault: "outOfRange" });
+  correct(6.8);
+  expect(sessions.get(id)?.shots).toMatchObject([
+    { tenths: 68, position: null },
+    { position: { x: 0, y: 200 } },
+  ]);
+  expect(sessions.get(id)?.read?.flags).toContain("below7");
+  expect(logbook.change(id, { list: "shots", index: 0, remove: 2, insert: [] })).toEqual({
+    fault: "needsAShot",
+  });
+});
+
+test("a session logged afterwards keeps its own time and is compared with earlier ones only", () => {
+  const day = (number) => Date.UTC(2026, 0, number);
+  const { logbook, sessions, add } = started({ shotAt: day(5) });
+  for (const number of [1, 2, 3, 8, 9])
+    sessions.save(buildSession([10], { startedAt: day(number) }));
+  add(9);
+  expect(logbook.finish()).toMatchObject({
+    session: { startedAt: day(5), finishedAt: day(5), read: { comparedWith: 3 } },
+  });
+});
+
+test("a write that fails changes nothing, and works when tried again", () => {
+  const { disk, logbook, add, scores } = started();
+  add(9);
+  disk.full = true;
+  expect([add(8), logbook.undo(), logbook.finish()]).toEqual(
+    Array(3).fill({ fault: "writeFailed" }),
+  );
+  expect(scores()).toEqual([90]);
+  disk.full = false;
+  expect(logbook.finish().fault).toBeUndefined();
+});
+
+test("a kill in the middle of Finish leaves one finished session", () => {
+  const { disk, logbook, add } = started();
+  add(9);
+  const before = disk.get("running")!;
+  logbook.finish();
+  disk.set("running", before);
+  const next = launch(disk);
+  expect([next.logbook.running(), next.sessions.all().length]).toEqual([undefined, 1]);
+});
+
+test("an unreadable running session is reported, and kept when the next one starts", () => {
+  const { disk } = started();
+  disk.set("running", '{"session":');
+  const { logbook } = launch(disk);
+  expect(logbook.runningIsUnreadable()).toBe(true);
+  logbook.start(PLAN);
+  expect([...disk.values.values()]).toContain('{"session":');
+});
+
+test("through any changes, undos and kills, the shots are those of a plain list", () => {
+  const step = fc.record({
+    kind: fc.constantFrom("add", "add", "insert", "correct", "delete", "undo", "kill"),
+    index: fc.nat(10),
+    tenths: fc.nat(115),
+  });
+  fc.assert(
+    fc.property(fc.array(step, { maxLength: 60, size: "max" }), (steps) => {
+      const { id, ...first } = started();
+      let phone = first;
+      const states: number[][] = [[]];
+      for (const { kind, tenths, ...place } of steps) {
+        const shots = states.at(-1)!;
+        if (kind === "kill") phone = launch(phone.disk);
+        else if (kind === "undo") {
+          phone.logbook.undo();
+          if (states.length > 1) states.pop();
+        } else {
+          const index = kind === "add" ? shots.length : place.index;
+          const remove = kind === "correct" || kind === "delete" ? 1 : 0;
+          const insert = kind === "delete" ? [] : [tenths];
+          phone.logbook.change(id, {
+            list: "shots",
+            index,
+            remove,
+            insert: insert.map((value) => shotInput(value / 10)),
+          });
+          const next = shots.toSpliced(index, remove, ...insert);
+          if (
+            index + remove <= shots.length &&
+            next.length <= 10 &&
+            next.every((value) => value <= 109)
+          )
+            states.push(next);
+        }
+        expect(phone.scores()).toEqual(states.at(-1));
+        const ids = phone.logbook.running()!.session.shots.map((shot) => shot.id);
+        expect(new Set(ids).size).toBe(ids.length);
+      }
+    }),
+  );
+});
