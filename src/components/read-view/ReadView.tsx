@@ -1,13 +1,17 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useFormat } from "../../i18n/format";
-import { summaryOf } from "../../rules/scoring";
+import { makeRead } from "../../rules/read/makeRead";
 import type { Session } from "../../validation/session";
 import type { Verdict } from "../../validation/verdict";
 import { AppText } from "../app-text/AppText";
+import { Fact } from "../fact/Fact";
 import { Section } from "../section/Section";
+import { GroupPicture } from "./GroupPicture";
+import { KeyShots } from "./KeyShots";
+import { wordFacts, wordFlag } from "./readWords";
+import { Result } from "./Result";
 import { SeriesTable } from "./SeriesTable";
+import { useReader } from "./useReader";
 import { VerdictList } from "./VerdictList";
 
 type Props = {
@@ -16,19 +20,54 @@ type Props = {
   verdicts: readonly Verdict[];
 };
 
+const BULLETS = { held: "+", slipped: "-" };
+
 /** The whole read of a finished session, as the athlete and their coaches see it. */
 export const ReadView = ({ session, verdicts }: Props): ReactElement => {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const reader = useReader();
+  const { t } = reader;
+  const { shots, feeling, note } = session;
+  const read = session.read ?? makeRead(session, []);
+  const keyShots = read.keyShotIdxs.flatMap((index) => shots[index] ?? []);
   return (
     <View className="gap-4">
-      <AppText size="figure" className="text-center">
-        {format.result(summaryOf(session))}
-      </AppText>
+      <Result session={session} />
       <VerdictList verdicts={verdicts} />
+      {(["held", "slipped"] as const).map((part) => (
+        <Section key={part} title={t(`read.${part}.title`)}>
+          {wordFacts(reader, session, read, part).map((sentence) => (
+            <View key={sentence} className="flex-row gap-2">
+              {read[part].length > 0 && <AppText aria-hidden>{BULLETS[part]}</AppText>}
+              <AppText className="flex-1">{sentence}</AppText>
+            </View>
+          ))}
+        </Section>
+      ))}
+      <KeyShots session={session} keyShots={keyShots} />
+      {read.flags.map((flag) => {
+        const words = wordFlag(reader, session, flag);
+        return (
+          <View key={flag} className="gap-1 border-2 border-caution p-3">
+            <AppText role="heading" aria-level={2} upper size="large" tone="caution">
+              {words.title}
+            </AppText>
+            <AppText tone="caution">{words.shots}</AppText>
+            <AppText>{words.reason}</AppText>
+          </View>
+        );
+      })}
+      <GroupPicture session={session} marked={keyShots} />
       <Section title={t("read.series.title")}>
-        <SeriesTable session={session} marked={[]} />
+        <SeriesTable session={session} marked={keyShots} />
       </Section>
+      {(feeling !== null || note.trim() !== "") && (
+        <Section title={t("debrief.title")}>
+          {feeling !== null && (
+            <Fact label={t("read.feeling.label")} value={t("read.feeling.value", { feeling })} />
+          )}
+          {note.trim() !== "" && <AppText>{note}</AppText>}
+        </Section>
+      )}
     </View>
   );
 };

@@ -1,6 +1,5 @@
 import type { SessionSummary } from "../../validation/session";
-
-const MOST_COMPARED = 10;
+import { MOST_COMPARED } from "../../validation/sessionRead";
 
 /** The latest earlier sessions of the same discipline, type and number of counted shots. */
 export const comparableTo = (

@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { clockOf } from "../../rules/group";
+import type { Session, Shot } from "../../validation/session";
+import { AppText } from "../app-text/AppText";
+import { Section } from "../section/Section";
+import { wordAverage } from "./readWords";
+import { useReader } from "./useReader";
+
+type Props = { session: Session; keyShots: readonly Shot[] };
+
+export const KeyShots = ({ session, keyShots }: Props): ReactElement => {
+  const reader = useReader();
+  const { t, format } = reader;
+  const average = wordAverage(reader, session);
+  return (
+    <Section title={t("read.keyShots.title")}>
+      <AppText>
+        {t(keyShots.length > 0 ? "read.keyShots.why" : "read.keyShots.none", { average })}
+      </AppText>
+      {keyShots.length > 0 && (
+        <View className="flex-row gap-2">
+          {keyShots.map((shot) => (
+            <View
+              key={shot.id}
+              accessible
+              className="flex-1 items-center border-2 border-phosphor p-1"
+            >
+              <AppText upper size="small" className="text-center">
+                {t("read.keyShots.shot", { shot: session.shots.indexOf(shot) + 1 })}
+              </AppText>
+              <AppText size="title" tone="caution" maxFontSizeMultiplier={1.3}>
+                {format.score(shot.tenths, session.decimal)}
+              </AppText>
+              {shot.position && !shot.innerTen && (
+                <AppText size="small" className="text-center">
+                  {t("read.keyShots.clock", { clock: clockOf(shot.position) })}
+                </AppText>
+              )}
+            </View>
+          ))}
+        </View>
+      )}
+    </Section>
+  );
+};

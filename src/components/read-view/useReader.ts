@@ -1,0 +1,5 @@
+import { useTranslation } from "react-i18next";
+import { useFormat } from "../../i18n/format";
+import type { Reader } from "./readWords";
+
+export const useReader = (): Reader => ({ t: useTranslation().t, format: useFormat() });
