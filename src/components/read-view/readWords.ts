@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next";
 import type { Format } from "../../i18n/format";
-import { FEWEST_SHOTS } from "../../rules/read/findings";
+import { FEWEST_SHOTS, TEN } from "../../rules/read/findings";
 import { type Flag, flaggedShots } from "../../rules/read/flags";
 import { totalOf } from "../../rules/scoring";
 import type { Session } from "../../validation/session";
@@ -49,7 +49,11 @@ const wordFact = (reader: Reader, { decimal, shots }: Session, fact: Held | Slip
     case "floor":
       return t(`read.facts.${fact.code}`, { count: shots.length, score: score(fact.tenths) });
     case "mostly":
-      return t("read.facts.mostly", { ...fact, shots: shots.length, score: score(fact.tenths) });
+      return t(fact.tenths === TEN ? "read.facts.mostlyTens" : "read.facts.mostly", {
+        ...fact,
+        shots: shots.length,
+        score: score(fact.tenths),
+      });
     case "bestShot":
       return t("read.facts.bestShot", {
         shot: fact.shot,
@@ -81,7 +85,7 @@ const wordFact = (reader: Reader, { decimal, shots }: Session, fact: Held | Slip
     case "misses":
     case "oneShot":
     case "lowShots":
-      return t(`read.facts.${fact.code}`, {
+      return t(`read.facts.${fact.cost === fact.dropped ? "all" : "part"}.${fact.code}`, {
         ...fact,
         score: score(fact.code === "misses" ? 0 : fact.tenths),
         cost: score(fact.cost),

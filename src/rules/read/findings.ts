@@ -10,3 +10,6 @@ export const FEWEST_SHOTS = 5;
 
 /** A problem that cost less than a point is not worth a sentence. */
 export const LEAST_COST = 10;
+
+/** The lowest score in the ten ring, in tenths. */
+export const TEN = 100;

@@ -1,12 +1,13 @@
 import type { Session, Shot } from "../../validation/session";
 import type { SessionRead } from "../../validation/sessionRead";
 import { totalOf } from "../scoring";
+import { TEN } from "./findings";
 
 const RIFLE_DROP = 20;
 
 const pistolSnatches = ({ shots, hand }: Session): Shot[] => {
   const side = hand === "right" ? -1 : 1;
-  const outsideTen = shots.filter(({ position, tenths }) => position && tenths < 100);
+  const outsideTen = shots.filter(({ position, tenths }) => position && tenths < TEN);
   const inSector = outsideTen.filter(
     ({ position }) => position && position.x * side > 0 && position.y < 0,
   );

@@ -1,14 +1,18 @@
 import { mean, standardDeviation } from "../../utils/numbers";
 import type { Session } from "../../validation/session";
 import { SERIES_LENGTH, seriesOf, totalOf } from "../scoring";
-import { type Findings, LEAST_COST, NO_FINDINGS } from "./findings";
+import { type Findings, LEAST_COST, NO_FINDINGS, TEN } from "./findings";
 
 // In standard errors. Chance alone passes each of the first two in about one session in a hundred;
 // the second is higher because it gets to pick the worst of six series.
 const CLEAR_CHANGE = 2.33;
 const CLEAR_DIP = 2.9;
 const NOTABLE_BEST = 1.5;
-const NARROW_RANGE = 1.5;
+/** Times the root of the number of series, this is a little under their usual range. */
+const NARROW_RANGE = 0.85;
+
+/** In tenths. Nobody calls series steady that lie further apart, however wide the group. */
+const WIDEST_STEADY = 40;
 const FEWEST_STEADY = 3;
 
 /** How the full series differ, held against how much this shooter's series differ by chance. */
@@ -30,7 +34,9 @@ export const seriesFacts = ({ shots }: Session): Findings => {
   const rose = ends.last - ends.first >= clearChange;
   const faded = ends.first - ends.last >= clearChange;
   const dipped = gapOf(worst) >= Math.max(LEAST_COST, CLEAR_DIP * gapError);
-  const steady = count >= FEWEST_STEADY && high - low <= NARROW_RANGE * chance;
+  const steady =
+    count >= FEWEST_STEADY &&
+    high - low <= Math.min(WIDEST_STEADY, NARROW_RANGE * Math.sqrt(count) * chance);
   const peaked = best === totals.lastIndexOf(high) && gapOf(best) >= NOTABLE_BEST * gapError;
 
   return {
@@ -43,7 +49,7 @@ export const seriesFacts = ({ shots }: Session): Findings => {
           code: "bestSeries",
           series: best + 1,
           total: high,
-          tens: series[best]?.filter((shot) => shot.tenths >= 100).length ?? 0,
+          tens: series[best]?.filter((shot) => shot.tenths >= TEN).length ?? 0,
         },
     ],
     slipped: [

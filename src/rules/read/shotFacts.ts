@@ -2,12 +2,12 @@ import { mean, sum } from "../../utils/numbers";
 import { MAX_TENTHS, type Session } from "../../validation/session";
 import type { Held, Slipped } from "../../validation/sessionRead";
 import { wholeRings } from "../scoring";
-import { type Findings, LEAST_COST } from "./findings";
+import { type Findings, LEAST_COST, TEN } from "./findings";
 
 /** The weakest fifth of the shots are the low ones, and the rest show the shooter's level. */
 const TAIL_SHARE = 1 / 5;
 /** Low shots are named once they hold this share of the points dropped. */
-const COSTLY_SHARE = 1 / 5;
+const COSTLY_SHARE = 1 / 6;
 /** The lowest ring that is worth praise: the edge of the rifle's black. */
 const LOWEST_PRAISED = 40;
 const OUTLIER_CHANCE = 0.01;
@@ -48,9 +48,9 @@ const lowestIsOutlier = ({ sorted: [lowest = 0, ...others], top }: Scores): bool
   return (others.length + 1) * (rest / (rest + own)) ** others.length < OUTLIER_CHANCE;
 };
 
-/** The tail, without a score that the better shots share, so that "8 or lower" is exact. */
+/** The tail, without tens or a score that better shots share, so that "8 or lower" is exact. */
 const lowScores = ({ sorted, tail }: Scores): number[] =>
-  sorted.filter((score) => score < (sorted[tail] ?? 0));
+  sorted.filter((score) => score < Math.min(TEN, sorted[tail] ?? 0));
 
 const pointsLost = (scores: number[], ranked: Scores): (Slipped | false)[] => {
   const { sorted, top } = ranked;
@@ -89,7 +89,7 @@ export const shotFacts = ({ shots, decimal }: Session): Findings => {
   const scores = shots.map((shot) => shot.tenths);
   const ranked = {
     sorted: [...scores].sort((a, b) => a - b),
-    top: decimal ? MAX_TENTHS : wholeRings(MAX_TENTHS),
+    top: decimal ? MAX_TENTHS : TEN,
     tail: Math.floor(scores.length * TAIL_SHARE),
   };
   return { held: [levelHeld(ranked), bestShot(scores)], slipped: pointsLost(scores, ranked) };
