@@ -1,1 +1,4 @@
-export {};
+export * from "./achievements/Achievements";
+export * from "./goal-form/GoalForm";
+export * from "./goals/Goals";
+export * from "./subscription/Subscription";

@@ -1,0 +1,62 @@
+import { mean, standardDeviation, sum } from "../../utils/numbers";
+import { SERIES_LENGTH, seriesOf } from "../scoring";
+import { type Course, courseOf } from "./trend";
+
+/** A session's counted shots, in firing order. */
+export type Fired = { startedAt: number; shots: readonly { tenths: number }[] };
+
+export const pointsOf = ({ shots }: Fired): number[] => shots.map((shot) => shot.tenths / 10);
+
+export const fullSeriesOf = <T>(shots: readonly T[]): T[][] =>
+  seriesOf(shots).filter((series) => series.length === SERIES_LENGTH);
+
+/** The values at each position, from the rows that reach it. */
+const columnsOf = (rows: readonly number[][]): number[][] => {
+  const columns: number[][] = [];
+  for (const row of rows) row.forEach((value, index) => (columns[index] ??= []).push(value));
+  return columns;
+};
+
+export type Fatigue = {
+  sessions: number;
+  byPosition: number[];
+  /** Averages per shot. */
+  first: number;
+  last: number;
+  change: number;
+};
+
+/** From the sessions that have two full series. */
+export const fatigueOf = (sessions: readonly Fired[]): Fatigue | undefined => {
+  const long = sessions.map(pointsOf).filter((points) => points.length >= 2 * SERIES_LENGTH);
+  if (long.length === 0) return undefined;
+  const averages = long.map((points) => fullSeriesOf(points).map(mean));
+  const first = mean(averages.flatMap((series) => series.slice(0, 1)));
+  const last = mean(averages.flatMap((series) => series.slice(-1)));
+  return {
+    sessions: long.length,
+    byPosition: columnsOf(long).map(mean),
+    first,
+    last,
+    change: last - first,
+  };
+};
+
+/** The standard deviation of each session's shots. A single shot has none. */
+export const consistencyOf = (
+  sessions: readonly Fired[],
+): (Course & { average: number }) | undefined => {
+  const course = courseOf(
+    sessions.filter(({ shots }) => shots.length > 1),
+    (session) => standardDeviation(pointsOf(session)),
+  );
+  return course && { ...course, average: mean(course.values) };
+};
+
+/** The average total of the first, second and each later series, where it was shot in full. */
+export const seriesProfileOf = (
+  sessions: readonly Fired[],
+): { average: number; sessions: number }[] =>
+  columnsOf(
+    sessions.map(({ shots }) => fullSeriesOf(shots.map((shot) => shot.tenths)).map(sum)),
+  ).map((totals) => ({ average: mean(totals) / 10, sessions: totals.length }));

@@ -1,0 +1,90 @@
+import fc from "fast-check";
+import { mean } from "../../utils/numbers";
+import { condensed } from "./points";
+import { consistencyOf, fatigueOf, seriesProfileOf } from "./shotFigures";
+import { skillsOf } from "./skills";
+
+const fired = (scores: number[], startedAt = 0) => ({
+  startedAt,
+  shots: scores.map((score) => ({ tenths: Math.round(score * 10) })),
+});
+const times = (count: number, score: number) => Array(count).fill(score);
+const anySessions = fc.array(
+  fc
+    .array(fc.integer({ min: 0, max: 109 }), { minLength: 1, maxLength: 60, size: "max" })
+    .map((tenths) => fired(tenths.map((value) => value / 10))),
+  { maxLength: 5 },
+);
+
+test("fatigue is the last full series minus the first, and needs two", () => {
+  const short = fired(times(19, 1));
+  expect(fatigueOf([short])).toBeUndefined();
+  const fatigue = fatigueOf([
+    short,
+    fired([...times(10, 10), ...times(10, 9), ...times(5, 2)]),
+    fired([...times(10, 9), ...times(10, 5), ...times(10, 9)]),
+  ]);
+  expect(fatigue).toMatchObject({ sessions: 2, first: 9.5, last: 9, change: -0.5 });
+  expect([0, 10, 20, 29].map((shot) => fatigue!.byPosition[shot])).toEqual([9.5, 7, 5.5, 9]);
+});
+
+test("consistency is each session's population standard deviation, oldest first", () => {
+  const sessions = [fired([9, 9], 3), fired([2, 4, 4, 4, 5, 5, 7, 9], 1), fired([10], 4)];
+  expect(consistencyOf(sessions)).toEqual({
+    values: [2, 0],
+    from: 1,
+    to: 3,
+    latest: 0,
+    average: 1,
+  });
+  expect(consistencyOf([fired([10])])).toBeUndefined();
+});
+
+test("the series profile leaves out a series that was not shot in full", () => {
+  expect(seriesProfileOf([fired(times(15, 10.1)), fired(times(20, 9))])).toEqual([
+    { average: 95.5, sessions: 2 },
+    { average: 90, sessions: 1 },
+  ]);
+});
+
+test("a skill without data is blank, not 0", () => {
+  expect(skillsOf([fired([8])], false)).toEqual({ accuracy: 50 });
+  expect(skillsOf([fired(times(20, 10.9))], true)).toEqual({
+    accuracy: 100,
+    consistency: 100,
+    endurance: 100,
+    start: 100,
+  });
+});
+
+test("start and recovery are measured against the session's own level", () => {
+  // The mean is 9.6. The only poor shot is the 8, and a 9.5 follows it.
+  const skills = skillsOf([fired([8, 9.5, 10, 10, 10, 9.7, 9.7, 9.7, 9.7, 9.7])], true);
+  expect(skills).toMatchObject({ start: 60, recovery: 80 });
+});
+
+test("every skill is blank or a whole number from 0 to 100", () => {
+  fc.assert(
+    fc.property(anySessions, fc.boolean(), (sessions, decimal) =>
+      Object.values(skillsOf(sessions, decimal)).every(
+        (value) => value === undefined || (Number.isInteger(value) && value >= 0 && value <= 100),
+      ),
+    ),
+  );
+});
+
+test("any history fits in 60 points, which between them hold every value once", () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 2500 }), (count) => {
+      const values = Array.from({ length: count }, (_, index) => (index * 7) % 11);
+      const { points } = condensed(values);
+      expect(points.length).toBeLessThanOrEqual(60);
+      expect(points.at(-1)!.x).toBe(count);
+      const total = points.reduce(
+        (sum, { x, y }, at) => sum + y * (x - (points[at - 1]?.x ?? 0)),
+        0,
+      );
+      expect(total / count).toBeCloseTo(mean(values), 9);
+    }),
+  );
+});

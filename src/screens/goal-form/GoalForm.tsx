@@ -1,0 +1,109 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { type ReactElement, useEffect, useState } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import {
+  AppText,
+  Button,
+  Choice,
+  ConfirmButton,
+  DateTimeField,
+  LeaveGuard,
+  Screen,
+  TextField,
+} from "../../components";
+import { useField, useLocalChange, useOptions, useWorkspace } from "../../hooks";
+import { useFormat } from "../../i18n/format";
+import type { ScreenProps } from "../../types/routes";
+import { goalSchema } from "../../validation/goal";
+import { goalFormSchema } from "./goalFormSchema";
+import { useGoalDefaults } from "./useGoalDefaults";
+
+export const GoalForm = ({ navigation, route }: ScreenProps<"GoalForm">): ReactElement => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { goals, userId, newId } = useWorkspace();
+  const { disciplines, scorings } = useOptions();
+  const change = useLocalChange();
+  const [edited] = useState(() => route.params && goals.get(route.params.goalId));
+  const [id] = useState(() => edited?.id ?? newId());
+  const [done, setDone] = useState(false);
+  const defaultValues = useGoalDefaults(edited);
+  const { control, handleSubmit, setValue, formState } = useForm({
+    resolver: zodResolver(goalFormSchema),
+    defaultValues,
+  });
+  const metric = useField(control, "metric");
+  const discipline = useField(control, "discipline");
+  const shotCount = useField(control, "shotCount");
+  const atMost = metric.value === "below7Count";
+
+  // Leaves only once the guard has seen that nothing is unsaved.
+  useEffect(() => {
+    if (done) navigation.goBack();
+  }, [done, navigation]);
+
+  // Whether the new terms are met is worked out from the sessions afterwards.
+  const save = handleSubmit((terms) =>
+    setDone(
+      (edited && !formState.isDirty) ||
+        change(() => goals.save({ ...terms, id, userId, achieved: false })),
+    ),
+  );
+
+  return (
+    <Screen
+      title={t(edited ? "goals.edit" : "goals.new")}
+      foot={
+        <>
+          {edited && (
+            <ConfirmButton
+              label={t("common.delete")}
+              question={t("goals.deleteQuestion")}
+              onPress={() => setDone(change(() => goals.delete(id)))}
+            />
+          )}
+          <Button label={t("common.save")} onPress={() => void save()} className="flex-1" />
+        </>
+      }
+    >
+      <LeaveGuard when={formState.isDirty && !done} />
+      <Choice
+        label={t("goals.metric")}
+        {...metric}
+        options={goalSchema.shape.metric.options.map((value) => ({
+          value,
+          label: t(`goals.metrics.${value}`),
+        }))}
+      />
+      <TextField
+        label={t(atMost ? "goals.atMost" : "goals.atLeast")}
+        {...useField(control, "target")}
+        inputMode={atMost ? "numeric" : "decimal"}
+      />
+      {metric.value === "total" && (
+        <TextField
+          label={t("goals.shotCount")}
+          {...shotCount}
+          inputMode="numeric"
+          selectTextOnFocus
+        />
+      )}
+      <DateTimeField mode="date" label={t("goals.deadline")} {...useField(control, "deadline")} />
+      <Choice
+        label={t("common.discipline")}
+        options={disciplines}
+        value={discipline.value}
+        onChange={(next) => {
+          discipline.onChange(next);
+          setValue(
+            "decimal",
+            next === defaultValues.discipline ? defaultValues.decimal : next === "rifle",
+          );
+        }}
+      />
+      <Choice label={t("common.scoring")} {...useField(control, "decimal")} options={scorings} />
+      <AppText>{t("goals.hint", { from: format.day(defaultValues.from) })}</AppText>
+    </Screen>
+  );
+};

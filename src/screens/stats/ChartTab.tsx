@@ -1,0 +1,40 @@
+import { type ComponentType, type ReactElement, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { Choice, EmptyLine } from "../../components";
+import { scoringName } from "../../i18n/scoringName";
+import { useSessionSummaries } from "../../hooks";
+import type { Scoring } from "../../rules/scoring";
+import { scoredAlike, scoringsIn } from "../../rules/stats/scorings";
+import type { ChartProps } from "./useShots";
+
+type Props = {
+  Chart: ComponentType<ChartProps>;
+  chosen: Scoring | undefined;
+  onChoose(scoring: Scoring): void;
+};
+
+/** A chart of one discipline and scoring mode: the latest session's, until another is chosen. */
+export const ChartTab = ({ Chart, chosen, onChoose }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const all = useSessionSummaries();
+  const scorings = scoringsIn(all);
+  const [wanted] = [chosen, all[0]].flatMap((like) =>
+    scorings.filter((scoring) => like && scoredAlike(scoring, like)),
+  );
+  const sessions = useMemo(
+    () => all.filter((session) => wanted && scoredAlike(session, wanted)),
+    [all, wanted],
+  );
+  if (!wanted) return <EmptyLine message={t("common.noSessions")} />;
+  return (
+    <>
+      <Choice
+        label={t("common.discipline")}
+        value={wanted}
+        onChange={onChoose}
+        options={scorings.map((value) => ({ value, label: scoringName(t, value) }))}
+      />
+      <Chart sessions={sessions} />
+    </>
+  );
+};
