@@ -1,3 +1,70 @@
+import type { SelectQueryBuilder } from "kysely";
+import { calls } from "../../src/validation/contract";
+import { takeTurn } from "../bookings/takeTurn";
+import { fetchPage } from "../db/fetchPage";
+import type { Tables } from "../db/tables";
 import type { Resource } from "../http/route";
+import { findGun } from "./findGun";
 
-export const guns: Resource = () => {};
+export const guns: Resource = ({ route, db, now }) => {
+  const gunsOf = (clubId: string): SelectQueryBuilder<Tables, "guns", Tables["guns"]> =>
+    db
+      .selectFrom("guns")
+      .selectAll()
+      .where("clubId", "=", clubId)
+      .orderBy((row) => row("status", "=", "retired"))
+      .orderBy("label")
+      .orderBy("id");
+
+  route(calls.listGuns, ({ caller, query }) => fetchPage(gunsOf(caller.clubId), query.offset));
+
+  route(calls.listBookableGuns, ({ caller, query }) =>
+    fetchPage(gunsOf(caller.clubId).where("status", "=", "ok"), query.offset),
+  );
+
+  route(calls.getGun, ({ caller, params }) => findGun(db, caller.clubId, params.id));
+
+  route(calls.saveGun, ({ caller, params: { id }, body }) =>
+    takeTurn(db, caller, async (transaction, club) => {
+      await transaction
+        .insertInto("guns")
+        .values({ ...body, id, clubId: club.id })
+        .onConflict((conflict) =>
+          conflict.column("id").doUpdateSet(body).where("guns.clubId", "=", club.id),
+        )
+        .execute();
+      return findGun(transaction, club.id, id);
+    }),
+  );
+
+  route(calls.listMaintenance, async ({ caller, params, query }) => {
+    const gun = await findGun(db, caller.clubId, params.id);
+    return fetchPage(
+      db
+        .selectFrom("maintenanceLogs as log")
+        .leftJoin("users", "users.id", "log.byUserId")
+        .selectAll("log")
+        .select("users.name as byName")
+        .where("gunId", "=", gun.id)
+        .orderBy("log.date", "desc")
+        .orderBy("log.createdAt", "desc")
+        .orderBy("log.id"),
+      query.offset,
+    );
+  });
+
+  route(calls.logMaintenance, async ({ caller, params, body }) => {
+    const gun = await findGun(db, caller.clubId, params.id);
+    await db
+      .insertInto("maintenanceLogs")
+      .values({ ...body, gunId: gun.id, byUserId: caller.userId, createdAt: now() })
+      .onConflict((conflict) =>
+        conflict
+          .column("id")
+          .doUpdateSet({ date: body.date, work: body.work })
+          .where("maintenanceLogs.byUserId", "=", caller.userId),
+      )
+      .execute();
+    return {};
+  });
+};

@@ -1,1 +1,13 @@
-export {};
+export * from "./competition-details/CompetitionDetails";
+export * from "./competition-form/CompetitionForm";
+export * from "./competitions/Competitions";
+export * from "./day-board/DayBoard";
+export * from "./entrants/Entrants";
+export * from "./fee-details/FeeDetails";
+export * from "./fee-form/FeeForm";
+export * from "./fees/Fees";
+export * from "./gun-details/GunDetails";
+export * from "./gun-form/GunForm";
+export * from "./guns/Guns";
+export * from "./live-scoreboard/LiveScoreboard";
+export * from "./timetable/Timetable";

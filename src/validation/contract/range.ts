@@ -1,5 +1,15 @@
-import type { Call } from "./call";
+import { bookingCalls, bookingRefusals } from "./bookings";
+import { competitionCalls, competitionRefusals } from "./competitions";
+import { feeCalls, feeRefusals } from "./fees";
+import { gunCalls } from "./guns";
+import { timetableCalls } from "./timetable";
 
-export const rangeCalls = {} as const satisfies Record<string, Call>;
+export const rangeCalls = {
+  ...timetableCalls,
+  ...bookingCalls,
+  ...gunCalls,
+  ...feeCalls,
+  ...competitionCalls,
+};
 
-export const rangeRefusals = {} as const;
+export const rangeRefusals = { ...bookingRefusals, ...feeRefusals, ...competitionRefusals };

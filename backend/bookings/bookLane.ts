@@ -1,0 +1,80 @@
+import { randomUUID } from "node:crypto";
+import { bookingFault, bookingReminderAt, weeklySlots } from "../../src/rules/range/booking";
+import type { Span } from "../../src/rules/range/clubTime";
+import type { Booking, BookingRequest } from "../../src/validation/contract/bookings";
+import type { Db } from "../db/tables";
+import type { ClubRow } from "../db/tables/clubs";
+import { findGun } from "../guns/findGun";
+import { Refusal } from "../http/refusal";
+import { putReminder } from "../sync/reminders";
+import { bookingsOf, heldDuring } from "./queries";
+import { loadTimetable } from "./timetable";
+
+type Order = { club: ClubRow; userId: string; request: BookingRequest; now: number };
+
+const madeBy = (db: Db, { club, userId, request }: Order): Promise<Booking[]> =>
+  bookingsOf(db, club.id)
+    .where("userId", "=", userId)
+    .where((row) => row.or({ id: request.id, recurrenceId: request.id }))
+    .orderBy("start")
+    .execute();
+
+const refuseFaults = async (
+  transaction: Db,
+  { club, request, now }: Order,
+  slots: readonly Span[],
+): Promise<void> => {
+  const { lane, gunId } = request;
+  if (lane > club.lanes) throw new Refusal("noSuchLane", { lanes: club.lanes });
+  if (gunId !== null && (await findGun(transaction, club.id, gunId)).status !== "ok")
+    throw new Refusal("gunUnavailable");
+
+  const start = Math.min(...slots.map((slot) => slot.start));
+  const end = Math.max(...slots.map((slot) => slot.end));
+  const held = await transaction
+    .selectFrom("bookings")
+    .select(["lane", "gunId", "start", "end"])
+    .where("clubId", "=", club.id)
+    .where(heldDuring({ start, end }))
+    .where((row) => row.or(gunId === null ? { lane } : { lane, gunId }))
+    .execute();
+  const timetable = await loadTimetable(transaction, club.id);
+  const fault = bookingFault(request, { zone: club.timezone, timetable, held, now });
+  if (fault) throw new Refusal(fault.code, { dates: fault.dates });
+};
+
+/** Books the whole series or none of it. A repeated request gets what the first one made. */
+export const bookLane = async (transaction: Db, order: Order): Promise<Booking[]> => {
+  const earlier = await madeBy(transaction, order);
+  if (earlier.length > 0) return earlier;
+
+  const { club, userId, request, now } = order;
+  const slots = weeklySlots(club.timezone, request);
+  await refuseFaults(transaction, order, slots);
+
+  const rows = slots.map(({ start, end }, week) => ({
+    id: week === 0 ? request.id : randomUUID(),
+    clubId: club.id,
+    userId,
+    lane: request.lane,
+    start,
+    end,
+    gunId: request.gunId,
+    recurrenceId: slots.length > 1 ? request.id : null,
+    status: "booked" as const,
+  }));
+  const inserted = await transaction
+    .insertInto("bookings")
+    .values(rows)
+    .onConflict((conflict) => conflict.column("id").doNothing())
+    .returning("id")
+    .execute();
+  if (inserted.length < rows.length) throw new Refusal("invalid", {}, "This id is in use");
+
+  for (const { id, start } of rows) {
+    const fireAt = bookingReminderAt(start, now);
+    if (fireAt !== undefined)
+      await putReminder(transaction, { id, userId, fireAt, kind: "booking", sent: false }, now);
+  }
+  return madeBy(transaction, order);
+};

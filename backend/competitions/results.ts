@@ -1,0 +1,61 @@
+import type { Competition, Entry, EntryOrder } from "../../src/validation/contract/competitions";
+import type { Page } from "../../src/validation/contract/wire";
+import { fetchPage } from "../db/fetchPage";
+import type { Db } from "../db/tables";
+import { found, Refusal } from "../http/refusal";
+import { moveTo } from "./queries";
+
+/** Equal totals share a rank, and an entrant with no total has none. */
+export const listEntries = async (
+  db: Db,
+  { id }: Competition,
+  { order, offset }: { order: EntryOrder; offset?: number },
+): Promise<Page<Entry>> => {
+  const { items, next } = await fetchPage(
+    db
+      .selectFrom("entries")
+      .leftJoin("users", "users.id", "entries.userId")
+      .selectAll("entries")
+      .select(({ fn }) => [
+        "users.name as userName",
+        fn
+          .agg<number>("rank")
+          .over((over) => over.orderBy("total", (by) => by.desc().nullsLast()))
+          .as("rank"),
+      ])
+      .where("competitionId", "=", id)
+      .orderBy(order)
+      .orderBy("startTime")
+      .orderBy("lane")
+      .orderBy("userName")
+      .orderBy("entries.id"),
+    offset,
+  );
+  return {
+    items: items.map((entry) => (entry.total === null ? { ...entry, rank: null } : entry)),
+    next,
+  };
+};
+
+export const saveTotal = async (
+  transaction: Db,
+  competition: Competition,
+  { id, total }: Pick<Entry, "id" | "total">,
+): Promise<void> => {
+  if (competition.status === "draft") throw new Refusal("notSeeded");
+  if (competition.status === "closed") throw new Refusal("competitionClosed");
+  found(
+    await transaction
+      .updateTable("entries")
+      .set({ total })
+      .where((row) => row.and({ id, competitionId: competition.id }))
+      .returning("id")
+      .executeTakeFirst(),
+  );
+  if (total !== null) await moveTo(transaction, competition, "live");
+};
+
+export const close = (transaction: Db, competition: Competition): Promise<Competition> => {
+  if (competition.status === "draft") throw new Refusal("notSeeded");
+  return moveTo(transaction, competition, "closed");
+};

@@ -1,0 +1,103 @@
+import type { SelectQueryBuilder } from "kysely";
+import { wallTimeAt } from "../../src/rules/range/clubTime";
+import { awaitsPayment, feeReference, feeReminderAt, feeStatus } from "../../src/rules/range/fees";
+import type { Fee, FeeInput } from "../../src/validation/contract/fees";
+import type { Page } from "../../src/validation/contract/wire";
+import { isInClub } from "../bookings/takeTurn";
+import { fetchPage } from "../db/fetchPage";
+import type { Db, Tables } from "../db/tables";
+import type { ClubRow } from "../db/tables/clubs";
+import { found, Refusal } from "../http/refusal";
+import { dropReminders, putReminder } from "../sync/reminders";
+
+type Row = Tables["fees"] & Pick<Fee, "userName">;
+type Payment = Partial<Pick<Row, "paymentRef" | "reportedAt" | "paidAt">>;
+
+/** A club's fees. With a `userId`, a method sees only that member's. */
+export type Ledger = {
+  list(offset: number | undefined, userId?: string): Promise<Page<Fee>>;
+  find(id: string, userId?: string): Promise<Fee>;
+  save(id: string, input: FeeInput): Promise<Fee>;
+  recordPayment(id: string, payment: Payment): Promise<Fee>;
+  remove(id: string): Promise<void>;
+};
+
+export const openLedger = (db: Db, club: ClubRow, now: number): Ledger => {
+  const today = wallTimeAt(club.timezone, now).date;
+
+  const feeOf = (row: Row): Fee => ({
+    ...row,
+    currency: "EUR",
+    status: feeStatus(row, today),
+    reference: feeReference(row.id),
+  });
+
+  const rowsOf = (userId?: string): SelectQueryBuilder<Tables, "fees", Row> =>
+    db
+      .selectFrom("fees")
+      .selectAll()
+      .select(({ selectFrom }) =>
+        selectFrom("users").whereRef("users.id", "=", "fees.userId").select("name").as("userName"),
+      )
+      .where((row) => row.and({ clubId: club.id, userId }));
+
+  const find: Ledger["find"] = async (id, userId) =>
+    feeOf(found(await rowsOf(userId).where("id", "=", id).executeTakeFirst()));
+
+  /** A fee has a reminder for as long as a current member has yet to pay it. */
+  const withReminder = async (id: string): Promise<Fee> => {
+    const fee = await find(id);
+    const { userId, dueDate } = fee;
+    await dropReminders(db, [id], now);
+    if (userId && awaitsPayment(fee) && (await isInClub(db, club.id, userId))) {
+      const fireAt = feeReminderAt(club.timezone, dueDate);
+      await putReminder(db, { id, userId, fireAt, kind: "fee", sent: false }, now);
+    }
+    return fee;
+  };
+
+  return {
+    find,
+
+    list: async (offset, userId) => {
+      const { items, next } = await fetchPage(
+        rowsOf(userId)
+          .orderBy("paidAt", (order) => order.desc().nullsFirst())
+          .orderBy("reportedAt", (order) => order.asc().nullsLast())
+          .orderBy("dueDate")
+          .orderBy("userName")
+          .orderBy("id"),
+        offset,
+      );
+      return { items: items.map(feeOf), next };
+    },
+
+    save: async (id, input) => {
+      const held = await rowsOf().where("id", "=", id).executeTakeFirst();
+      if (held?.paidAt) throw new Refusal("feePaid");
+      const sameMember = held?.userId === input.userId;
+      if (!sameMember && !(await isInClub(db, club.id, input.userId)))
+        throw new Refusal("notInClub");
+      const change = sameMember ? input : { ...input, reportedAt: null, paymentRef: null };
+      await db
+        .insertInto("fees")
+        .values({ ...input, id, clubId: club.id })
+        .onConflict((conflict) =>
+          conflict.column("id").doUpdateSet(change).where("fees.clubId", "=", club.id),
+        )
+        .execute();
+      return sameMember && held.dueDate === input.dueDate ? find(id) : withReminder(id);
+    },
+
+    recordPayment: async (id, payment) => {
+      await db.updateTable("fees").set(payment).where("id", "=", id).execute();
+      return withReminder(id);
+    },
+
+    remove: async (id) => {
+      if ((await find(id)).status === "paid") throw new Refusal("feePaid");
+      await dropReminders(db, [id], now);
+      await db.deleteFrom("fees").where("id", "=", id).execute();
+    },
+  };
+};

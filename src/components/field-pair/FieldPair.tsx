@@ -1,0 +1,12 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+type Props = { children: [ReactElement, ReactElement] };
+
+/** Two short fields side by side, the first a little wider. */
+export const FieldPair = ({ children: [first, second] }: Props): ReactElement => (
+  <View className="flex-row items-start gap-4">
+    <View className="min-w-0 flex-[5]">{first}</View>
+    <View className="min-w-0 flex-[4]">{second}</View>
+  </View>
+);

@@ -1,0 +1,68 @@
+import type { BookingRequest } from "../../validation/contract/bookings";
+import type { Timetable } from "../../validation/contract/timetable";
+import { daysAfter, instantAt, isSkipped, MINUTE, type Span, spanOn, weekdayOf } from "./clubTime";
+
+const REMINDER_LEAD = 60 * MINUTE;
+
+type Slot = Span & { date: string };
+type Held = Span & { lane: number; gunId: string | null };
+type Wish = Omit<BookingRequest, "id">;
+
+export type BookingFault = {
+  code: "bookingOver" | "timeSkipped" | "rangeClosed" | "laneTaken" | "gunTaken";
+  dates: string[];
+};
+
+/** Each week is placed by the club's clock, so 18:00 stays 18:00 across daylight saving. */
+export const weeklySlots = (zone: string, { date, time, minutes, weeks }: Wish): Slot[] =>
+  Array.from({ length: weeks }, (_, week) => {
+    const day = daysAfter(date, 7 * week);
+    const start = instantAt(zone, { date: day, time });
+    return { date: day, start, end: start + minutes * MINUTE };
+  });
+
+const openSpans = (zone: string, { hours, closedDates }: Timetable, date: string): Span[] => {
+  if (closedDates.includes(date)) return [];
+  if (hours.length === 0) return [spanOn(zone, date)];
+  return hours
+    .filter(({ weekday }) => weekday === weekdayOf(date))
+    .map(({ opens, closes }) => spanOn(zone, date, opens, closes));
+};
+
+/** Opening times that touch count as one, also across midnight. */
+const isOpen = (zone: string, timetable: Timetable, slot: Slot): boolean =>
+  [slot.date, daysAfter(slot.date, 1)]
+    .flatMap((date) => openSpans(zone, timetable, date))
+    .sort((a, b) => a.start - b.start)
+    .reduce(
+      (until, open) => (open.start <= until ? Math.max(until, open.end) : until),
+      slot.start,
+    ) >= slot.end;
+
+type Range = { zone: string; timetable: Timetable; held: readonly Held[]; now: number };
+
+/** The first reason to refuse a booking, with every date of its series that the reason touches. */
+export const bookingFault = (
+  wish: Wish,
+  { zone, timetable, held, now }: Range,
+): BookingFault | undefined => {
+  const during = (slot: Slot): Held[] =>
+    held.filter(({ start, end }) => start < slot.end && slot.start < end);
+  const checks: [BookingFault["code"], (slot: Slot) => boolean][] = [
+    ["bookingOver", ({ end }) => end <= now],
+    ["timeSkipped", ({ date }) => isSkipped(zone, { date, time: wish.time })],
+    ["rangeClosed", (slot) => !isOpen(zone, timetable, slot)],
+    ["laneTaken", (slot) => during(slot).some(({ lane }) => lane === wish.lane)],
+    ["gunTaken", (slot) => during(slot).some(({ gunId }) => gunId && gunId === wish.gunId)],
+  ];
+  const slots = weeklySlots(zone, wish);
+  for (const [code, fails] of checks) {
+    const dates = slots.filter(fails).map(({ date }) => date);
+    if (dates.length > 0) return { code, dates };
+  }
+  return undefined;
+};
+
+/** A booking made less than an hour ahead needs no reminder. */
+export const bookingReminderAt = (start: number, now: number): number | undefined =>
+  start - REMINDER_LEAD > now ? start - REMINDER_LEAD : undefined;

@@ -1,0 +1,113 @@
+import { lightFormat } from "date-fns/lightFormat";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, DateTimeField, Notice, SelectField } from "../../components";
+import { FieldPair } from "../../components/field-pair/FieldPair";
+import { FormSheet } from "../../components/form-sheet/FormSheet";
+import { useField, useRemoteList, useWorkspace } from "../../hooks";
+import { useClubWords } from "../../hooks/useClubWords";
+import { useLaneOptions } from "../../hooks/useLaneOptions";
+import { useServerForm } from "../../hooks/useServerForm";
+import { useFormat } from "../../i18n/format";
+import { MINUTE } from "../../rules/range/clubTime";
+import { ApiError } from "../../services/api/failure";
+import { LIMITS } from "../../validation/basics";
+import { bookingInputSchema } from "../../validation/contract/bookings";
+
+type Props = { onClose(): void };
+
+const LENGTHS = [30, 60, 90, 120, 180, 240];
+
+const refusedDates = (error: Error | null): string[] => {
+  const dates =
+    error instanceof ApiError && error.failure.kind === "refused" && error.failure.details.dates;
+  return Array.isArray(dates) ? dates : [];
+};
+
+export const BookingForm = ({ onClose }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { api, sync, now, newId } = useWorkspace();
+  const { zoneNote } = useClubWords();
+  const [nextHour] = useState(() => now() + 60 * MINUTE);
+  // Sending the same booking again repeats its id, so that it cannot clash with itself.
+  const [ids] = useState(() => new Map<string, string>());
+  const guns = useRemoteList(["bookableGuns"], (api, offset) =>
+    api.listBookableGuns({ query: { offset } }),
+  );
+  const { control, submission, failure } = useServerForm({
+    schema: bookingInputSchema,
+    values: {
+      lane: 1,
+      date: lightFormat(nextHour, "yyyy-MM-dd"),
+      time: lightFormat(nextHour, "HH:00"),
+      minutes: 60,
+      gunId: null,
+      weeks: 1,
+    },
+    send: (booking) => {
+      const id = ids.get(JSON.stringify(booking)) ?? newId();
+      ids.set(JSON.stringify(booking), id);
+      return api.bookLane({ body: { ...booking, id } });
+    },
+    onSaved: () => {
+      onClose();
+      void sync.run();
+    },
+  });
+  const dates = refusedDates(failure).map(format.day).join(", ");
+  const refusal = dates
+    ? `${submission.error}\n${t("bookings.refusedDates", { dates })}`
+    : undefined;
+
+  return (
+    <FormSheet
+      {...submission}
+      error={refusal ?? submission.error ?? guns.error}
+      title={t("bookings.book")}
+      submitLabel={t("bookings.submit")}
+      onClose={onClose}
+    >
+      <Notice tone="caution" message={zoneNote} />
+      <FieldPair>
+        <DateTimeField mode="date" label={t("common.date")} {...useField(control, "date")} />
+        <DateTimeField mode="time" label={t("common.time")} {...useField(control, "time")} />
+      </FieldPair>
+      <FieldPair>
+        <SelectField
+          label={t("range.lane")}
+          {...useField(control, "lane")}
+          options={useLaneOptions()}
+        />
+        <SelectField
+          label={t("bookings.length")}
+          {...useField(control, "minutes")}
+          options={LENGTHS.map((minutes) => ({
+            value: minutes,
+            label: t("bookings.minutes", { minutes }),
+          }))}
+        />
+      </FieldPair>
+      <SelectField
+        label={t("bookings.gun")}
+        {...useField(control, "gunId")}
+        options={[
+          { value: null, label: t("common.none") },
+          ...(guns.data ?? []).map(({ id, label, kind }) => ({
+            value: id,
+            label: `${label} (${t(`discipline.${kind}`)})`,
+          })),
+        ]}
+      />
+      {guns.more && <Button label={t("common.more")} onPress={guns.more} />}
+      <SelectField
+        label={t("bookings.repeat")}
+        {...useField(control, "weeks")}
+        options={Array.from({ length: LIMITS.weeklyRepeats }, (_, index) => ({
+          value: index + 1,
+          label: index === 0 ? t("common.none") : t("bookings.weeks", { count: index + 1 }),
+        }))}
+      />
+    </FormSheet>
+  );
+};

@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Loaded, Notice, Screen } from "../../components";
+import { FactList } from "../../components/fact-list/FactList";
+import { useProfile, useRemote } from "../../hooks";
+import { useClubWords } from "../../hooks/useClubWords";
+import { useFormat } from "../../i18n/format";
+import { awaitsConfirmation, awaitsPayment } from "../../rules/range/fees";
+import type { ScreenProps } from "../../types/routes";
+import { AdminActions } from "./AdminActions";
+import { HowToPay } from "./HowToPay";
+
+export const FeeDetails = ({ route }: ScreenProps<"FeeDetails">): ReactElement => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { memberName } = useClubWords();
+  const { id: myId, role } = useProfile();
+  const { feeId } = route.params;
+  const remote = useRemote(["fee", feeId], (api) => api.getFee({ params: { id: feeId } }));
+  const foot = role === "admin" && remote.data && <AdminActions fee={remote.data} />;
+  return (
+    <Screen title={t("fees.one")} foot={foot}>
+      <Loaded remote={remote}>
+        {(fee) => (
+          <>
+            <FactList
+              facts={[
+                { label: t("range.member"), value: memberName(fee.userName) },
+                { label: t("fees.amount"), value: format.money(fee.amountCents) },
+                { label: t("fees.dueDate"), value: format.day(fee.dueDate) },
+                {
+                  label: t("range.status"),
+                  value: t(`fees.status.${fee.status}`),
+                  tone: fee.status === "overdue" ? "caution" : "normal",
+                },
+                fee.paidAt !== null && { label: t("fees.paidOn"), value: format.day(fee.paidAt) },
+                fee.paymentRef === null
+                  ? { label: t("fees.reference"), value: fee.reference }
+                  : { label: t("fees.paymentRef"), value: fee.paymentRef },
+              ]}
+            />
+            {awaitsConfirmation(fee) && <Notice tone="caution" message={t("fees.reported")} />}
+            {awaitsPayment(fee) && fee.userId === myId && <HowToPay fee={fee} />}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+};

@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Fact, TextField } from "../../components";
+import { FormSheet } from "../../components/form-sheet/FormSheet";
+import { useField, useWorkspace } from "../../hooks";
+import { useClubWords } from "../../hooks/useClubWords";
+import { useServerForm } from "../../hooks/useServerForm";
+import { useFormat } from "../../i18n/format";
+import type { Entry } from "../../validation/contract/competitions";
+import { totalFormSchema } from "../../validation/rangeForms";
+
+type Props = { entry: Entry; onClose(): void };
+
+export const TotalForm = ({ entry, onClose }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { api } = useWorkspace();
+  const params = { id: entry.competitionId, entryId: entry.id };
+  const { control, submission } = useServerForm({
+    schema: totalFormSchema,
+    values: { total: entry.total === null ? "" : format.score(entry.total, true) },
+    send: (body) => api.saveEntryTotal({ params, body }),
+    onSaved: onClose,
+  });
+  return (
+    <FormSheet {...submission} title={t("competitions.result")} onClose={onClose}>
+      <Fact label={t("range.member")} value={useClubWords().memberName(entry.userName)} />
+      <TextField
+        label={t("competitions.total")}
+        {...useField(control, "total")}
+        inputMode="decimal"
+        selectTextOnFocus
+        onSubmitEditing={submission.submit}
+      />
+    </FormSheet>
+  );
+};

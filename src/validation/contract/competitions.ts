@@ -1,0 +1,138 @@
+import { z } from "zod";
+import { disciplineSchema, idSchema, nameSchema } from "../basics";
+import { clubDateSchema, clubTimeSchema, laneSchema, memberNameSchema } from "../rangeBasics";
+import type { Call } from "./call";
+import { emptyReply, idParams, pageOf, pageQuery, wireInstant, wireTenths } from "./wire";
+
+export const competitionInputSchema = z.object({
+  name: nameSchema,
+  date: clubDateSchema,
+  firstStart: clubTimeSchema,
+  discipline: disciplineSchema,
+  relaySize: laneSchema,
+});
+
+const competitionSchema = competitionInputSchema.extend({
+  id: idSchema,
+  clubId: idSchema,
+  status: z.enum(["draft", "seeded", "live", "closed"]),
+  entrants: z.int(),
+});
+
+const entrySchema = z.object({
+  id: idSchema,
+  competitionId: idSchema,
+  userId: idSchema.nullable(),
+  userName: memberNameSchema,
+  relay: z.int().nullable(),
+  lane: z.int().nullable(),
+  startTime: wireInstant.nullable(),
+  total: wireTenths.nullable(),
+  rank: z.int().nullable(),
+});
+
+const entryOrderSchema = z.enum(["relay", "rank"]);
+const entrantParams = idParams.extend({ userId: idSchema });
+
+export type CompetitionInput = z.output<typeof competitionInputSchema>;
+export type Competition = z.output<typeof competitionSchema>;
+export type Entry = z.output<typeof entrySchema>;
+export type EntryOrder = z.output<typeof entryOrderSchema>;
+
+export const competitionCalls = {
+  listCompetitions: {
+    method: "GET",
+    path: "/competitions",
+    summary: "List the club's competitions, latest first",
+    access: "member",
+    query: pageQuery,
+    response: pageOf(competitionSchema),
+  },
+  getCompetition: {
+    method: "GET",
+    path: "/competitions/:id",
+    summary: "Read a competition",
+    access: "member",
+    params: idParams,
+    response: competitionSchema,
+  },
+  saveCompetition: {
+    method: "PUT",
+    path: "/competitions/:id",
+    summary: "Create a competition, or change a draft",
+    access: "admin",
+    params: idParams,
+    body: competitionInputSchema,
+    response: competitionSchema,
+  },
+  deleteCompetition: {
+    method: "DELETE",
+    path: "/competitions/:id",
+    summary: "Delete a competition that has no results yet",
+    access: "admin",
+    params: idParams,
+    response: emptyReply,
+  },
+  listCandidates: {
+    method: "GET",
+    path: "/competitions/:id/entrants",
+    summary: "List the club's members, each with whether they are registered",
+    access: "admin",
+    params: idParams,
+    query: pageQuery,
+    response: pageOf(z.object({ userId: idSchema, name: z.string(), registered: z.boolean() })),
+  },
+  registerEntrant: {
+    method: "PUT",
+    path: "/competitions/:id/entrants/:userId",
+    summary: "Register a member for a draft competition, or withdraw them",
+    access: "admin",
+    params: entrantParams,
+    body: z.object({ registered: z.boolean() }),
+    response: emptyReply,
+  },
+  seedCompetition: {
+    method: "POST",
+    path: "/competitions/:id/seed",
+    summary: "Give every entrant of a draft a relay, a lane and a start time",
+    access: "admin",
+    params: idParams,
+    response: competitionSchema,
+  },
+  listEntries: {
+    method: "GET",
+    path: "/competitions/:id/entries",
+    summary: "Read the scoreboard, by rank or by relay and lane",
+    access: "member",
+    params: idParams,
+    query: pageQuery.extend({ order: entryOrderSchema.default("rank") }),
+    response: pageOf(entrySchema),
+  },
+  saveEntryTotal: {
+    method: "PUT",
+    path: "/competitions/:id/entries/:entryId",
+    summary: "Set or clear an entrant's total",
+    access: "coach",
+    params: idParams.extend({ entryId: idSchema }),
+    body: z.object({ total: wireTenths.nullable() }),
+    response: emptyReply,
+  },
+  closeCompetition: {
+    method: "POST",
+    path: "/competitions/:id/close",
+    summary: "Make the results final",
+    access: "admin",
+    params: idParams,
+    response: competitionSchema,
+  },
+} as const satisfies Record<string, Call>;
+
+export const competitionRefusals = {
+  notDraft: 409,
+  notSeeded: 409,
+  competitionClosed: 409,
+  hasResults: 409,
+  noEntrants: 409,
+  tooManyEntrants: 409,
+  relayTooLarge: 409,
+} as const;

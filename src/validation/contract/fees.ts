@@ -1,0 +1,109 @@
+import { z } from "zod";
+import { idSchema, longTextSchema, nameSchema } from "../basics";
+import { clubDateSchema, memberNameSchema, RANGE_LIMITS } from "../rangeBasics";
+import type { Call } from "./call";
+import { emptyReply, idParams, pageOf, pageQuery, wireInstant } from "./wire";
+
+const feeInputSchema = z.object({
+  userId: idSchema,
+  amountCents: z.int().min(1).max(RANGE_LIMITS.feeCents),
+  dueDate: clubDateSchema,
+});
+
+const feeSchema = feeInputSchema.extend({
+  id: idSchema,
+  clubId: idSchema,
+  userId: idSchema.nullable(),
+  userName: memberNameSchema,
+  currency: z.literal("EUR"),
+  status: z.enum(["due", "paid", "overdue"]),
+  /** What the member quotes with the payment. */
+  reference: z.string(),
+  /** What the payment was reported or confirmed under. */
+  paymentRef: z.string().nullable(),
+  reportedAt: wireInstant.nullable(),
+  paidAt: wireInstant.nullable(),
+});
+
+export const feeInstructionsSchema = z.object({ text: longTextSchema.trim() });
+
+export type FeeInput = z.output<typeof feeInputSchema>;
+export type Fee = z.output<typeof feeSchema>;
+
+export const feeCalls = {
+  listFees: {
+    method: "GET",
+    path: "/fees",
+    summary: "List one's own fees, unpaid ones first",
+    access: "member",
+    query: pageQuery,
+    response: pageOf(feeSchema),
+  },
+  listClubFees: {
+    method: "GET",
+    path: "/fees/club",
+    summary: "List every member's fees, those that wait for confirmation first",
+    access: "admin",
+    query: pageQuery,
+    response: pageOf(feeSchema),
+  },
+  getFeeInstructions: {
+    method: "GET",
+    path: "/fees/instructions",
+    summary: "Read how the club wants to be paid",
+    access: "member",
+    response: feeInstructionsSchema,
+  },
+  saveFeeInstructions: {
+    method: "PUT",
+    path: "/fees/instructions",
+    summary: "Set how the club wants to be paid",
+    access: "admin",
+    body: feeInstructionsSchema,
+    response: emptyReply,
+  },
+  getFee: {
+    method: "GET",
+    path: "/fees/:id",
+    summary: "Read one's own fee; an admin can read anyone's",
+    access: "member",
+    params: idParams,
+    response: feeSchema,
+  },
+  saveFee: {
+    method: "PUT",
+    path: "/fees/:id",
+    summary: "Add a fee, or change an unpaid one",
+    access: "admin",
+    params: idParams,
+    body: feeInputSchema,
+    response: feeSchema,
+  },
+  deleteFee: {
+    method: "DELETE",
+    path: "/fees/:id",
+    summary: "Delete an unpaid fee",
+    access: "admin",
+    params: idParams,
+    response: emptyReply,
+  },
+  reportFeePaid: {
+    method: "POST",
+    path: "/fees/:id/report",
+    summary: "Report one's own fee as paid, for an admin to confirm",
+    access: "member",
+    params: idParams,
+    response: feeSchema,
+  },
+  markFee: {
+    method: "PUT",
+    path: "/fees/:id/payment",
+    summary: "Mark a fee paid or unpaid",
+    access: "admin",
+    params: idParams,
+    body: z.object({ paid: z.boolean(), paymentRef: nameSchema.optional() }),
+    response: feeSchema,
+  },
+} as const satisfies Record<string, Call>;
+
+export const feeRefusals = { feePaid: 409, notInClub: 409 } as const;

@@ -1,0 +1,37 @@
+import { z } from "zod";
+import { clubDateSchema, clubTimeSchema, RANGE_LIMITS } from "../rangeBasics";
+import type { Call } from "./call";
+
+/** `weekday` is 1 for Monday to 7 for Sunday. Closing at 00:00 is closing at the end of the day. */
+export const openingSchema = z
+  .object({ weekday: z.int().min(1).max(7), opens: clubTimeSchema, closes: clubTimeSchema })
+  .refine(({ opens, closes }) => closes > opens || closes === "00:00", {
+    path: ["closes"],
+    error: "closesFirst",
+  });
+
+const timetableSchema = z.object({
+  hours: z.array(openingSchema).max(RANGE_LIMITS.openingTimes),
+  closedDates: z.array(clubDateSchema).max(RANGE_LIMITS.closedDates),
+});
+
+export type Opening = z.output<typeof openingSchema>;
+export type Timetable = z.output<typeof timetableSchema>;
+
+export const timetableCalls = {
+  getTimetable: {
+    method: "GET",
+    path: "/timetable",
+    summary: "Read the weekly open hours and the closed dates",
+    access: "member",
+    response: timetableSchema,
+  },
+  saveTimetable: {
+    method: "PUT",
+    path: "/timetable",
+    summary: "Replace the weekly open hours and the closed dates",
+    access: "admin",
+    body: timetableSchema,
+    response: timetableSchema,
+  },
+} as const satisfies Record<string, Call>;
