@@ -1,11 +1,4 @@
-import { spawnSync } from "node:child_process";
+import { runNode } from "./root.mjs";
 
-const { status } = spawnSync(
-  process.execPath,
-  ["node_modules/expo/bin/cli", ...process.argv.slice(2)],
-  {
-    stdio: "inherit",
-    env: { ...process.env, EXPO_NO_TELEMETRY: "1", EXPO_OFFLINE: "1" },
-  },
-);
-process.exit(status ?? 1);
+Object.assign(process.env, { EXPO_NO_TELEMETRY: "1", EXPO_OFFLINE: "1" });
+runNode("node_modules/expo/bin/cli", ...process.argv.slice(2));

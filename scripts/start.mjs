@@ -1,4 +1,2 @@
-await import("./install-missing.mjs");
-await import("./build-web.mjs");
-const { require } = await import("tsx/cjs/api");
-require("../backend/main.ts", import.meta.url);
+await import("./build.mjs");
+await import("../dist/shot-log.cjs");

@@ -1,0 +1,17 @@
+import { readFileSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import "./install-missing.mjs";
+import { ROOT, runNode } from "./root.mjs";
+
+const [platform, ...options] = process.argv.slice(2);
+const manifest = join(ROOT, "package.json");
+const original = readFileSync(manifest);
+
+// Prebuild moves Expo and React Native into `dependencies`, which are the server's alone.
+const restore = () => writeFileSync(manifest, original);
+process.once("exit", restore);
+runNode("scripts/expo.mjs", "prebuild", "--platform", platform, "--no-install");
+process.off("exit", restore);
+restore();
+
+runNode("scripts/expo.mjs", `run:${platform}`, ...options);
