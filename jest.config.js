@@ -31,7 +31,11 @@ module.exports = {
       roots: ["<rootDir>/src", "<rootDir>/testing"],
       testMatch: ["**/*.test.tsx", "**/src/services/device/**/*.test.ts"],
       resolver: "react-native-worklets/jest/resolver.js",
-      moduleNameMapper: { "\\.css$": "<rootDir>/testing/noStyles.js" },
+      moduleNameMapper: {
+        "\\.css$": "<rootDir>/testing/noStyles.js",
+        // The backend runs in these tests too, and needs the Node build.
+        "^yaml$": require.resolve("yaml", { paths: [require.resolve("@fastify/swagger")] }),
+      },
       transformIgnorePatterns: untransformed([...esModules, ...nativeModules]),
       setupFiles: ["react-native-gesture-handler/jestSetup"],
       setupFilesAfterEnv: ["<rootDir>/testing/setupLogic.ts", "<rootDir>/testing/setupApp.ts"],

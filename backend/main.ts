@@ -1,23 +1,51 @@
-import { mkdirSync } from "node:fs";
 import { join } from "node:path";
-import serveFiles from "@fastify/static";
-import { readConfig } from "./config";
-import { createServer } from "./createServer";
-import { openDatabase } from "./db/openDatabase";
-import { consoleMailer } from "./mail/mailer";
+import { version } from "../package.json";
+import { backUp } from "./commands/backup";
+import { describeFault } from "./commands/describeFault";
+import { grantUntil, listInvoices, markPaid, withDatabase } from "./commands/operator";
+import { openBackend, serve } from "./commands/serve";
+import { type Config, readConfig } from "./config";
 
-const serve = async (): Promise<void> => {
-  const config = readConfig(process.env);
-  mkdirSync(config.dataDir, { recursive: true, mode: 0o700 });
-  const db = await openDatabase(
-    config.databaseUrl
-      ? { url: config.databaseUrl }
-      : { file: join(config.dataDir, "shot-log.sqlite") },
-  );
-  const server = await createServer({ config, db, mailer: consoleMailer, now: () => Date.now() });
-  await server.register(serveFiles, { root: join(__dirname, "../dist/web") });
-  const address = await server.listen({ host: config.host, port: config.port });
-  console.log(`Shot Log is running at ${address}`);
+const APP_FOLDER = join(__dirname, "../dist/web");
+
+const USAGE = `Usage:
+  shot-log                          Serve the backend and the browser app
+  shot-log --demo                   Serve a sample club, and keep nothing
+  shot-log backup FILE              Copy the SQLite database to a new file
+  shot-log grant-premium EMAIL DAY  Give the paid tier through DAY (YYYY-MM-DD)
+  shot-log invoices                 List the clubs' open invoices
+  shot-log mark-paid ID             Record an invoice as paid
+  shot-log --version
+
+Settings come from the environment: HOST, PORT, DATA_DIR, DATABASE_URL, SMTP_URL,
+MAIL_FROM, TRUST_PROXY, LOG_LEVEL, LOCAL_BILLING and NODE_ENV.`;
+
+const settings = (): Config => readConfig(process.env);
+
+/** Each takes its arguments, and gives what to print. */
+const COMMANDS = new Map<string | undefined, (...words: string[]) => Promise<string> | string>([
+  [undefined, async () => serve(await openBackend(settings()), APP_FOLDER)],
+  ["backup", (file) => backUp(settings().database, file)],
+  [
+    "grant-premium",
+    (email, day) => withDatabase(settings().database, (db) => grantUntil(db, email, day)),
+  ],
+  ["invoices", () => withDatabase(settings().database, listInvoices)],
+  ["mark-paid", (id) => withDatabase(settings().database, (db) => markPaid(db, id))],
+  ["--version", () => version],
+  ["--help", () => USAGE],
+  ["-h", () => USAGE],
+]);
+
+const main = async ([name, ...words]: string[]): Promise<void> => {
+  // The database and its backups hold every user's records.
+  process.umask(0o077);
+  const command = COMMANDS.get(name);
+  if (command?.length !== words.length) throw new Error(USAGE);
+  console.log(await command(...words));
 };
 
-void serve();
+main(process.argv.slice(2)).catch((error: unknown) => {
+  console.error(describeFault(error));
+  process.exit(1);
+});

@@ -3,6 +3,7 @@ import { issueToken } from "../backend/accounts/tokens";
 import { ensureUser } from "../backend/accounts/users";
 import { readConfig } from "../backend/config";
 import { createServer } from "../backend/createServer";
+import { createMailer } from "../backend/mail/mailer";
 import { createApi } from "../src/services/api/api";
 import { createTransport } from "./standIn";
 import { openTestDatabase } from "./testDatabase";
@@ -21,11 +22,12 @@ export const startBackend = async (environment = {}) => {
   const codes = new Map<string, string>();
   const clock = { offset: 0, set: (instant: number) => (clock.offset = instant - Date.now()) };
   const now = () => Date.now() + clock.offset;
-  const mailer = {
+  const config = readConfig(environment);
+  const recorder = {
     delivery: "mail" as const,
     sendCode: async (email, code) => void codes.set(email, code),
   };
-  const backend = { config: readConfig(environment), db, mailer, now };
+  const backend = { config, db, mailer: config.smtp ? createMailer(config) : recorder, now };
   const server = await createServer(backend);
   open.push({ close: () => server.close().then(drop) });
 

@@ -2,13 +2,14 @@ import { calls } from "../../src/validation/contract";
 import type { Resource } from "../http/route";
 import { redeemCode, sendCode } from "./codes";
 import { issueToken } from "./tokens";
-import { ensureUser, loadProfile } from "./users";
+import { ensureUser, languageOf, loadProfile } from "./users";
 
 export const accounts: Resource = (backend) => {
   const { route, db, mailer, now } = backend;
 
   route(calls.requestCode, async ({ body, request }) => {
-    await sendCode(backend, { email: body.email, address: request.ip }, body.language ?? "en");
+    const language = body.language ?? (await languageOf(db, body.email));
+    await sendCode(backend, { email: body.email, address: request.ip }, language);
     return { delivery: mailer.delivery };
   });
 

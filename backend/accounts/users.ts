@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import type { Language } from "../../src/validation/basics";
 import type { Profile } from "../../src/validation/contract/accounts";
 import type { Db } from "../db/tables";
 import { found } from "../http/refusal";
@@ -22,6 +23,15 @@ export const ensureUser = async (db: Db, email: string, now: number): Promise<st
     .returning("id")
     .executeTakeFirstOrThrow();
   return id;
+};
+
+export const languageOf = async (db: Db, email: string): Promise<Language> => {
+  const user = await db
+    .selectFrom("users")
+    .select("language")
+    .where("email", "=", email)
+    .executeTakeFirst();
+  return user?.language ?? "en";
 };
 
 export const loadProfile = async (db: Db, userId: string): Promise<Profile> => {

@@ -1,19 +1,19 @@
 import Sqlite from "better-sqlite3";
-import { type Dialect, Kysely, Migrator, PostgresDialect, SqliteDialect } from "kysely";
+import { Kysely, Migrator, PostgresDialect, sql, SqliteDialect } from "kysely";
 import { Pool, TypeOverrides, types } from "pg";
 import { migrations } from "./migrations";
 import type { Db, Tables } from "./tables";
 
 export type DatabaseAddress = { file: string } | { url: string };
 
-const sqlite = (file: string): Dialect => {
+const sqlite = (file: string): Db => {
   const database = new Sqlite(file);
   for (const setting of ["journal_mode = WAL", "synchronous = FULL", "foreign_keys = ON"])
     database.pragma(setting);
-  return new SqliteDialect({ database });
+  return new Kysely<Tables>({ dialect: new SqliteDialect({ database }) });
 };
 
-const postgres = (connectionString: string): Dialect => {
+const postgres = (connectionString: string): Db => {
   // Instants and counts are far below 2^53, and SQLite gives them as numbers too.
   const parsers = new TypeOverrides();
   parsers.setTypeParser(types.builtins.INT8, Number);
@@ -23,21 +23,34 @@ const postgres = (connectionString: string): Dialect => {
   // Unheard, the same error would also end the process.
   pool.on("error", () => {});
   pool.on("connect", (client) => client.on("error", () => {}));
-  return new PostgresDialect({ pool });
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 };
 
-/** Opens the database and brings it to the latest format. */
+const migrate = async (db: Db): Promise<void> => {
+  const provider = { getMigrations: async () => migrations };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (!error) return;
+  const unknown = /previously executed migration (\S+) is missing/.exec(String(error))?.[1];
+  throw unknown
+    ? new Error(`A newer Shot Log wrote this database (format ${unknown}). Update Shot Log.`)
+    : error;
+};
+
+/** Kysely migrates under a lock and in one transaction on PostgreSQL, but not on SQLite. */
+const migrateSqlite = async (db: Db): Promise<void> => {
+  await sql`begin immediate`.execute(db);
+  await migrate(db);
+  await sql`commit`.execute(db);
+};
+
+/** Opens the database and brings it to the latest format, wholly or not at all. */
 export const openDatabase = async (address: DatabaseAddress): Promise<Db> => {
-  const db = new Kysely<Tables>({
-    dialect: "url" in address ? postgres(address.url) : sqlite(address.file),
-  });
-  const { error } = await new Migrator({
-    db,
-    provider: { getMigrations: async () => migrations },
-  }).migrateToLatest();
-  if (error) {
+  const db = "url" in address ? postgres(address.url) : sqlite(address.file);
+  try {
+    await ("url" in address ? migrate(db) : migrateSqlite(db));
+    return db;
+  } catch (error) {
     await db.destroy();
     throw error;
   }
-  return db;
 };

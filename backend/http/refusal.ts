@@ -1,11 +1,12 @@
 import type { RefusalCode, RefusalDetails } from "../../src/validation/contract";
+import { explainRefusal } from "./explain";
 
 /** Throw this to refuse a call. The app words the code; the message is for other clients. */
 export class Refusal extends Error {
   constructor(
     readonly code: RefusalCode,
     readonly details: RefusalDetails = {},
-    message: string = code,
+    message: string = explainRefusal(code, details),
   ) {
     super(message);
   }

@@ -3,6 +3,13 @@ import type { Call, CallInput, CallOutput } from "../../src/validation/contract/
 import { authorise, type Member, type User } from "../accounts/tokens";
 import type { Backend } from "../backend";
 
+declare module "fastify" {
+  interface FastifyContextConfig {
+    /** The call of the contract that a route serves. Pages have none. */
+    call?: Call;
+  }
+}
+
 type CallerOf<C extends Call> = C["access"] extends "public"
   ? null
   : C["access"] extends "user"
@@ -26,8 +33,8 @@ export const routeOn =
     server.route({
       method: call.method,
       url: call.path,
+      config: { call },
       schema: {
-        summary: call.summary,
         ...(call.params && { params: call.params }),
         ...(call.query && { querystring: call.query }),
         ...(call.body && { body: call.body }),
