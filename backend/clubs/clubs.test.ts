@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { startClub } from "../../testing/accessTable";
 import { startBackend } from "../../testing/testBackend";
 
@@ -85,4 +86,32 @@ test("the only member may leave, which closes the club", async () => {
   await expect(leaver.api.joinClub({ body: { code } })).rejects.toMatchObject(
     refused("unknownInvite", 404),
   );
+});
+
+test("a booked lane cannot be taken away until its member leaves, which cancels the booking", async () => {
+  const { backend, clubId, admin, athlete } = await startClub();
+  const start = backend.now() + 3_600_000;
+  await backend.db
+    .insertInto("bookings")
+    .values({
+      id: randomUUID(),
+      clubId,
+      userId: athlete.id,
+      lane: 9,
+      start,
+      end: start + 3_600_000,
+      status: "booked",
+    })
+    .execute();
+  await expect(admin.api.saveClub({ body: INPUT })).rejects.toMatchObject(refused("lanesInUse"));
+  await admin.api.removeMember({ params: athlete });
+  expect(await admin.api.saveClub({ body: INPUT })).toMatchObject(INPUT);
+});
+
+test.each([
+  [" america / new york", "America/New_York"],
+  ["Asia/Kolkata", "Asia/Kolkata"],
+])("the time zone %j is kept as %s", async (timezone, kept) => {
+  const { admin } = await startClub();
+  expect((await admin.api.saveClub({ body: { ...INPUT, timezone } })).timezone).toBe(kept);
 });

@@ -8,6 +8,7 @@ import type { Resource } from "../http/route";
 import { createClub, joinClub, newInviteCode } from "./enterClub";
 import { leaveClub } from "./leaveClub";
 import { members } from "./members";
+import { saveClub } from "./saveClub";
 import { scoreboard } from "./scoreboard";
 import { updateClub } from "./updateClub";
 
@@ -40,7 +41,7 @@ export const clubs: Resource = (backend) => {
   });
 
   route(calls.saveClub, async ({ caller, body }) =>
-    shownTo(caller.role, await updateClub(db, caller.clubId, body)),
+    shownTo(caller.role, await saveClub(backend, caller.clubId, body)),
   );
 
   route(calls.renewInviteCode, async ({ caller }) =>

@@ -1,4 +1,5 @@
 import { cancelling } from "../../src/rules/clubPlan";
+import { releaseMember } from "../bookings/releaseMember";
 import type { Db } from "../db/tables";
 import { currentMembers } from "./currentMembers";
 import { handOver } from "./handOver";
@@ -25,6 +26,7 @@ export const leaveClub = async (transaction: Db, userId: string, now: number): P
     .where("leftAt", "is", null)
     .returning("role")
     .executeTakeFirst();
+  await releaseMember(transaction, { clubId: club.id, userId }, now);
   if (left?.role !== "admin") return;
   const other = await currentMembers(transaction, club.id)
     .select("userId")

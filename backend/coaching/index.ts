@@ -1,3 +1,45 @@
+import { triage } from "../../src/rules/triage";
+import { calls } from "../../src/validation/contract";
+import { PAGE_SIZE } from "../../src/validation/contract/wire";
+import { fetchPage } from "../db/fetchPage";
+import { found } from "../http/refusal";
 import type { Resource } from "../http/route";
+import { loadSessions, summaryOfRow } from "../sessions/loadSessions";
+import { loadVerdicts } from "../sync/verdicts";
+import { findAthlete, findShooterOf } from "./findAthlete";
+import { loadWatched } from "./loadWatched";
+import { saveVerdict } from "./saveVerdict";
 
-export const coaching: Resource = () => {};
+export const coaching: Resource = (backend) => {
+  const { route, db, now } = backend;
+
+  route(calls.listToday, async ({ caller, query: { timezone, offset = 0 } }) => {
+    const ranked = triage(await loadWatched(db, caller.clubId), now(), timezone);
+    const end = offset + PAGE_SIZE;
+    return { items: ranked.slice(offset, end), next: end < ranked.length ? end : null };
+  });
+
+  route(calls.getAthlete, ({ caller, params }) => findAthlete(db, caller.clubId, params.id));
+
+  route(calls.listAthleteSessions, async ({ caller, params, query }) => {
+    const { userId } = await findAthlete(db, caller.clubId, params.id);
+    const { items, next } = await fetchPage(
+      db
+        .selectFrom("sessions")
+        .selectAll()
+        .where("userId", "=", userId)
+        .orderBy("startedAt", "desc")
+        .orderBy("id"),
+      query.offset,
+    );
+    return { items: items.map(summaryOfRow), next };
+  });
+
+  route(calls.reviewSession, async ({ caller, params }) => {
+    await findShooterOf(db, caller.clubId, params.id);
+    const [session] = await loadSessions(db, [params.id]);
+    return { session: found(session), verdicts: await loadVerdicts(db, [params.id], "sessionId") };
+  });
+
+  route(calls.saveVerdict, ({ caller, body }) => saveVerdict(backend, caller, body));
+};

@@ -17,21 +17,27 @@ export const inviteCodeSchema = z
   )
   .regex(new RegExp(`^[0-9A-Z]{${INVITE_LENGTH}}$`), "inviteCode");
 
-const isTimezone = (timeZone: string): boolean => {
+/** The zone's name as Intl writes it, or nothing for a zone that it does not know. */
+const knownZone = (timeZone: string): string | undefined => {
   try {
-    new Intl.DateTimeFormat("en", { timeZone });
-    return true;
+    return new Intl.DateTimeFormat("en", { timeZone }).resolvedOptions().timeZone;
   } catch {
-    return false;
+    return undefined;
   }
 };
 
 /** A named zone such as Europe/Berlin. A bare offset would not follow daylight saving. */
 export const timezoneSchema = z
   .string()
+  .max(64, { error: "timezone", abort: true })
   .trim()
-  .overwrite((text) => text.replace(/\s*\/\s*/g, "/").replace(/\s+/g, "_"))
-  .refine((text) => /^[a-z][\w/+-]{1,60}$/i.test(text) && isTimezone(text), "timezone");
+  .overwrite((typed) => {
+    const text = typed.replace(/\s*\/\s*/g, "/").replace(/\s+/g, "_");
+    const known = knownZone(text);
+    // Only the case is taken over, since Intl would turn Asia/Kolkata into Asia/Calcutta.
+    return known?.toLowerCase() === text.toLowerCase() ? known : text;
+  })
+  .refine((text) => /^[a-z]/i.test(text) && knownZone(text) !== undefined, "timezone");
 
 export const clubInputSchema = z.object({
   name: nameSchema,

@@ -3,6 +3,7 @@ import { PLAN_STATUSES } from "../../rules/paidAccess";
 import { disciplineSchema, idSchema, roleSchema } from "../basics";
 import { clubInputSchema, inviteCodeSchema } from "../clubInput";
 import type { Call } from "./call";
+import { coachingCalls } from "./coaching";
 import { emptyReply, idParams, pageOf, pageQuery, wireInstant, wireTenths } from "./wire";
 
 const clubSchema = z.object({
@@ -44,6 +45,7 @@ export type ClubMember = z.output<typeof memberSchema>;
 export type ClubStanding = z.output<typeof clubStandingSchema>;
 
 export const clubCalls = {
+  ...coachingCalls,
   createClub: {
     method: "POST",
     path: "/clubs",
@@ -134,6 +136,7 @@ export const clubCalls = {
 export const clubRefusals = {
   unknownInvite: 404,
   alreadyInClub: 409,
+  lanesInUse: 409,
   lastAdmin: 409,
   ownerStays: 409,
   trialUsed: 409,

@@ -1,0 +1,33 @@
+import type { ClubInput } from "../../src/validation/clubInput";
+import type { Backend } from "../backend";
+import type { ClubRow } from "../db/tables/clubs";
+import { Refusal } from "../http/refusal";
+import { lockClub } from "./lockClub";
+import { updateClub } from "./updateClub";
+
+/** Refuses to take away a lane that a booking or an open competition counts on. */
+export const saveClub = (
+  { db, now }: Backend,
+  clubId: string,
+  input: ClubInput,
+): Promise<ClubRow> =>
+  db.transaction().execute(async (transaction) => {
+    await lockClub(transaction, clubId);
+    const competitions = transaction
+      .selectFrom("competitions")
+      .select("id")
+      .where("clubId", "=", clubId)
+      .where("status", "!=", "closed")
+      .where("relaySize", ">", input.lanes);
+    const stranded = await transaction
+      .selectFrom("bookings")
+      .select("id")
+      .where("clubId", "=", clubId)
+      .where("status", "=", "booked")
+      .where("end", ">", now())
+      .where("lane", ">", input.lanes)
+      .unionAll(competitions)
+      .executeTakeFirst();
+    if (stranded) throw new Refusal("lanesInUse");
+    return updateClub(transaction, clubId, input);
+  });

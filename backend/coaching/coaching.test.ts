@@ -1,0 +1,96 @@
+import { randomUUID } from "node:crypto";
+import { startClub, statusOf } from "../../testing/accessTable";
+import { storeSession } from "../../testing/storeSession";
+
+const TODAY = { query: { timezone: "Europe/Berlin" } };
+
+const joiner = async ({ backend, admin }, name) => {
+  const user = await backend.addUser(name);
+  await user.api.joinClub({ body: { code: (await admin.api.getClub()).inviteCode } });
+  return user;
+};
+
+test("Today compares like with like, and puts first sessions and the inactive last", async () => {
+  const club = await startClub();
+  const { backend, athlete, coach } = club;
+  const [riser, novice, absent] = [
+    await joiner(club, "Riser"),
+    await joiner(club, "Novice"),
+    await joiner(club, "Absent"),
+  ];
+  await joiner(club, "Unseen");
+  for (const [daysAgo, score] of [9.5, 10, 10, 10, 10, 10, 2, 2].entries())
+    await storeSession(backend, athlete, { score, daysAgo });
+  await storeSession(backend, athlete, { score: 3, daysAgo: 0.5, discipline: "pistol" });
+  await storeSession(backend, athlete, { score: 3, daysAgo: 1.5, decimal: false });
+  await storeSession(backend, riser, { score: 9.8, shots: 20 });
+  await storeSession(backend, riser, { score: 9, daysAgo: 40 });
+  await storeSession(backend, novice, { discipline: "pistol" });
+  await storeSession(backend, novice, { daysAgo: 1 });
+  const last = await storeSession(backend, absent, { daysAgo: 15 });
+
+  expect((await coach.api.listToday(TODAY)).items).toMatchObject([
+    { name: "Riser", reason: { code: "up", change: 0.8, comparedWith: 1 } },
+    { name: "Athlete", reason: { code: "down", change: -0.5, comparedWith: 5 } },
+    { name: "Novice", reason: { code: "first", discipline: "pistol" } },
+    { name: "Absent", reason: { code: "inactive", lastSessionAt: last.startedAt } },
+    { name: "Unseen", reason: { code: "inactive", lastSessionAt: null } },
+  ]);
+});
+
+test("Today comes in pages", async () => {
+  const { backend } = await startClub();
+  const [coach, ...athletes] = await Promise.all(
+    Array.from({ length: 102 }, () => backend.addUser()),
+  );
+  await backend.addClub({
+    [coach.id]: "admin",
+    ...Object.fromEntries(athletes.map(({ id }) => [id, "athlete"])),
+  });
+  const first = await coach.api.listToday(TODAY);
+  const second = await coach.api.listToday({ query: { ...TODAY.query, offset: first.next! } });
+  expect(new Set([...first.items, ...second.items].map(({ userId }) => userId)).size).toBe(101);
+  expect(second.next).toBeNull();
+});
+
+test("a verdict sent again is reworded, and another coach cannot reword it", async () => {
+  const { backend, athlete, coach, admin } = await startClub();
+  const session = await storeSession(backend, athlete);
+  const body = { id: randomUUID(), sessionId: session.id, text: "Hold longer" };
+  await coach.api.saveVerdict({ body });
+  await coach.api.saveVerdict({ body: { ...body, text: "Hold shorter" } });
+  expect(await statusOf(admin.api.saveVerdict({ body }))).toBe(404);
+  expect(await admin.api.reviewSession({ params: session })).toMatchObject({
+    session,
+    verdicts: [{ text: "Hold shorter", coachName: "Coach" }],
+  });
+});
+
+test.each([" ", "x".repeat(4001)])("an empty or overlong verdict is refused (%#)", async (text) => {
+  const { backend, athlete, coach } = await startClub();
+  const payload = { id: randomUUID(), sessionId: (await storeSession(backend, athlete)).id, text };
+  const reply = await backend.server.inject({
+    method: "POST",
+    url: "/verdicts",
+    headers: coach.headers,
+    payload,
+  });
+  expect(reply.statusCode).toBe(400);
+});
+
+test("history and verdicts follow an athlete to a new club, and the old one loses them at once", async () => {
+  const { backend, athlete, coach, outsider } = await startClub();
+  const session = await storeSession(backend, athlete);
+  const body = { id: randomUUID(), sessionId: session.id, text: "Good rhythm" };
+  await coach.api.saveVerdict({ body });
+  await athlete.api.leaveClub();
+
+  expect((await coach.api.listToday(TODAY)).items).toEqual([]);
+  expect(await statusOf(coach.api.reviewSession({ params: session }))).toBe(404);
+  expect(await statusOf(coach.api.saveVerdict({ body }))).toBe(404);
+
+  await athlete.api.joinClub({ body: { code: (await outsider.api.getClub()).inviteCode! } });
+  const { items } = await outsider.api.listAthleteSessions({ params: athlete, query: {} });
+  expect(items).toMatchObject([{ id: session.id, totalTenths: 1000 }]);
+  expect((await outsider.api.reviewSession({ params: session })).verdicts).toMatchObject([body]);
+});

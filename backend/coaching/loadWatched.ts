@@ -1,0 +1,74 @@
+import { EARLIER_SESSIONS, type Watched } from "../../src/rules/triage";
+import { currentMembers } from "../clubs/currentMembers";
+import type { Db } from "../db/tables";
+
+/**
+ * The club's athletes by name, each with the sessions that Today compares. It is one query, which
+ * walks each athlete's index back from the newest session and so never reads a whole history.
+ */
+export const loadWatched = async (db: Db, clubId: string): Promise<Watched[]> => {
+  const rows = await db
+    .with(
+      (cte) => cte("athletes").materialized(),
+      () =>
+        currentMembers(db, clubId)
+          .where("role", "=", "athlete")
+          .select(["memberships.userId", "name"])
+          .select(({ selectFrom }) =>
+            selectFrom("sessions")
+              .select("sessions.id")
+              .whereRef("sessions.userId", "=", "memberships.userId")
+              .where("shotCount", ">", 0)
+              .orderBy("startedAt", "desc")
+              .limit(1)
+              .as("lastId"),
+          ),
+    )
+    .with(
+      (cte) => cte("spans").materialized(),
+      (query) =>
+        query
+          .selectFrom("athletes")
+          .leftJoin("sessions as last", "last.id", "athletes.lastId")
+          .select(["athletes.userId", "name", "last.discipline", "last.decimal"])
+          .select(({ selectFrom, fn, lit }) =>
+            fn
+              .coalesce(
+                selectFrom("sessions")
+                  .select("sessions.startedAt")
+                  .whereRef("sessions.userId", "=", "last.userId")
+                  .whereRef("sessions.discipline", "=", "last.discipline")
+                  .whereRef("sessions.decimal", "=", "last.decimal")
+                  .where("sessions.shotCount", ">", 0)
+                  .orderBy("sessions.startedAt", "desc")
+                  .limit(1)
+                  .offset(EARLIER_SESSIONS),
+                lit(0),
+              )
+              .as("since"),
+          ),
+    )
+    .selectFrom("spans")
+    .leftJoin("sessions", (join) =>
+      join
+        .onRef("sessions.userId", "=", "spans.userId")
+        .onRef("sessions.startedAt", ">=", "spans.since")
+        .onRef("sessions.discipline", "=", "spans.discipline")
+        .onRef("sessions.decimal", "=", "spans.decimal")
+        .on("shotCount", ">", 0),
+    )
+    .select(["spans.userId", "name", "spans.discipline", "startedAt", "shotCount", "totalTenths"])
+    .orderBy(({ fn }) => fn("lower", ["name"]))
+    .orderBy("spans.userId")
+    .orderBy("startedAt", "desc")
+    .execute();
+
+  const athletes = new Map<string, Watched>();
+  for (const { userId, name, discipline, startedAt, shotCount, totalTenths } of rows) {
+    const athlete = athletes.get(userId) ?? { userId, name, sessions: [] };
+    athletes.set(userId, athlete);
+    if (discipline && startedAt !== null && shotCount !== null && totalTenths !== null)
+      athlete.sessions.push({ discipline, startedAt, shotCount, totalTenths });
+  }
+  return [...athletes.values()];
+};
