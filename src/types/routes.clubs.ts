@@ -1,1 +1,9 @@
-export type ClubRoutes = { Plan: undefined };
+export type ClubRoutes = {
+  ClubForm: undefined;
+  Members: undefined;
+  ClubScoreboard: undefined;
+  Plan: undefined;
+  Athlete: { userId: string };
+  AthleteSession: { sessionId: string };
+  VerdictEditor: { sessionId: string };
+};

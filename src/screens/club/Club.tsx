@@ -1,5 +1,11 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { Screen } from "../../components";
+import { useProfile } from "../../hooks";
+import { useClub } from "../../hooks/useClub";
+import { ClubMenu } from "./ClubMenu";
+import { JoinClub } from "./JoinClub";
 
-export const Club = (): ReactElement => <Screen title={useTranslation().t("tabs.Club.name")} />;
+export const Club = (): ReactElement => {
+  const { club } = useProfile();
+  const remote = useClub();
+  return club ? <ClubMenu club={club} remote={remote} /> : <JoinClub />;
+};

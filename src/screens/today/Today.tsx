@@ -1,5 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Screen } from "../../components";
+import { Card, EmptyLine, Loaded, Screen } from "../../components";
+import { useProfile, useRemoteList } from "../../hooks";
+import { useFormat } from "../../i18n/format";
+import type { Reason } from "../../rules/triage";
+import { deviceZone } from "../../utils/deviceZone";
 
-export const Today = (): ReactElement => <Screen title={useTranslation().t("tabs.Today.name")} />;
+export const Today = (): ReactElement => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { navigate } = useNavigation();
+  const athletes = useRemoteList(["today", useProfile().clubId], (api, offset) =>
+    api.listToday({ query: { timezone: deviceZone(), offset } }),
+  );
+
+  const word = (reason: Reason): { figure?: string; detail: string } => {
+    if (reason.code === "inactive") {
+      const { lastSessionAt: at } = reason;
+      const detail = at === null ? t("today.never") : t("today.since", { day: format.day(at) });
+      return { figure: t("today.inactive"), detail };
+    }
+    const discipline = t(`discipline.${reason.discipline}`);
+    if (reason.code === "first") return { detail: t("today.first", { discipline }) };
+    const change = format.number(Math.abs(reason.change), 2);
+    return {
+      figure: { up: "+", down: "-", level: "" }[reason.code] + change,
+      detail: t(`today.${reason.code}`, { discipline, change, count: reason.comparedWith }),
+    };
+  };
+
+  return (
+    <Screen title={t("tabs.Today.name")}>
+      <Loaded remote={athletes}>
+        {(list) =>
+          list.length === 0 ? (
+            <EmptyLine message={t("today.empty")} />
+          ) : (
+            list.map(({ userId, name, reason }) => (
+              <Card
+                key={userId}
+                verbatim
+                title={name}
+                {...word(reason)}
+                onPress={() => navigate("Athlete", { userId })}
+              />
+            ))
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+};

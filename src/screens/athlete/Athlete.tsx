@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { EmptyLine, Loaded, Screen, Section, SessionCard } from "../../components";
+import { useRemote, useRemoteList } from "../../hooks";
+import type { ScreenProps } from "../../types/routes";
+import { AthleteTrend } from "./AthleteTrend";
+
+export const Athlete = ({ navigation, route }: ScreenProps<"Athlete">): ReactElement => {
+  const { t } = useTranslation();
+  const params = { id: route.params.userId };
+  const name = useRemote(["athlete", params.id], (api) => api.getAthlete({ params })).data?.name;
+  const sessions = useRemoteList(["athleteSessions", params.id], (api, offset) =>
+    api.listAthleteSessions({ params, query: { offset } }),
+  );
+
+  return (
+    <Screen title={name ?? t("role.athlete")} verbatim={name !== undefined}>
+      <Loaded remote={sessions}>
+        {(list) =>
+          list.length === 0 ? (
+            <EmptyLine message={t("coaching.noSessions")} />
+          ) : (
+            <>
+              <AthleteTrend sessions={list} />
+              <Section title={t("coaching.sessions")}>
+                {list.map((session) => (
+                  <SessionCard
+                    key={session.id}
+                    session={session}
+                    onPress={() => navigation.navigate("AthleteSession", { sessionId: session.id })}
+                  />
+                ))}
+              </Section>
+            </>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+};
