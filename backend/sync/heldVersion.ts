@@ -1,5 +1,6 @@
+import type { Version } from "../../src/rules/versions";
+import type { RecordKind } from "../../src/validation/recordKind";
 import type { Db } from "../db/tables";
-import type { RecordKind } from "../db/tables/records";
 import { Refusal } from "../http/refusal";
 
 export type RecordKey = { userId: string; kind: RecordKind; recordId: string };
@@ -19,7 +20,7 @@ export const lockUser = async (transaction: Db, userId: string): Promise<void> =
 export const heldVersion = async (
   transaction: Db,
   { userId, kind, recordId }: RecordKey,
-): Promise<{ editedAt: number; deleted: boolean } | undefined> => {
+): Promise<Version | undefined> => {
   await lockUser(transaction, userId);
   const held = await transaction
     .selectFrom("changes")

@@ -1,5 +1,5 @@
+import type { RecordKind } from "../../src/validation/recordKind";
 import type { Db } from "../db/tables";
-import type { RecordKind } from "../db/tables/records";
 
 type Change = {
   userId: string;

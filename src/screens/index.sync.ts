@@ -1,1 +1,2 @@
-export {};
+export * from "./delete-account/DeleteAccount";
+export * from "./sync-status/SyncStatus";

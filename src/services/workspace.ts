@@ -6,6 +6,7 @@ import type { Platform } from "./platform";
 import { openRecords, type Records } from "./store/records";
 import { openSettings, type Settings } from "./store/settings";
 import { openStore, type Store } from "./store/store";
+import { openProgress } from "./sync/progress";
 import { openSync, type Sync } from "./sync/sync";
 
 /** Everything that belongs to one account on one server. */
@@ -19,6 +20,8 @@ export type Workspace = Records & {
   preferences: Settings<Preferences>;
   now(): number;
   newId(): string;
+  /** Deletes the account on the server, then wipes its data from the phone and signs out. */
+  deleteAccount(code: string): Promise<void>;
 };
 
 export const workspaceName = (serverUrl: string, userId: string): string =>
@@ -30,9 +33,14 @@ export const openWorkspace = (
   { openDisk, now, newId }: Platform,
 ): Workspace => {
   const name = workspaceName(account.serverUrl(), userId);
-  const store = openStore(openDisk(name));
-  const records = openRecords(store, now);
+  const disk = openDisk(name);
+  const store = openStore(disk);
+  const progress = openProgress(store);
+  // Edits are ordered by the server's clock, so that a phone with a wrong one gains nothing.
+  const records = openRecords(store, () => now() + progress.get().clockOffset);
   const api = account.apiFor(account.serverUrl(), userId);
+  const { refreshProfile } = account;
+  const sync = openSync({ store, records, progress, api, now, refreshProfile });
   return {
     ...records,
     name,
@@ -42,7 +50,14 @@ export const openWorkspace = (
     now,
     newId,
     logbook: openLogbook({ store, sessions: records.sessions, userId, now, newId }),
-    sync: openSync({ store, records, api, now, refreshProfile: account.refreshProfile }),
+    sync,
     preferences: openSettings(store, "preferences", preferencesSchema),
+    deleteAccount: async (code) => {
+      await api.deleteAccount({ body: { code } });
+      // A page that is still on its way would otherwise land on the wiped disk.
+      await sync.close();
+      for (const key of disk.keys()) disk.remove(key);
+      await account.signOut();
+    },
   };
 };

@@ -93,5 +93,12 @@ export const records: Migration = {
       .addPrimaryKeyConstraint("changesKey", ["userId", "kind", "recordId"])
       .execute();
     await schema.createIndex("changesInOrder").on("changes").columns(["userId", "seq"]).execute();
+    await schema
+      .createTable("cursors")
+      .addColumn("id", "text", key)
+      .addColumn("userId", "text", ownedBy("users"))
+      .addColumn("seq", "bigint", required)
+      .addUniqueConstraint("oneCursorForEachPlace", ["userId", "seq"])
+      .execute();
   },
 };

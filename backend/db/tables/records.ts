@@ -1,13 +1,12 @@
 import type { Badge } from "../../../src/validation/badge";
 import type { Goal } from "../../../src/validation/goal";
+import type { RecordKind } from "../../../src/validation/recordKind";
 import type { Reminder } from "../../../src/validation/reminder";
 import type { SessionSummary, Shot } from "../../../src/validation/session";
 import type { Verdict } from "../../../src/validation/verdict";
 
 /** SQLite has no booleans, so both databases hold 0 or 1. */
 type Flags<T> = { [Key in keyof T]: T[Key] extends boolean ? number : T[Key] };
-
-export type RecordKind = "session" | "verdict" | "goal" | "badge" | "reminder";
 
 export type RecordTables = {
   sessions: Flags<SessionSummary>;
@@ -33,4 +32,6 @@ export type RecordTables = {
     editedAt: number;
     deleted: number;
   };
+  /** Each place in `changes` that a phone was told of. A backup lacks those given out after it. */
+  cursors: { id: string; userId: string; seq: number };
 };

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { createSignal } from "./signal";
 import { openSlot, type Slot } from "./slot";
 import type { Store } from "./store";
 
@@ -9,9 +10,11 @@ export type Row<S> = {
   id: string;
   mark: z.infer<typeof markSchema>;
   editedAt: number;
-  /** Null is a deletion that the server has yet to hear of. */
+  /** Null is a deletion. Its row stays, so that nothing older can bring the record back. */
   data: S | null;
 };
+
+type Stamp = Pick<Row<unknown>, "mark" | "editedAt">;
 
 export type LiveRow<S> = Row<S> & { data: S };
 
@@ -36,14 +39,19 @@ export type Collection<T, S = T> = {
   row(id: string): Row<S> | undefined;
   /** What the server does not have yet, deletions included. */
   unsynced(): Row<S>[];
+  /** Every readable row, deletions included. */
+  rows(): Row<S>[];
   /** Stores a record with a given mark, as sync does. */
-  put(record: T, stamp: Pick<Row<S>, "mark" | "editedAt">): void;
+  put(record: T, stamp: Stamp): void;
+  putDeletion(id: string, stamp: Stamp): void;
   /** Changes the mark and nothing else. */
-  mark(id: string, mark: Row<S>["mark"]): void;
+  mark(id: string, mark: Stamp["mark"]): void;
   /** Removes a record and leaves no deletion to send. */
   forget(id: string): void;
   unreadableIds(): string[];
   subscribe(listener: () => void): () => void;
+  /** Calls back after each `save` and `delete`. */
+  onEdit(listener: () => void): () => void;
 };
 
 export const unpacked = <T>(
@@ -75,7 +83,8 @@ export const openCollection = <T, S>(
   });
   const slots = new Map<string, Slot<Row<S>>>();
   const records = new WeakMap<Row<S>, T>();
-  const listeners = new Set<() => void>();
+  const changes = createSignal();
+  const edits = createSignal();
   // Read on first use, then kept current one key at a time. Undefined marks an unreadable row.
   let index: Map<string, Row<S> | undefined> | undefined;
   let listed: LiveRow<S>[] | undefined;
@@ -102,13 +111,15 @@ export const openCollection = <T, S>(
     return records.get(row);
   };
   // An edit must come after the one that it replaces, even where the clock was set back.
-  const edit = (id: string, data: S | null): void =>
+  const edit = (id: string, data: S | null): void => {
     slot(id).set({
       id,
       mark: "pending",
       editedAt: Math.max(now(), (slot(id).get()?.editedAt ?? 0) + 1),
       data,
     });
+    edits.emit();
+  };
 
   store.watch((key) => {
     if (!key.startsWith(prefix)) return;
@@ -116,7 +127,7 @@ export const openCollection = <T, S>(
     if (store.get(key) === undefined) index?.delete(id);
     else index?.set(id, slot(id).get());
     listed = everything = undefined;
-    listeners.forEach((listener) => listener());
+    store.notify(changes.emit);
   });
 
   return {
@@ -129,20 +140,20 @@ export const openCollection = <T, S>(
     save: (record) => edit(packing.idOf(record), packing.pack(record)),
     delete: (id) => edit(id, null),
     row: (id) => slot(id).get(),
+    rows: readable,
     unsynced: () => readable().filter((row) => row.mark !== "synced"),
     put: (record, { mark, editedAt }) => {
       const id = packing.idOf(record);
       slot(id).set({ id, mark, editedAt, data: packing.pack(record) });
     },
+    putDeletion: (id, stamp) => slot(id).set({ id, ...stamp, data: null }),
     mark: (id, mark) => {
       const row = slot(id).get();
       if (row) slot(id).set({ ...row, mark });
     },
     forget: (id) => slot(id).clear(),
     unreadableIds: () => [...rows()].filter(([, row]) => row === undefined).map(([id]) => id),
-    subscribe: (listener) => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: changes.subscribe,
+    onEdit: edits.subscribe,
   };
 };

@@ -1,4 +1,5 @@
 import type { Disk } from "./disk";
+import { createSignal } from "./signal";
 
 export const STORE_FORMAT = 1;
 const FORMAT_KEY = "format";
@@ -15,12 +16,18 @@ export class StoreError extends Error {
 export type Store = Omit<Disk, "onOutsideChange"> & {
   /** Calls back after each change, with its key. */
   watch(listener: (key: string) => void): () => void;
+  /** Calls `emit` at once, or holds it back during `quietly`. */
+  notify(emit: () => void): void;
+  /** Makes many writes that the screens do not hear of until `release`. */
+  quietly(write: () => void): void;
+  release(): void;
 };
 
 /** A disk with a format version, change listeners and one kind of write error. */
 export const openStore = (disk: Disk): Store => {
-  const listeners = new Set<(key: string) => void>();
-  const announce = (key: string): void => listeners.forEach((listener) => listener(key));
+  const { emit: announce, subscribe: watch } = createSignal<string>();
+  const heldBack = new Set<() => void>();
+  let quiet = false;
   const write = (key: string, change: () => void): void => {
     try {
       change();
@@ -40,9 +47,20 @@ export const openStore = (disk: Disk): Store => {
     keys: () => disk.keys(),
     set: (key, value) => write(key, () => disk.set(key, value)),
     remove: (key) => write(key, () => disk.remove(key)),
-    watch: (listener) => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
+    watch,
+    notify: (emit) => void (quiet ? heldBack.add(emit) : emit()),
+    quietly: (work) => {
+      quiet = true;
+      try {
+        work();
+      } finally {
+        quiet = false;
+      }
+    },
+    release: () => {
+      const emits = [...heldBack];
+      heldBack.clear();
+      emits.forEach((emit) => emit());
     },
   };
 };

@@ -1,0 +1,96 @@
+import { randomUUID } from "node:crypto";
+import type { Change, ChangePage, PullQuery, RecordOf } from "../../src/validation/contract/sync";
+import type { RecordKind } from "../../src/validation/recordKind";
+import type { Db, Tables } from "../db/tables";
+import { loadSessions } from "../sessions/loadSessions";
+import { lockUser } from "./heldVersion";
+import { loadVerdicts } from "./verdicts";
+
+/** A phone checks and stores a page in one go, and a key press must not wait long for that. */
+const CHANGES_PER_PAGE = 20;
+
+type Loader<T> = (db: Db, ids: string[], userId: string) => Promise<T[]>;
+
+const loaders: { [Kind in RecordKind]: Loader<RecordOf[Kind]> } = {
+  session: loadSessions,
+  verdict: (db, ids) => loadVerdicts(db, ids),
+  goal: async (db, ids) =>
+    (await db.selectFrom("goals").selectAll().where("id", "in", ids).execute()).map((row) => ({
+      ...row,
+      decimal: row.decimal === 1,
+      achieved: row.achieved === 1,
+    })),
+  badge: (db, _, userId) =>
+    db.selectFrom("badges").selectAll().where("userId", "=", userId).execute(),
+  reminder: async (db, ids) =>
+    (await db.selectFrom("reminders").selectAll().where("id", "in", ids).execute()).map((row) => ({
+      ...row,
+      sent: row.sent === 1,
+    })),
+};
+
+const withRecords = async (
+  db: Db,
+  userId: string,
+  rows: Tables["changes"][],
+): Promise<Change[]> => {
+  const live = rows.filter((row) => !row.deleted);
+  const records = new Map<string, RecordOf[RecordKind]>();
+  for (const kind of new Set(live.map((row) => row.kind))) {
+    const ids = live.filter((row) => row.kind === kind).map((row) => row.recordId);
+    for (const record of await loaders[kind](db, ids, userId))
+      records.set(`${kind}/${"code" in record ? record.code : record.id}`, record);
+  }
+  return rows.map(
+    ({ kind, recordId: id, editedAt }) =>
+      ({ kind, id, editedAt, record: records.get(`${kind}/${id}`) ?? null }) as Change,
+  );
+};
+
+const cursorAt = async (transaction: Db, userId: string, seq: number): Promise<string> => {
+  const { id } = await transaction
+    .insertInto("cursors")
+    .values({ id: randomUUID(), userId, seq })
+    .onConflict((conflict) => conflict.columns(["userId", "seq"]).doUpdateSet({ seq }))
+    .returning("id")
+    .executeTakeFirstOrThrow();
+  return id;
+};
+
+/** The next page of a user's changes, each with its record as it is now. */
+export const pullChanges = (
+  db: Db,
+  userId: string,
+  { cursor, seen }: PullQuery,
+): Promise<Omit<ChangePage, "serverTime">> =>
+  db.transaction().execute(async (transaction) => {
+    await lockUser(transaction, userId);
+    const named = [...new Set([cursor, seen])].filter((id) => id !== undefined);
+    const known =
+      named.length === 0
+        ? []
+        : await transaction
+            .selectFrom("cursors")
+            .select(["id", "seq"])
+            .where("id", "in", named)
+            .where("userId", "=", userId)
+            .execute();
+    const restarted = known.length < named.length;
+    const from = restarted ? undefined : known.find(({ id }) => id === cursor);
+    const rows = await transaction
+      .selectFrom("changes")
+      .selectAll()
+      .where("userId", "=", userId)
+      .where("seq", ">", from?.seq ?? 0)
+      .orderBy("seq")
+      .limit(CHANGES_PER_PAGE + 1)
+      .execute();
+    const page = rows.slice(0, CHANGES_PER_PAGE);
+    const last = page.at(-1);
+    return {
+      changes: await withRecords(transaction, userId, page),
+      cursor: from && !last ? from.id : await cursorAt(transaction, userId, last?.seq ?? 0),
+      more: rows.length > page.length,
+      restarted,
+    };
+  });

@@ -1,0 +1,57 @@
+import { useCallback, useSyncExternalStore } from "react";
+import { useTranslation } from "react-i18next";
+import type { Collection } from "../services/store/collection";
+import type { SyncState } from "../services/sync/sync";
+import { sum } from "../utils/numbers";
+import { useAccountState, useWorkspace } from "./useServices";
+
+type SyncStatus = SyncState & {
+  /** The state of things in a word or two. */
+  summary: string;
+  /** Sessions, and then other records, whose latest change the server does not have. */
+  sessions: number;
+  others: number;
+  /** How many of them the server has refused. */
+  refused: number;
+};
+
+const useUnsynced = <T, S>(collection: Collection<T, S>): [all: number, refused: number] => {
+  const all = useCallback(() => collection.unsynced().length, [collection]);
+  const refused = useCallback(
+    () => collection.unsynced().filter((row) => row.mark === "parked").length,
+    [collection],
+  );
+  return [
+    useSyncExternalStore(collection.subscribe, all),
+    useSyncExternalStore(collection.subscribe, refused),
+  ];
+};
+
+export const useSyncStatus = (): SyncStatus => {
+  const { t } = useTranslation();
+  const { sync, sessions: stored, goals, badges, reminders } = useWorkspace();
+  const { expired } = useAccountState();
+  const state = useSyncExternalStore(sync.subscribe, sync.state);
+  const counts = [
+    useUnsynced(stored),
+    useUnsynced(goals),
+    useUnsynced(badges),
+    useUnsynced(reminders),
+  ] as const;
+  const [[sessions]] = counts;
+  const total = sum(counts.map(([all]) => all));
+
+  const summarise = (): string => {
+    if (expired) return t("signIn.again");
+    if (state.running) return t("sync.running");
+    if (total > 0) return t("sync.waiting", { count: total });
+    return t(state.error || state.syncedAt === null ? "sync.behind" : "sync.upToDate");
+  };
+  return {
+    ...state,
+    summary: summarise(),
+    sessions,
+    others: total - sessions,
+    refused: sum(counts.map(([, refused]) => refused)),
+  };
+};

@@ -1,0 +1,45 @@
+import type { Api } from "../api/api";
+import type { Store } from "../store/store";
+import type { Collections } from "./collectionsByKind";
+import type { Progress } from "./progress";
+import { storePage } from "./storePage";
+
+/** A smaller difference between the clocks may be only the time that the answer took. */
+const CLOCK_TOLERANCE_MS = 30_000;
+
+type Needs = {
+  store: Store;
+  collections: Collections;
+  progress: Progress;
+  api: Api;
+  now(): number;
+};
+
+const rewindForUnreadable = ({ collections, progress }: Needs): void => {
+  const unreadable = Object.values(collections).flatMap((each) => each.unreadableIds());
+  const { pulledAgainFor } = progress.get();
+  if (unreadable.some((id) => !pulledAgainFor.includes(id)))
+    progress.update({ cursor: undefined, pulledAgainFor: unreadable });
+  else if (unreadable.length < pulledAgainFor.length)
+    progress.update({ pulledAgainFor: unreadable });
+};
+
+/** Fetches and stores every page of changes, and calls `onPage` after each. */
+export const pull = async (needs: Needs, onPage: () => void): Promise<void> => {
+  const { store, progress, api, now } = needs;
+  rewindForUnreadable(needs);
+  for (;;) {
+    const { cursor, seen } = progress.get();
+    const page = await api.pullChanges({ query: { cursor, seen } });
+    // Another browser tab has moved on meanwhile, and may hold newer versions than this page.
+    if (progress.get().cursor !== cursor) continue;
+    store.quietly(() => storePage(needs, page));
+    onPage();
+    if (!page.more) {
+      const offset = page.serverTime - now();
+      const clockOffset = Math.abs(offset) > CLOCK_TOLERANCE_MS ? offset : 0;
+      progress.update({ clockOffset, syncedAt: page.serverTime });
+      return;
+    }
+  }
+};
