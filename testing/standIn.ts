@@ -11,6 +11,8 @@ export const createTransport = (server: FastifyInstance) => {
     fault: undefined as Fault | ((call: string) => Fault | undefined) | undefined,
     /** Calls wait for this. */
     delay: undefined as Promise<unknown> | undefined,
+    /** Runs between the server's answer and its arrival. */
+    beforeReply: undefined as ((call: string) => unknown) | undefined,
     calls: [] as string[],
   };
 
@@ -36,6 +38,7 @@ export const createTransport = (server: FastifyInstance) => {
             headers: config.headers.toJSON() as any,
             payload: config.data,
           });
+    await network.beforeReply?.(`${method} ${url}`);
     if (fault === "lostReply") throw new AxiosError("Network Error", "ERR_NETWORK", config);
 
     const response = {

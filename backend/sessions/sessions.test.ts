@@ -1,0 +1,162 @@
+import { randomUUID } from "node:crypto";
+import fc from "fast-check";
+import { z } from "zod";
+import { wireSession } from "../../src/validation/contract/wireRecords";
+import { statusOf } from "../../testing/accessTable";
+import { buildSession, type ShotSpec } from "../../testing/builders";
+import { startBackend } from "../../testing/testBackend";
+
+const start = async () => {
+  const backend = await startBackend();
+  const user = await backend.addUser();
+  const session = buildSession([10.4, 9.1, [1.25, -3]], { userId: user.id });
+  const params = { id: session.id };
+  const put = (record = session, editedAt = 10, api = user.api) =>
+    api.putSession({ params: { id: record.id }, body: { editedAt, record } });
+  const rowCounts = () =>
+    Promise.all(
+      (["sessions", "shots", "reads"] as const).map(
+        async (table) => (await backend.db.selectFrom(table).selectAll().execute()).length,
+      ),
+    );
+  const putEdited = (edit) => {
+    const record = z.encode(wireSession, session);
+    edit(record);
+    const payload = { editedAt: 1, record };
+    const url = `/sessions/${session.id}`;
+    return backend.server.inject({ method: "PUT", url, headers: user.headers, payload });
+  };
+  return { backend, user, session, params, put, putEdited, rowCounts };
+};
+
+test("REST carries decimal scores, millimetres and ISO times", async () => {
+  const { backend, user, session, put } = await start();
+  await put();
+  const reply = await backend.server.inject({
+    url: `/sessions/${session.id}`,
+    headers: user.headers,
+  });
+  expect(reply.json()).toMatchObject({
+    total: 29.2,
+    startedAt: new Date(session.startedAt).toISOString(),
+    shots: [
+      { sessionId: session.id, index: 0, score: 10.4, x: null, y: null, source: "keypad" },
+      { index: 1, score: 9.1 },
+      { index: 2, score: 9.7, x: 1.25, y: -3, source: "plot" },
+    ],
+  });
+});
+
+test("any session that the rules can score comes back exactly", async () => {
+  const { user, put } = await start();
+  const place = fc.integer({ min: -9000, max: 9000 }).map((hundredths) => hundredths / 100);
+  const shots = fc.array(fc.oneof(fc.nat(10), fc.tuple(place, place)), {
+    minLength: 1,
+    maxLength: 60,
+  });
+  const fields = fc.record({
+    discipline: fc.constantFrom("rifle" as const, "pistol" as const),
+    decimal: fc.boolean(),
+    note: fc.string({ unit: "grapheme" }),
+  });
+  await fc.assert(
+    fc.asyncProperty(shots, fields, async (specs: ShotSpec[], chosen) => {
+      const session = buildSession(specs, { ...chosen, userId: user.id });
+      await put(session);
+      expect(await user.api.getSession({ params: { id: session.id } })).toEqual(session);
+    }),
+    { numRuns: 40 },
+  );
+});
+
+test("the same upload 50 times at once makes one session", async () => {
+  const { put, rowCounts } = await start();
+  await Promise.all(Array.from({ length: 50 }, () => put()));
+  expect(await rowCounts()).toEqual([1, 3, 1]);
+});
+
+test("the later edit wins in any order of arrival, and the first of two equal ones", async () => {
+  const { user, session, params, put } = await start();
+  const later = { ...session, note: "later", shots: session.shots.slice(1) };
+  await put(session, 10);
+  await put(later, 30);
+  await put({ ...session, note: "earlier" }, 20);
+  await put({ ...session, note: "equal" }, 30);
+  expect(await user.api.getSession({ params })).toEqual(later);
+});
+
+test("a deletion removes shots and read, and beats any later upload, even the first", async () => {
+  const { user, session, params, put, rowCounts } = await start();
+  await put();
+  await user.api.deleteSession({ params, query: { editedAt: 1 } });
+  await put(session, 99);
+  const unsent = buildSession([9], { userId: user.id });
+  await user.api.deleteSession({ params: { id: unsent.id }, query: {} });
+  await put(unsent, 2 ** 50);
+  expect(await rowCounts()).toEqual([0, 0, 0]);
+});
+
+test("only its owner reads, changes, deletes or pulls a session", async () => {
+  const { backend, user, session, params, put } = await start();
+  await put();
+  const coach = await backend.addUser();
+  await backend.addClub({ [coach.id]: "admin", [user.id]: "athlete" });
+  expect([
+    await statusOf(coach.api.getSession({ params })),
+    await statusOf(put(session, 99, coach.api)),
+    await statusOf(put({ ...session, userId: coach.id }, 99, coach.api)),
+    await statusOf(coach.api.deleteSession({ params, query: {} })),
+  ]).toEqual([404, 404, 404, 404]);
+  const { cursor } = await user.api.pullChanges({ query: {} });
+  expect(await coach.api.pullChanges({ query: { cursor } })).toMatchObject({ changes: [] });
+  expect((await coach.api.listSessions({ query: {} })).items).toEqual([]);
+  expect(await user.api.getSession({ params })).toEqual(session);
+});
+
+test("bad input gets a 400 that names the cause, and stores nothing", async () => {
+  const { putEdited, rowCounts } = await start();
+  const cases: [cause: RegExp, edit: (record: any) => unknown][] = [
+    [/shots\/0\/score must be from 0 to 10.9/, (s) => (s.shots[0].score = 11)],
+    [/shots\/0\/score/, (s) => (s.shots[0].score = -1)],
+    [/whole number of tenths/, (s) => (s.shots[0].score = 10.45)],
+    [/total must be the sum/, (s) => (s.total = 29.3)],
+    [/shots\/0 must score whole rings/, (s) => (s.decimal = false)],
+    [/shots\/2 does not have the score of its position/, (s) => (s.shots[2].x = 9)],
+    [/shots\/1 has an innerTen/, (s) => (s.shots[1].innerTen = true)],
+    [/shots\/2\/x must be null exactly when y is/, (s) => (s.shots[2].y = null)],
+    [/shots\/1\/index/, (s) => (s.shots[1].index = 5)],
+    [/shots\/1\/sessionId/, (s) => (s.shots[1].sessionId = randomUUID())],
+    [/sighters\/0 has the id of another shot/, (s) => s.sighters.push(s.shots[0])],
+    [/shots must number from 1/, (s) => Object.assign(s, { shots: [], total: 0 })],
+    [/sighters.*200/, (s) => (s.sighters = Array(201).fill(s.shots[0]))],
+    [/status/, (s) => (s.status = "active")],
+    [/finishedAt/, (s) => (s.finishedAt = "2001-01-01T00:00:00Z")],
+    [/startedAt/, (s) => (s.startedAt = "1969-01-01T00:00:00Z")],
+    [/note textTooLong/, (s) => (s.note = "x".repeat(4001))],
+    [/read is the read of another/, (s) => (s.read = { ...s.read, sessionId: randomUUID() })],
+  ];
+  for (const [cause, edit] of cases) {
+    const reply = await putEdited(edit);
+    expect([reply.statusCode, reply.json().message]).toEqual([400, expect.stringMatching(cause)]);
+  }
+  const huge = await putEdited((record) => (record.note = "x".repeat(300_000)));
+  expect([huge.statusCode, huge.json().code]).toEqual([413, "tooLarge"]);
+  expect(await rowCounts()).toEqual([0, 0, 0]);
+});
+
+test("no value in any field of a session gives a 500", async () => {
+  const { session, putEdited } = await start();
+  const wire = z.encode(wireSession, session);
+  const paths = [
+    ...Object.keys(wire).map((field) => [field]),
+    ...Object.keys(wire.shots[2]).map((field) => ["shots", 2, field]),
+  ];
+  for (const path of paths) {
+    for (const value of [undefined, null, -1, 1e300, "\0", [null], {}]) {
+      const { statusCode } = await putEdited((record) => {
+        path.slice(0, -1).reduce((part, key) => part[key], record)[path.at(-1)!] = value;
+      });
+      expect([path, value, statusCode < 500]).toEqual([path, value, true]);
+    }
+  }
+});
