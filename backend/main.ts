@@ -4,6 +4,7 @@ import { backUp } from "./commands/backup";
 import { describeFault } from "./commands/describeFault";
 import { grantUntil, listInvoices, markPaid, withDatabase } from "./commands/operator";
 import { openBackend, serve } from "./commands/serve";
+import { serveDemo } from "./commands/serveDemo";
 import { type Config, readConfig } from "./config";
 
 const APP_FOLDER = join(__dirname, "../dist/web");
@@ -25,6 +26,7 @@ const settings = (): Config => readConfig(process.env);
 /** Each takes its arguments, and gives what to print. */
 const COMMANDS = new Map<string | undefined, (...words: string[]) => Promise<string> | string>([
   [undefined, async () => serve(await openBackend(settings()), APP_FOLDER)],
+  ["--demo", () => serveDemo(process.env, APP_FOLDER)],
   ["backup", (file) => backUp(settings().database, file)],
   [
     "grant-premium",

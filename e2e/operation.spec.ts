@@ -1,6 +1,6 @@
 import { execFileSync, spawnSync } from "node:child_process";
 import { once } from "node:events";
-import { copyFileSync, existsSync, mkdtempSync, rmSync, statSync } from "node:fs";
+import { copyFileSync, existsSync, mkdtempSync, readdirSync, rmSync, statSync } from "node:fs";
 import { request } from "node:http";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -86,6 +86,16 @@ test("a start that cannot work says why, without a stack", async ({ own }) => {
     expect(result.said).not.toMatch(/^\s+at /m);
   }
   expect(shotLog({ DATA_DIR }, "backup")).toEqual(refused("Usage:"));
+});
+
+test("the demo touches neither the real database nor the mail server", async ({ own }) => {
+  const mail = await startMailServer();
+  await mail.close();
+  const real = { ...mail.settings, DATA_DIR: own.folder(), DATABASE_URL: "not even an address" };
+  const demo = await own.server({ ...real, NODE_ENV: "production" }, ["--demo"]);
+  await addUser(demo);
+  expect(demo.output.join("\n")).toContain("coach@example.org");
+  expect(readdirSync(real.DATA_DIR)).toEqual([]);
 });
 
 test("production mails the code, and logs no code, token or email", async ({ own }) => {
