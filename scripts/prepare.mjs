@@ -1,13 +1,10 @@
 import { existsSync } from "node:fs";
-import { run } from "./root.mjs";
+import { run, runNode } from "./root.mjs";
 
 const { env } = process;
 /** npm installs from a git URL by running `npm install` in a clone, and then packing the clone. */
 const inNpmClone = env._PACOTE_NO_PREPARE_ !== undefined;
-const packing = env.npm_package_resolved !== undefined;
-
-// `npm ci` only installs: the commands that need a build make one.
-if (env.npm_command === "ci") process.exit();
+const packing = env.npm_command !== "ci" && env.npm_package_resolved !== undefined;
 
 if (inNpmClone && env.npm_config_global === "true" && env.npm_config_install_links !== "true") {
   console.error("Add --install-links. Without it, npm links to a clone that it then deletes.");
@@ -15,8 +12,11 @@ if (inNpmClone && env.npm_config_global === "true" && env.npm_config_install_lin
 }
 
 if (packing) {
-  // `npm pack` prints the tarball's name, which scripts read.
+  // Standard output is for the tarball's name.
   run(process.execPath, ["scripts/build.mjs"], { stdio: ["ignore", process.stderr, "inherit"] });
-} else if (!inNpmClone && !env.CI && existsSync(".git/HEAD") && existsSync("node_modules/husky")) {
-  (await import("husky")).default();
+} else if (existsSync("node_modules/patch-package")) {
+  runNode("node_modules/patch-package/index.js", "--error-on-fail");
+  // Only a contributor's own `npm install` turns the git hooks on, never `npm start` or CI.
+  const contributing = env.npm_command === "install" && !inNpmClone && !env.CI;
+  if (contributing && existsSync(".git/HEAD")) (await import("husky")).default();
 }
