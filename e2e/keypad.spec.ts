@@ -121,6 +121,13 @@ test("a hardware keyboard logs shots, with either decimal mark", async ({ page }
   await expect(total(page)).toHaveText("20.2");
 });
 
+test("in whole rings, a typed 10 is one shot and a typed tenth is none", async ({ page }) => {
+  await startSession(page, "Pistol");
+  await page.keyboard.type("10 x 9.4");
+  await expect(shown(page, /the tenth is left out/)).toBeVisible();
+  await expect(total(page)).toHaveText("29-1x");
+});
+
 test("two tabs add to one session without overwriting each other", async ({ page, backend }) => {
   await startSession(page, "Pistol");
   const other = await page.context().newPage();

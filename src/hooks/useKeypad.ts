@@ -46,23 +46,27 @@ export const useKeypad = ({
       const { pending: next, shot, fault, undo } = pressKey(decimal, latest.current, key);
       hold(next);
       if (shot) onShot({ ...shot, source: "keypad" });
-      else if (undo) onUndo();
-      else if (fault) onReject(t(`entry.faults.${fault}`));
-      else buzz("pending");
+      if (undo) onUndo();
+      if (fault) onReject(t(`entry.faults.${fault}`));
+      if (!shot && !undo && !fault) buzz("pending");
     },
     [decimal, hold, onShot, onUndo, onReject, t],
   );
 
   useEffect(() => {
     if (!listening) return undefined;
+    let afterPoint = false;
     return onHardwareKey((typed) => {
       const key = HARDWARE_KEYS[toAsciiDigits(typed).toLowerCase()];
       // With nothing pending, Enter belongs to the control that has the focus.
       if (key === undefined || (key === "enter" && latest.current === null)) return false;
-      press(key);
+      // In whole rings, the tenth of a typed "9.4" must not become a shot of its own.
+      const strayTenth = afterPoint && !decimal && key !== "undo";
+      afterPoint = key === ".";
+      if (!strayTenth) press(key);
       return true;
     });
-  }, [listening, press]);
+  }, [decimal, listening, press]);
 
   return { pending, press, clear: useCallback(() => hold(null), [hold]) };
 };

@@ -33,7 +33,7 @@ test.each([
   [false, "1 0 10 X", [10, 0, 100, "X"], null],
   [false, "typed1 0 typed1 enter", [100, 10], null],
   [false, "typed1 typed1", ["outOfRange"], null],
-  [false, "9 .", [90, "wholeRingsOnly"], null],
+  [false, "9 .", [90, "tenthLeftOut"], null],
 ])("decimal %s: %s gives %j", (decimal, keys, events, pending) => {
   expect(run(decimal, keys.split(" "))).toEqual({ events, pending });
 });

@@ -6,7 +6,7 @@ export type Key = (typeof DIGIT_KEYS)[number] | "10" | "." | "X" | "undo" | "typ
 /** Nothing, a 1 that may yet become 10, or a ring that waits for its tenth. */
 export type Pending = null | "one" | number;
 
-export type KeyFault = "ringFirst" | "tenthExpected" | "outOfRange" | "wholeRingsOnly";
+export type KeyFault = "ringFirst" | "tenthExpected" | "outOfRange" | "tenthLeftOut";
 
 export type Pressed = {
   pending: Pending;
@@ -36,7 +36,7 @@ const pressDecimal = (pending: Pending, key: ScoreKey): Pressed => {
 
 const pressWhole = (pending: Pending, key: ScoreKey): Pressed => {
   const ring = (value: number): Pressed => ({ pending: null, shot: { tenths: value * 10 } });
-  if (key === ".") return { pending: null, fault: "wholeRingsOnly" };
+  if (key === ".") return { ...(pending === "one" ? ring(1) : { pending }), fault: "tenthLeftOut" };
   if (pending === "one") {
     if (key === "0" || key === "enter") return ring(key === "0" ? 10 : 1);
     return { pending: null, fault: "outOfRange" };

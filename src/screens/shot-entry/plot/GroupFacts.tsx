@@ -34,7 +34,7 @@ export const GroupFacts = ({ shots }: Props): ReactElement => {
       : [];
   });
   return (
-    <View className="h-11 justify-center">
+    <View className="h-12 justify-center">
       <AppText
         testID="group"
         size="small"
