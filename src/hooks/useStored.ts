@@ -22,9 +22,12 @@ export const useSessionSummaries = (): StoredSession[] => {
   );
 };
 
-export const useRunningSession = (): RunningSession | undefined => {
+const unheard = (): (() => void) => () => {};
+
+/** A screen that is out of view passes `live` as false, so that a shot does not redraw it. */
+export const useRunningSession = (live = true): RunningSession | undefined => {
   const { logbook } = useWorkspace();
-  return useSyncExternalStore(logbook.subscribe, logbook.running);
+  return useSyncExternalStore(live ? logbook.subscribe : unheard, logbook.running);
 };
 
 export const usePreferences = (): [Preferences, (changes: Partial<Preferences>) => void] => {

@@ -1,4 +1,4 @@
-import { Children, type ReactElement, type ReactNode } from "react";
+import { Children, memo, type ReactElement, type ReactNode } from "react";
 import { Platform, Text, type TextProps, type TextStyle } from "react-native";
 import { i18n } from "../../i18n";
 import { fonts, type TextSize, textSizes } from "../../theme";
@@ -57,8 +57,7 @@ const inScripts = (text: string, size: TextSize): ReactNode => {
   );
 };
 
-/** All text in the app. Upper case is a style, so screen readers get the text as written. */
-export const AppText = ({
+const Words = ({
   size = "body",
   tone = "normal",
   upper = false,
@@ -81,3 +80,6 @@ export const AppText = ({
     </Text>
   );
 };
+
+/** All text in the app. Upper case is a style, so screen readers get the text as written. */
+export const AppText = memo(Words);

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { ActivityIndicator, Pressable } from "react-native";
 import { colors, type TextSize } from "../../theme";
 import { AppText } from "../app-text/AppText";
@@ -19,7 +19,7 @@ type Props = {
   className?: string;
 };
 
-export const Button = ({
+const Outlined = ({
   label,
   caption = label,
   onPress,
@@ -51,3 +51,5 @@ export const Button = ({
     </AppText>
   </Pressable>
 );
+
+export const Button = memo(Outlined);

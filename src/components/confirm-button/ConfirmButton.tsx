@@ -2,7 +2,10 @@ import { type ComponentProps, type ReactElement, useState } from "react";
 import { Button } from "../button/Button";
 import { ConfirmDialog } from "../confirm-dialog/ConfirmDialog";
 
-type Props = ComponentProps<typeof Button> & { question: string };
+type Props = ComponentProps<typeof Button> & {
+  /** Without one, the button acts at once. */
+  question: string | undefined;
+};
 
 /** A button that asks before it acts. */
 export const ConfirmButton = ({ question, onPress, ...button }: Props): ReactElement => {
@@ -13,8 +16,8 @@ export const ConfirmButton = ({ question, onPress, ...button }: Props): ReactEle
   };
   return (
     <>
-      <Button {...button} onPress={() => setAsking(true)} />
-      {asking && (
+      <Button {...button} onPress={question === undefined ? onPress : () => setAsking(true)} />
+      {asking && question !== undefined && (
         <ConfirmDialog
           question={question}
           confirmLabel={button.label}

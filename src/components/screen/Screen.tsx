@@ -47,7 +47,7 @@ export const Screen = ({
           title={title}
           verbatim={verbatim}
           action={action}
-          onBack={onBack ?? (inTab || first ? undefined : () => navigation.goBack())}
+          onBack={onBack ?? (inTab || first ? undefined : navigation.goBack)}
         />
         {fixed ? (
           <View className="flex-1 px-4">{children}</View>

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
@@ -13,35 +13,37 @@ const sizeFor = (title: string, crowded: boolean): TextSize => {
   return cells <= 15 ? "title" : cells <= 20 ? "heading" : "large";
 };
 
-export const TitleBar = ({ title, verbatim = false, onBack, action }: Props): ReactElement => {
+const Back = ({ onPress }: { onPress(): void }): ReactElement => {
   const { t } = useTranslation();
   return (
-    <View className="min-h-14 flex-row items-center px-1">
-      <View className="w-12">
-        {onBack && (
-          <Pressable
-            role="button"
-            aria-label={t("common.back")}
-            onPress={onBack}
-            className="h-12 w-12 items-center justify-center active:bg-faint"
-          >
-            <Svg width={14} height={24}>
-              <Path d="M12 2 2 12l10 10" stroke={colors.phosphor} strokeWidth={2.5} fill="none" />
-            </Svg>
-          </Pressable>
-        )}
-      </View>
-      <AppText
-        role="heading"
-        upper={!verbatim}
-        size={sizeFor(title, Boolean(action))}
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.2}
-        className="flex-1 text-center"
-      >
-        {title}
-      </AppText>
-      <View className="min-w-12 items-end pr-3">{action}</View>
-    </View>
+    <Pressable
+      role="button"
+      aria-label={t("common.back")}
+      onPress={() => onPress()}
+      className="h-12 w-12 items-center justify-center active:bg-faint"
+    >
+      <Svg width={14} height={24}>
+        <Path d="M12 2 2 12l10 10" stroke={colors.phosphor} strokeWidth={2.5} fill="none" />
+      </Svg>
+    </Pressable>
   );
 };
+
+const BackButton = memo(Back);
+
+export const TitleBar = ({ title, verbatim = false, onBack, action }: Props): ReactElement => (
+  <View className="min-h-14 flex-row items-center px-1">
+    <View className="w-12">{onBack && <BackButton onPress={onBack} />}</View>
+    <AppText
+      role="heading"
+      upper={!verbatim}
+      size={sizeFor(title, Boolean(action))}
+      numberOfLines={2}
+      maxFontSizeMultiplier={1.2}
+      className="flex-1 text-center"
+    >
+      {title}
+    </AppText>
+    <View className="min-w-12 items-end pr-3">{action}</View>
+  </View>
+);

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
-import Svg, { Circle, G, Path, Rect } from "react-native-svg";
+import Svg, { Circle, G, Path } from "react-native-svg";
 import { groupOf } from "../../rules/group";
 import { PELLET_RADIUS } from "../../rules/scoring";
 import { colors } from "../../theme";
@@ -19,42 +19,51 @@ type Props = {
   summary: string;
 };
 
-const DOT = 2.5;
+const DOT = 5;
 const EDGE_MARK = 8;
 
 const Group = ({ discipline, size, span, shots, marked = [], summary }: Props): ReactElement => {
   const scale = size / 2 / span;
   const centre = groupOf(shots)?.centre;
-  const mark = (id: number, { x, y }: Position, pellet: boolean): ReactElement => {
-    const out = Math.max(Math.abs(x), Math.abs(y));
-    if (out > span) {
-      const toEdge = (size - EDGE_MARK) / 2 / out;
-      return (
-        <Rect
-          key={id}
-          x={x * toEdge - EDGE_MARK / 2}
-          y={-y * toEdge - EDGE_MARK / 2}
-          width={EDGE_MARK}
-          height={EDGE_MARK}
-          fill={pellet ? colors.caution : "none"}
-          stroke={colors.caution}
-        />
-      );
-    }
-    return pellet ? (
-      <G key={id} fill={colors.caution}>
-        <Circle
-          cx={x * scale}
-          cy={-y * scale}
-          r={PELLET_RADIUS * scale}
-          fillOpacity={0.2}
-          stroke={colors.caution}
-          strokeWidth={2}
-        />
-        <Circle cx={x * scale} cy={-y * scale} r={DOT} />
-      </G>
-    ) : (
-      <Circle key={id} cx={x * scale} cy={-y * scale} r={DOT} fill={colors.phosphor} />
+  const inView = ({ x, y }: Position): boolean => Math.max(Math.abs(x), Math.abs(y)) <= span;
+  const dot = ({ x, y }: Position): string =>
+    `M${(x * scale).toFixed(1)} ${(-y * scale).toFixed(1)}h.01`;
+  const edgeMark = ({ x, y }: Position): string => {
+    const toEdge = (size - EDGE_MARK) / 2 / Math.max(Math.abs(x), Math.abs(y));
+    return `M${x * toEdge - EDGE_MARK / 2} ${-y * toEdge - EDGE_MARK / 2}h${EDGE_MARK}v${EDGE_MARK}h${-EDGE_MARK}z`;
+  };
+  // All marks of a kind are one path, so that the sixtieth shot draws as fast as the first.
+  const marks = (some: readonly Shot[], pellets: boolean): ReactElement => {
+    const positions = some.flatMap(({ position }) => position ?? []);
+    const seen = positions.filter(inView);
+    const colour = pellets ? colors.caution : colors.phosphor;
+    return (
+      <>
+        {pellets &&
+          seen.map(({ x, y }, index) => (
+            <Circle
+              key={index}
+              cx={x * scale}
+              cy={-y * scale}
+              r={PELLET_RADIUS * scale}
+              fill={colour}
+              fillOpacity={0.2}
+              stroke={colour}
+              strokeWidth={2}
+            />
+          ))}
+        <Path d={seen.map(dot).join("")} stroke={colour} strokeWidth={DOT} strokeLinecap="round" />
+        {seen.length < positions.length && (
+          <Path
+            d={positions
+              .filter((position) => !inView(position))
+              .map(edgeMark)
+              .join("")}
+            stroke={colors.caution}
+            fill={pellets ? colour : "none"}
+          />
+        )}
+      </>
     );
   };
   return (
@@ -63,8 +72,8 @@ const Group = ({ discipline, size, span, shots, marked = [], summary }: Props): 
       <View className="absolute inset-0">
         <Svg width={size} height={size}>
           <G transform={`translate(${size / 2} ${size / 2})`}>
-            {shots.map(({ id, position }) => position && mark(id, position, false))}
-            {marked.map(({ id, position }) => position && mark(-1 - id, position, true))}
+            {marks(shots, false)}
+            {marks(marked, true)}
             {centre && (
               <Path
                 d={`M${centre.x * scale - 6} ${-centre.y * scale}h12m-6 -6v12`}

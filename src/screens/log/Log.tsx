@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -26,7 +26,7 @@ export const Log = (): ReactElement => {
   const { navigate } = useNavigation();
   const { logbook } = useWorkspace();
   const { expired } = useAccountState();
-  const running = useRunningSession()?.session;
+  const running = useRunningSession(useIsFocused())?.session;
   const [latest] = useSessionSummaries();
   const unwrap = useLogged();
   const resume = (): void => navigate("ShotEntry");

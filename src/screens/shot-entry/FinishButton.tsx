@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, ConfirmButton } from "../../components";
+import { ConfirmButton } from "../../components";
 import { type KeypadState, useLogged, useWorkspace } from "../../hooks";
 
 type Props = { full: boolean; keys: KeypadState };
@@ -12,20 +12,17 @@ export const FinishButton = ({ full, keys: { pending, clear } }: Props): ReactEl
   const { navigate } = useNavigation();
   const { logbook } = useWorkspace();
   const unwrap = useLogged();
-  const button = {
-    label: t("entry.finish"),
-    caption: full ? t("entry.allLogged") : undefined,
-    filled: full,
-    onPress: () => {
-      clear();
-      if (unwrap(logbook.setStage("debrief"))) navigate("Debrief");
-    },
-  };
-  if (pending === null) return <Button {...button} />;
+  const ring = pending === "one" ? 1 : pending;
   return (
     <ConfirmButton
-      {...button}
-      question={t("entry.pendingQuestion", { ring: pending === "one" ? 1 : pending })}
+      label={t("entry.finish")}
+      caption={full ? t("entry.allLogged") : undefined}
+      filled={full}
+      question={ring === null ? undefined : t("entry.pendingQuestion", { ring })}
+      onPress={() => {
+        clear();
+        if (unwrap(logbook.setStage("debrief"))) navigate("Debrief");
+      }}
     />
   );
 };

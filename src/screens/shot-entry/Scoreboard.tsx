@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../../components";
@@ -21,8 +21,7 @@ const Figure = ({ label, value, testID, className }: FigureProps): ReactElement 
   </View>
 );
 
-/** The last shot and the total, readable at arm's length. */
-export const Scoreboard = ({ session, list }: Props): ReactElement => {
+const Figures = ({ session, list }: Props): ReactElement => {
   const { t } = useTranslation();
   const format = useFormat();
   const last = session[list].at(-1);
@@ -43,3 +42,6 @@ export const Scoreboard = ({ session, list }: Props): ReactElement => {
     </View>
   );
 };
+
+/** The last shot and the total, readable at arm's length. */
+export const Scoreboard = memo(Figures);

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { AppText, Button } from "../../components";
@@ -26,8 +26,7 @@ const Cells = ({ values, count, current, size }: CellsProps): ReactElement[] =>
     </AppText>
   ));
 
-/** Series subtotals and this series' shots; before the first counted shot, the sighters. */
-export const SeriesStrip = ({ session, list }: Props): ReactElement => {
+const Strip = ({ session, list }: Props): ReactElement => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const format = useFormat();
@@ -92,3 +91,6 @@ export const SeriesStrip = ({ session, list }: Props): ReactElement => {
     </View>
   );
 };
+
+/** Series subtotals and this series' shots; before the first counted shot, the sighters. */
+export const SeriesStrip = memo(Strip);

@@ -3,7 +3,7 @@ import { type ReactElement, useCallback, useEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
-import { EmptyLine, Screen, TextTabs } from "../../components";
+import { EmptyLine, Screen } from "../../components";
 import { useAwake, useKeypad, usePreferences, useRejection, useRunningSession } from "../../hooks";
 import type { ShotInput } from "../../rules/shotChanges";
 import { openListOf } from "../../services/logbook/logbook";
@@ -11,6 +11,7 @@ import type { ScreenProps } from "../../types/routes";
 import type { RunningSession } from "../../validation/runningSession";
 import { FinishButton } from "./FinishButton";
 import { KeypadPane } from "./KeypadPane";
+import { modeOf, ModeTabs } from "./ModeTabs";
 import type { Entry } from "./pane";
 import { PlotPane } from "./plot/PlotPane";
 import { ScanPane } from "./scan/ScanPane";
@@ -19,18 +20,15 @@ import { SeriesStrip } from "./SeriesStrip";
 import { useEntry } from "./useEntry";
 import { VoicePane } from "./voice/VoicePane";
 
-const MODES = ["keypad", "voice", "plot", "scan"] as const;
-
 const styles = StyleSheet.create({ fill: { flex: 1 } });
 
 const Shooting = ({ running }: { running: RunningSession }): ReactElement => {
   useAwake();
   const { t } = useTranslation();
-  const [{ entryMode, scanEnabled, leftThumb }, update] = usePreferences();
+  const [preferences] = usePreferences();
   const { session } = running;
   const list = openListOf(running);
-  const modes = MODES.filter((mode) => scanEnabled || mode !== "scan");
-  const mode = modes.includes(entryMode) ? entryMode : "keypad";
+  const mode = modeOf(preferences);
 
   const { reject, shake } = useRejection();
   const entry = useEntry(session.id, reject);
@@ -58,7 +56,9 @@ const Shooting = ({ running }: { running: RunningSession }): ReactElement => {
   const full = session.shots.length >= session.plannedShots;
   const number = session[list].length + (full ? 0 : 1);
   const pane = { session, list, entry: paneEntry };
-  const keypad = <KeypadPane decimal={session.decimal} leftThumb={leftThumb} keys={keys} />;
+  const keypad = (
+    <KeypadPane decimal={session.decimal} leftThumb={preferences.leftThumb} keys={keys} />
+  );
   const finish = <FinishButton full={full} keys={keys} />;
 
   return (
@@ -70,17 +70,7 @@ const Shooting = ({ running }: { running: RunningSession }): ReactElement => {
       <Animated.View style={[styles.fill, shake]}>
         <Scoreboard session={session} list={list} />
         <SeriesStrip session={session} list={list} />
-        <View className="h-[50px] justify-end">
-          {full ? (
-            finish
-          ) : (
-            <TextTabs
-              tabs={modes.map((value) => ({ value, label: t(`entry.modes.${value}`) }))}
-              value={mode}
-              onChange={(next) => update({ entryMode: next })}
-            />
-          )}
-        </View>
+        <View className="h-[50px] justify-end">{full ? finish : <ModeTabs />}</View>
         <View className="flex-1 pb-2 pt-1">
           {mode === "keypad" && keypad}
           {mode === "voice" && <VoicePane {...pane} keypad={keypad} />}

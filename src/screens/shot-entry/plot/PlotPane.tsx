@@ -39,6 +39,7 @@ export const PlotPane = ({ session, list, entry }: PaneProps): ReactElement => {
     (position: Position) => void entry.add([{ source: "plot", position }]),
     [entry],
   );
+  const miss = useCallback(() => entry.add([{ source: "plot", tenths: 0 }]), [entry]);
   const aiming = useAiming(face, loupe, plot);
 
   const nudge = (by: 1 | -1, caption: string, label: string): ReactElement => {
@@ -90,11 +91,7 @@ export const PlotPane = ({ session, list, entry }: PaneProps): ReactElement => {
       <GroupFacts shots={shots} />
       <View className={`gap-1.5 ${leftThumb ? "flex-row-reverse" : "flex-row"}`}>
         <Button label={t("entry.undo")} onPress={entry.undo} className="flex-1" />
-        <Button
-          label={t("plot.miss")}
-          onPress={() => entry.add([{ source: "plot", tenths: 0 }])}
-          className="flex-1"
-        />
+        <Button label={t("plot.miss")} onPress={miss} className="flex-1" />
         {nudge(-1, "-", t("plot.lower"))}
         {nudge(1, "+", t("plot.higher"))}
       </View>

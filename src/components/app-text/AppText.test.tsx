@@ -1,0 +1,20 @@
+import { screen } from "@testing-library/react-native";
+import { renderPart } from "../../../testing/renderPart";
+import { AppText } from "./AppText";
+import { scriptRuns } from "./scriptRuns";
+
+test("upper case is a style, so the text stays as written", () => {
+  renderPart(<AppText upper>Needs connection</AppText>);
+  expect(screen.getByText("Needs connection")).toBeOnTheScreen();
+});
+
+test("each script gets a font that has it, and digits stay in VT323", () => {
+  expect(scriptRuns("Серия 4: 十点 İğ").map(({ script, text }) => `${script} ${text}`)).toEqual([
+    "cyrillic Серия",
+    "latin  4: ",
+    "other 十点",
+    "latin  İğ",
+  ]);
+  renderPart(<AppText>Серия 4</AppText>);
+  expect(screen.getByText("Серия")).toHaveStyle({ fontFamily: "Handjet_400Regular" });
+});
