@@ -10,10 +10,10 @@ import { openTestDatabase } from "./testDatabase";
 
 export const SERVER_URL = "http://backend.test";
 
-const open: { close(): Promise<void> }[] = [];
+const open = new Set<() => Promise<void>>();
 
 afterEach(async () => {
-  await Promise.all(open.splice(0).map((backend) => backend.close()));
+  await Promise.all([...open].map((close) => close()));
 });
 
 /** The real backend, in process, on an empty database. It closes when the test ends. */
@@ -29,7 +29,11 @@ export const startBackend = async (environment = {}) => {
   };
   const backend = { config, db, mailer: config.smtp ? createMailer(config) : recorder, now };
   const server = await createServer(backend);
-  open.push({ close: () => server.close().then(drop) });
+  const close = async () => {
+    open.delete(close);
+    await server.close().then(drop);
+  };
+  open.add(close);
 
   /** A signed-in user with a finished profile, and the real API client for them. */
   const addUser = async (name = "Shooter", email = `${randomUUID()}@example.org`) => {
@@ -70,7 +74,7 @@ export const startBackend = async (environment = {}) => {
     return id;
   };
 
-  return { ...backend, server, codes, clock, addUser, addClub };
+  return { ...backend, server, codes, clock, addUser, addClub, close };
 };
 
 export type TestBackend = Awaited<ReturnType<typeof startBackend>>;
