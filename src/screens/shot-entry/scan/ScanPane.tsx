@@ -1,3 +1,17 @@
+import { type ReactElement, useState } from "react";
+import type { Panel } from "../../../rules/scan/panel";
 import type { PaneProps } from "../pane";
+import { CameraGate } from "./CameraGate";
+import { ScanPreview } from "./ScanPreview";
+import { Viewfinder } from "./Viewfinder";
 
-export const ScanPane: (props: PaneProps) => null = () => null;
+/** Camera, then the checked shots to confirm or discard. */
+export const ScanPane = (pane: PaneProps): ReactElement => {
+  const [panel, setPanel] = useState<Panel>();
+  if (panel) return <ScanPreview {...pane} panel={panel} onDone={() => setPanel(undefined)} />;
+  return (
+    <CameraGate>
+      <Viewfinder onRead={setPanel} />
+    </CameraGate>
+  );
+};

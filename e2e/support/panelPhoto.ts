@@ -1,0 +1,57 @@
+import type { Page } from "@playwright/test";
+import type { PanelRow } from "../../testing/panels";
+
+export type Look = { font?: string; dark?: boolean; degrees?: number; blur?: number };
+
+/** A 480 x 640 JPEG of a panel, as a data URL: a heading, the rows, and the last shot enlarged. */
+export const photographPanel = (page: Page, rows: PanelRow[], look: Look = {}) =>
+  page.evaluate(
+    ({ rows, look: { font = "sans-serif", dark = false, degrees = 0, blur = 0 } }) => {
+      const canvas = Object.assign(document.createElement("canvas"), { width: 480, height: 640 });
+      const pen = canvas.getContext("2d")!;
+      pen.fillStyle = dark ? "#15181c" : "#dfe3e0";
+      pen.fillRect(0, 0, 480, 640);
+      pen.translate(240, 320);
+      pen.rotate((degrees * Math.PI) / 180);
+      pen.filter = `blur(${blur}px)`;
+      pen.fillStyle = dark ? "#e8e8d8" : "#1c1c1c";
+      const pitch = Math.min(36, 560 / (rows.length + 4));
+      const size = pitch * 0.8;
+      let y = -280 + pitch;
+      pen.font = `${size}px ${font}`;
+      pen.fillText("SIUS  Lane 7", -size * 5, y);
+      for (const [head, arrow, figure] of rows) {
+        y += pitch;
+        pen.textAlign = arrow ? "right" : "left";
+        pen.fillText(head, -size * (arrow ? 3.7 : 5), y);
+        pen.textAlign = "left";
+        pen.fillText(arrow, -size * 3.5, y);
+        pen.textAlign = "right";
+        pen.fillText(figure, size * 5, y);
+      }
+      pen.font = `${size * 2.4}px ${font}`;
+      pen.textAlign = "center";
+      pen.fillText(rows.findLast(([, arrow]) => arrow)?.[2] ?? "", 0, y + pitch * 2.6);
+      return canvas.toDataURL("image/jpeg", 0.8);
+    },
+    { rows, look },
+  );
+
+/** Until the page reloads, its camera sees this picture. Call it before the camera opens, and to change it. */
+export const showToCamera = (page: Page, photo: string) =>
+  page.evaluate(async (src) => {
+    const scene = window as unknown as { picture?: HTMLImageElement };
+    const picture = Object.assign(new Image(), { src });
+    await picture.decode();
+    const installed = scene.picture !== undefined;
+    scene.picture = picture;
+    if (installed) return new Promise<void>((resolve) => setTimeout(resolve, 1000));
+    const { width, height } = picture;
+    const canvas = Object.assign(document.createElement("canvas"), { width, height });
+    setInterval(() => canvas.getContext("2d")!.drawImage(scene.picture!, 0, 0), 100);
+    navigator.mediaDevices.getUserMedia = async () => {
+      const stream = canvas.captureStream();
+      stream.getTracks()[0].getSettings = () => ({ width, height, facingMode: "environment" });
+      return stream;
+    };
+  }, photo);

@@ -1,0 +1,105 @@
+import fc from "fast-check";
+import { type PanelRow, panelRows, panelWords } from "../../../testing/panels";
+import { sum } from "../../utils/numbers";
+import { readPanel } from "./panel";
+
+const SERIES = [104, 98, 76, 109, 100, 93, 101, 87, 105, 99];
+
+const read = (rows: PanelRow[], degrees = 0) => readPanel(panelWords(rows, degrees));
+
+const withRow = (index: number, row: PanelRow) => panelRows(SERIES).with(index, row);
+
+const anyScores = fc.array(fc.integer({ min: 0, max: 109 }), { minLength: 3, maxLength: 20 });
+
+test("any list from the first shot is read exactly, at any tilt and in any word order", () => {
+  const tilt = fc.integer({ min: -12, max: 12 });
+  fc.assert(
+    fc.property(anyScores, tilt, (scores, degrees) => {
+      const words = panelWords(panelRows(scores), degrees).reverse();
+      expect(readPanel(words)).toEqual({
+        firstNumber: 1,
+        scores,
+        totalTenths: sum(scores),
+        decimal: true,
+      });
+    }),
+  );
+});
+
+test("a read with any one figure wrong is never accepted", () => {
+  fc.assert(
+    fc.property(anyScores, fc.nat(), fc.integer({ min: 1, max: 40 }), (scores, at, error) => {
+      const rows = panelRows(scores);
+      const row = rows[at % rows.length];
+      row[2] = (Number(row[2]) + error / 10).toFixed(1);
+      expect(["mismatch", "unreadable"]).toContain(read(rows));
+    }),
+  );
+});
+
+test("whatever is accepted from any words adds up to its total", () => {
+  const text = fc.oneof(fc.string(), fc.constantFrom("1", "2", "Total", "9.5", "19.0", "10"));
+  const word = fc.record({
+    text,
+    x: fc.nat(300),
+    y: fc.nat(200),
+    width: fc.nat(40),
+    height: fc.nat(30),
+  });
+  fc.assert(
+    fc.property(fc.array(word, { maxLength: 30 }), (words) => {
+      const panel = readPanel(words);
+      expect(typeof panel === "string" || sum(panel.scores) === panel.totalTenths).toBe(true);
+    }),
+  );
+});
+
+test("a tenth off is a mismatch", () => {
+  expect(read(panelRows(SERIES, { total: sum(SERIES) + 1 }))).toBe("mismatch");
+});
+
+test("a scrolled list gives its whole series, checked against the subtotal", () => {
+  const rows = panelRows([...SERIES, ...SERIES, 95, 96], { label: "Промежуточный" }).slice(6);
+  expect(read(rows)).toMatchObject({ firstNumber: 11, scores: SERIES, totalTenths: 972 });
+});
+
+test("whole rings, decimal commas, lost points and a total on top are read", () => {
+  const rings = [100, 90, 80, 100];
+  expect(read(panelRows(rings, { decimal: false }))).toMatchObject({
+    scores: rings,
+    decimal: false,
+  });
+  const commas = panelRows(SERIES).map((row) => row.with(2, row[2].replace(".", ",")) as PanelRow);
+  expect(read(commas)).toMatchObject({ scores: SERIES });
+  for (const figure of ["76", "7:6", "7. 6"])
+    expect(read(withRow(2, ["3", "←", figure]))).toMatchObject({ scores: SERIES });
+  const short = panelRows([104, 98, 76]);
+  expect(read([short[3], ...short.slice(0, 3)])).toMatchObject({ totalTenths: 278 });
+});
+
+test("headings, sighters and the repeated last shot are left out", () => {
+  const rows: PanelRow[] = [
+    ["10m Air Rifle", "", "60"],
+    ["06.01.2027", "", "18:05"],
+    ["1", "←", "9.9 P"],
+    ["2", "↑", "10.1S"],
+    ...panelRows(SERIES),
+    ["", "", "9.9"],
+  ];
+  expect(read(rows)).toMatchObject({ firstNumber: 1, scores: SERIES });
+});
+
+test("an arrow that was read as a digit or a letter does no harm", () => {
+  const rows = withRow(0, ["17", "", "10.4"]).with(4, ["Se", "", "10.0"]);
+  expect(read(rows)).toMatchObject({ firstNumber: 1, scores: SERIES });
+});
+
+test.each<[string, PanelRow[]]>([
+  ["nothing", []],
+  ["other text", [["Range closed", "", "today"]]],
+  ["no total", panelRows(SERIES).slice(0, 9)],
+  ["half a series", panelRows(SERIES).slice(4)],
+  ["a lost miss, which no total would show", panelRows([104, 98, 76, 99, 0, 100]).toSpliced(4, 1)],
+])("%s is unreadable", (_, rows) => {
+  expect(read(rows)).toBe("unreadable");
+});

@@ -1,0 +1,1 @@
+export const recognizeText = jest.fn();
