@@ -1,1 +1,2 @@
-export {};
+export * from "./reminders/Reminders";
+export * from "./simulator/Simulator";

@@ -1,0 +1,112 @@
+import { z } from "zod";
+import { planReminders } from "../../rules/reminders/plan";
+import { renewPractice } from "../../rules/reminders/practice";
+import type { Reminder } from "../../validation/reminder";
+import { openSlot } from "../store/slot";
+import type { Workspace } from "../workspace";
+import type { Note, Notifier } from "./notifier";
+
+export type Alarms = {
+  /** Makes the system hold this account's reminders and no others, and catches up on missed ones. */
+  align(): Promise<void>;
+  /** Takes them all back for good, as signing out must. */
+  release(): Promise<void>;
+};
+
+type Needs = {
+  workspace: Pick<Workspace, "store" | "reminders" | "preferences" | "now">;
+  notifier: Notifier;
+  word(reminder: Reminder): Note;
+};
+
+/** The time for which each reminder was handed to the system. */
+const handedSchema = z.record(z.string(), z.number());
+
+type Handed = z.infer<typeof handedSchema>;
+
+// All accounts share the system's one list, so they share one queue.
+let queue: Promise<unknown> = Promise.resolve();
+
+const inTurn = (work: () => Promise<void>): Promise<void> => {
+  const done = queue.then(work);
+  queue = done.catch(() => {});
+  return done;
+};
+
+export const openAlarms = ({ workspace, notifier, word }: Needs): Alarms => {
+  const { store, reminders, preferences, now } = workspace;
+  const slot = openSlot(store, "handedReminders", handedSchema);
+  // Kept for one launch only, since a force-stop clears Android's alarms and leaves them listed.
+  const armed = new Map<string, string>();
+  let released = false;
+  let next: Promise<void> | undefined;
+
+  const handed = (): Handed => slot.get() ?? {};
+  const unhand = (id: string): void => {
+    const { [id]: fireAt, ...others } = handed();
+    armed.delete(id);
+    if (fireAt !== undefined) slot.set(others);
+  };
+  const takeBack = async (ids: string[]): Promise<void> => {
+    for (const id of ids) {
+      unhand(id);
+      await notifier.cancel(id);
+    }
+  };
+  // Sync may move or cancel a reminder while the system is being asked.
+  const stands = ({ id, fireAt }: Reminder): boolean =>
+    !released && reminders.get(id)?.fireAt === fireAt;
+  // Dated just after the version that it builds on, so that it loses to the user's edit elsewhere.
+  const advance = (reminder: Reminder): void =>
+    reminders.put(reminder, {
+      mark: "pending",
+      editedAt: (reminders.row(reminder.id)?.editedAt ?? 0) + 1,
+    });
+
+  const hand = async (reminder: Reminder, at: number | null): Promise<void> => {
+    const note = word(reminder);
+    const version = JSON.stringify([note, at]);
+    if (!stands(reminder) || armed.get(note.id) === version) return;
+    await notifier.schedule(note, at);
+    armed.set(note.id, version);
+    slot.set({ ...handed(), [note.id]: reminder.fireAt });
+  };
+
+  const align = async (): Promise<void> => {
+    next = undefined;
+    const [permission, waiting] = await Promise.all([notifier.permission(), notifier.waiting()]);
+    if (released) return;
+    const { remindersOn } = preferences.get();
+    const mayShow = remindersOn && permission === "granted";
+    const { ahead, due, missed } = planReminders(
+      reminders.all(),
+      now(),
+      ({ id, fireAt }) => handed()[id] === fireAt && !waiting.includes(id),
+    );
+    const wanted = mayShow ? ahead : [];
+    await takeBack(waiting.filter((id) => !wanted.some((reminder) => reminder.id === id)));
+
+    for (const reminder of due) {
+      if (remindersOn && missed.includes(reminder)) {
+        // Without the permission it stays unsent, to catch up once that is given.
+        if (!mayShow) continue;
+        await hand(reminder, null);
+      }
+      if (stands(reminder)) advance({ ...reminder, sent: true });
+    }
+    if (released) return;
+    for (const id of Object.keys(handed())) if (reminders.get(id)?.sent !== false) unhand(id);
+    for (const reminder of reminders.all())
+      if (reminder.kind === "practice" && reminder.sent) advance(renewPractice(reminder, now()));
+    for (const reminder of wanted) await hand(reminder, reminder.fireAt);
+  };
+
+  return {
+    // One pass serves a whole burst of changes, such as a page of sync.
+    align: () => (next ??= inTurn(align)),
+    release: () => {
+      released = true;
+      return inTurn(async () => takeBack(await notifier.waiting()));
+    },
+  };
+};
