@@ -20,7 +20,7 @@ type Props = {
   verdicts: readonly Verdict[];
 };
 
-const BULLETS = { held: "+", slipped: "-" };
+const BULLET = ">";
 
 /** The whole read of a finished session, as the athlete and their coaches see it. */
 export const ReadView = ({ session, verdicts }: Props): ReactElement => {
@@ -37,7 +37,7 @@ export const ReadView = ({ session, verdicts }: Props): ReactElement => {
         <Section key={part} title={t(`read.${part}.title`)}>
           {wordFacts(reader, session, read, part).map((sentence) => (
             <View key={sentence} className="flex-row gap-2">
-              {read[part].length > 0 && <AppText aria-hidden>{BULLETS[part]}</AppText>}
+              {read[part].length > 0 && <AppText aria-hidden>{BULLET}</AppText>}
               <AppText className="flex-1">{sentence}</AppText>
             </View>
           ))}

@@ -13,7 +13,8 @@ export const SeriesTable = ({ session: { shots, decimal }, marked }: Props): Rea
   const { t } = useTranslation();
   const format = useFormat();
   // Ten decimal scores with their inner-ten marks do not fit one line of a small phone.
-  const cell = decimal ? "w-1/5" : "w-[10%]";
+  // The widths are a hair short, so that rounding never wraps a line's last cell.
+  const cell = decimal ? "w-[19.99%]" : "w-[9.99%]";
   return (
     <View className="gap-3">
       {seriesOf(shots).map((series, index) => {

@@ -1,0 +1,79 @@
+import { buildHistory } from "../testing/builders";
+import {
+  button,
+  choose,
+  finishSession,
+  keyShots,
+  openTab,
+  shown,
+  snap,
+  startSession,
+  tap,
+} from "./support/steps";
+import { storageKey, storeSessions } from "./support/storeSessions";
+import { expect, signedInTest as test } from "./support/test";
+
+const CARD = /^(Rifle|Pistol) (training|match), /;
+
+for (const [timezoneId, instant, local] of [
+  ["Europe/Berlin", "2026-06-14T22:30Z", "15 Jun 2026 00:30"],
+  ["America/Los_Angeles", "2026-06-15T06:30Z", "14 Jun 2026 23:30"],
+]) {
+  test.describe(timezoneId, () => {
+    test.use({ timezoneId });
+
+    test(`a session shows on its local day, ${local}`, async ({ page }) => {
+      await page.clock.setFixedTime(instant);
+      await page.reload();
+      await startSession(page);
+      await keyShots(page, ["10.2"]);
+      await finishSession(page);
+      await expect(shown(page, local)).toBeVisible();
+      await tap(page, "Back");
+      await openTab(page, "History");
+      await expect(button(page, new RegExp(`^Rifle training, 10.2, ${local}`))).toBeVisible();
+    });
+  });
+}
+
+test("a corrupt session leaves the others readable, and is kept", async ({ page, user }) => {
+  const sessions = buildHistory(3, user.id);
+  await storeSessions(page, user.id, sessions);
+  const key = storageKey(page, user.id, `session/${sessions[1].id}`);
+  const torn = await page.evaluate(
+    (name) => (localStorage[name] = localStorage[name].slice(0, 500)),
+    key,
+  );
+  await page.reload();
+
+  await startSession(page);
+  await keyShots(page, ["10.2"]);
+  await finishSession(page);
+  await tap(page, "Back");
+  await openTab(page, "History");
+  await expect(shown(page, "1 session could not be read.")).toBeVisible();
+  await expect(button(page, CARD)).toHaveCount(3);
+  await snap(page, "history-unreadable");
+  await button(page, CARD).last().tap();
+  await expect(page.getByRole("heading", { name: "Held" })).toBeVisible();
+  expect(await page.evaluate(() => Object.values(localStorage))).toContain(torn);
+});
+
+test("filters narrow the cards, and the list ends with what a free user keeps", async ({
+  page,
+  user,
+}) => {
+  await storeSessions(page, user.id, buildHistory(60, user.id));
+  await openTab(page, "History");
+  await snap(page, "history");
+  await tap(page, "Filter: All");
+  await choose(page, "Pistol");
+  await choose(page, "Match");
+  await snap(page, "history-filter");
+  await tap(page, "Close");
+  await expect(button(page, "Filter: Pistol match")).toBeVisible();
+  await expect(button(page, CARD).first()).toHaveAccessibleName(/^Pistol match/);
+  await expect(button(page, /^(Rifle|Pistol training)/)).toHaveCount(0);
+  await shown(page, /older sessions? (is|are) kept/).scrollIntoViewIfNeeded();
+  await snap(page, "history-older");
+});
