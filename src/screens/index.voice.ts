@@ -1,1 +1,1 @@
-export {};
+export { VoiceSettings } from "./voice-settings/VoiceSettings";

@@ -1,0 +1,60 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText, Button, type Tone } from "../../../components";
+import { LANGUAGE_NAMES } from "../../../i18n/languages";
+import { examplesOf } from "../../../rules/spoken/vocabulary";
+import type { Language } from "../../../validation/basics";
+import type { Heard, VoiceEntry } from "./useVoiceEntry";
+
+type Props = { voice: VoiceEntry; language: Language | undefined; decimal: boolean };
+
+const TONES: Record<Heard["outcome"], Tone> = {
+  underWay: "caution",
+  logged: "normal",
+  undo: "normal",
+  notLogged: "alarm",
+  notUnderstood: "alarm",
+  doubted: "caution",
+};
+
+const PROMPT = "> ";
+
+/** The toggle, and beside it three lines: the microphone's state, what it heard and what came of that. */
+export const MicrophoneLine = ({ voice, language, decimal }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { status, heard, toggle } = voice;
+  const on = status !== "off";
+  const example = language && examplesOf(language)[decimal ? "decimal" : "wholeRings"];
+  const tone = heard ? TONES[heard.outcome] : "muted";
+  const line = { numberOfLines: 1, maxFontSizeMultiplier: 1.1 };
+  return (
+    <View className="h-[84px] flex-row items-center gap-2">
+      <View className="flex-1">
+        <AppText
+          {...line}
+          testID="hearing"
+          upper
+          size="small"
+          tone={status === "listening" ? "normal" : on ? "caution" : "muted"}
+        >
+          {t(`voice.status.${status}`, { language: language ? LANGUAGE_NAMES[language] : "" })}
+        </AppText>
+        <AppText {...line} testID="heard" size="large" tone={tone} ellipsizeMode="head">
+          {PROMPT}
+          {heard?.text}
+        </AppText>
+        <AppText {...line} testID="outcome" size="small" tone={tone}>
+          {heard ? t(`voice.outcomes.${heard.outcome}`) : example && t("voice.hint", { example })}
+        </AppText>
+      </View>
+      <Button
+        label={t("voice.microphone")}
+        caption={t(on ? "voice.micOn" : "voice.micOff")}
+        on={on}
+        onPress={toggle}
+        className="h-[76px] w-[32%]"
+      />
+    </View>
+  );
+};

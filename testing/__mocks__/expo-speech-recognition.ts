@@ -1,0 +1,5 @@
+import { createSpeechLibrary } from "../speechLibrary";
+
+export const speech = createSpeechLibrary();
+
+export const ExpoSpeechRecognitionModule = speech.library;
