@@ -3,6 +3,7 @@ import { type Language, LANGUAGES } from "../../../src/validation/basics";
 import { wordingFor } from "../../wording";
 import { frame, type View } from "./frame";
 
+/** Stricter than the app's, since this page needs no script at all. */
 const POLICY = [
   "default-src 'none'",
   "style-src 'self'",
@@ -29,6 +30,6 @@ export const show = (
   const viewer = { language, t: wordingFor(language), csrfToken: reply.generateCsrf() };
   return reply
     .type("text/html; charset=utf-8")
-    .headers({ "cache-control": "no-store", "content-security-policy": POLICY })
+    .header("content-security-policy", POLICY)
     .send(frame(viewer, view(viewer)).source);
 };

@@ -1,10 +1,9 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Button, LeaveGuard, Notice, Screen, TextField } from "../../components";
-import { useField, useProfile, useWorkspace } from "../../hooks";
-import { useClubAction } from "../../hooks/useClub";
+import { TextField } from "../../components";
+import { FormScreen } from "../../components/form-screen/FormScreen";
+import { useField, useProfile, useServices, useWorkspace } from "../../hooks";
+import { useServerForm } from "../../hooks/useServerForm";
 import type { ScreenProps } from "../../types/routes";
 import { deviceZone } from "../../utils/deviceZone";
 import { LIMITS } from "../../validation/basics";
@@ -20,24 +19,21 @@ export const ClubForm = ({ navigation }: ScreenProps<"ClubForm">): ReactElement 
   const { t } = useTranslation();
   const { api } = useWorkspace();
   const { club } = useProfile();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: {
+  const { account } = useServices();
+  const save = club ? api.saveClub : api.createClub;
+  const { control, submission } = useServerForm({
+    schema: formSchema,
+    values: {
       name: club?.name ?? "",
       lanes: String(club?.lanes ?? ""),
       timezone: club?.timezone ?? deviceZone(),
     },
+    send: (body) => save({ body }).finally(account.refreshProfile),
+    onSaved: () => navigation.goBack(),
   });
-  const save = useClubAction(club ? api.saveClub : api.createClub, navigation.goBack);
-  const submit = (): void => void handleSubmit((body) => save.run({ body }))();
 
   return (
-    <Screen
-      title={t(club ? "club.details" : "club.create")}
-      foot={
-        <Button label={t("common.save")} busy={save.busy} onPress={submit} className="flex-1" />
-      }
-    >
+    <FormScreen title={t(club ? "club.details" : "club.create")} {...submission}>
       <TextField label={t("common.name")} {...useField(control, "name")} autoComplete="off" />
       <TextField label={t("club.lanes")} {...useField(control, "lanes")} inputMode="numeric" />
       <TextField
@@ -46,8 +42,6 @@ export const ClubForm = ({ navigation }: ScreenProps<"ClubForm">): ReactElement 
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <Notice message={save.error} />
-      <LeaveGuard when={formState.isDirty && !save.busy} />
-    </Screen>
+    </FormScreen>
   );
 };

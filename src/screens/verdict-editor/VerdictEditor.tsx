@@ -1,10 +1,11 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { type ReactElement, useState } from "react";
-import { useForm } from "react-hook-form";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText, Button, LeaveGuard, Notice, Screen, TextField } from "../../components";
-import { useAction, useField, useWorkspace } from "../../hooks";
+import { AppText, TextField } from "../../components";
+import { FormScreen } from "../../components/form-screen/FormScreen";
+import { useField, useWorkspace } from "../../hooks";
+import { useRecordId } from "../../hooks/useRecordId";
 import { useReview } from "../../hooks/useReview";
+import { useServerForm } from "../../hooks/useServerForm";
 import type { ScreenProps } from "../../types/routes";
 import { verdictSchema } from "../../validation/verdict";
 
@@ -17,31 +18,20 @@ export const VerdictEditor = ({
 }: ScreenProps<"VerdictEditor">): ReactElement => {
   const { t } = useTranslation();
   const { sessionId } = route.params;
-  const { api, newId } = useWorkspace();
+  const { api } = useWorkspace();
   const own = useReview(sessionId).data?.own;
-  const [freshId] = useState(newId);
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(formSchema),
+  const freshId = useRecordId();
+  const { control, submission } = useServerForm({
+    schema: formSchema,
     values: { text: own?.text ?? "" },
-    resetOptions: { keepDirtyValues: true },
+    send: ({ text }) => api.saveVerdict({ body: { id: own?.id ?? freshId, sessionId, text } }),
+    onSaved: () => navigation.goBack(),
   });
-  const save = useAction(api.saveVerdict, navigation.goBack);
-  const submit = (): void =>
-    void handleSubmit(({ text }) =>
-      save.run({ body: { id: own?.id ?? freshId, sessionId, text } }),
-    )();
 
   return (
-    <Screen
-      title={t("coaching.verdict")}
-      foot={
-        <Button label={t("common.save")} busy={save.busy} onPress={submit} className="flex-1" />
-      }
-    >
-      <Notice message={save.error} />
+    <FormScreen title={t("coaching.verdict")} {...submission}>
       <TextField label={t("coaching.text")} {...useField(control, "text")} multiline />
       <AppText>{t("coaching.shownTo")}</AppText>
-      <LeaveGuard when={formState.isDirty && !save.busy} />
-    </Screen>
+    </FormScreen>
   );
 };

@@ -1,0 +1,160 @@
+import { buildHistory } from "../testing/builders";
+import { foundClub } from "./support/clubSteps";
+import {
+  addUser,
+  button,
+  choose,
+  field,
+  finishSession,
+  keyShots,
+  openTab,
+  shown,
+  signIn,
+  snap,
+  startSession,
+  tap,
+} from "./support/steps";
+import { expect, signedInTest, test } from "./support/test";
+
+const NAME = "<b>O'Neil</b>";
+
+const confirm = async (page, label: string) => {
+  await tap(page, label);
+  await button(page, "Cancel").waitFor();
+  await button(page, label).last().tap();
+};
+
+signedInTest("acceptance 7", async ({ page, backend, newPhone }) => {
+  await openTab(page, "Stats");
+  await expect(page.getByRole("heading", { name: "Upgrade to unlock" })).toBeVisible();
+
+  const { owner, code } = await foundClub(backend);
+  const ownersPhone = await newPhone();
+  await signIn(ownersPhone, backend, owner.email);
+  await openTab(ownersPhone, "Club");
+  await tap(ownersPhone, "Plan: No plan");
+  await expect(button(ownersPhone, "Billing page")).toBeVisible();
+  await snap(ownersPhone, "plan");
+  await confirm(ownersPhone, "Start 14-day trial");
+  await expect(shown(ownersPhone, "Status: Trial")).toBeVisible();
+
+  await openTab(page, "Club");
+  await field(page, "Invite code").fill(code.toLowerCase());
+  await snap(page, "club-join");
+  await tap(page, "Join");
+  await expect(button(page, "Plan: Trial")).toBeVisible();
+  await openTab(page, "Stats");
+  await expect(page.getByRole("tab", { name: "Trend" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Upgrade to unlock" })).toBeHidden();
+});
+
+test("acceptance 10", async ({ page, backend, newPhone }) => {
+  const [athlete, coach] = [
+    await addUser(backend, { name: NAME }),
+    await addUser(backend, { name: "Coach" }),
+  ];
+  const { admit } = await foundClub(backend);
+  await admit(athlete);
+  await admit(coach, "coach");
+  for (const record of buildHistory(8, athlete.id))
+    await athlete.api.putSession({ params: record, body: { editedAt: Date.now(), record } });
+  await signIn(page, backend, athlete.email);
+  await startSession(page, "10");
+  await keyShots(page, Array(10).fill("9.4"));
+  await finishSession(page);
+  await tap(page, "Back");
+  await expect
+    .poll(async () => (await athlete.api.listSessions({ query: {} })).items)
+    .toHaveLength(9);
+
+  const coachsPhone = await newPhone();
+  await signIn(coachsPhone, backend, coach.email);
+  await openTab(coachsPhone, "Today");
+  await expect(shown(coachsPhone, /^Rifle: down .* earlier sessions\.$/)).toBeVisible();
+  await snap(coachsPhone, "today");
+  await tap(coachsPhone, new RegExp(`^${NAME}`));
+  await expect(coachsPhone.getByRole("heading", { name: NAME })).toBeVisible();
+  await snap(coachsPhone, "athlete");
+  await tap(coachsPhone, /^Rifle training, 94\.0/);
+  await tap(coachsPhone, "Write verdict");
+  await field(coachsPhone, "Your verdict").fill("Follow through <i>longer</i>.");
+  await snap(coachsPhone, "verdict-editor");
+  await tap(coachsPhone, "Save");
+  await expect(button(coachsPhone, "Edit verdict")).toBeVisible();
+  await snap(coachsPhone, "athlete-session");
+
+  await openTab(page, "History");
+  await button(page, /^Rifle training, 94\.0.*Coach verdict/).waitFor();
+  await page.context().setOffline(true);
+  await tap(page, /^Rifle training, 94\.0.*Coach verdict/);
+  await expect(shown(page, "Follow through <i>longer</i>.")).toBeVisible();
+});
+
+test("a founder creates a club, promotes a member and reads the scoreboard", async ({
+  page,
+  user,
+  backend,
+}) => {
+  await openTab(page, "Club");
+  await tap(page, "Create club");
+  await field(page, "Name").fill(NAME);
+  await field(page, "Lanes").fill("12");
+  await page.context().setOffline(true);
+  await tap(page, "Save");
+  await expect(shown(page, "Needs connection")).toBeVisible();
+  await snap(page, "club-form");
+  await page.context().setOffline(false);
+  await tap(page, "Save");
+  await expect(shown(page, "Invite code: ")).toBeVisible();
+  await expect(shown(page, NAME)).toBeVisible();
+  await snap(page, "club");
+
+  const member = await addUser(backend, {
+    name: "A member with a very long name that has to wrap",
+  });
+  await member.api.joinClub({ body: { code: (await user.api.getClub()).inviteCode! } });
+  for (const record of buildHistory(12, member.id))
+    await member.api.putSession({ params: record, body: { editedAt: Date.now(), record } });
+  await tap(page, "Members");
+  await tap(page, /^A member.*Athlete/);
+  await choose(page, "Coach");
+  await snap(page, "member");
+  await tap(page, "Save");
+  await expect(button(page, /^A member.*Coach/)).toBeVisible();
+  await snap(page, "members");
+  await tap(page, "Back");
+  await tap(page, "Scoreboard");
+  await expect(shown(page, /^1\. A member/)).toBeVisible();
+  await snap(page, "club-scoreboard");
+  await tap(page, "Back");
+  await confirm(page, "Leave club");
+  await expect(shown(page, /^A club needs an admin/)).toBeInViewport();
+  await snap(page, "club-last-admin");
+});
+
+test("an owner subscribes and cancels on the billing page", async ({ page, backend }) => {
+  const { owner } = await foundClub(backend, NAME);
+  await page.goto(`${backend.url}/billing`);
+  await field(page, "Email").fill(owner.email);
+  await snap(page, "billing-email");
+  await tap(page, "Send code");
+  const code = await backend.takeCode(owner.email);
+  await field(page, "Code").fill("1");
+  await tap(page, "Sign in");
+  await expect(page.getByRole("alert")).toHaveText("That code is wrong or has expired.");
+  await snap(page, "billing-code");
+  await field(page, "Code").fill(`${code.slice(0, 3)} ${code.slice(3)}`);
+  await tap(page, "Sign in");
+  await expect(page.getByRole("heading", { name: NAME })).toBeVisible();
+  expect(await page.evaluate(() => document.cookie)).toBe("");
+  expect(await page.evaluate(async () => (await document.fonts.load("20px VT323")).length)).toBe(1);
+
+  await tap(page, "Subscribe");
+  await tap(page, "Cancel subscription");
+  await tap(page, "Subscribe");
+  await expect(shown(page, "The plan is active.")).toBeVisible();
+  await expect(page.getByRole("listitem")).toHaveText([/Open: €29\.00/]);
+  await snap(page, "billing-plan");
+  await tap(page, "Sign out");
+  await expect(field(page, "Email")).toBeVisible();
+});

@@ -1,0 +1,45 @@
+import { createPostgresDatabase, POSTGRES_URL } from "../testing/testDatabase";
+import { spawnBackend } from "./support/backendProcess";
+import { foundClub } from "./support/clubSteps";
+import { expect, test } from "./support/test";
+
+const RACERS = 50;
+
+for (const database of ["SQLite", "PostgreSQL"]) {
+  test(`two processes on ${database} start one trial and bill a period once`, async ({
+    request,
+  }) => {
+    test.skip(database === "PostgreSQL" && !POSTGRES_URL, "TEST_DATABASE_URL is not set");
+    const postgres = database === "PostgreSQL" ? await createPostgresDatabase() : undefined;
+    const shared: Record<string, string> = postgres ? { DATABASE_URL: postgres.url } : {};
+    const first = await spawnBackend(shared);
+    const second = await spawnBackend({ ...shared, DATA_DIR: first.dataDir });
+    const race = async (path: string, options: object) => {
+      const replies = Array.from({ length: RACERS }, (_, racer) =>
+        request.post((racer % 2 ? first : second).url + path, options),
+      );
+      return (await Promise.all(replies)).map((reply) => reply.status()).sort();
+    };
+
+    try {
+      const { token } = (await foundClub(first)).owner;
+      const headers = { authorization: `Bearer ${token}` };
+      expect(await race("/club/trial", { headers })).toEqual([200, ...Array(RACERS - 1).fill(409)]);
+
+      const { email } = (await foundClub(first)).owner;
+      const page = async () => (await request.get(`${first.url}/billing`)).text();
+      const _csrf = /name="_csrf" value="([^"]+)"/.exec(await page())![1];
+      await request.post(`${first.url}/billing/code`, { form: { _csrf, email } });
+      const code = await first.takeCode(email);
+      await request.post(`${second.url}/billing/sign-in`, { form: { _csrf, email, code } });
+      expect(await race("/billing/subscribe", { form: { _csrf } })).toEqual(
+        Array(RACERS).fill(200),
+      );
+      expect((await page()).match(/Open: €/g)).toHaveLength(1);
+    } finally {
+      await second.stop();
+      await first.stop();
+      await postgres?.drop();
+    }
+  });
+}
