@@ -23,7 +23,10 @@ h1 { font-size: ${textSizes.title}px; text-align: center; }
 h2 { font-size: ${textSizes.large}px; border-bottom: 2px solid ${colors.faint}; }
 .verbatim { text-transform: none; }
 .small { font-size: ${textSizes.small}px; }
-.prompt { display: flex; align-items: center; margin-top: -16px; font-size: ${textSizes.large}px; }
+.prompt {
+  display: flex; align-items: center; gap: 4px; margin-top: -12px;
+  font-size: ${textSizes.large}px; border-bottom: 2px solid ${colors.faint};
+}
 .prompt::before { content: ">" / ""; }
 input, button, a { min-height: 48px; border: 0; border-radius: 0; background: none; }
 input { flex: 1; min-width: 0; padding: 0 4px; outline: 0; }
