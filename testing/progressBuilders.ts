@@ -22,5 +22,5 @@ export const buildGoal = (fields: Partial<Goal> = {}): Goal => ({
 /** A session's summary with the facts of its shots. */
 export const summarise = (shots: ShotSpec[], fields = {}) => {
   const session = buildSession(shots, fields);
-  return { ...summaryOf(session), facts: factsOfShots(session.shots) };
+  return { ...summaryOf(session), facts: factsOfShots(session) };
 };

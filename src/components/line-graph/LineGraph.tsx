@@ -20,8 +20,8 @@ const HEIGHT = 200;
 const MARGIN = 0.2;
 
 const THEME = {
-  background: colors.ground,
-  plotBackground: colors.ground,
+  background: "transparent",
+  plotBackground: "transparent",
   grid: colors.faint,
   axis: colors.phosphor,
   text: colors.phosphor,

@@ -1,4 +1,5 @@
-import { MAX_TENTHS, type Shot } from "../../validation/session";
+import { MAX_TENTHS, type Session } from "../../validation/session";
+import { flaggedShots } from "../read/flags";
 import { totalOf } from "../scoring";
 import { fullSeriesOf } from "../stats/shotFigures";
 
@@ -8,8 +9,8 @@ export type ShotFacts = { below7: number; perfectShot: boolean; series100: boole
 /** Reading shots is the slow part, so the rules ask only for the sessions that need it. */
 export type FactsOf<S> = (session: S) => ShotFacts;
 
-export const factsOfShots = (shots: readonly Shot[]): ShotFacts => ({
-  below7: shots.filter((shot) => shot.tenths < 70).length,
-  perfectShot: shots.some((shot) => shot.tenths === MAX_TENTHS),
-  series100: fullSeriesOf(shots).some((series) => totalOf(series) >= 1000),
+export const factsOfShots = (session: Session): ShotFacts => ({
+  below7: flaggedShots(session).below7.length,
+  perfectShot: session.shots.some((shot) => shot.tenths === MAX_TENTHS),
+  series100: fullSeriesOf(session.shots).some((series) => totalOf(series) >= 1000),
 });

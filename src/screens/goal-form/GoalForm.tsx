@@ -69,6 +69,19 @@ export const GoalForm = ({ navigation, route }: ScreenProps<"GoalForm">): ReactE
     >
       <LeaveGuard when={formState.isDirty && !done} />
       <Choice
+        label={t("common.discipline")}
+        options={disciplines}
+        value={discipline.value}
+        onChange={(next) => {
+          discipline.onChange(next);
+          setValue(
+            "decimal",
+            next === defaultValues.discipline ? defaultValues.decimal : next === "rifle",
+          );
+        }}
+      />
+      <Choice label={t("common.scoring")} {...useField(control, "decimal")} options={scorings} />
+      <Choice
         label={t("goals.metric")}
         {...metric}
         options={goalSchema.shape.metric.options.map((value) => ({
@@ -90,19 +103,6 @@ export const GoalForm = ({ navigation, route }: ScreenProps<"GoalForm">): ReactE
         />
       )}
       <DateTimeField mode="date" label={t("goals.deadline")} {...useField(control, "deadline")} />
-      <Choice
-        label={t("common.discipline")}
-        options={disciplines}
-        value={discipline.value}
-        onChange={(next) => {
-          discipline.onChange(next);
-          setValue(
-            "decimal",
-            next === defaultValues.discipline ? defaultValues.decimal : next === "rifle",
-          );
-        }}
-      />
-      <Choice label={t("common.scoring")} {...useField(control, "decimal")} options={scorings} />
       <AppText>{t("goals.hint", { from: format.day(defaultValues.from) })}</AppText>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { type ComponentType, type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { Choice, EmptyLine } from "../../components";
+import { Choice, EmptyLine, Fact } from "../../components";
 import { scoringName } from "../../i18n/scoringName";
 import { useSessionSummaries } from "../../hooks";
 import type { Scoring } from "../../rules/scoring";
@@ -28,12 +28,16 @@ export const ChartTab = ({ Chart, chosen, onChoose }: Props): ReactElement => {
   if (!wanted) return <EmptyLine message={t("common.noSessions")} />;
   return (
     <>
-      <Choice
-        label={t("common.discipline")}
-        value={wanted}
-        onChange={onChoose}
-        options={scorings.map((value) => ({ value, label: scoringName(t, value) }))}
-      />
+      {scorings.length === 1 ? (
+        <Fact label={t("common.discipline")} value={scoringName(t, wanted)} />
+      ) : (
+        <Choice
+          label={t("common.discipline")}
+          value={wanted}
+          onChange={onChoose}
+          options={scorings.map((value) => ({ value, label: scoringName(t, value) }))}
+        />
+      )}
       <Chart sessions={sessions} />
     </>
   );

@@ -7,7 +7,7 @@ const known = new WeakMap<StoredSession, ShotFacts>();
 export const hasFacts = (session: StoredSession): boolean => known.has(session);
 
 export const storedFactsOf = (session: StoredSession): ShotFacts => {
-  const facts = known.get(session) ?? factsOfShots(sessionPacking.unpack(session).shots);
+  const facts = known.get(session) ?? factsOfShots(sessionPacking.unpack(session));
   known.set(session, facts);
   return facts;
 };
