@@ -95,14 +95,12 @@ test("the axes can be read with 1, 2, 200 and 2,000 sessions", async ({ page, us
       const graph = page.getByTestId("graph");
       await graph.locator("text").first().waitFor();
       const frame = (await graph.boundingBox())!;
-      const labels = await graph
-        .locator("text")
-        .evaluateAll((texts) =>
-          texts.map((text) => ({
-            ...text.getBoundingClientRect().toJSON(),
-            text: text.textContent,
-          })),
-        );
+      const labels = await graph.locator("text").evaluateAll((texts) =>
+        texts.map((text) => ({
+          ...text.getBoundingClientRect().toJSON(),
+          text: text.textContent,
+        })),
+      );
       expect(labels.length).toBeGreaterThanOrEqual(4);
       expect(new Set(labels.map(({ text }) => text)).size).toBe(labels.length);
       const unreadable = labels.filter(
@@ -141,7 +139,7 @@ test("a free user sets a goal, meets it, and buys the tier to see the badge", as
   await expect(button(page, /^620\.5 in 60 shots, Open/)).toBeVisible();
   await tap(page, "New goal");
   await choose(page, "Shots below 7");
-  await choose(page, "Pistol");
+  await choose(page, "Pistol, whole rings");
   await field(page, "Target, at most").fill("0");
   await tap(page, "Save");
   await expect(button(page, /^Shots below 7: at most 0, Open, Pistol, whole rings/)).toBeVisible();

@@ -4,7 +4,7 @@ import type { Scoring } from "../scoring";
 export const scoredAlike = (a: Scoring, b: Scoring): boolean =>
   a.discipline === b.discipline && a.decimal === b.decimal;
 
-const SCORINGS: Scoring[] = [
+export const SCORINGS: Scoring[] = [
   { discipline: "rifle", decimal: true },
   { discipline: "rifle", decimal: false },
   { discipline: "pistol", decimal: true },

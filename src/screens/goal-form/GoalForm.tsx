@@ -12,8 +12,10 @@ import {
   Screen,
   TextField,
 } from "../../components";
-import { useField, useLocalChange, useOptions, useWorkspace } from "../../hooks";
+import { ScoringChoice } from "../../components/scoring-choice/ScoringChoice";
+import { useField, useLocalChange, useWorkspace } from "../../hooks";
 import { useFormat } from "../../i18n/format";
+import { SCORINGS } from "../../rules/stats/scorings";
 import type { ScreenProps } from "../../types/routes";
 import { goalSchema } from "../../validation/goal";
 import { goalFormSchema } from "./goalFormSchema";
@@ -23,18 +25,18 @@ export const GoalForm = ({ navigation, route }: ScreenProps<"GoalForm">): ReactE
   const { t } = useTranslation();
   const format = useFormat();
   const { goals, userId, newId } = useWorkspace();
-  const { disciplines, scorings } = useOptions();
   const change = useLocalChange();
   const [edited] = useState(() => route.params && goals.get(route.params.goalId));
   const [id] = useState(() => edited?.id ?? newId());
   const [done, setDone] = useState(false);
   const defaultValues = useGoalDefaults(edited);
-  const { control, handleSubmit, setValue, formState } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(goalFormSchema),
     defaultValues,
   });
   const metric = useField(control, "metric");
   const discipline = useField(control, "discipline");
+  const decimal = useField(control, "decimal");
   const shotCount = useField(control, "shotCount");
   const atMost = metric.value === "below7Count";
 
@@ -68,19 +70,14 @@ export const GoalForm = ({ navigation, route }: ScreenProps<"GoalForm">): ReactE
       }
     >
       <LeaveGuard when={formState.isDirty && !done} />
-      <Choice
-        label={t("common.discipline")}
-        options={disciplines}
-        value={discipline.value}
-        onChange={(next) => {
-          discipline.onChange(next);
-          setValue(
-            "decimal",
-            next === defaultValues.discipline ? defaultValues.decimal : next === "rifle",
-          );
+      <ScoringChoice
+        among={SCORINGS}
+        value={{ discipline: discipline.value, decimal: decimal.value }}
+        onChange={(scoring) => {
+          discipline.onChange(scoring.discipline);
+          decimal.onChange(scoring.decimal);
         }}
       />
-      <Choice label={t("common.scoring")} {...useField(control, "decimal")} options={scorings} />
       <Choice
         label={t("goals.metric")}
         {...metric}

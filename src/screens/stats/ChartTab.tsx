@@ -1,7 +1,7 @@
 import { type ComponentType, type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { Choice, EmptyLine, Fact } from "../../components";
-import { scoringName } from "../../i18n/scoringName";
+import { EmptyLine } from "../../components";
+import { ScoringChoice } from "../../components/scoring-choice/ScoringChoice";
 import { useSessionSummaries } from "../../hooks";
 import type { Scoring } from "../../rules/scoring";
 import { scoredAlike, scoringsIn } from "../../rules/stats/scorings";
@@ -28,16 +28,7 @@ export const ChartTab = ({ Chart, chosen, onChoose }: Props): ReactElement => {
   if (!wanted) return <EmptyLine message={t("common.noSessions")} />;
   return (
     <>
-      {scorings.length === 1 ? (
-        <Fact label={t("common.discipline")} value={scoringName(t, wanted)} />
-      ) : (
-        <Choice
-          label={t("common.discipline")}
-          value={wanted}
-          onChange={onChoose}
-          options={scorings.map((value) => ({ value, label: scoringName(t, value) }))}
-        />
-      )}
+      <ScoringChoice among={scorings} value={wanted} onChange={onChoose} />
       <Chart sessions={sessions} />
     </>
   );
