@@ -15,7 +15,7 @@ const startingTrial = (plan: PlanDates, now: number): Partial<PlanDates> => {
 
 const CHANGES = { trial: startingTrial, subscribe: subscribing, cancel: cancelling };
 
-export type PlanChange = keyof typeof CHANGES;
+type PlanChange = keyof typeof CHANGES;
 
 export const changePlan = (
   { db, now }: Backend,

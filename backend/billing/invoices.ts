@@ -29,7 +29,7 @@ export const billClub = (db: Db, clubId: string, now: number): Promise<ClubRow> 
     return club;
   });
 
-export type OpenInvoice = InvoiceRow & { clubName: string; ownerEmail: string | null };
+type OpenInvoice = InvoiceRow & { clubName: string; ownerEmail: string | null };
 
 /** Every club's unpaid invoices, the oldest first. */
 export const listOpenInvoices = async (db: Db, now: number): Promise<OpenInvoice[]> => {

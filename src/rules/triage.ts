@@ -28,7 +28,7 @@ export type Reason =
   | { code: "first"; discipline: Discipline }
   | { code: "inactive"; lastSessionAt: number | null };
 
-export type Triaged = { userId: string; name: string; reason: Reason };
+type Triaged = { userId: string; name: string; reason: Reason };
 
 const perShot = ({ totalTenths, shotCount }: Result): number => totalTenths / shotCount;
 

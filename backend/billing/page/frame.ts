@@ -3,7 +3,7 @@ import type { Wording } from "../../wording";
 import { html, type Markup } from "./html";
 
 /** What every view needs of the request that it answers. */
-export type Viewer = { language: Language; t: Wording; csrfToken: string };
+type Viewer = { language: Language; t: Wording; csrfToken: string };
 
 export type View = (viewer: Viewer) => Markup;
 

@@ -42,7 +42,6 @@ const clubStandingSchema = z.object({
 
 export type ClubRecord = z.output<typeof clubSchema>;
 export type ClubMember = z.output<typeof memberSchema>;
-export type ClubStanding = z.output<typeof clubStandingSchema>;
 
 export const clubCalls = {
   ...coachingCalls,
