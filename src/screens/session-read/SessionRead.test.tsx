@@ -83,3 +83,14 @@ test("Delete asks first, and a delete that fails is shown and keeps the session"
   expect(stored().sessions.get(session.id)).toBeUndefined();
   expect(screen.getByText("No sessions yet — start your first")).toBeOnTheScreen();
 });
+
+test("correcting a shot makes the read again", async () => {
+  await openRead(SHOTS);
+  await press("Correct shots");
+  await press("Shot 4: 6");
+  await press("Inner ten");
+  await press("Back");
+  expect(screen.getByTestId("result")).toHaveTextContent("96-1x");
+  expect(screen.getByText("None of your 10 shots was below 9.")).toBeOnTheScreen();
+  expect(screen.queryByText("Below 7")).toBeNull();
+});
