@@ -5,7 +5,7 @@ import type { FactsOf } from "./shotFacts";
 import { activeWeeksOf } from "./streak";
 
 /** When the session that earned each badge started, which is the same on every phone. */
-export type EarnedBadges = Partial<Record<Badge["code"], number>>;
+type EarnedBadges = Partial<Record<Badge["code"], number>>;
 
 const MATCH_SHOTS = 60;
 

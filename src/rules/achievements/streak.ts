@@ -1,20 +1,27 @@
-import { differenceInCalendarWeeks } from "date-fns/differenceInCalendarWeeks";
+import { endOfWeek } from "date-fns/endOfWeek";
 import { oldestFirst } from "../stats/trend";
 
 type Dated = { startedAt: number };
 
 /** A local week with a session: when its first one started, and the weeks in a row up to it. */
-type ActiveWeek = { startedAt: number; streak: number };
+type ActiveWeek = { startedAt: number; endsAt: number; streak: number };
 
-const weeksBetween = (later: number, earlier: number): number =>
-  differenceInCalendarWeeks(later, earlier, { weekStartsOn: 1 });
+const endOfWeekAt = (instant: number): number => endOfWeek(instant, { weekStartsOn: 1 }).getTime();
+
+/** The streak that stands at an instant in this week or the next, and 0 after that. */
+const streakAt = (instant: number, week: ActiveWeek | undefined): number =>
+  week && instant <= endOfWeekAt(week.endsAt + 1) ? week.streak : 0;
 
 export const activeWeeksOf = (sessions: readonly Dated[]): ActiveWeek[] => {
   const weeks: ActiveWeek[] = [];
   for (const { startedAt } of oldestFirst(sessions)) {
     const last = weeks.at(-1);
-    const gap = last && weeksBetween(startedAt, last.startedAt);
-    if (gap !== 0) weeks.push({ startedAt, streak: last && gap === 1 ? last.streak + 1 : 1 });
+    if (last && startedAt <= last.endsAt) continue;
+    weeks.push({
+      startedAt,
+      endsAt: endOfWeekAt(startedAt),
+      streak: streakAt(startedAt, last) + 1,
+    });
   }
   return weeks;
 };
@@ -25,9 +32,8 @@ export const streakOf = (
   now: number,
 ): { current: number; longest: number } => {
   const weeks = activeWeeksOf(sessions);
-  const last = weeks.at(-1);
   return {
-    current: last && weeksBetween(now, last.startedAt) <= 1 ? last.streak : 0,
+    current: streakAt(now, weeks.at(-1)),
     longest: Math.max(0, ...weeks.map((week) => week.streak)),
   };
 };

@@ -17,7 +17,7 @@ const columnsOf = (rows: readonly number[][]): number[][] => {
   return columns;
 };
 
-export type Fatigue = {
+type Fatigue = {
   sessions: number;
   byPosition: number[];
   /** Averages per shot. */

@@ -5,7 +5,7 @@ import { consistencyOf, fatigueOf, type Fired, pointsOf } from "./shotFigures";
 export const SKILLS = ["accuracy", "consistency", "endurance", "start", "recovery"] as const;
 
 /** 0 to 100, and undefined where the sessions say nothing. */
-export type Skills = Record<(typeof SKILLS)[number], number | undefined>;
+type Skills = Record<(typeof SKILLS)[number], number | undefined>;
 
 /** The radar shows present form, which a long history would drown. */
 export const RADAR_SESSIONS = 20;

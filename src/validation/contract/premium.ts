@@ -13,7 +13,6 @@ const entitlementSchema = z.object({
 });
 
 export type Offer = z.output<typeof offerSchema>;
-export type Receipt = z.output<typeof receiptSchema>;
 export type Entitlement = z.output<typeof entitlementSchema>;
 
 export const premiumCalls = {
