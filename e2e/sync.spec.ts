@@ -1,0 +1,148 @@
+import { readdirSync } from "node:fs";
+import { buildSession } from "../testing/builders";
+import {
+  addUser,
+  button,
+  field,
+  finishSession,
+  keyShots,
+  openTab,
+  shown,
+  signIn,
+  snap,
+  startSession,
+  tap,
+} from "./support/steps";
+import { expect, signedInTest as test } from "./support/test";
+
+const totalsOnServer = async ({ api }) =>
+  (await api.listSessions({ query: {} })).items.map((session) => session.totalTenths);
+
+const logSession = async (page, scores: string[]) => {
+  await startSession(page);
+  await keyShots(page, scores);
+  await finishSession(page);
+  await tap(page, "Back");
+};
+
+const signOut = async (page) => {
+  await openTab(page, "Settings");
+  await tap(page, "Sign out");
+  await snap(page, "sign-out");
+  await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).tap();
+  await field(page, "Email").waitFor();
+};
+
+test.describe("with the service worker", () => {
+  test.use({ serviceWorkers: "allow" });
+
+  test("acceptance 11", async ({ page, context, user }) => {
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await context.setOffline(true);
+    await page.reload();
+    await logSession(page, ["10.4", "9.8", "10.1"]);
+    await page.reload();
+    await openTab(page, "History");
+    await expect(button(page, /^Rifle training, 30\.3.*Not synced yet/)).toBeVisible();
+    expect(await page.evaluate(() => document.fonts.check("20px VT323_400Regular"))).toBe(true);
+    await openTab(page, "Settings");
+    await tap(page, /^Sync: /);
+    await expect(shown(page, "Needs connection")).toBeVisible();
+    await snap(page, "sync-offline");
+    expect(await totalsOnServer(user)).toEqual([]);
+
+    await context.setOffline(false);
+    await expect(shown(page, "Status: Up to date")).toBeVisible();
+    await snap(page, "sync-done");
+    expect(await totalsOnServer(user)).toEqual([303]);
+    await tap(page, "Back");
+    await openTab(page, "History");
+    await expect(button(page, /^Rifle training, 30\.3/)).not.toHaveAccessibleName(/Not synced/);
+  });
+
+  test("the worker keeps the app's files, and neither API answers nor the billing page", async ({
+    page,
+    backend,
+  }) => {
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    const billing = await page.goto(`${backend.url}/billing`);
+    expect(billing!.fromServiceWorker()).toBe(false);
+    const profile = page.waitForResponse(`${backend.url}/me`);
+    await page.goto(backend.url);
+    expect((await profile).fromServiceWorker()).toBe(false);
+
+    const cached = await page.evaluate(async () => {
+      const stores = await Promise.all((await caches.keys()).map((name) => caches.open(name)));
+      const requests = await Promise.all(stores.map((store) => store.keys()));
+      return requests.flat().map(({ url }) => new URL(url).pathname);
+    });
+    const scripts = readdirSync("dist/web/_expo", { recursive: true, encoding: "utf8" })
+      .filter((file) => file.endsWith(".js"))
+      .map((file) => `/_expo/${file}`);
+    expect(cached).toEqual(expect.arrayContaining(["/index.html", ...scripts]));
+    expect(cached.filter((path) => /^\/(scan|billing|changes|me)\b/.test(path))).toEqual([]);
+  });
+});
+
+test("a new phone gets the history, and a second account on the old one gets none", async ({
+  page,
+  backend,
+  user,
+  newPhone,
+}) => {
+  await logSession(page, ["10.4", "9.8"]);
+  await expect.poll(() => totalsOnServer(user)).toEqual([202]);
+  const fresh = await newPhone();
+  await signIn(fresh, backend, user.email);
+  await expect(button(fresh, /^Rifle training, 20\.2/)).toBeVisible();
+
+  await page.route("**/sessions/*", (route) => route.abort());
+  await logSession(page, ["9.1"]);
+  await signOut(page);
+  await page.unrouteAll();
+  const other = await addUser(backend);
+  await signIn(page, backend, other.email);
+  await expect(shown(page, "No sessions yet — start your first")).toBeVisible();
+  await openTab(page, "Settings");
+  await expect(button(page, "Sync: Up to date")).toBeVisible();
+  await snap(page, "settings-synced");
+  expect([await totalsOnServer(other), await totalsOnServer(user)]).toEqual([[], [202]]);
+});
+
+test("two tabs show each other's sessions, and upload each once", async ({
+  page,
+  context,
+  backend,
+  user,
+}) => {
+  const second = await context.newPage();
+  await second.goto(backend.url);
+  await logSession(second, ["9.3"]);
+  await page.bringToFront();
+  await expect(button(page, /^Rifle training, 9\.3/)).toBeVisible();
+  await logSession(page, ["8.2"]);
+  await expect(button(second, /^Rifle training, 8\.2/)).toBeVisible();
+  await expect.poll(() => totalsOnServer(user)).toEqual([82, 93]);
+});
+
+test("deleting the account leaves nothing of it in the browser", async ({
+  page,
+  backend,
+  user,
+}) => {
+  const record = buildSession([9.5], { userId: user.id });
+  await user.api.putSession({ params: { id: record.id }, body: { editedAt: 1, record } });
+  await page.reload();
+  await expect(button(page, /^Rifle training, 9\.5/)).toBeVisible();
+  await openTab(page, "Settings");
+  await tap(page, "Delete account");
+  await snap(page, "delete-account");
+  await tap(page, "Send code");
+  await field(page, "Code").fill(await backend.takeCode(user.email));
+  await snap(page, "delete-account-code");
+  await tap(page, "Delete for good");
+  await expect(shown(page, "Your account is deleted.")).toBeVisible();
+  await expect(field(page, "Email")).toBeVisible();
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(user.id);
+  await expect(user.api.getProfile()).rejects.toThrow("signedOut");
+});
