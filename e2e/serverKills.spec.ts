@@ -44,7 +44,7 @@ test("killing the server during uploads loses no acknowledged session and leaves
 
     const api = connect();
     const pulled: string[] = [];
-    for (let cursor: string | undefined, more = true; more; ) {
+    for (let cursor: string | undefined, more = true; more;) {
       const page = await api.pullChanges({ query: { cursor } });
       for (const { id, record } of page.changes) {
         expect(record).toEqual(sent.get(id));
@@ -53,7 +53,7 @@ test("killing the server during uploads loses no acknowledged session and leaves
       ({ cursor, more } = page);
     }
     const listed: string[] = [];
-    for (let offset: number | null = 0; offset !== null; ) {
+    for (let offset: number | null = 0; offset !== null;) {
       const page = await api.listSessions({ query: { offset } });
       listed.push(...page.items.map(({ id }) => id));
       offset = page.next;

@@ -78,7 +78,9 @@ test.describe("with the service worker", () => {
     const scripts = readdirSync("dist/web/_expo", { recursive: true, encoding: "utf8" })
       .filter((file) => file.endsWith(".js"))
       .map((file) => `/_expo/${file}`);
-    expect(cached).toEqual(expect.arrayContaining(["/index.html", expect.stringMatching(/VT323.*ttf$/), ...scripts]));
+    expect(cached).toEqual(
+      expect.arrayContaining(["/index.html", expect.stringMatching(/VT323.*ttf$/), ...scripts]),
+    );
     expect(cached.filter((path) => /^\/(scan|billing|changes|me)\b/.test(path))).toEqual([]);
   });
 });

@@ -37,7 +37,8 @@ export const sessions: Resource = ({ route, db, now }) => {
 
   route(calls.putSession, async ({ caller: { userId }, params, body }) => {
     const fault = sessionFault(body.record);
-    if (fault) throw new Refusal("invalid", {}, `body/record/${fault.field} ${CAUSES[fault.code]}`);
+    if (fault)
+      throw new Refusal("invalid", {}, `body/record/${fault.field}: ${CAUSES[fault.code]}`);
     return receive(db, { userId, kind: "session", recordId: params.id, ...body });
   });
 

@@ -116,24 +116,24 @@ test("only its owner reads, changes, deletes or pulls a session", async () => {
 test("bad input gets a 400 that names the cause, and stores nothing", async () => {
   const { putEdited, rowCounts } = await start();
   const cases: [cause: RegExp, edit: (record: any) => unknown][] = [
-    [/shots\/0\/score must be from 0 to 10.9/, (s) => (s.shots[0].score = 11)],
+    [/shots\/0\/score: must be from 0 to 10.9/, (s) => (s.shots[0].score = 11)],
     [/shots\/0\/score/, (s) => (s.shots[0].score = -1)],
     [/whole number of tenths/, (s) => (s.shots[0].score = 10.45)],
-    [/total must be the sum/, (s) => (s.total = 29.3)],
-    [/shots\/0 must score whole rings/, (s) => (s.decimal = false)],
-    [/shots\/2 does not have the score of its position/, (s) => (s.shots[2].x = 9)],
-    [/shots\/1 has an innerTen/, (s) => (s.shots[1].innerTen = true)],
-    [/shots\/2\/x must be null exactly when y is/, (s) => (s.shots[2].y = null)],
+    [/total: must be the sum/, (s) => (s.total = 29.3)],
+    [/shots\/0: must score whole rings/, (s) => (s.decimal = false)],
+    [/shots\/2: does not have the score of its position/, (s) => (s.shots[2].x = 9)],
+    [/shots\/1: has an innerTen/, (s) => (s.shots[1].innerTen = true)],
+    [/shots\/2\/x: must be null exactly when y is/, (s) => (s.shots[2].y = null)],
     [/shots\/1\/index/, (s) => (s.shots[1].index = 5)],
     [/shots\/1\/sessionId/, (s) => (s.shots[1].sessionId = randomUUID())],
-    [/sighters\/0 has the id of another shot/, (s) => s.sighters.push(s.shots[0])],
-    [/shots must number from 1/, (s) => Object.assign(s, { shots: [], total: 0 })],
+    [/sighters\/0: has the id of another shot/, (s) => s.sighters.push(s.shots[0])],
+    [/shots: must number from 1/, (s) => Object.assign(s, { shots: [], total: 0 })],
     [/sighters.*200/, (s) => (s.sighters = Array(201).fill(s.shots[0]))],
     [/status/, (s) => (s.status = "active")],
     [/finishedAt/, (s) => (s.finishedAt = "2001-01-01T00:00:00Z")],
     [/startedAt/, (s) => (s.startedAt = "1969-01-01T00:00:00Z")],
-    [/note textTooLong/, (s) => (s.note = "x".repeat(4001))],
-    [/read is the read of another/, (s) => (s.read = { ...s.read, sessionId: randomUUID() })],
+    [/note: .*4,?000/, (s) => (s.note = "x".repeat(4001))],
+    [/read: is the read of another/, (s) => (s.read = { ...s.read, sessionId: randomUUID() })],
   ];
   for (const [cause, edit] of cases) {
     const reply = await putEdited(edit);

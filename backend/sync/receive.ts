@@ -28,7 +28,7 @@ export const receive = async <Kind extends UploadedKind>(
   if (record) {
     if (record.userId !== userId) throw new Refusal("notFound");
     if (("code" in record ? record.code : record.id) !== recordId)
-      throw new Refusal("invalid", {}, "body/record must have the id that is in the path");
+      throw new Refusal("invalid", {}, "body/record: must have the id that is in the path");
   }
   await db.transaction().execute(async (transaction) => {
     const held = await heldVersion(transaction, key);

@@ -26,7 +26,10 @@ test("a store in format 1 opens with every record", () => {
   expect(match.shots[1]).toMatchObject({ position: { x: 125, y: -300 }, source: "plot" });
   expect(match.shots[9].at - match.shots[8].at).toBe(30_000);
   expect(match).toMatchObject({ feeling: 4, note: "Rückenwind", sighters: [{ tenths: 92 }] });
-  expect(match.read).toMatchObject({ flags: ["below7", "snatch"], keyShotIdxs: expect.arrayContaining([2]) });
+  expect(match.read).toMatchObject({
+    flags: ["below7", "snatch"],
+    keyShotIdxs: expect.arrayContaining([2]),
+  });
   expect(training.shots[0]).toMatchObject({ tenths: 100, innerTen: true, source: "voice" });
   expect(sessions.rows().map(({ mark, data }) => [mark, data?.totalTenths])).toEqual([
     ["synced", 988],
