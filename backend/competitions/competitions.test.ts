@@ -1,0 +1,163 @@
+import { randomUUID } from "node:crypto";
+import { summaryOf } from "../../src/rules/scoring";
+import { startClub } from "../../testing/accessTable";
+import { buildSession } from "../../testing/builders";
+import { MONDAY, refusalOf, saveCompetition } from "../../testing/rangeBuilders";
+
+const entriesOf = async ({ api }, params, order = "relay") =>
+  (await api.listEntries({ params, query: { order } })).items;
+
+const join = async ({ backend, clubId }, name) => {
+  const { id: userId } = await backend.addUser(name);
+  await backend.db
+    .insertInto("memberships")
+    .values({ id: randomUUID(), userId, clubId, role: "athlete", joinedAt: 0 })
+    .execute();
+  return userId;
+};
+
+/** Stores a session of ten equal shots, after a sighter that missed. */
+const shoot = async ({ backend: { db } }, userId, score, fields = {}) => {
+  const session = buildSession(Array(10).fill(score), { userId, ...fields });
+  await db
+    .insertInto("sessions")
+    .values({ ...summaryOf(session), decimal: Number(session.decimal) })
+    .execute();
+  const rows = session.shots.map(({ position, ...shot }, index) => ({
+    ...shot,
+    index,
+    sessionId: session.id,
+    sighter: 0,
+    innerTen: Number(shot.innerTen),
+  }));
+  await db
+    .insertInto("shots")
+    .values([...rows, { ...rows[0], id: 999, sighter: 1, tenths: score > 9.5 ? 0 : 100 }])
+    .execute();
+};
+
+test("12 entrants in relays of 6 get two relays, 75 minutes apart, and only once", async () => {
+  const club = await startClub();
+  const entrants = [];
+  for (let count = 0; count < 12; count++) entrants.push(await join(club, `Entrant ${count}`));
+  const params = await saveCompetition(club.admin.api, { entrants });
+  expect(await club.admin.api.seedCompetition({ params })).toMatchObject({
+    status: "seeded",
+    entrants: 12,
+  });
+  const places = (relay, time) =>
+    [1, 2, 3, 4, 5, 6].map((lane) => ({
+      relay,
+      lane,
+      startTime: Date.parse(`${MONDAY}T${time}Z`),
+    }));
+  expect(await entriesOf(club.athlete, params)).toMatchObject([
+    ...places(1, "09:00"),
+    ...places(2, "10:15"),
+  ]);
+  for (const change of [
+    () => club.admin.api.seedCompetition({ params }),
+    () => saveCompetition(club.admin.api, { id: params.id, name: "Renamed" }),
+    () =>
+      club.admin.api.registerEntrant({
+        params: { ...params, userId: entrants[0] },
+        body: { registered: false },
+      }),
+  ])
+    expect(await refusalOf(change())).toMatchObject({ status: 409, code: "notDraft" });
+  expect((await club.admin.api.getCompetition({ params })).name).toBe("Spring cup");
+});
+
+test("seeding compares whole rings of the last five sessions in the competition's discipline", async () => {
+  const club = await startClub();
+  const names = [
+    "Inner tens",
+    "Tens",
+    "A whole nine",
+    "Nine point nine",
+    "Once good",
+    "Pistol only",
+  ];
+  const ids = [];
+  for (const name of names) ids.push(await join(club, name));
+  await shoot(club, ids[0], 10.5);
+  await shoot(club, ids[1], 10.1);
+  await shoot(club, ids[1], 2, { discipline: "pistol" });
+  await shoot(club, ids[2], 9, { decimal: false });
+  await shoot(club, ids[3], 9.9);
+  for (let day = 0; day < 11; day++)
+    await shoot(club, ids[4], day < 6 ? 10.9 : 8.9, { startedAt: day * 86_400_000 });
+  await shoot(club, ids[5], 10.9, { discipline: "pistol" });
+  const params = await saveCompetition(club.admin.api, {
+    entrants: [...ids].reverse(),
+    relaySize: 4,
+  });
+  await club.admin.api.seedCompetition({ params });
+  expect((await entriesOf(club.admin, params)).map(({ userName }) => userName)).toEqual(names);
+});
+
+test("the first total makes it live, equal totals share a rank, and closing makes it final", async () => {
+  const club = await startClub();
+  const { admin, coach, athlete } = club;
+  const entrants = [admin.id, athlete.id, coach.id, await join(club, "Late")];
+  const params = await saveCompetition(admin.api, { entrants });
+  const entries = await entriesOf(admin, params);
+  const score = (index, total) =>
+    coach.api.saveEntryTotal({
+      params: { ...params, entryId: entries[index].id },
+      body: { total },
+    });
+  expect(await refusalOf(score(0, 1))).toMatchObject({ code: "notSeeded" });
+  expect(await refusalOf(admin.api.closeCompetition({ params }))).toMatchObject({
+    code: "notSeeded",
+  });
+
+  await admin.api.seedCompetition({ params });
+  for (const [index, total] of [0, 6164, 6164, 6540].entries()) await score(index, total);
+  await score(3, null);
+  expect((await athlete.api.getCompetition({ params })).status).toBe("live");
+  expect(await entriesOf(athlete, params, "rank")).toMatchObject([
+    { userName: "Athlete", rank: 1, total: 6164 },
+    { userName: "Coach", rank: 1 },
+    { userName: "Admin", rank: 3, total: 0 },
+    { userName: "Late", rank: null },
+  ]);
+  expect(await refusalOf(admin.api.deleteCompetition({ params }))).toMatchObject({
+    code: "hasResults",
+  });
+  await admin.api.closeCompetition({ params });
+  expect(await refusalOf(score(3, 6000))).toMatchObject({ status: 409, code: "competitionClosed" });
+});
+
+test("a draft needs lanes for its relay, members as entrants, and a time that exists", async () => {
+  const { admin, athlete, outsider } = await startClub();
+  const seed = async (fields) =>
+    admin.api.seedCompetition({ params: await saveCompetition(admin.api, fields) });
+  expect(await refusalOf(seed({ relaySize: 11 }))).toMatchObject({
+    code: "relayTooLarge",
+    details: { lanes: 10 },
+  });
+  expect((await admin.api.listCompetitions({ query: {} })).items).toEqual([]);
+  expect(await refusalOf(seed({}))).toMatchObject({ code: "noEntrants" });
+  expect(await refusalOf(seed({ entrants: [outsider.id] }))).toMatchObject({ code: "notInClub" });
+  expect(
+    await refusalOf(seed({ entrants: [athlete.id], date: "2027-03-28", firstStart: "02:15" })),
+  ).toMatchObject({ code: "timeSkipped" });
+  expect(await seed({ entrants: [athlete.id, athlete.id] })).toMatchObject({ entrants: 1 });
+});
+
+test("1,000 entrants are seeded and paged, and one more is refused", async () => {
+  const { backend, admin, athlete } = await startClub();
+  const params = await saveCompetition(admin.api);
+  const rows = Array.from({ length: 1000 }, () => ({ id: randomUUID(), competitionId: params.id }));
+  await backend.db.insertInto("entries").values(rows).execute();
+  expect(
+    await refusalOf(saveCompetition(admin.api, { id: params.id, entrants: [athlete.id] })),
+  ).toMatchObject({ code: "tooManyEntrants" });
+  await admin.api.seedCompetition({ params });
+  const { items, next } = await admin.api.listEntries({
+    params,
+    query: { order: "relay", offset: 900 },
+  });
+  expect([items.at(-1), next]).toMatchObject([{ relay: 167, lane: 4 }, null]);
+});

@@ -1,0 +1,42 @@
+import { randomUUID } from "node:crypto";
+import { startClub } from "../../testing/accessTable";
+import { saveGun } from "../../testing/rangeBuilders";
+
+test("retired guns come last, and athletes see only what they can book, without serials", async () => {
+  const { admin, coach, athlete } = await startClub();
+  await saveGun(admin.api, { label: "A", status: "retired" });
+  await saveGun(admin.api, { label: "B", status: "service" });
+  const { id } = await saveGun(admin.api, { label: "C" });
+  expect((await coach.api.listGuns({ query: {} })).items.map(({ label }) => label)).toEqual([
+    "B",
+    "C",
+    "A",
+  ]);
+  expect((await athlete.api.listBookableGuns({ query: {} })).items).toEqual([
+    { id, label: "C", kind: "rifle" },
+  ]);
+});
+
+test("another club's admin cannot overwrite a gun by its id", async () => {
+  const { admin, outsider } = await startClub();
+  const gun = await saveGun(admin.api);
+  await expect(saveGun(outsider.api, { id: gun.id, label: "Mine" })).rejects.toThrow("notFound");
+  expect(await admin.api.getGun({ params: gun })).toEqual(gun);
+});
+
+test("the maintenance log is newest first, takes a retry once, and outlives its author", async () => {
+  const { backend, admin, coach } = await startClub();
+  const params = await saveGun(admin.api);
+  const seal = { id: randomUUID(), date: "2027-01-02", work: "New seal" };
+  await coach.api.logMaintenance({ params, body: seal });
+  await coach.api.logMaintenance({ params, body: seal });
+  await admin.api.logMaintenance({
+    params,
+    body: { id: randomUUID(), date: "2027-01-05", work: "Cleaned" },
+  });
+  await backend.db.deleteFrom("users").where("id", "=", coach.id).execute();
+  expect((await admin.api.listMaintenance({ params, query: {} })).items).toMatchObject([
+    { work: "Cleaned", gunId: params.id, byUserId: admin.id, byName: "Admin" },
+    { ...seal, byUserId: null, byName: null },
+  ]);
+});

@@ -1,0 +1,198 @@
+import { MONDAY, saveGun } from "../testing/rangeBuilders";
+import { foundClub, openFromClub, pick } from "./support/range";
+import { button, field, openTab, shown, signIn, snap, tap } from "./support/steps";
+import { expect, test } from "./support/test";
+
+const MARKUP = "<b>O'Neil</b>";
+
+const fillBooking = async (page, time) => {
+  await openTab(page, "Book");
+  await tap(page, "Book a lane");
+  await field(page, "Date").fill(MONDAY);
+  await field(page, "Time").fill(time);
+  await pick(page, "Lane", "3");
+};
+
+const confirm = async (page, name) => {
+  await tap(page, name);
+  await page.getByRole("dialog").getByRole("button", { name, exact: true }).tap();
+};
+
+test("acceptance 8", async ({ page, backend, newPhone }) => {
+  const { admin, athletes } = await foundClub(backend, [MARKUP, "Second"]);
+  await saveGun(admin.api);
+  await signIn(page, backend, athletes[0].email);
+  await fillBooking(page, "18:00");
+  await pick(page, "Club gun", "Walther 1 (Rifle)");
+  await pick(page, "Repeat", "Weekly for 3 weeks");
+  await snap(page, "booking-form");
+  await tap(page, "Book");
+  await expect(button(page, /Lane 3, 18:00–19:00/)).toHaveCount(3);
+  await snap(page, "book");
+
+  const second = await newPhone();
+  await signIn(second, backend, athletes[1].email);
+  await fillBooking(second, "18:30");
+  await tap(second, "Book");
+  await expect(shown(second, "That lane is already booked at that time.")).toBeInViewport();
+  await snap(second, "booking-refused");
+  expect((await athletes[1].api.listBookings({ query: { when: "upcoming" } })).items).toEqual([]);
+  await field(second, "Time").fill("19:00");
+  await tap(second, "Book");
+  await expect(button(second, /Lane 3, 19:00–20:00/)).toBeVisible();
+  await tap(second, "Day board");
+  await field(second, "Date").fill(MONDAY);
+  await expect(shown(second, MARKUP)).toBeVisible();
+  await expect(shown(second, "Gun: Walther 1")).toBeVisible();
+  await snap(second, "day-board");
+
+  await tap(page, /^8 Mar 2060/);
+  await snap(page, "cancel-booking");
+  await tap(page, "Cancel this and following");
+  await expect(button(page, /Lane 3, 18:00–19:00/)).toHaveCount(1);
+});
+
+test("acceptance 9", async ({ page, backend, newPhone }) => {
+  const names = Array.from({ length: 12 }, (_, index) => `Entrant ${"ABCDEFGHIJKL"[index]}`);
+  const { admin, athletes } = await foundClub(backend, names, { lanes: 8 });
+  await signIn(page, backend, admin.email);
+  await openFromClub(page, "Competitions");
+  await tap(page, "Add competition");
+  await field(page, "Name").fill(MARKUP);
+  await field(page, "Date").fill(MONDAY);
+  await pick(page, "Relay size", "6");
+  await snap(page, "competition-form");
+  await tap(page, "Save");
+  await tap(page, "Register entrants");
+  for (const name of names) await page.getByRole("checkbox", { name }).tap();
+  await expect(page.getByRole("checkbox", { checked: true })).toHaveCount(12);
+  await snap(page, "entrants");
+  await tap(page, "Done");
+  await expect(shown(page, "Status: Draft")).toBeVisible();
+  await snap(page, "competition");
+
+  await tap(page, "Seed");
+  await expect(shown(page, "Status: Seeded")).toBeVisible();
+  await expect(page.getByRole("heading", { name: /^Relay/ })).toHaveText(["Relay 1", "Relay 2"]);
+  for (const time of ["10:00", "11:15"])
+    await expect(shown(page, `1 Mar 2060 ${time}`)).toBeVisible();
+  for (const [index, name] of names.entries())
+    await expect(button(page, `${name}, Lane ${(index % 6) + 1}`)).toBeVisible();
+  await snap(page, "relays");
+
+  const watcher = await newPhone();
+  await signIn(watcher, backend, athletes[0].email);
+  await openFromClub(watcher, "Competitions");
+  await expect(shown(watcher, MARKUP)).toBeVisible();
+  await snap(watcher, "competitions");
+  await tap(watcher, /Seeded/);
+  await tap(watcher, "Scoreboard");
+  await openTab(watcher, "Results");
+
+  await tap(page, "Entrant C, Lane 3");
+  await field(page, "Total").fill("616,4");
+  await snap(page, "entry-total");
+  await tap(page, "Save");
+  await expect(shown(watcher, "1. Entrant C")).toBeVisible();
+  await expect(shown(watcher, "616.4")).toBeVisible();
+  await snap(watcher, "results");
+  await confirm(page, "Close competition");
+  await expect(shown(page, "Status: Closed")).toBeVisible();
+});
+
+test("an admin charges a fee, the member pays it, and the admin confirms", async ({
+  page,
+  backend,
+  newPhone,
+}) => {
+  const { admin, athletes } = await foundClub(backend, [MARKUP]);
+  await signIn(page, backend, admin.email);
+  await openFromClub(page, "Fees");
+  await tap(page, "How to pay");
+  await field(page, "Instructions for members").fill("Cash at the range desk");
+  await snap(page, "fee-instructions");
+  await tap(page, "Save");
+  await tap(page, "Add fee");
+  await pick(page, "Member", MARKUP);
+  await field(page, "Amount in euros").fill("12,50");
+  await snap(page, "fee-form");
+  await tap(page, "Save");
+  await expect(shown(page, "€12.50")).toBeVisible();
+  expect((await athletes[0].api.listFees({ query: {} })).items).toMatchObject([
+    { amountCents: 1250 },
+  ]);
+
+  const member = await newPhone();
+  await signIn(member, backend, athletes[0].email);
+  await openFromClub(member, "Fees");
+  await tap(member, /€12.50/);
+  await expect(shown(member, "Cash at the range desk")).toBeVisible();
+  await snap(member, "fee-pay");
+  await confirm(member, "I have paid");
+  await expect(shown(member, "Reported paid")).toBeVisible();
+
+  await snap(page, "fees");
+  await tap(page, /€12.50/);
+  await expect(shown(page, "Reported paid")).toBeVisible();
+  await snap(page, "fee");
+  await tap(page, "Mark paid");
+  await snap(page, "fee-mark");
+  await tap(page, "Save");
+  await expect(shown(page, "Status: Paid")).toBeVisible();
+});
+
+test("offline, the range's screens need a connection and its forms keep what was typed", async ({
+  page,
+  backend,
+  context,
+}) => {
+  const { admin } = await foundClub(backend, [], { timezone: "Europe/London" });
+  await signIn(page, backend, admin.email);
+  const saveAfterAnOutage = async (submit, label, typed, picture) => {
+    await context.setOffline(true);
+    await tap(page, submit);
+    await expect(page.getByText("Needs connection").last()).toBeInViewport();
+    await expect(field(page, label)).toHaveValue(typed);
+    await snap(page, picture);
+    await context.setOffline(false);
+    await tap(page, submit);
+    await expect(field(page, label)).toBeHidden();
+  };
+
+  await fillBooking(page, "18:00");
+  await saveAfterAnOutage("Book", "Time", "18:00", "booking-offline");
+  await expect(button(page, /Lane 3, 19:00–20:00 \(club time 18:00–19:00\)/)).toBeVisible();
+
+  await openFromClub(page, "Guns");
+  await tap(page, "Add gun");
+  await field(page, "Label").fill(MARKUP);
+  await field(page, "Serial number").fill("KBA1234");
+  await saveAfterAnOutage("Save", "Label", MARKUP, "gun-form");
+  await snap(page, "guns");
+  await tap(page, /KBA1234/);
+  await tap(page, "Maintenance");
+  await field(page, "Work done").fill("New breech seal");
+  await saveAfterAnOutage("Save", "Work done", "New breech seal", "maintenance-form");
+  await expect(shown(page, "New breech seal")).toBeVisible();
+  await snap(page, "gun");
+  await tap(page, "Back");
+  await tap(page, "Back");
+
+  await tap(page, "Timetable");
+  await tap(page, "Open hours");
+  await field(page, "Closes").fill("22:00");
+  await saveAfterAnOutage("Save", "Closes", "22:00", "hours-form");
+  await tap(page, "Closed date");
+  await field(page, "Date").fill(MONDAY);
+  await saveAfterAnOutage("Save", "Date", MONDAY, "closed-date-form");
+  await expect(shown(page, "17:00–22:00")).toBeVisible();
+  await snap(page, "timetable");
+  await tap(page, "Back");
+
+  await context.setOffline(true);
+  for (const name of ["Day board", "Competitions", "Fees"]) {
+    await tap(page, name);
+    await expect(shown(page, "Needs connection")).toBeVisible();
+    await tap(page, "Back");
+  }
+});
