@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { summaryOf } from "../../src/rules/scoring";
 import { startClub } from "../../testing/accessTable";
 import { buildSession } from "../../testing/builders";
 import { MONDAY, refusalOf, saveCompetition } from "../../testing/rangeBuilders";
+import { storeSession } from "../../testing/storeSession";
 
 const entriesOf = async ({ api }, params, order = "relay") =>
   (await api.listEntries({ params, query: { order } })).items;
@@ -16,24 +16,10 @@ const join = async ({ backend, clubId }, name) => {
   return userId;
 };
 
-/** Stores a session of ten equal shots, after a sighter that missed. */
-const shoot = async ({ backend: { db } }, userId, score, fields = {}) => {
-  const session = buildSession(Array(10).fill(score), { userId, ...fields });
-  await db
-    .insertInto("sessions")
-    .values({ ...summaryOf(session), decimal: Number(session.decimal) })
-    .execute();
-  const rows = session.shots.map(({ position, ...shot }, index) => ({
-    ...shot,
-    index,
-    sessionId: session.id,
-    sighter: 0,
-    innerTen: Number(shot.innerTen),
-  }));
-  await db
-    .insertInto("shots")
-    .values([...rows, { ...rows[0], id: 999, sighter: 1, tenths: score > 9.5 ? 0 : 100 }])
-    .execute();
+/** Stores a session of equal shots, after a sighter that would turn the order round. */
+const shoot = ({ backend }, id, score, fields = {}) => {
+  const sighters = buildSession([score > 9.5 ? 0 : 10]).shots.map((shot) => ({ ...shot, id: 99 }));
+  return storeSession(backend, { id }, { score, sighters, ...fields });
 };
 
 test("12 entrants in relays of 6 get two relays, 75 minutes apart, and only once", async () => {
@@ -86,7 +72,7 @@ test("seeding compares whole rings of the last five sessions in the competition'
   await shoot(club, ids[2], 9, { decimal: false });
   await shoot(club, ids[3], 9.9);
   for (let day = 0; day < 11; day++)
-    await shoot(club, ids[4], day < 6 ? 10.9 : 8.9, { startedAt: day * 86_400_000 });
+    await shoot(club, ids[4], day < 6 ? 10.9 : 8.9, { daysAgo: 20 - day });
   await shoot(club, ids[5], 10.9, { discipline: "pistol" });
   const params = await saveCompetition(club.admin.api, {
     entrants: [...ids].reverse(),

@@ -55,7 +55,8 @@ export const BookingForm = ({ onClose }: Props): ReactElement => {
       void sync.run();
     },
   });
-  const dates = refusedDates(failure).map(format.day).join(", ");
+  const weeks = useField(control, "weeks");
+  const dates = weeks.value !== 1 && refusedDates(failure).map(format.day).join(", ");
   const refusal = dates
     ? `${submission.error}\n${t("bookings.refusedDates", { dates })}`
     : undefined;
@@ -102,7 +103,7 @@ export const BookingForm = ({ onClose }: Props): ReactElement => {
       {guns.more && <Button label={t("common.more")} onPress={guns.more} />}
       <SelectField
         label={t("bookings.repeat")}
-        {...useField(control, "weeks")}
+        {...weeks}
         options={Array.from({ length: LIMITS.weeklyRepeats }, (_, index) => ({
           value: index + 1,
           label: index === 0 ? t("common.none") : t("bookings.weeks", { count: index + 1 }),

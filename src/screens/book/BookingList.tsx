@@ -28,7 +28,7 @@ export const BookingList = ({ when, onOpen }: Props): ReactElement => {
             gunNeeded(booking),
           ]
             .filter(Boolean)
-            .join(" · ")}
+            .join("\n")}
           warning={gunFlag(booking)}
           onPress={onOpen && (() => onOpen(booking))}
         />

@@ -25,6 +25,10 @@ export const CompetitionDetails = ({
   const openScoreboard = (): void => navigation.navigate("LiveScoreboard", route.params);
   const seeding = useAction(api.seedCompetition, openScoreboard);
   const removal = useAction(api.deleteCompetition, () => navigation.goBack());
+  const amend = (screen: "Entrants" | "CompetitionForm"): void => {
+    seeding.reset();
+    navigation.navigate(screen, route.params);
+  };
   const status = competition.data?.status;
   const drafting = admin && status === "draft";
 
@@ -38,7 +42,7 @@ export const CompetitionDetails = ({
         <View className="flex-row gap-2">
           <Button
             label={t("competitions.register")}
-            onPress={() => navigation.navigate("Entrants", route.params)}
+            onPress={() => amend("Entrants")}
             className="flex-[2]"
           />
           <Button
@@ -81,7 +85,7 @@ export const CompetitionDetails = ({
                 {drafting && (
                   <Button
                     label={t("common.edit")}
-                    onPress={() => navigation.navigate("CompetitionForm", route.params)}
+                    onPress={() => amend("CompetitionForm")}
                     className="flex-1"
                   />
                 )}

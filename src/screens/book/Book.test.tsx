@@ -1,0 +1,92 @@
+import { lightFormat } from "date-fns/lightFormat";
+import { screen } from "@testing-library/react-native";
+import { openClubApp } from "../../../testing/openClubApp";
+import { bookLane, saveGun } from "../../../testing/rangeBuilders";
+import { select } from "../../../testing/rangeSteps";
+import { prepareApp, press, settle } from "../../../testing/renderApp";
+
+/** The club keeps the phone's clock, so the form's next hour is in the future wherever this runs. */
+const openBook = () =>
+  openClubApp("athlete", "Book", ({ db }) =>
+    db
+      .updateTable("clubs")
+      .set({ timezone: Intl.DateTimeFormat().resolvedOptions().timeZone })
+      .execute(),
+  );
+
+const submit = async () => {
+  await press("Book");
+  await settle();
+};
+
+test("someone with no club is told to join one", async () => {
+  await (await prepareApp()).open();
+  await press("Book", "tab");
+  expect(screen.getByText(/Join or create one to book a lane/)).toBeOnTheScreen();
+  await press("Go to Club");
+  expect(await screen.findByLabelText("Invite code")).toBeOnTheScreen();
+});
+
+test("a booking whose reply was lost is made once, reaches the reminders, and can be cancelled", async () => {
+  const { backend, phone, stored } = await openBook();
+  expect(await screen.findByText("No bookings")).toBeOnTheScreen();
+  await press("Book a lane");
+  await select("Repeat", 2);
+  phone.network.fault = (call) => (call === "POST /bookings" ? "lostReply" : undefined);
+  await submit();
+  expect(await screen.findByText("Needs connection")).toBeOnTheScreen();
+  phone.network.fault = undefined;
+  await submit();
+  expect(screen.queryByLabelText("Repeat")).toBeNull();
+  const rows = await backend.db.selectFrom("bookings").selectAll().orderBy("start").execute();
+  expect(rows).toHaveLength(3);
+  await settle();
+  expect(stored().reminders.get(rows[2].id)).toMatchObject({ kind: "booking" });
+
+  await press(new RegExp(`^${lightFormat(rows[1].start, "d")} .*Weekly`));
+  await press("Cancel this and following");
+  await settle();
+  await settle();
+  expect(screen.getAllByRole("button", { name: /Lane 1/ })).toHaveLength(1);
+  expect(stored().reminders.get(rows[2].id)).toBeUndefined();
+});
+
+test("a refusal shows its reason and dates, and closing the sheet asks first", async () => {
+  const { backend, athlete } = await openBook();
+  const now = Date.now();
+  const clubId = (await athlete.api.getClub()).id;
+  await backend.db
+    .insertInto("closedDates")
+    .values(
+      [-1, 0, 1].map((day) => ({
+        clubId,
+        date: lightFormat(now + (7 + day) * 86_400_000, "yyyy-MM-dd"),
+      })),
+    )
+    .execute();
+  await press("Book a lane");
+  await select("Repeat", 1);
+  await submit();
+  expect(
+    await screen.findByText(/The range is closed.*these dates: \d+ \w+ \d{4}$/s),
+  ).toBeOnTheScreen();
+  await press("Close");
+  expect(screen.getByText("Leave without saving what you typed?")).toBeOnTheScreen();
+  await press("Cancel");
+  await submit();
+  expect(await screen.findByText(/The range is closed/)).toBeOnTheScreen();
+});
+
+test("past bookings are folded, and a gun that went into service is flagged", async () => {
+  const { backend, user, open } = await openClubApp("admin", "Book");
+  const { id: gunId } = await saveGun(user.api);
+  await bookLane(user.api, { gunId, weeks: 2 });
+  await saveGun(user.api, { id: gunId, status: "service" });
+  backend.clock.set(Date.parse("2060-03-04"));
+  await open();
+  await press("Book", "tab");
+  expect(await screen.findByRole("button", { name: /8 Mar 2060.*in service/ })).toBeOnTheScreen();
+  expect(screen.queryByText("1 Mar 2060")).toBeNull();
+  await press("Past bookings", "switch");
+  expect(await screen.findByText("1 Mar 2060")).toBeOnTheScreen();
+});
