@@ -1,5 +1,5 @@
 import { MONDAY, saveGun } from "../testing/rangeBuilders";
-import { foundClub, openFromClub, pick } from "./support/range";
+import { foundRange, openFromClub, pick } from "./support/range";
 import { button, field, openTab, shown, signIn, snap, tap } from "./support/steps";
 import { expect, test } from "./support/test";
 
@@ -19,7 +19,7 @@ const confirm = async (page, name) => {
 };
 
 test("acceptance 8", async ({ page, backend, newPhone }) => {
-  const { admin, athletes } = await foundClub(backend, [MARKUP, "Second"]);
+  const { admin, athletes } = await foundRange(backend, [MARKUP, "Second"]);
   await saveGun(admin.api);
   await signIn(page, backend, athletes[0].email);
   await fillBooking(page, "18:00");
@@ -54,7 +54,7 @@ test("acceptance 8", async ({ page, backend, newPhone }) => {
 
 test("acceptance 9", async ({ page, backend, newPhone }) => {
   const names = Array.from({ length: 12 }, (_, index) => `Entrant ${"ABCDEFGHIJKL"[index]}`);
-  const { admin, athletes } = await foundClub(backend, names, { lanes: 8 });
+  const { admin, athletes } = await foundRange(backend, names);
   await signIn(page, backend, admin.email);
   await openFromClub(page, "Competitions");
   await tap(page, "Add competition");
@@ -105,7 +105,7 @@ test("an admin charges a fee, the member pays it, and the admin confirms", async
   backend,
   newPhone,
 }) => {
-  const { admin, athletes } = await foundClub(backend, [MARKUP]);
+  const { admin, athletes } = await foundRange(backend, [MARKUP]);
   await signIn(page, backend, admin.email);
   await openFromClub(page, "Fees");
   await tap(page, "How to pay");
@@ -146,7 +146,7 @@ test("offline, the range's screens need a connection and its forms keep what was
   backend,
   context,
 }) => {
-  const { admin } = await foundClub(backend, [], { timezone: "Europe/London" });
+  const { admin } = await foundRange(backend, [], { timezone: "Europe/London" });
   await signIn(page, backend, admin.email);
   const saveAfterAnOutage = async (submit, label, typed, picture) => {
     await context.setOffline(true);

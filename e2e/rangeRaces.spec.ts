@@ -6,7 +6,7 @@ import { createApi } from "../src/services/api/api";
 import { bookLane, MONDAY, refusalOf, saveCompetition, saveGun } from "../testing/rangeBuilders";
 import { createPostgresDatabase, POSTGRES_URL } from "../testing/testDatabase";
 import { spawnBackend } from "./support/backendProcess";
-import { foundClub } from "./support/range";
+import { foundRange } from "./support/range";
 
 const DATABASES = {
   SQLite: async () => {
@@ -25,7 +25,7 @@ for (const [name, create] of Object.entries(DATABASES)) {
     const { environment, drop } = await create();
     const servers = [await spawnBackend(environment), await spawnBackend(environment)];
     try {
-      const { admin, athletes } = await foundClub(servers[0], ["A", "B", "C", "D", "E"], {
+      const { admin, athletes } = await foundRange(servers[0], ["A", "B", "C", "D", "E"], {
         lanes: 50,
       });
       const race = async (users, call, code) => {

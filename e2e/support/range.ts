@@ -1,19 +1,15 @@
 import type { Page } from "@playwright/test";
 import type { BackendProcess } from "./backendProcess";
+import { foundClub } from "./clubSteps";
 import { addUser, field, openTab, tap } from "./steps";
 
 /** A club made over REST: its admin, and an athlete for each name. */
-export const foundClub = async (backend: BackendProcess, names: string[], fields = {}) => {
-  const admin = await addUser(backend, { name: "Admin" });
-  const { inviteCode } = await admin.api.createClub({
-    body: { name: "Test club", lanes: 6, timezone: "Europe/Berlin", ...fields },
-  });
+export const foundRange = async (backend: BackendProcess, names: string[], fields = {}) => {
+  const { owner: admin, admit } = await foundClub(backend);
+  await admin.api.saveClub({ body: { ...(await admin.api.getClub()), ...fields } });
   const athletes = [];
-  for (const name of names) {
-    const athlete = await addUser(backend, { name });
-    await athlete.api.joinClub({ body: { code: inviteCode } });
-    athletes.push(athlete);
-  }
+  for (const name of names) athletes.push(await addUser(backend, { name }));
+  await Promise.all(athletes.map((athlete) => admit(athlete)));
   return { admin, athletes };
 };
 

@@ -2,7 +2,7 @@ import { lightFormat } from "date-fns/lightFormat";
 import { screen } from "@testing-library/react-native";
 import { openClubApp } from "../../../testing/openClubApp";
 import { bookLane, saveGun } from "../../../testing/rangeBuilders";
-import { select } from "../../../testing/rangeSteps";
+import { meanwhile, select } from "../../../testing/rangeSteps";
 import { prepareApp, press, settle } from "../../../testing/renderApp";
 
 /** The club keeps the phone's clock, so the form's next hour is in the future wherever this runs. */
@@ -53,17 +53,16 @@ test("a booking whose reply was lost is made once, reaches the reminders, and ca
 
 test("a refusal shows its reason and dates, and closing the sheet asks first", async () => {
   const { backend, athlete } = await openBook();
-  const now = Date.now();
-  const clubId = (await athlete.api.getClub()).id;
-  await backend.db
-    .insertInto("closedDates")
-    .values(
-      [-1, 0, 1].map((day) => ({
-        clubId,
-        date: lightFormat(now + (7 + day) * 86_400_000, "yyyy-MM-dd"),
-      })),
-    )
-    .execute();
+  await meanwhile(async () => {
+    const { id: clubId } = await athlete.api.getClub();
+    const dates = [6, 7, 8].map((days) =>
+      lightFormat(Date.now() + days * 86_400_000, "yyyy-MM-dd"),
+    );
+    await backend.db
+      .insertInto("closedDates")
+      .values(dates.map((date) => ({ clubId, date })))
+      .execute();
+  });
   await press("Book a lane");
   await select("Repeat", 1);
   await submit();
@@ -79,9 +78,11 @@ test("a refusal shows its reason and dates, and closing the sheet asks first", a
 
 test("past bookings are folded, and a gun that went into service is flagged", async () => {
   const { backend, user, open } = await openClubApp("admin", "Book");
-  const { id: gunId } = await saveGun(user.api);
-  await bookLane(user.api, { gunId, weeks: 2 });
-  await saveGun(user.api, { id: gunId, status: "service" });
+  await meanwhile(async () => {
+    const { id: gunId } = await saveGun(user.api);
+    await bookLane(user.api, { gunId, weeks: 2 });
+    await saveGun(user.api, { id: gunId, status: "service" });
+  });
   backend.clock.set(Date.parse("2060-03-04"));
   await open();
   await press("Book", "tab");

@@ -1,11 +1,12 @@
 import { screen } from "@testing-library/react-native";
 import { openClubApp } from "../../../testing/openClubApp";
 import { saveGun } from "../../../testing/rangeBuilders";
+import { meanwhile } from "../../../testing/rangeSteps";
 import { press, type } from "../../../testing/renderApp";
 
 test("an admin sends a gun into service from the form that added it", async () => {
   const { user } = await openClubApp("admin", "Club");
-  const gun = await saveGun(user.api);
+  const gun = await meanwhile(() => saveGun(user.api));
   await press("Guns");
   await press(/Walther 1/);
   await press("Edit");
@@ -16,10 +17,11 @@ test("an admin sends a gun into service from the form that added it", async () =
 });
 
 test("a coach logs maintenance, and cannot edit the inventory", async () => {
-  const { backend, user } = await openClubApp("coach", "Club");
-  const { id: clubId } = await user.api.getClub();
-  const gun = { id: clubId, clubId, label: "Steyr", kind: "pistol", serial: "1", status: "ok" };
-  await backend.db.insertInto("guns").values(gun).execute();
+  await openClubApp("coach", "Club", async ({ db }) => {
+    const { id: clubId } = await db.selectFrom("clubs").select("id").executeTakeFirstOrThrow();
+    const gun = { id: clubId, clubId, label: "Steyr", kind: "pistol", serial: "1", status: "ok" };
+    await db.insertInto("guns").values(gun).execute();
+  });
   await press("Guns");
   expect(screen.queryByRole("button", { name: "Add gun" })).toBeNull();
   await press(/Steyr/);

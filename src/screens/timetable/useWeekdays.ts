@@ -1,17 +1,10 @@
 import { useTranslation } from "react-i18next";
 import type { Option } from "../../types/field";
 
-const NAMES = [
-  "monday",
-  "tuesday",
-  "wednesday",
-  "thursday",
-  "friday",
-  "saturday",
-  "sunday",
-] as const;
+const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0] as const;
 
+/** The timetable counts Sunday as 7, where the names count it as 0. */
 export const useWeekdays = (): Option<number>[] => {
   const { t } = useTranslation();
-  return NAMES.map((name, index) => ({ value: index + 1, label: t(`timetable.weekdays.${name}`) }));
+  return MONDAY_FIRST.map((day) => ({ value: day || 7, label: t(`reminders.weekdays.${day}`) }));
 };
