@@ -8,7 +8,7 @@ type Slot = Span & { date: string };
 type Held = Span & { lane: number; gunId: string | null };
 type Wish = Omit<BookingRequest, "id">;
 
-export type BookingFault = {
+type BookingFault = {
   code: "bookingOver" | "timeSkipped" | "rangeClosed" | "laneTaken" | "gunTaken";
   dates: string[];
 };

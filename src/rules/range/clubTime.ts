@@ -4,7 +4,7 @@ export const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
 
 /** What a clock on the club's wall shows: `YYYY-MM-DD` and `HH:mm`. */
-export type WallTime = { date: string; time: string };
+type WallTime = { date: string; time: string };
 
 const offsetAt = (zone: string, instant: number): number =>
   Math.round(tzOffset(zone, new Date(instant)) * MINUTE);
@@ -40,7 +40,7 @@ export const weekdayOf = (date: string): number => new Date(date).getUTCDay() ||
 /** From `start` up to, and without, `end`. */
 export type Span = { start: number; end: number };
 
-export const MIDNIGHT = "00:00";
+const MIDNIGHT = "00:00";
 
 /** A span that closes at 00:00 runs to the end of the day. */
 export const spanOn = (zone: string, date: string, opens = MIDNIGHT, closes = MIDNIGHT): Span => ({
