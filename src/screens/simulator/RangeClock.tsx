@@ -39,12 +39,14 @@ export const RangeClock = ({ moment, simulator }: Props): ReactElement => {
 
   return (
     <Screen title={t("log.simulator")} foot={foot}>
-      <View accessible role="timer" className="items-center border-2 border-phosphor p-3">
-        <AppText upper size="large" className="text-center">
-          {t(`simulator.steps.${step.kind}`, { number: step.number })}
-        </AppText>
-        <AppText size="figure">{countdown(secondsLeft)}</AppText>
-      </View>
+      {state !== "finished" && (
+        <View accessible role="timer" className="items-center border-2 border-phosphor p-3">
+          <AppText upper size="large" className="text-center">
+            {t(`simulator.steps.${step.kind}`, { number: step.number })}
+          </AppText>
+          <AppText size="figure">{countdown(secondsLeft)}</AppText>
+        </View>
+      )}
       <View className="min-h-36 justify-center">
         <AppText upper size="key" className="text-center">
           {t(`simulator.calls.${call}`)}

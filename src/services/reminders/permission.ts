@@ -1,17 +1,15 @@
-import { AppState } from "react-native";
 import { notifier } from "../device/notifier";
+import { onForeground } from "../device/onForeground";
 
 const listeners = new Set<() => void>();
 
 /** Calls back when the permission may have changed: after the prompt, and on return to the app. */
 export const watchPermission = (listener: () => void): (() => void) => {
   listeners.add(listener);
-  const foreground = AppState.addEventListener("change", (state) => {
-    if (state === "active") listener();
-  });
+  const stop = onForeground(listener);
   return () => {
     listeners.delete(listener);
-    foreground.remove();
+    stop();
   };
 };
 

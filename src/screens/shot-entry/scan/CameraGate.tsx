@@ -1,8 +1,9 @@
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AppState, View } from "react-native";
+import { View } from "react-native";
 import { AppText, Button, Notice } from "../../../components";
 import { useCameraPermissions } from "../../../services/device/camera";
+import { onForeground } from "../../../services/device/onForeground";
 import { openAppSettings } from "../../../services/device/openAppSettings";
 
 type Props = { children: ReactNode };
@@ -11,10 +12,7 @@ type Props = { children: ReactNode };
 export const CameraGate = ({ children }: Props): ReactNode => {
   const { t } = useTranslation();
   const [permission, ask, lookAgain] = useCameraPermissions();
-  useEffect(() => {
-    const returning = AppState.addEventListener("change", () => void lookAgain());
-    return () => returning.remove();
-  }, [lookAgain]);
+  useEffect(() => onForeground(() => void lookAgain()), [lookAgain]);
 
   if (!permission) return null;
   if (permission.granted) return children;

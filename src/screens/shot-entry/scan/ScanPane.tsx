@@ -8,10 +8,13 @@ import { Viewfinder } from "./Viewfinder";
 /** Camera, then the checked shots to confirm or discard. */
 export const ScanPane = (pane: PaneProps): ReactElement => {
   const [panel, setPanel] = useState<Panel>();
-  if (panel) return <ScanPreview {...pane} panel={panel} onDone={() => setPanel(undefined)} />;
   return (
     <CameraGate>
-      <Viewfinder onRead={setPanel} />
+      {panel ? (
+        <ScanPreview {...pane} panel={panel} onDone={() => setPanel(undefined)} />
+      ) : (
+        <Viewfinder onRead={setPanel} />
+      )}
     </CameraGate>
   );
 };
