@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { act, render, screen } from "@testing-library/react-native";
+import { act, render, screen, waitFor } from "@testing-library/react-native";
 import { system } from "expo-notifications";
 import { prepareApp, press, settle } from "../../../testing/renderApp";
 import { ServicesContext, SignedInContext } from "../../hooks";
@@ -38,6 +38,7 @@ test("setting a weekly practice asks for the permission, and schedules it", asyn
   await press("Weekly practice: Monday 18:00");
   await press("Turn off");
   expect(stored().reminders.all()).toEqual([]);
+  await waitFor(() => expect(stored().reminders.unsynced()).toEqual([]));
 });
 
 test("a refusal says where to change it", async () => {

@@ -1,0 +1,35 @@
+import { startBackend } from "../../../testing/testBackend";
+import { createPhone } from "../../../testing/testPhone";
+import { practiceTimeOf } from "../../rules/reminders/practice";
+import { openAlarms } from "./alarms";
+import { setPractice } from "./setPractice";
+
+const notifier: any = {
+  permission: async () => "granted",
+  waiting: async () => [],
+  schedule: async () => {},
+};
+
+test("a practice moved on one phone survives the renewals of another that was away", async () => {
+  const backend = await startBackend();
+  const { email } = await backend.addUser();
+  const mine = (await createPhone(backend).signIn(email)).workspace()!;
+  const away = (await createPhone(backend).signIn(email)).workspace()!;
+  setPractice(mine, { weekday: 1, time: "18:00" });
+  await mine.sync.run();
+  await away.sync.run();
+
+  backend.clock.offset += 15 * 86_400_000;
+  setPractice(mine, { weekday: 4, time: "07:15" });
+  await mine.sync.run();
+  backend.clock.offset += 60_000;
+  await openAlarms({ workspace: away, notifier, word: ({ id }) => ({ id }) as any }).align();
+  expect(away.reminders.unsynced().length).toBeGreaterThan(0);
+  await away.sync.run();
+  await mine.sync.run();
+
+  for (const { reminders } of [mine, away])
+    expect(reminders.all().map(practiceTimeOf)).toEqual(
+      Array(8).fill({ weekday: 4, time: "07:15" }),
+    );
+});
