@@ -37,7 +37,8 @@ export const scriptSpeech = (page: Page, { availability = "available", local = t
 
 export const microphone = (page: Page) => page.getByRole("switch", { name: "Microphone" });
 
-export const whenListening = (page: Page) => page.waitForFunction("speech.run !== null");
+export const whenListening = (page: Page) =>
+  page.waitForFunction(() => (window as unknown as { speech }).speech.run !== null);
 
 /** Says the first word, then all of it; `final` is the recogniser's own full stop. */
 export const say = async (page: Page, words: string, final = true) => {

@@ -41,7 +41,11 @@ const start = (Recognition: Engine, lang: string): void => {
     interimResults: true,
     onstart: () => report({ type: "start" }),
     onspeechstart: () => report({ type: "speech" }),
-    onend: () => report({ type: "end" }),
+    onend: () => {
+      if (run !== current) return;
+      current = undefined;
+      tell({ type: "end" });
+    },
     onerror: ({ error }) => report({ type: "error", refusal: REFUSED_BY_ERROR[error] }),
     onresult: ({ results }) => {
       const interim: string[] = [];
@@ -93,7 +97,8 @@ export const recogniser: Recogniser = {
     };
   },
   stop: () => current?.stop(),
-  abort: () => current?.abort(),
+  // Like a phone, it answers every abort with an end.
+  abort: () => (current ? current.abort() : tell({ type: "end" })),
   subscribe: (listener) => {
     tell = listener;
   },

@@ -175,6 +175,14 @@ test("faults back off, warn once, and never give up", async () => {
   expect([phone.running, hearing.at(-1)]).toEqual([true, "listening"]);
 });
 
+test("a stray end never leads to a start over a live run", async () => {
+  const { emit, phone } = await listening("ios");
+  emit("end");
+  expect(phone.running).toBe(false);
+  wait(1000);
+  expect([phone.running, phone.starts.length]).toEqual([true, 2]);
+});
+
 test("an error with no end, and a start with no answer, are both followed by a restart", async () => {
   const { emit, phone } = await listening("ios", false);
   emit("error", { error: "network" });

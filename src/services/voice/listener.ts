@@ -24,7 +24,7 @@ const END_MS = 1000;
 /** A run that lasts this long worked, even where it heard nothing. */
 const SOUND_RUN_MS = 2000;
 /** The wait before a restart, by the number of failed runs in a row. The last one repeats. */
-const WAITS_MS = [50, 250, 500, 1000, 2000, 5000];
+const WAITS_MS = [150, 250, 500, 1000, 2000, 5000];
 const FAILURES_TO_WARN = 3;
 
 /** Keeps a recogniser running through silence and faults, for as long as someone listens. */
@@ -112,7 +112,10 @@ export const openListener = (recogniser: Recogniser): Listener => {
       speaking = !event.final;
       cutter.hear(event.text, event.final);
     } else {
-      if (phase !== "idle") ended();
+      // An end that nothing led up to may be an older run's. Starting over a live run would
+      // make iOS report one more such end each time, so this run is closed for certain.
+      if (phase === "starting" || phase === "running") abort();
+      else if (phase !== "idle") ended();
       // The transcript is kept until the next start, since a result can trail the end.
       cutter.flush();
     }

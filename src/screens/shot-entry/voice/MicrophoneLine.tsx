@@ -26,6 +26,7 @@ export const MicrophoneLine = ({ voice, language, decimal }: Props): ReactElemen
   const { status, heard, toggle } = voice;
   const on = status !== "off";
   const example = language && examplesOf(language)[decimal ? "decimal" : "wholeRings"];
+  const hint = on ? example && t("voice.hint", { example }) : t("voice.hintOff");
   const tone = heard ? TONES[heard.outcome] : "muted";
   const line = { numberOfLines: 1, maxFontSizeMultiplier: 1.1 };
   return (
@@ -45,7 +46,7 @@ export const MicrophoneLine = ({ voice, language, decimal }: Props): ReactElemen
           {heard?.text}
         </AppText>
         <AppText {...line} testID="outcome" size="small" tone={tone}>
-          {heard ? t(`voice.outcomes.${heard.outcome}`) : example && t("voice.hint", { example })}
+          {heard ? t(`voice.outcomes.${heard.outcome}`) : hint}
         </AppText>
       </View>
       <Button
