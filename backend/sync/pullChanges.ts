@@ -3,7 +3,7 @@ import type { Change, ChangePage, PullQuery, RecordOf } from "../../src/validati
 import type { RecordKind } from "../../src/validation/recordKind";
 import type { Db, Tables } from "../db/tables";
 import { loadSessions } from "../sessions/loadSessions";
-import { lockUser } from "./heldVersion";
+import { lockUser } from "./recordChange";
 import { loadVerdicts } from "./verdicts";
 
 /** A phone checks and stores a page in one go, and a key press must not wait long for that. */

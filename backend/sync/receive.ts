@@ -3,8 +3,7 @@ import type { RecordOf } from "../../src/validation/contract/sync";
 import type { UploadedKind } from "../../src/validation/recordKind";
 import type { Db } from "../db/tables";
 import { Refusal } from "../http/refusal";
-import { heldVersion } from "./heldVersion";
-import { recordChange } from "./recordChange";
+import { changeRecord } from "./recordChange";
 import { shelves } from "./shelves";
 
 type Upload<Kind extends UploadedKind> = {
@@ -30,17 +29,17 @@ export const receive = async <Kind extends UploadedKind>(
     if (("code" in record ? record.code : record.id) !== recordId)
       throw new Refusal("invalid", {}, "body/record: must have the id that is in the path");
   }
-  await db.transaction().execute(async (transaction) => {
-    const held = await heldVersion(transaction, key);
-    let deleted = held?.deleted ?? true;
-    if (!held || beatsServer(kind, { editedAt, deleted: !record }, held)) {
-      if (!record) {
-        await shelves[kind].remove(transaction, userId, recordId);
-        deleted = true;
-      } else if (await shelves[kind].save(transaction, record)) deleted = false;
-    }
-    const latest = Math.max(editedAt, held?.editedAt ?? 0);
-    await recordChange(transaction, { ...key, editedAt: latest, deleted });
-  });
+  await db.transaction().execute((transaction) =>
+    changeRecord(transaction, key, async (held) => {
+      let deleted = held?.deleted ?? true;
+      if (!held || beatsServer(kind, { editedAt, deleted: !record }, held)) {
+        if (!record) {
+          await shelves[kind].remove(transaction, userId, recordId);
+          deleted = true;
+        } else if (await shelves[kind].save(transaction, record)) deleted = false;
+      }
+      return { editedAt: Math.max(editedAt, held?.editedAt ?? 0), deleted };
+    }),
+  );
   return {};
 };

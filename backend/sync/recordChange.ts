@@ -1,32 +1,55 @@
+import type { Version } from "../../src/rules/versions";
 import type { RecordKind } from "../../src/validation/recordKind";
 import type { Db } from "../db/tables";
+import { Refusal } from "../http/refusal";
 
-type Change = {
-  userId: string;
-  kind: RecordKind;
-  recordId: string;
-  editedAt: number;
-  deleted?: boolean;
-};
+type RecordKey = { userId: string; kind: RecordKind; recordId: string };
 
 /**
- * Tells a user's phones that a record changed. Call it in the transaction that changes the record:
- * the update holds the user's row until the commit, so changes become visible in `seq` order.
+ * Holds the user's row until the commit, so that their changes are made one at a time and become
+ * visible in `seq` order. Gives their count of changes, after adding to it.
  */
-export const recordChange = async (
-  transaction: Db,
-  { deleted = false, ...change }: Change,
-): Promise<void> => {
-  const { changeSeq } = await transaction
+export const lockUser = async (transaction: Db, userId: string, added = 0): Promise<number> => {
+  const user = await transaction
     .updateTable("users")
-    .set((row) => ({ changeSeq: row("changeSeq", "+", 1) }))
-    .where("id", "=", change.userId)
+    .set((row) => ({ changeSeq: row("changeSeq", "+", added) }))
+    .where("id", "=", userId)
     .returning("changeSeq")
-    .executeTakeFirstOrThrow();
-  const latest = { seq: changeSeq, editedAt: change.editedAt, deleted: Number(deleted) };
+    .executeTakeFirst();
+  if (!user) throw new Refusal("notFound");
+  return user.changeSeq;
+};
+
+/** Lets `change` decide from the version that the server holds, and announces what it gives. */
+export const changeRecord = async (
+  transaction: Db,
+  key: RecordKey,
+  change: (held: Version | undefined) => Version | Promise<Version>,
+): Promise<void> => {
+  const seq = await lockUser(transaction, key.userId, 1);
+  const held = await transaction
+    .selectFrom("changes")
+    .select(["editedAt", "deleted"])
+    .where((row) => row.and(key))
+    .executeTakeFirst();
+  const { editedAt, deleted } = await change(held && { ...held, deleted: held.deleted === 1 });
+  const latest = { seq, editedAt, deleted: Number(deleted) };
   await transaction
     .insertInto("changes")
-    .values({ ...change, ...latest })
+    .values({ ...key, ...latest })
     .onConflict((conflict) => conflict.columns(["userId", "kind", "recordId"]).doUpdateSet(latest))
     .execute();
 };
+
+/**
+ * Tells a user's phones of the server's own change to a record, in the transaction that makes it.
+ * It counts as later than any phone's, however far ahead that phone's clock was.
+ */
+export const recordChange = (
+  transaction: Db,
+  { editedAt, deleted = false, ...key }: RecordKey & { editedAt: number; deleted?: boolean },
+): Promise<void> =>
+  changeRecord(transaction, key, (held) => ({
+    editedAt: Math.max(editedAt, (held?.editedAt ?? 0) + 1),
+    deleted,
+  }));

@@ -1,20 +1,14 @@
 import type { Reminder } from "../../src/validation/reminder";
 import type { Db } from "../db/tables";
-import { heldVersion } from "./heldVersion";
 import { recordChange } from "./recordChange";
 
-/** The server's change must come after a phone's, however far ahead that phone's clock was. */
-const announce = async (
+const announce = (
   transaction: Db,
   { id, userId }: Pick<Reminder, "id" | "userId">,
-  now: number,
+  editedAt: number,
   deleted: boolean,
-): Promise<void> => {
-  const key = { userId, kind: "reminder", recordId: id } as const;
-  const held = await heldVersion(transaction, key);
-  const editedAt = Math.max(now, (held?.editedAt ?? 0) + 1);
-  await recordChange(transaction, { ...key, editedAt, deleted });
-};
+): Promise<void> =>
+  recordChange(transaction, { userId, kind: "reminder", recordId: id, editedAt, deleted });
 
 /** Makes or replaces a booking's or a fee's reminder, also one that was dropped before. */
 export const putReminder = async (
