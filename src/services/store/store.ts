@@ -1,7 +1,7 @@
 import type { Disk } from "./disk";
 import { createSignal } from "./signal";
 
-export const STORE_FORMAT = 1;
+const STORE_FORMAT = 1;
 const FORMAT_KEY = "format";
 
 export class StoreError extends Error {
