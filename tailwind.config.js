@@ -13,7 +13,7 @@ module.exports = {
   darkMode: "class",
   theme: {
     colors: { ...colors, transparent: "transparent" },
-    fontFamily: { console: [fonts.latin] },
+    fontFamily: { console: [fonts.latin, fonts.cyrillic, "sans-serif"] },
     fontSize,
   },
 };

@@ -1,12 +1,38 @@
 import { createInstance } from "i18next";
-import enBilling from "../src/i18n/locales/en/billing.json";
-import enMail from "../src/i18n/locales/en/mail.json";
+import de from "../src/i18n/locales/de/server.json";
+import en from "../src/i18n/locales/en/server.json";
+import es from "../src/i18n/locales/es/server.json";
+import fr from "../src/i18n/locales/fr/server.json";
+import hi from "../src/i18n/locales/hi/server.json";
+import it from "../src/i18n/locales/it/server.json";
+import ja from "../src/i18n/locales/ja/server.json";
+import ko from "../src/i18n/locales/ko/server.json";
+import nb from "../src/i18n/locales/nb/server.json";
+import pl from "../src/i18n/locales/pl/server.json";
+import pt from "../src/i18n/locales/pt/server.json";
+import ru from "../src/i18n/locales/ru/server.json";
+import sv from "../src/i18n/locales/sv/server.json";
+import tr from "../src/i18n/locales/tr/server.json";
+import zh from "../src/i18n/locales/zh/server.json";
 import type { Language } from "../src/validation/basics";
 
-const en = { ...enMail, ...enBilling };
-
-/** A language that is missing here is worded in English. */
-const WORDS: Partial<Record<Language, object>> = { en };
+const WORDS: Record<Language, object> = {
+  en,
+  de,
+  fr,
+  es,
+  it,
+  pt,
+  pl,
+  tr,
+  ru,
+  hi,
+  zh,
+  ja,
+  ko,
+  sv,
+  nb,
+};
 
 type Singular<Key> = Key extends `${infer Stem}_${"one" | "other"}` ? Stem : Key;
 

@@ -1,6 +1,6 @@
 import { expect, test } from "@playwright/test";
 import { wordFacts, wordFlag } from "../src/components/read-view/readWords";
-import { i18n } from "../src/i18n";
+import { i18n } from "../testing/english";
 import { formatFor } from "../src/i18n/format";
 import type { Discipline } from "../src/validation/basics";
 import type { Session } from "../src/validation/session";

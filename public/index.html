@@ -19,7 +19,7 @@
         display: flex;
       }
       /* VT323 joins "fi" and "fl" into one cell, and a quick double tap must not zoom. */
-      :where(#root *) {
+      :where(body *) {
         font-variant-ligatures: none !important;
         touch-action: manipulation;
         -webkit-tap-highlight-color: transparent;

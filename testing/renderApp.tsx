@@ -11,6 +11,11 @@ export const press = async (name: string | RegExp, role = "button") => {
     name: typeof name === "string" ? exactly(name) : name,
   });
   await act(async () => fireEvent.press(control));
+  // The tab view updates itself 32 ms after a switch, which has to happen inside `act`.
+  if (role === "tab") {
+    await settle();
+    await settle();
+  }
 };
 
 export const type = async (label: string, text: string) => {

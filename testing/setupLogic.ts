@@ -1,5 +1,6 @@
 import { format } from "node:util";
 import fc from "fast-check";
+import "./english";
 
 fc.configureGlobal({ seed: 109 });
 

@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import { createApi } from "../../src/services/api/api";
 import type { BackendProcess } from "./backendProcess";
+import { accessibilityFaults, cutOffText } from "./inspect";
 
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole("button", { name, exact: true });
@@ -73,15 +74,22 @@ export const finishSession = async (page: Page) => {
   await tap(page, "Finish session");
 };
 
-/** With SCREENSHOTS set to a folder, saves the screen at both phone sizes. */
+/**
+ * Holds the screen against axe-core and checks it for cut-off text. With SCREENSHOTS set to a
+ * folder, it also saves a picture at both phone sizes.
+ */
 export const snap = async (page: Page, name: string) => {
-  if (!process.env.SCREENSHOTS) return;
-  for (const [width, height] of [
-    [390, 844],
-    [360, 640],
-  ]) {
+  for (const [width, height] of process.env.SCREENSHOTS
+    ? [
+        [390, 844],
+        [360, 640],
+      ]
+    : []) {
     await page.setViewportSize({ width, height });
     await page.waitForTimeout(400);
     await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}-${width}.png` });
   }
+  expect
+    .soft([...(await accessibilityFaults(page)), ...(await cutOffText(page))], name)
+    .toEqual([]);
 };

@@ -7,20 +7,27 @@ import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { Flash } from "../components";
-import { ServicesContext } from "../hooks";
+import { ServicesContext, useLanguage } from "../hooks";
 import type { Platform } from "../services/platform";
 import { createServices } from "../services/services";
 import { AccountGate } from "./AccountGate";
 import { CrashNotice } from "./CrashNotice";
 import { phonePlatform } from "./phonePlatform";
+import { Words } from "./Words";
 
 type Props = { platform?: Platform };
+
+const InChosenLanguage = (): ReactElement => (
+  <Words language={useLanguage()[0]}>
+    <AccountGate />
+  </Words>
+);
 
 const Started = ({ platform }: Props): ReactElement => {
   const [services] = useState(() => createServices(platform ?? phonePlatform()));
   return (
     <ServicesContext value={services}>
-      <AccountGate />
+      <InChosenLanguage />
     </ServicesContext>
   );
 };

@@ -1,7 +1,4 @@
-import { useAwards } from "../hooks/useAwards";
-import { usePhotoSweep } from "../hooks/usePhotoSweep";
-import { useReminderAlarms } from "../hooks/useReminderAlarms";
-import { useSyncTriggers } from "../hooks/useSyncTriggers";
+import { useAwards, usePhotoSweep, useReminderAlarms, useSyncTriggers } from "../hooks";
 
 /** What runs for as long as an account is open, whichever screen shows. */
 export const BackgroundJobs = (): null => {

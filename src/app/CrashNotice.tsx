@@ -1,13 +1,30 @@
-import { Component, type ReactNode } from "react";
+import { Component, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Notice } from "../components";
 import { wordError } from "../hooks";
-import { i18n } from "../i18n";
+import { deviceLanguage } from "../services/device/deviceLanguage";
+import { Words } from "./Words";
 
 type Props = { children: ReactNode };
 type State = { error: Error | null };
 
-/** Says why the app cannot go on, such as blocked storage, in place of a blank screen. */
+const Reason = ({ error, onRetry }: { error: Error; onRetry(): void }): ReactElement => {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-1 justify-center p-4">
+      <Notice
+        message={wordError(t, error)}
+        action={{ label: t("common.retry"), onPress: onRetry }}
+      />
+    </View>
+  );
+};
+
+/**
+ * Says why the app cannot go on, in place of a blank screen. It speaks the phone's language, since
+ * the cause may be the storage that holds the user's choice.
+ */
 export class CrashNotice extends Component<Props, State> {
   state: State = { error: null };
 
@@ -15,11 +32,10 @@ export class CrashNotice extends Component<Props, State> {
 
   render(): ReactNode {
     if (!this.state.error) return this.props.children;
-    const retry = { label: i18n.t("common.retry"), onPress: () => this.setState({ error: null }) };
     return (
-      <View className="flex-1 justify-center p-4">
-        <Notice message={wordError(i18n.t, this.state.error)} action={retry} />
-      </View>
+      <Words language={deviceLanguage()}>
+        <Reason error={this.state.error} onRetry={() => this.setState({ error: null })} />
+      </Words>
     );
   }
 }

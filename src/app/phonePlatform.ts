@@ -1,7 +1,6 @@
 import { randomUUID } from "expo-crypto";
-import { getLocales } from "expo-localization";
 import { Platform as Device } from "react-native";
-import { pickLanguage } from "../i18n/languages";
+import { deviceLanguage } from "../services/device/deviceLanguage";
 import { openDisk } from "../services/device/openDisk";
 import { vault } from "../services/device/vault";
 import type { Platform } from "../services/platform";
@@ -14,5 +13,5 @@ export const phonePlatform = (): Platform => ({
   defaultServerUrl:
     process.env.EXPO_PUBLIC_SERVER_URL ??
     (Device.OS === "web" ? window.location.origin : "http://localhost:3000"),
-  deviceLanguage: pickLanguage(getLocales().map((locale) => locale.languageCode)),
+  deviceLanguage: deviceLanguage(),
 });

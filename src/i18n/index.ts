@@ -2,15 +2,15 @@
 import "intl-pluralrules";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
-import { en } from "./locales/en";
 
+/** Starts without words. Every language is complete, so none stands behind another. */
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   lng: "en",
-  fallbackLng: "en",
+  fallbackLng: false,
   initAsync: false,
-  resources: { en: { translation: en } },
+  resources: {},
   // React shows text as text, so nothing needs escaping.
   interpolation: { escapeValue: false },
 });

@@ -8,9 +8,12 @@ export type Group = {
   spread: number;
 };
 
-/** Only plotted hits count: a miss or a shot without a position says nothing of where the group is. */
+/** A miss or a shot without a position says nothing of where the group is. */
+export const plottedHits = (shots: readonly Shot[]): Position[] =>
+  shots.flatMap(({ position, tenths }) => (position && tenths > 0 ? [position] : []));
+
 export const groupOf = (shots: readonly Shot[]): Group | undefined => {
-  const hits = shots.flatMap(({ position, tenths }) => (position && tenths > 0 ? [position] : []));
+  const hits = plottedHits(shots);
   if (hits.length === 0) return undefined;
   let squared = 0;
   for (const a of hits)

@@ -1,12 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import type { ClubRoutes } from "./routes.clubs";
-import type { ProgressRoutes } from "./routes.progress";
-import type { RangeRoutes } from "./routes.range";
-import type { ReadRoutes } from "./routes.read";
-import type { SyncRoutes } from "./routes.sync";
-import type { ToolRoutes } from "./routes.tools";
-import type { VoiceRoutes } from "./routes.voice";
+import type { GuideTopic } from "./guide";
 
 export type TabName = "Log" | "History" | "Stats" | "Today" | "Book" | "Club" | "Settings";
 
@@ -20,13 +14,40 @@ export type Routes = {
   ShotEntry: undefined;
   Corrections: { sessionId: string };
   Debrief: undefined;
-} & ReadRoutes &
-  VoiceRoutes &
-  SyncRoutes &
-  ProgressRoutes &
-  ToolRoutes &
-  ClubRoutes &
-  RangeRoutes;
+  Guide: undefined;
+  GuidePage: { topic: GuideTopic };
+  SessionRead: { sessionId: string };
+  VoiceSettings: undefined;
+  SyncStatus: undefined;
+  DeleteAccount: undefined;
+  Goals: undefined;
+  /** Without a goal, it makes a new one. */
+  GoalForm: { goalId: string } | undefined;
+  Achievements: undefined;
+  Subscription: undefined;
+  Simulator: undefined;
+  Reminders: undefined;
+  ClubForm: undefined;
+  Members: undefined;
+  ClubScoreboard: undefined;
+  Plan: undefined;
+  Athlete: { userId: string };
+  AthleteSession: { sessionId: string };
+  VerdictEditor: { sessionId: string };
+  Timetable: undefined;
+  DayBoard: undefined;
+  Guns: undefined;
+  GunDetails: { gunId: string };
+  GunForm: { gunId?: string };
+  Fees: undefined;
+  FeeDetails: { feeId: string };
+  FeeForm: { feeId?: string };
+  Competitions: undefined;
+  CompetitionDetails: { competitionId: string };
+  CompetitionForm: { competitionId?: string };
+  Entrants: { competitionId: string };
+  LiveScoreboard: { competitionId: string };
+};
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 

@@ -1,14 +1,18 @@
 import { Picker } from "@react-native-picker/picker";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { colors, fonts, textSizes } from "../../theme";
 import type { FieldProps, Option } from "../../types/field";
 import { FieldFrame } from "../field-frame/FieldFrame";
 
 type Props<T> = FieldProps<T> & { options: readonly Option<T>[] };
 
+// Phones fall back to the system font by themselves; a browser would pick a serif.
+const fontFamily =
+  Platform.OS === "web" ? `${fonts.latin}, ${fonts.cyrillic}, sans-serif` : fonts.latin;
+
 // The picker takes styles, not classes.
-const text = { color: colors.phosphor, fontFamily: fonts.latin, fontSize: textSizes.large };
+const text = { color: colors.phosphor, fontFamily, fontSize: textSizes.large };
 const styles = StyleSheet.create({
   picker: {
     ...text,

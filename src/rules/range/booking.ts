@@ -1,8 +1,7 @@
+import { BOOKING_LEAD_MS } from "../reminders/plan";
 import type { BookingRequest } from "../../validation/contract/bookings";
 import type { Timetable } from "../../validation/contract/timetable";
 import { daysAfter, instantAt, isSkipped, MINUTE, type Span, spanOn, weekdayOf } from "./clubTime";
-
-const REMINDER_LEAD = 60 * MINUTE;
 
 type Slot = Span & { date: string };
 type Held = Span & { lane: number; gunId: string | null };
@@ -65,4 +64,4 @@ export const bookingFault = (
 
 /** A booking made less than an hour ahead needs no reminder. */
 export const bookingReminderAt = (start: number, now: number): number | undefined =>
-  start - REMINDER_LEAD > now ? start - REMINDER_LEAD : undefined;
+  start - BOOKING_LEAD_MS > now ? start - BOOKING_LEAD_MS : undefined;

@@ -1,6 +1,6 @@
 import { standardDeviation, sum } from "../../utils/numbers";
 import type { Position, Session } from "../../validation/session";
-import { clockOf, groupOf } from "../group";
+import { clockOf, groupOf, plottedHits } from "../group";
 import { roundPosition, tenthsAt } from "../scoring";
 import { FEWEST_SHOTS, type Findings, LEAST_COST, NO_FINDINGS } from "./findings";
 
@@ -12,7 +12,7 @@ const CENTRED_SHARE = 0.15;
 
 /** Where the plotted hits lie. A problem is priced by scoring them again without it. */
 export const groupFacts = ({ shots, discipline }: Session): Findings => {
-  const hits = shots.flatMap(({ position, tenths }) => (position && tenths > 0 ? [position] : []));
+  const hits = plottedHits(shots);
   const centre = groupOf(shots)?.centre;
   if (!centre || hits.length < FEWEST_SHOTS) return NO_FINDINGS;
 

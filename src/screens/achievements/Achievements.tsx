@@ -1,7 +1,6 @@
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { EmptyLine, Fact, Screen, Section, SessionCard } from "../../components";
-import { UpgradePrompt } from "../../components/upgrade-prompt/UpgradePrompt";
+import { EmptyLine, Fact, Screen, Section, SessionCard, UpgradePrompt } from "../../components";
 import { usePaidAccess, useRecords, useSessionSummaries, useWorkspace } from "../../hooks";
 import { useFormat } from "../../i18n/format";
 import { personalBestsOf } from "../../rules/achievements/bests";

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Loaded, Screen } from "../../components";
-import { ReadView } from "../../components/read-view/ReadView";
-import { useReview } from "../../hooks/useReview";
+import { Button, Loaded, ReadView, Screen } from "../../components";
+import { useReview } from "../../hooks";
 import type { ScreenProps } from "../../types/routes";
 
 export const AthleteSession = ({

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Choice } from "../../components";
-import { TrendChart } from "../../components/trend-chart/TrendChart";
+import { Choice, TrendChart } from "../../components";
 import type { SessionSummary } from "../../validation/session";
 
 type Props = {

@@ -1,10 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AddButton, Button, EmptyLine, Screen, Section } from "../../components";
-import { CancelSheet } from "../../components/cancel-sheet/CancelSheet";
-import { useProfile } from "../../hooks";
-import { useCancellation } from "../../hooks/useCancellation";
+import { AddButton, Button, CancelSheet, EmptyLine, Screen, Section } from "../../components";
+import { useCancellation, useProfile } from "../../hooks";
 import { BookingForm } from "./BookingForm";
 import { BookingList } from "./BookingList";
 

@@ -1,13 +1,15 @@
 import { lightFormat } from "date-fns/lightFormat";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, DateTimeField, Notice, SelectField } from "../../components";
-import { FieldPair } from "../../components/field-pair/FieldPair";
-import { FormSheet } from "../../components/form-sheet/FormSheet";
-import { useField, useRemoteList, useWorkspace } from "../../hooks";
-import { useClubWords } from "../../hooks/useClubWords";
-import { useLaneOptions } from "../../hooks/useLaneOptions";
-import { useServerForm } from "../../hooks/useServerForm";
+import { Button, DateTimeField, FieldPair, FormSheet, Notice, SelectField } from "../../components";
+import {
+  useClubWords,
+  useField,
+  useLaneOptions,
+  useRemoteList,
+  useServerForm,
+  useWorkspace,
+} from "../../hooks";
 import { useFormat } from "../../i18n/format";
 import { MINUTE } from "../../rules/range/clubTime";
 import { ApiError } from "../../services/api/failure";

@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Card } from "../../components";
-import { RemoteList } from "../../components/remote-list/RemoteList";
-import { useProfile, useRemoteList } from "../../hooks";
-import { useClubWords } from "../../hooks/useClubWords";
+import { Card, RemoteList } from "../../components";
+import { useClubWords, useProfile, useRemoteList } from "../../hooks";
 import { useFormat } from "../../i18n/format";
 import type { Booking } from "../../validation/contract/bookings";
 

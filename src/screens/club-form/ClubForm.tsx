@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { TextField } from "../../components";
-import { FormScreen } from "../../components/form-screen/FormScreen";
-import { useField, useProfile, useServices, useWorkspace } from "../../hooks";
-import { useServerForm } from "../../hooks/useServerForm";
+import { FormScreen, TextField } from "../../components";
+import { useField, useProfile, useServerForm, useServices, useWorkspace } from "../../hooks";
 import type { ScreenProps } from "../../types/routes";
 import { deviceZone } from "../../utils/deviceZone";
 import { LIMITS } from "../../validation/basics";

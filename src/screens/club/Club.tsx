@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { useProfile } from "../../hooks";
-import { useClub } from "../../hooks/useClub";
+import { useClub, useProfile } from "../../hooks";
 import { ClubMenu } from "./ClubMenu";
 import { JoinClub } from "./JoinClub";
 

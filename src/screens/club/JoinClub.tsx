@@ -4,8 +4,7 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { AddButton, AppText, Button, Notice, Screen, TextField } from "../../components";
-import { useField, useWorkspace } from "../../hooks";
-import { useClubAction } from "../../hooks/useClub";
+import { useClubAction, useField, useWorkspace } from "../../hooks";
 import { calls } from "../../validation/contract";
 
 export const JoinClub = (): ReactElement => {

@@ -1,12 +1,25 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText, Button, ConfirmButton, Loaded, Notice, Screen, Section } from "../../components";
-import { FactList } from "../../components/fact-list/FactList";
-import { RemoteList } from "../../components/remote-list/RemoteList";
-import { useAction, useProfile, useWorkspace } from "../../hooks";
-import { useClubWords } from "../../hooks/useClubWords";
-import { useCompetition, useEntries } from "../../hooks/useCompetition";
+import {
+  AppText,
+  Button,
+  ConfirmButton,
+  FactList,
+  Loaded,
+  Notice,
+  RemoteList,
+  Screen,
+  Section,
+} from "../../components";
+import {
+  useAction,
+  useClubWords,
+  useCompetition,
+  useEntries,
+  useProfile,
+  useWorkspace,
+} from "../../hooks";
 import { useFormat } from "../../i18n/format";
 import type { ScreenProps } from "../../types/routes";
 

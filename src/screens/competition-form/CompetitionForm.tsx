@@ -1,13 +1,24 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Choice, DateTimeField, Notice, SelectField, TextField } from "../../components";
-import { FieldPair } from "../../components/field-pair/FieldPair";
-import { FormScreen } from "../../components/form-screen/FormScreen";
-import { useField, useOptions, useRemote, useWorkspace } from "../../hooks";
-import { useClubWords } from "../../hooks/useClubWords";
-import { useLaneOptions } from "../../hooks/useLaneOptions";
-import { useRecordId } from "../../hooks/useRecordId";
-import { useServerForm } from "../../hooks/useServerForm";
+import {
+  Choice,
+  DateTimeField,
+  FieldPair,
+  FormScreen,
+  Notice,
+  SelectField,
+  TextField,
+} from "../../components";
+import {
+  useClubWords,
+  useField,
+  useLaneOptions,
+  useOptions,
+  useRecordId,
+  useRemote,
+  useServerForm,
+  useWorkspace,
+} from "../../hooks";
 import type { ScreenProps } from "../../types/routes";
 import { competitionInputSchema } from "../../validation/contract/competitions";
 

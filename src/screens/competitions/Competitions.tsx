@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AddButton, Card, Screen } from "../../components";
-import { RemoteList } from "../../components/remote-list/RemoteList";
+import { AddButton, Card, RemoteList, Screen } from "../../components";
 import { useProfile, useRemoteList } from "../../hooks";
 import { useFormat } from "../../i18n/format";
 import type { ScreenProps } from "../../types/routes";

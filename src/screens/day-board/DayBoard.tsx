@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { DateTimeField, Screen } from "../../components";
-import { useClubWords } from "../../hooks/useClubWords";
+import { useClubWords } from "../../hooks";
 import { clubDateSchema } from "../../validation/rangeBasics";
 import { LaneGrid } from "./LaneGrid";
 

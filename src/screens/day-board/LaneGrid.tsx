@@ -1,11 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText, Card, Loaded } from "../../components";
-import { CancelSheet } from "../../components/cancel-sheet/CancelSheet";
-import { useProfile, useRemote, useWorkspace } from "../../hooks";
-import { useCancellation } from "../../hooks/useCancellation";
-import { useClubWords } from "../../hooks/useClubWords";
+import { AppText, CancelSheet, Card, Loaded } from "../../components";
+import { useCancellation, useClubWords, useProfile, useRemote, useWorkspace } from "../../hooks";
 import { byLane } from "../../rules/range/board";
 import type { Booking } from "../../validation/contract/bookings";
 

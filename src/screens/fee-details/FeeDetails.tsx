@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Loaded, Notice, Screen } from "../../components";
-import { FactList } from "../../components/fact-list/FactList";
-import { useProfile, useRemote } from "../../hooks";
-import { useClubWords } from "../../hooks/useClubWords";
+import { FactList, Loaded, Notice, Screen } from "../../components";
+import { useClubWords, useProfile, useRemote } from "../../hooks";
 import { useFormat } from "../../i18n/format";
 import { awaitsConfirmation, awaitsPayment } from "../../rules/range/fees";
 import type { ScreenProps } from "../../types/routes";

@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { TextField } from "../../components";
-import { FormSheet } from "../../components/form-sheet/FormSheet";
-import { useField, useWorkspace } from "../../hooks";
-import { useServerForm } from "../../hooks/useServerForm";
+import { FormSheet, TextField } from "../../components";
+import { useField, useServerForm, useWorkspace } from "../../hooks";
 import type { Fee } from "../../validation/contract/fees";
 import { paymentFormSchema } from "../../validation/rangeForms";
 

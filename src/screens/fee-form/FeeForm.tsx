@@ -1,11 +1,15 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { DateTimeField, Fact, Loaded, SelectField, TextField } from "../../components";
-import { FormScreen } from "../../components/form-screen/FormScreen";
-import { useField, useRemote, useRemoteList, useWorkspace } from "../../hooks";
-import { useClubWords } from "../../hooks/useClubWords";
-import { useRecordId } from "../../hooks/useRecordId";
-import { useServerForm } from "../../hooks/useServerForm";
+import { DateTimeField, Fact, FormScreen, Loaded, SelectField, TextField } from "../../components";
+import {
+  useClubWords,
+  useField,
+  useRecordId,
+  useRemote,
+  useRemoteList,
+  useServerForm,
+  useWorkspace,
+} from "../../hooks";
 import { useFormat } from "../../i18n/format";
 import type { ScreenProps } from "../../types/routes";
 import { feeFormSchema } from "../../validation/rangeForms";

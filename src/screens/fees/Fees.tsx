@@ -1,9 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AddButton, Button, Card, Screen, TextTabs } from "../../components";
-import { RemoteList } from "../../components/remote-list/RemoteList";
-import { useProfile, useRemoteList } from "../../hooks";
-import { useClubWords } from "../../hooks/useClubWords";
+import { AddButton, Button, Card, RemoteList, Screen, TextTabs } from "../../components";
+import { useClubWords, useProfile, useRemoteList } from "../../hooks";
 import { useFormat } from "../../i18n/format";
 import { awaitsConfirmation } from "../../rules/range/fees";
 import type { ScreenProps } from "../../types/routes";

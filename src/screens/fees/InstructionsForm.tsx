@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Loaded, TextField } from "../../components";
-import { FormSheet } from "../../components/form-sheet/FormSheet";
-import { useField, useRemote, useWorkspace } from "../../hooks";
-import { useServerForm } from "../../hooks/useServerForm";
+import { FormSheet, Loaded, TextField } from "../../components";
+import { useField, useRemote, useServerForm, useWorkspace } from "../../hooks";
 import { feeInstructionsSchema } from "../../validation/contract/fees";
 
 type Props = { onClose(): void };

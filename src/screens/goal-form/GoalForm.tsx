@@ -9,10 +9,10 @@ import {
   ConfirmButton,
   DateTimeField,
   LeaveGuard,
+  ScoringChoice,
   Screen,
   TextField,
 } from "../../components";
-import { ScoringChoice } from "../../components/scoring-choice/ScoringChoice";
 import { useField, useLocalChange, useWorkspace } from "../../hooks";
 import { useFormat } from "../../i18n/format";
 import { SCORINGS } from "../../rules/stats/scorings";

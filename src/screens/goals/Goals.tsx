@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AddButton, Screen } from "../../components";
-import { GoalList } from "../../components/goal-list/GoalList";
-import { useGoalStandings } from "../../hooks/useGoalStandings";
+import { AddButton, GoalList, Screen } from "../../components";
+import { useGoalStandings } from "../../hooks";
 import type { ScreenProps } from "../../types/routes";
 
 export const Goals = ({ navigation }: ScreenProps<"Goals">): ReactElement => {

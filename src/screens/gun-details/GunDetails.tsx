@@ -1,10 +1,16 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AddButton, Button, Card, Loaded, Screen, Section } from "../../components";
-import { FactList } from "../../components/fact-list/FactList";
-import { RemoteList } from "../../components/remote-list/RemoteList";
-import { useProfile, useRemote, useRemoteList } from "../../hooks";
-import { useClubWords } from "../../hooks/useClubWords";
+import {
+  AddButton,
+  Button,
+  Card,
+  FactList,
+  Loaded,
+  RemoteList,
+  Screen,
+  Section,
+} from "../../components";
+import { useClubWords, useProfile, useRemote, useRemoteList } from "../../hooks";
 import { useFormat } from "../../i18n/format";
 import type { ScreenProps } from "../../types/routes";
 import { MaintenanceForm } from "./MaintenanceForm";

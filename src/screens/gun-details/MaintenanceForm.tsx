@@ -1,11 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { DateTimeField, TextField } from "../../components";
-import { FormSheet } from "../../components/form-sheet/FormSheet";
-import { useField, useWorkspace } from "../../hooks";
-import { useClubWords } from "../../hooks/useClubWords";
-import { useRecordId } from "../../hooks/useRecordId";
-import { useServerForm } from "../../hooks/useServerForm";
+import { DateTimeField, FormSheet, TextField } from "../../components";
+import { useClubWords, useField, useRecordId, useServerForm, useWorkspace } from "../../hooks";
 import { maintenanceInputSchema } from "../../validation/contract/guns";
 
 type Props = { gunId: string; onClose(): void };

@@ -1,10 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Choice, TextField } from "../../components";
-import { FormScreen } from "../../components/form-screen/FormScreen";
-import { useField, useOptions, useRemote, useWorkspace } from "../../hooks";
-import { useRecordId } from "../../hooks/useRecordId";
-import { useServerForm } from "../../hooks/useServerForm";
+import { Choice, FormScreen, TextField } from "../../components";
+import {
+  useField,
+  useOptions,
+  useRecordId,
+  useRemote,
+  useServerForm,
+  useWorkspace,
+} from "../../hooks";
 import type { ScreenProps } from "../../types/routes";
 import { type GunInput, gunInputSchema } from "../../validation/contract/guns";
 

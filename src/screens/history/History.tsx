@@ -9,9 +9,9 @@ import {
   useRecords,
   useRunningSession,
   useSessionSummaries,
+  useSyncOnFocus,
   useWorkspace,
 } from "../../hooks";
-import { useSyncOnFocus } from "../../hooks/useSyncOnFocus";
 import { FREE_HISTORY_DAYS } from "../../rules/paidAccess";
 import { freeHistoryStart, type HistoryFilter, narrowHistory } from "../../rules/read/history";
 import { FilterSheet } from "./FilterSheet";

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card, Fact, Section } from "../../components";
-import { useClubWords } from "../../hooks/useClubWords";
+import { useClubWords } from "../../hooks";
 import { useFormat } from "../../i18n/format";
 import { wholeRings } from "../../rules/scoring";
 import type { Entry, EntryOrder } from "../../validation/contract/competitions";

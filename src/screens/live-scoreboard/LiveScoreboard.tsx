@@ -1,10 +1,16 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText, ConfirmButton, Loaded, Notice, Screen, TextTabs } from "../../components";
-import { FactList } from "../../components/fact-list/FactList";
-import { useAction, useProfile, useWorkspace } from "../../hooks";
-import { useCompetition, useEntries } from "../../hooks/useCompetition";
+import {
+  AppText,
+  ConfirmButton,
+  FactList,
+  Loaded,
+  Notice,
+  Screen,
+  TextTabs,
+} from "../../components";
+import { useAction, useCompetition, useEntries, useProfile, useWorkspace } from "../../hooks";
 import type { ScreenProps } from "../../types/routes";
 import type { Entry, EntryOrder } from "../../validation/contract/competitions";
 import { EntryList } from "./EntryList";

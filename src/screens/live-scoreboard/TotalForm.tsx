@@ -1,10 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Fact, TextField } from "../../components";
-import { FormSheet } from "../../components/form-sheet/FormSheet";
-import { useField, useWorkspace } from "../../hooks";
-import { useClubWords } from "../../hooks/useClubWords";
-import { useServerForm } from "../../hooks/useServerForm";
+import { Fact, FormSheet, TextField } from "../../components";
+import { useClubWords, useField, useServerForm, useWorkspace } from "../../hooks";
 import { useFormat } from "../../i18n/format";
 import type { Entry } from "../../validation/contract/competitions";
 import { totalFormSchema } from "../../validation/rangeForms";

@@ -2,8 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText, ConfirmButton, Notice } from "../../components";
-import { useAction, useWorkspace } from "../../hooks";
-import { useClub } from "../../hooks/useClub";
+import { useAction, useClub, useWorkspace } from "../../hooks";
 
 export const Invitation = (): ReactElement | null => {
   const { t } = useTranslation();

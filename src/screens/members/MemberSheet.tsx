@@ -2,8 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText, Button, Choice, ConfirmButton, Notice, Sheet } from "../../components";
-import { useAction, useWorkspace } from "../../hooks";
-import { useClubAction } from "../../hooks/useClub";
+import { useAction, useClubAction, useWorkspace } from "../../hooks";
 import { roleSchema } from "../../validation/basics";
 import type { ClubMember } from "../../validation/contract/clubs";
 

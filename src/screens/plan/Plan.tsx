@@ -12,8 +12,7 @@ import {
   Notice,
   Screen,
 } from "../../components";
-import { useProfile, useServices, useWorkspace } from "../../hooks";
-import { useClub, useClubAction } from "../../hooks/useClub";
+import { useClub, useClubAction, useProfile, useServices, useWorkspace } from "../../hooks";
 import { useFormat } from "../../i18n/format";
 import { planNotes, TRIAL_DAYS, trialRefusal } from "../../rules/clubPlan";
 

@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, ConfirmButton, EmptyLine, Screen } from "../../components";
-import { ReadView } from "../../components/read-view/ReadView";
-import { useLocalChange, useRecord, useRecords, useWorkspace } from "../../hooks";
-import { useSyncOnFocus } from "../../hooks/useSyncOnFocus";
+import { Button, ConfirmButton, EmptyLine, ReadView, Screen } from "../../components";
+import { useLocalChange, useRecord, useRecords, useSyncOnFocus, useWorkspace } from "../../hooks";
 import type { ScreenProps } from "../../types/routes";
 
 export const SessionRead = ({ navigation, route }: ScreenProps<"SessionRead">): ReactElement => {

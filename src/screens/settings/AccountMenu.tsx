@@ -2,8 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmDialog, flash, TreeMenu } from "../../components";
-import { usePaidAccess, useProfile, useRunningSession, useServices, wordError } from "../../hooks";
-import { useSyncStatus } from "../../hooks/useSyncStatus";
+import {
+  usePaidAccess,
+  useProfile,
+  useRunningSession,
+  useServices,
+  useSyncStatus,
+  wordError,
+} from "../../hooks";
 
 export const AccountMenu = (): ReactElement => {
   const { t } = useTranslation();

@@ -47,6 +47,7 @@ export const Settings = (): ReactElement => {
             value: t(remindersOn ? "common.on" : "common.off"),
             onPress: () => navigate("Reminders"),
           },
+          { label: t("guide.title"), onPress: () => navigate("Guide") },
         ]}
       />
       <AccountMenu />

@@ -2,7 +2,7 @@ import { type ReactElement, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button, Keypad, KeypadPrompt } from "../../components";
-import type { KeypadState } from "../../hooks";
+import { type KeypadState } from "../../hooks";
 
 type Props = { decimal: boolean; leftThumb: boolean; keys: KeypadState };
 

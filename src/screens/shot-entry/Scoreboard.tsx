@@ -5,6 +5,7 @@ import { AppText } from "../../components";
 import { useFormat } from "../../i18n/format";
 import { summaryOf } from "../../rules/scoring";
 import type { PaneProps } from "./pane";
+import { SimulatorClock } from "./SimulatorClock";
 
 type Props = Omit<PaneProps, "entry">;
 
@@ -33,6 +34,7 @@ const Figures = ({ session, list }: Props): ReactElement => {
         value={last ? format.shot(last, session.decimal) : "-"}
         className="items-start"
       />
+      <SimulatorClock />
       <Figure
         testID="total"
         label={t("entry.total")}

@@ -4,8 +4,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 import { EmptyLine, Screen } from "../../components";
-import { useAwake, useKeypad, usePreferences, useRejection, useRunningSession } from "../../hooks";
+import { useKeypad, usePreferences, useRejection, useRunningSession } from "../../hooks";
 import type { ShotInput } from "../../rules/shotChanges";
+import { holdAwake } from "../../services/device/holdAwake";
 import { openListOf } from "../../services/logbook/logbook";
 import type { ScreenProps } from "../../types/routes";
 import type { RunningSession } from "../../validation/runningSession";
@@ -23,7 +24,7 @@ import { VoicePane } from "./voice/VoicePane";
 const styles = StyleSheet.create({ fill: { flex: 1 } });
 
 const Shooting = ({ running }: { running: RunningSession }): ReactElement => {
-  useAwake();
+  useEffect(holdAwake, []);
   const { t } = useTranslation();
   const [preferences] = usePreferences();
   const { session } = running;

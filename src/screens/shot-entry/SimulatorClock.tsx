@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../../components";
-import { useSimulator } from "../../hooks/useSimulator";
+import { useSimulator } from "../../hooks";
 import { countdown } from "../../rules/simulator/countdown";
 
 const LINE = {

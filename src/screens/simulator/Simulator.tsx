@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { useSimulator } from "../../hooks/useSimulator";
+import { useSimulator } from "../../hooks";
 import { ProgrammeChoice } from "./ProgrammeChoice";
 import { RangeClock } from "./RangeClock";
 

@@ -1,7 +1,6 @@
 import { type ComponentType, type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { EmptyLine } from "../../components";
-import { ScoringChoice } from "../../components/scoring-choice/ScoringChoice";
+import { EmptyLine, ScoringChoice } from "../../components";
 import { useSessionSummaries } from "../../hooks";
 import type { Scoring } from "../../rules/scoring";
 import { scoredAlike, scoringsIn } from "../../rules/stats/scorings";

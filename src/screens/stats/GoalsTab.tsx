@@ -2,9 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AddButton } from "../../components";
-import { GoalList } from "../../components/goal-list/GoalList";
-import { useGoalStandings } from "../../hooks/useGoalStandings";
+import { AddButton, GoalList } from "../../components";
+import { useGoalStandings } from "../../hooks";
 
 export const GoalsTab = (): ReactElement => {
   const { t } = useTranslation();

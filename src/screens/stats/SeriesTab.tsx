@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { EmptyLine, Fact } from "../../components";
-import { LineGraph } from "../../components/line-graph/LineGraph";
+import { EmptyLine, Fact, LineGraph } from "../../components";
 import { useFormat } from "../../i18n/format";
 import { numbered } from "../../rules/stats/points";
 import { seriesProfileOf } from "../../rules/stats/shotFigures";

@@ -2,7 +2,6 @@ import { screen } from "@testing-library/react-native";
 import { grantPremium } from "../../../backend/premium/grantPremium";
 import { buildSession } from "../../../testing/builders";
 import { buildGoal } from "../../../testing/progressBuilders";
-import { openHomeTab } from "../../../testing/openHomeTab";
 import { prepareApp, press } from "../../../testing/renderApp";
 
 const DAY = 86_400_000;
@@ -15,12 +14,12 @@ const expectLines = async (...lines) => {
 test("a free user gets the prompt, and opening Stats finds a grant made meanwhile", async () => {
   const { open, backend, user } = await prepareApp();
   await open();
-  await openHomeTab("Stats");
+  await press("Stats", "tab");
   expect(screen.getByRole("heading", { name: "Upgrade to unlock" })).toBeOnTheScreen();
   expect(screen.queryByRole("tab", { name: "Trend" })).toBeNull();
-  await openHomeTab("Log");
+  await press("Log", "tab");
   await paid.before(backend, user);
-  await openHomeTab("Stats");
+  await press("Stats", "tab");
   expect(await screen.findByRole("tab", { name: "Trend" })).toBeOnTheScreen();
   await expectLines("No sessions yet — start your first");
 });
@@ -40,7 +39,7 @@ test("offline, the tier holds until it ends, and disciplines are never pooled", 
   workspace.goals.save(buildGoal({ userId, shotCount: 20, targetTenths: 2000 }));
   phone.network.fault = "offline";
   await open();
-  await openHomeTab("Stats");
+  await press("Stats", "tab");
   await expectLines("Average: 9.50", "Sessions: 1");
   await press("Fatigue", "tab");
   await expectLines("Last series minus first: -1.00 per shot");
@@ -58,9 +57,9 @@ test("offline, the tier holds until it ends, and disciplines are never pooled", 
   await press("Goals", "tab");
   await expectLines(/Best result: 190\.0/);
 
-  await openHomeTab("Log");
+  await press("Log", "tab");
   backend.clock.offset = 2 * DAY;
-  await openHomeTab("Stats");
+  await press("Stats", "tab");
   await expectLines("Upgrade to unlock");
 });
 
@@ -72,7 +71,7 @@ test("Achievements shows the streak, the badges and the bests", async () => {
   ])
     workspace.sessions.save(buildSession(times(10, score), { userId: user.id, startedAt }));
   await open();
-  await openHomeTab("Stats");
+  await press("Stats", "tab");
   await press("Achievements");
   await expectLines("Current: 2 weeks", /^A 10\.9: \d/, "10 sessions: Not yet");
   expect(screen.getByRole("button", { name: /^Rifle training, 109\.0/ })).toBeOnTheScreen();

@@ -1,11 +1,8 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Screen, TextTabs } from "../../components";
-import { TrendChart } from "../../components/trend-chart/TrendChart";
-import { UpgradePrompt } from "../../components/upgrade-prompt/UpgradePrompt";
-import { usePaidAccess } from "../../hooks";
-import { useEntitlementRefresh } from "../../hooks/useBilling";
+import { Button, Screen, TextTabs, TrendChart, UpgradePrompt } from "../../components";
+import { useEntitlementRefresh, usePaidAccess } from "../../hooks";
 import type { Scoring } from "../../rules/scoring";
 import { ChartTab } from "./ChartTab";
 import { ConsistencyTab } from "./ConsistencyTab";

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText, Button, Loaded, Notice, Section } from "../../components";
-import { useAction, useRemote } from "../../hooks";
-import { useBilling } from "../../hooks/useBilling";
+import { useAction, useBilling, useRemote } from "../../hooks";
 
 export const Offers = (): ReactElement => {
   const { t } = useTranslation();

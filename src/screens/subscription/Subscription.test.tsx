@@ -1,11 +1,10 @@
 import { screen } from "@testing-library/react-native";
-import { openHomeTab } from "../../../testing/openHomeTab";
 import { prepareApp, press } from "../../../testing/renderApp";
 
 const openOffers = async (options = {}) => {
   const app = await prepareApp(options);
   await app.open();
-  await openHomeTab("Stats");
+  await press("Stats", "tab");
   await press("See offers");
   return app;
 };
@@ -44,7 +43,7 @@ test("a member of a trial club is not asked to buy", async () => {
       addClub({ [id]: "admin" }, { trialEndsAt: Date.now() + 3_600_000 }),
   });
   await open();
-  await openHomeTab("Settings");
+  await press("Settings", "tab");
   await press("Subscription: Paid");
   expect(screen.getByText("Your club's plan includes the paid features.")).toBeOnTheScreen();
   expect(screen.queryByText("Offers")).toBeNull();

@@ -2,8 +2,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText, Button, Fact, flash, Notice, Screen } from "../../components";
 import { PaidTierPitch } from "../../components/upgrade-prompt/PaidTierPitch";
-import { useAction, usePaidAccess, useProfile, useWorkspace } from "../../hooks";
-import { useBilling, useEntitlementRefresh } from "../../hooks/useBilling";
+import {
+  useAction,
+  useBilling,
+  useEntitlementRefresh,
+  usePaidAccess,
+  useProfile,
+  useWorkspace,
+} from "../../hooks";
 import { useFormat } from "../../i18n/format";
 import { Offers } from "./Offers";
 

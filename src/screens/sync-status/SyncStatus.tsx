@@ -7,10 +7,10 @@ import {
   useLocalChange,
   useProfile,
   useServices,
+  useSyncStatus,
   useWorkspace,
   wordError,
 } from "../../hooks";
-import { useSyncStatus } from "../../hooks/useSyncStatus";
 import { useFormat } from "../../i18n/format";
 import type { ScreenProps } from "../../types/routes";
 

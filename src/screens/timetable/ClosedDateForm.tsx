@@ -1,10 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { DateTimeField } from "../../components";
-import { FormSheet } from "../../components/form-sheet/FormSheet";
-import { useField } from "../../hooks";
-import { useClubWords } from "../../hooks/useClubWords";
-import { useServerForm } from "../../hooks/useServerForm";
+import { DateTimeField, FormSheet } from "../../components";
+import { useClubWords, useField, useServerForm } from "../../hooks";
 import { closedDateFormSchema } from "../../validation/rangeForms";
 
 type Props = { send(closed: { date: string }): Promise<unknown>; onClose(): void };

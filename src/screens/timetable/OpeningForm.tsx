@@ -1,10 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { DateTimeField, SelectField } from "../../components";
-import { FieldPair } from "../../components/field-pair/FieldPair";
-import { FormSheet } from "../../components/form-sheet/FormSheet";
-import { useField } from "../../hooks";
-import { useServerForm } from "../../hooks/useServerForm";
+import { DateTimeField, FieldPair, FormSheet, SelectField } from "../../components";
+import { useField, useServerForm } from "../../hooks";
 import { type Opening, openingSchema } from "../../validation/contract/timetable";
 import { useWeekdays } from "./useWeekdays";
 

@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AddButton, EmptyLine, Loaded, Notice, Screen, Section } from "../../components";
-import { useAction, useProfile, useRemote, useWorkspace } from "../../hooks";
-import { useClubWords } from "../../hooks/useClubWords";
+import { useAction, useClubWords, useProfile, useRemote, useWorkspace } from "../../hooks";
 import { useFormat } from "../../i18n/format";
 import type { Opening, Timetable as Table } from "../../validation/contract/timetable";
 import { ClosedDateForm } from "./ClosedDateForm";

@@ -1,11 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText, TextField } from "../../components";
-import { FormScreen } from "../../components/form-screen/FormScreen";
-import { useField, useWorkspace } from "../../hooks";
-import { useRecordId } from "../../hooks/useRecordId";
-import { useReview } from "../../hooks/useReview";
-import { useServerForm } from "../../hooks/useServerForm";
+import { AppText, FormScreen, TextField } from "../../components";
+import { useField, useRecordId, useReview, useServerForm, useWorkspace } from "../../hooks";
 import type { ScreenProps } from "../../types/routes";
 import { verdictSchema } from "../../validation/verdict";
 

@@ -2,8 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking, Platform, View } from "react-native";
 import { AppText, Button, Fact, Notice, Screen, Section, SelectField } from "../../components";
-import { usePreferences } from "../../hooks";
-import { useVoiceGate } from "../../hooks/useVoiceGate";
+import { usePreferences, useVoiceGate } from "../../hooks";
 import { LANGUAGE_NAMES, LANGUAGE_OPTIONS } from "../../i18n/languages";
 import { examplesOf } from "../../rules/spoken/vocabulary";
 

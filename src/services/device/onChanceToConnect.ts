@@ -1,11 +1,12 @@
 import { addNetworkStateListener } from "expo-network";
-import { AppState } from "react-native";
+import { onForeground } from "./onForeground";
 
 /** Calls back when the phone joins a network, and when the app comes to the foreground. */
 export const onChanceToConnect = (listener: () => void): (() => void) => {
-  const subscriptions = [
-    AppState.addEventListener("change", (state) => state === "active" && listener()),
-    addNetworkStateListener(({ isConnected }) => isConnected && listener()),
-  ];
-  return () => subscriptions.forEach((subscription) => subscription.remove());
+  const stopWatchingApp = onForeground(listener);
+  const network = addNetworkStateListener(({ isConnected }) => isConnected && listener());
+  return () => {
+    stopWatchingApp();
+    network.remove();
+  };
 };

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking, Platform } from "react-native";
 import { Notice } from "../../../components";
-import type { VoiceGate } from "../../../hooks/useVoiceGate";
+import { type VoiceGate } from "../../../hooks";
 import { LANGUAGE_NAMES } from "../../../i18n/languages";
 import type { VoiceRefusal } from "../../../services/voice/recogniser";
 import type { Language } from "../../../validation/basics";

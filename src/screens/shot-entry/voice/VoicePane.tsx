@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
-import { useVoiceGate } from "../../../hooks/useVoiceGate";
+import { useVoiceGate } from "../../../hooks";
 import type { PaneProps } from "../pane";
 import { MicrophoneLine } from "./MicrophoneLine";
 import { RefusalBanner } from "./RefusalBanner";

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { VoiceGate } from "../../../hooks/useVoiceGate";
+import { type VoiceGate } from "../../../hooks";
 import { readCall } from "../../../rules/spoken/readCall";
 import { hintsOf } from "../../../rules/spoken/vocabulary";
 import { buzz } from "../../../services/device/buzz";

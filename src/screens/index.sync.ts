@@ -1,2 +1,0 @@
-export * from "./delete-account/DeleteAccount";
-export * from "./sync-status/SyncStatus";

@@ -1,2 +1,0 @@
-export * from "./reminders/Reminders";
-export * from "./simulator/Simulator";

@@ -1,1 +1,0 @@
-export { VoiceSettings } from "./voice-settings/VoiceSettings";

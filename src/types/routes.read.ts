@@ -1,1 +1,0 @@
-export type ReadRoutes = { SessionRead: { sessionId: string } };

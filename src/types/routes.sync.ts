@@ -1,1 +1,0 @@
-export type SyncRoutes = { SyncStatus: undefined; DeleteAccount: undefined };

@@ -1,1 +1,0 @@
-export type ToolRoutes = { Simulator: undefined; Reminders: undefined };
