@@ -58,8 +58,9 @@ export const useKeypad = ({
     let afterPoint = false;
     return onHardwareKey((typed) => {
       const key = HARDWARE_KEYS[toAsciiDigits(typed).toLowerCase()];
-      // With nothing pending, Enter belongs to the control that has the focus.
-      if (key === undefined || (key === "enter" && latest.current === null)) return false;
+      // Unless it confirms a whole 1, Enter belongs to the control that has the focus.
+      const confirmsOne = !decimal && latest.current === "one";
+      if (key === undefined || (key === "enter" && !confirmsOne)) return false;
       // In whole rings, the tenth of a typed "9.4" must not become a shot of its own.
       const strayTenth = afterPoint && !decimal && key !== "undo";
       afterPoint = key === ".";
