@@ -7,6 +7,9 @@ const [platform, ...options] = process.argv.slice(2);
 const manifest = join(ROOT, "package.json");
 const original = readFileSync(manifest);
 
+// The patches change native code, and may be newer than the last install.
+runNode("node_modules/patch-package/index.js", "--error-on-fail");
+
 // Prebuild moves Expo and React Native into `dependencies`, which are the server's alone.
 const restore = () => writeFileSync(manifest, original);
 process.once("exit", restore);
