@@ -13,7 +13,7 @@ runNode("node_modules/patch-package/index.js", "--error-on-fail");
 // Prebuild moves Expo and React Native into `dependencies`, which are the server's alone.
 const restore = () => writeFileSync(manifest, original);
 process.once("exit", restore);
-runNode("scripts/expo.mjs", "prebuild", "--platform", platform, "--no-install");
+runNode("scripts/expo.mjs", "prebuild", "--platform", platform, "--no-install", "--no-clean");
 process.off("exit", restore);
 restore();
 
