@@ -1,6 +1,6 @@
-import { randomUUID } from "expo-crypto";
 import { Platform as Device } from "react-native";
 import { deviceLanguage } from "../services/device/deviceLanguage";
+import { newId } from "../services/device/newId";
 import { openDisk } from "../services/device/openDisk";
 import { vault } from "../services/device/vault";
 import type { Platform } from "../services/platform";
@@ -9,7 +9,7 @@ export const phonePlatform = (): Platform => ({
   openDisk,
   vault,
   now: () => Date.now(),
-  newId: randomUUID,
+  newId,
   defaultServerUrl:
     process.env.EXPO_PUBLIC_SERVER_URL ??
     (Device.OS === "web" ? window.location.origin : "http://localhost:3000"),
