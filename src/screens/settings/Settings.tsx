@@ -2,8 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Screen, SelectField, Sheet, TreeMenu } from "../../components";
-import { useLanguage, usePreferences } from "../../hooks";
+import { useLanguage, usePreferences, useProfile, useServices } from "../../hooks";
 import { LANGUAGE_NAMES, LANGUAGE_OPTIONS } from "../../i18n/languages";
+import type { Language } from "../../validation/basics";
 import { AccountMenu } from "./AccountMenu";
 
 export const Settings = (): ReactElement => {
@@ -12,6 +13,13 @@ export const Settings = (): ReactElement => {
   const [{ leftThumb, scanEnabled, voiceLanguage, remindersOn }, update] = usePreferences();
   const [language, setLanguage] = useLanguage();
   const [pickingLanguage, setPickingLanguage] = useState(false);
+  const { account } = useServices();
+  const profile = useProfile();
+  const chooseLanguage = (chosen: Language): void => {
+    setLanguage(chosen);
+    // The profile's copy only tells a new phone where to start, so offline it can stay as it is.
+    account.saveProfile({ ...profile, language: chosen }).catch(() => {});
+  };
   return (
     <Screen title={t("tabs.Settings.name")}>
       <TreeMenu
@@ -56,7 +64,7 @@ export const Settings = (): ReactElement => {
           <SelectField
             label={t("profile.language")}
             value={language}
-            onChange={setLanguage}
+            onChange={chooseLanguage}
             options={LANGUAGE_OPTIONS}
           />
         </Sheet>
