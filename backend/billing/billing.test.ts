@@ -1,3 +1,4 @@
+import { hasPaidAccess } from "../../src/rules/paidAccess";
 import { startClub, statusOf } from "../../testing/accessTable";
 import { startBackend } from "../../testing/testBackend";
 import { listOpenInvoices, markInvoicePaid } from "./invoices";
@@ -38,8 +39,89 @@ const ownerAtPage = async (fields = {}) => {
   const signedIn = await page.signIn(club.admin.email);
   const wait = (days) => (club.backend.clock.offset += days * DAY);
   const open = () => listOpenInvoices(club.backend.db, club.backend.now());
-  return { ...club, page, signedIn, wait, open };
+  const pay = async () =>
+    markInvoicePaid(club.backend.db, (await open())[0].id, club.backend.now());
+  const hasAccess = async (user) => hasPaidAccess(await user.api.getProfile(), club.backend.now());
+  /** The page of the club's owner, whose last visit may have run out. */
+  const post = async (action) => {
+    await page.signIn(club.admin.email);
+    await page.post(action);
+  };
+  return { ...club, page, signedIn, wait, open, pay, hasAccess, post };
 };
+
+const NEW_CLUB = { body: { name: "New club", lanes: 4, timezone: "UTC" } };
+
+const handOverAndLeave = async ({ admin, coach }) => {
+  await admin.api.setMemberRole({ params: coach, body: { role: "admin" } });
+  await admin.api.leaveClub();
+};
+
+test("a founder has one trial, however many clubs they found", async () => {
+  const backend = await startBackend();
+  const [{ api }, other] = [await backend.addUser(), await backend.addUser()];
+  await api.createClub(NEW_CLUB);
+  await api.leaveClub();
+  expect(await api.createClub(NEW_CLUB)).toMatchObject({ trialUsed: false });
+  await api.startTrial();
+  await api.leaveClub();
+  expect(await api.createClub(NEW_CLUB)).toMatchObject({ trialUsed: true, planStatus: "none" });
+  await expect(api.startTrial()).rejects.toMatchObject({ failure: { code: "trialUsed" } });
+  await other.api.createClub(NEW_CLUB);
+  expect(await other.api.startTrial()).toMatchObject({ planStatus: "trial" });
+});
+
+test("a plan lapses when an invoice is 14 days open, and returns when that is paid", async () => {
+  const { page, athlete, wait, pay, hasAccess, post } = await ownerAtPage();
+  await page.post("subscribe");
+  wait(13.9);
+  expect(await hasAccess(athlete)).toBe(true);
+  wait(0.1);
+  expect(await hasAccess(athlete)).toBe(false);
+  await post("cancel");
+  expect(await page.text()).toMatch(/has lapsed.*role="alert">Pay open invoices/s);
+  expect(await page.text()).not.toContain("/billing/subscribe");
+  await page.post("subscribe");
+  expect(await hasAccess(athlete)).toBe(false);
+  await pay();
+  wait(27);
+  expect(await hasAccess(athlete)).toBe(true);
+  wait(5);
+  expect(await hasAccess(athlete)).toBe(false);
+});
+
+test("a lapsed plan is billed no further, and starts again only once it is paid", async () => {
+  const { athlete, wait, open, pay, hasAccess, post } = await ownerAtPage();
+  await post("subscribe");
+  wait(100);
+  await post("subscribe");
+  expect([await hasAccess(athlete), (await open()).length]).toEqual([false, 1]);
+  await pay();
+  expect([await hasAccess(athlete), (await open()).length]).toEqual([false, 0]);
+  await post("subscribe");
+  expect([await hasAccess(athlete), (await open()).length]).toEqual([true, 1]);
+});
+
+test("an open invoice stays with its club, and follows its owner to a new one", async () => {
+  const club = await ownerAtPage();
+  const { page, admin, coach, wait, open, pay, hasAccess, post } = club;
+  await page.post("subscribe");
+  await handOverAndLeave(club);
+  wait(10);
+  await admin.api.createClub(NEW_CLUB);
+  await post("subscribe");
+  expect(await page.text()).toContain((await open())[0].id);
+  wait(4);
+  expect([await hasAccess(admin), await hasAccess(coach)]).toEqual([false, false]);
+  await pay();
+  expect([await hasAccess(admin), await hasAccess(coach)]).toEqual([true, true]);
+
+  wait(10);
+  await admin.api.leaveClub();
+  await admin.api.createClub(NEW_CLUB);
+  await post("subscribe");
+  expect([await hasAccess(admin), await hasAccess(coach)]).toEqual([false, true]);
+});
 
 test("of 50 trials at once one starts, and it gives the members 14 days", async () => {
   const { admin, athlete, backend } = await startClub();
@@ -55,13 +137,16 @@ test("of 50 trials at once one starts, and it gives the members 14 days", async 
 });
 
 test("the first period starts when the trial ends, and none is billed twice", async () => {
-  const { page, admin, wait, open } = await ownerAtPage();
+  const { page, admin, wait, open, pay } = await ownerAtPage();
   await page.post("trial");
   await Promise.all([page.post("subscribe"), page.post("subscribe")]);
   expect(await open()).toEqual([]);
-  wait(14 + 35);
+  wait(14);
+  const [first] = await open();
+  await pay();
+  wait(35);
   await Promise.all([open(), open(), open()]);
-  const [first, second, ...others] = await open();
+  const [second, ...others] = await open();
   expect(first.periodStart).toBe((await admin.api.getClub()).trialEndsAt);
   expect(second).toMatchObject({ periodStart: first.periodEnd, amountCents: 2900 });
   expect(others).toEqual([]);
@@ -88,11 +173,11 @@ test("a club that closes is billed no further", async () => {
 });
 
 test("an invoice that the operator marks shows as paid", async () => {
-  const { page, backend, open } = await ownerAtPage();
+  const { page, backend, open, pay } = await ownerAtPage();
   await page.post("subscribe");
   expect(await page.text()).toContain("Open: €29.00");
   expect(await markInvoicePaid(backend.db, "unknown", backend.now())).toBe(false);
-  expect(await markInvoicePaid(backend.db, (await open())[0].id, backend.now())).toBe(true);
+  expect(await pay()).toBe(true);
   expect(await page.text()).toContain("Paid: €29.00");
   expect(await open()).toEqual([]);
 });
@@ -130,13 +215,7 @@ test.each(["athlete", "coach", "leaver"])("the %s cannot manage billing", async 
 test.each([
   ["after an hour", ({ wait }) => wait(1 / 24)],
   ["on signing out", ({ page }) => page.post("sign-out")],
-  [
-    "when the owner hands over",
-    async ({ admin, coach }) => {
-      await admin.api.setMemberRole({ params: coach, body: { role: "admin" } });
-      await admin.api.leaveClub();
-    },
-  ],
+  ["when the owner hands over", handOverAndLeave],
 ])("a visit ends %s", async (_, end) => {
   const visit = await ownerAtPage();
   const kept = { ...visit.page.cookies };

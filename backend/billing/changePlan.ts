@@ -1,31 +1,36 @@
 import { cancelling, subscribing, trialEndFrom, trialRefusal } from "../../src/rules/clubPlan";
-import type { PlanDates } from "../../src/rules/paidAccess";
 import type { Backend } from "../backend";
 import { lockClub } from "../clubs/lockClub";
 import { updateClub } from "../clubs/updateClub";
+import type { Db } from "../db/tables";
 import type { ClubRow } from "../db/tables/clubs";
 import { Refusal } from "../http/refusal";
-import { issueInvoices } from "./invoices";
+import { settleClub, unpaidSince } from "./invoices";
+import { withTrialUsed } from "./trial";
 
-const startingTrial = (plan: PlanDates, now: number): Partial<PlanDates> => {
-  const refusal = trialRefusal(plan, now);
-  if (refusal) throw new Refusal(refusal);
-  return { trialEndsAt: trialEndFrom(now) };
-};
+type Change = (transaction: Db, club: ClubRow, now: number) => Promise<Partial<ClubRow>>;
 
-const CHANGES = { trial: startingTrial, subscribe: subscribing, cancel: cancelling };
-
-type PlanChange = keyof typeof CHANGES;
+const CHANGES = {
+  trial: async (transaction, club, now) => {
+    const refusal = trialRefusal(await withTrialUsed(transaction, club), now);
+    if (refusal) throw new Refusal(refusal);
+    return { trialEndsAt: trialEndFrom(now) };
+  },
+  subscribe: async (transaction, club, now) =>
+    subscribing(club, await unpaidSince(transaction, club), now),
+  cancel: async (_, club, now) => cancelling(club, now),
+} satisfies Record<string, Change>;
 
 export const changePlan = (
   { db, now }: Backend,
   clubId: string,
-  change: PlanChange,
+  change: keyof typeof CHANGES,
 ): Promise<ClubRow> =>
   db.transaction().execute(async (transaction) => {
-    const club = await lockClub(transaction, clubId);
+    const locked = await lockClub(transaction, clubId);
     const at = now();
     // A new subscription replaces the dates from which the old one's periods are worked out.
-    await issueInvoices(transaction, club, at);
-    return updateClub(transaction, clubId, CHANGES[change](club, at));
+    const club = await settleClub(transaction, locked, at);
+    const changes = await CHANGES[change](transaction, club, at);
+    return settleClub(transaction, await updateClub(transaction, clubId, changes), at);
   });

@@ -4,10 +4,11 @@ import { REFUSALS } from "../../src/validation/contract";
 import type { Backend } from "../backend";
 import { Refusal } from "../http/refusal";
 import { changePlan } from "./changePlan";
-import { billClub } from "./invoices";
+import { billClub, owedFor } from "./invoices";
 import { planView } from "./page/planView";
 import { show } from "./page/show";
 import { emailView } from "./page/signInViews";
+import { withTrialUsed } from "./trial";
 import { type Owner, ownerOfVisit, VISIT_COOKIE } from "./visits";
 
 export const servePlan = (scope: FastifyInstance, backend: Backend): void => {
@@ -18,11 +19,11 @@ export const servePlan = (scope: FastifyInstance, backend: Backend): void => {
     { clubId, language }: Owner,
     fault?: TrialFault,
   ): Promise<FastifyReply> => {
-    const club = await billClub(db, clubId, now());
+    const club = await withTrialUsed(db, await billClub(db, clubId, now()));
     const invoices = await db
       .selectFrom("invoices")
       .selectAll()
-      .where("clubId", "=", clubId)
+      .where(owedFor(club))
       .orderBy("periodStart", "desc")
       .execute();
     return show(reply, planView({ club, invoices, now: now(), fault }), language);

@@ -1,13 +1,13 @@
 import { spanOn } from "../../src/rules/range/clubTime";
 import { calls } from "../../src/validation/contract";
+import { loadClubRow } from "../clubs/loadClubRow";
+import { takeTurn } from "../clubs/takeTurn";
 import { fetchPage } from "../db/fetchPage";
 import { found, Refusal } from "../http/refusal";
 import type { Resource } from "../http/route";
 import { bookLane } from "./bookLane";
 import { cancelBookings } from "./cancelBookings";
-import { loadClubRow } from "./loadClubRow";
 import { bookingsOf, heldDuring } from "./queries";
-import { takeTurn } from "./takeTurn";
 import { loadTimetable, replaceTimetable } from "./timetable";
 
 export const bookings: Resource = ({ route, db, now }) => {

@@ -38,6 +38,7 @@ export const createClub = (
         id: randomUUID(),
         inviteCode: newInviteCode(),
         ownerId: userId,
+        founderId: userId,
         createdAt: now(),
       })
       .returningAll()

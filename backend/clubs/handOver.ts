@@ -1,3 +1,4 @@
+import { settleClub } from "../billing/invoices";
 import type { Db } from "../db/tables";
 import type { ClubRow } from "../db/tables/clubs";
 import { Refusal } from "../http/refusal";
@@ -8,7 +9,12 @@ import { updateClub } from "./updateClub";
  * Call it under the club's lock before a member leaves or takes a lesser role. It refuses the last
  * admin, and passes ownership to the admin who has been in the club longest.
  */
-export const handOver = async (transaction: Db, club: ClubRow, userId: string): Promise<void> => {
+export const handOver = async (
+  transaction: Db,
+  club: ClubRow,
+  userId: string,
+  now: number,
+): Promise<void> => {
   const heir = await currentMembers(transaction, club.id)
     .select("userId")
     .where("role", "=", "admin")
@@ -17,5 +23,8 @@ export const handOver = async (transaction: Db, club: ClubRow, userId: string): 
     .limit(1)
     .executeTakeFirst();
   if (!heir) throw new Refusal("lastAdmin");
-  if (club.ownerId === userId) await updateClub(transaction, club.id, { ownerId: heir.userId });
+  if (club.ownerId !== userId) return;
+  // The periods so far are billed to the outgoing owner.
+  await settleClub(transaction, club, now);
+  await updateClub(transaction, club.id, { ownerId: heir.userId });
 };

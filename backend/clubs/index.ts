@@ -3,10 +3,12 @@ import type { Role } from "../../src/validation/basics";
 import { calls } from "../../src/validation/contract";
 import type { ClubRecord } from "../../src/validation/contract/clubs";
 import { changePlan } from "../billing/changePlan";
+import { withTrialUsed } from "../billing/trial";
 import type { ClubRow } from "../db/tables/clubs";
 import type { Resource } from "../http/route";
 import { createClub, joinClub, newInviteCode } from "./enterClub";
 import { leaveClub } from "./leaveClub";
+import { loadClubRow } from "./loadClubRow";
 import { members } from "./members";
 import { saveClub } from "./saveClub";
 import { scoreboard } from "./scoreboard";
@@ -15,11 +17,10 @@ import { updateClub } from "./updateClub";
 export const clubs: Resource = (backend) => {
   const { route, db, now } = backend;
 
-  const shownTo = (role: Role, club: ClubRow): ClubRecord => ({
-    ...club,
+  const shownTo = async (role: Role, club: ClubRow): Promise<ClubRecord> => ({
+    ...(await withTrialUsed(db, club)),
     inviteCode: role === "athlete" ? null : club.inviteCode,
     planStatus: planStatusAt(club, now()),
-    trialUsed: club.trialEndsAt !== null,
   });
 
   route(calls.createClub, async ({ caller, body }) =>
@@ -35,10 +36,9 @@ export const clubs: Resource = (backend) => {
     return {};
   });
 
-  route(calls.getClub, async ({ caller }) => {
-    const club = db.selectFrom("clubs").selectAll().where("id", "=", caller.clubId);
-    return shownTo(caller.role, await club.executeTakeFirstOrThrow());
-  });
+  route(calls.getClub, async ({ caller }) =>
+    shownTo(caller.role, await loadClubRow(db, caller.clubId)),
+  );
 
   route(calls.saveClub, async ({ caller, body }) =>
     shownTo(caller.role, await saveClub(backend, caller.clubId, body)),

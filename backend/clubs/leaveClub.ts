@@ -1,4 +1,5 @@
 import { cancelling } from "../../src/rules/clubPlan";
+import { settleClub } from "../billing/invoices";
 import { releaseMember } from "../bookings/releaseMember";
 import type { Db } from "../db/tables";
 import { currentMembers } from "./currentMembers";
@@ -32,6 +33,7 @@ export const leaveClub = async (transaction: Db, userId: string, now: number): P
     .select("userId")
     .limit(1)
     .executeTakeFirst();
-  if (other) await handOver(transaction, club, userId);
-  else await updateClub(transaction, club.id, { ownerId: null, ...cancelling(club, now) });
+  if (other) return handOver(transaction, club, userId, now);
+  const settled = await settleClub(transaction, club, now);
+  await updateClub(transaction, club.id, { ownerId: null, ...cancelling(settled, now) });
 };

@@ -43,7 +43,7 @@ export const members: Resource = ({ route, db, now }) => {
 
   route(calls.setMemberRole, ({ caller, params, body }) =>
     changeMember(caller, params.id, async (transaction, club, membershipId) => {
-      if (body.role !== "admin") await handOver(transaction, club, params.id);
+      if (body.role !== "admin") await handOver(transaction, club, params.id, now());
       await transaction
         .updateTable("memberships")
         .set(body)

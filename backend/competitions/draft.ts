@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { LIMITS } from "../../src/validation/basics";
 import type { Competition, CompetitionInput } from "../../src/validation/contract/competitions";
-import { isInClub } from "../bookings/takeTurn";
+import { isInClub } from "../clubs/takeTurn";
 import type { Db } from "../db/tables";
 import type { ClubRow } from "../db/tables/clubs";
 import { Refusal } from "../http/refusal";

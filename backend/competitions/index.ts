@@ -1,7 +1,7 @@
 import { calls } from "../../src/validation/contract";
 import type { Competition } from "../../src/validation/contract/competitions";
 import type { Member } from "../accounts/tokens";
-import { takeTurn } from "../bookings/takeTurn";
+import { takeTurn } from "../clubs/takeTurn";
 import { currentMembers } from "../clubs/currentMembers";
 import { fetchPage } from "../db/fetchPage";
 import type { Db } from "../db/tables";

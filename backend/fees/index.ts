@@ -1,8 +1,8 @@
 import { awaitsPayment } from "../../src/rules/range/fees";
 import { calls } from "../../src/validation/contract";
 import type { Member } from "../accounts/tokens";
-import { loadClubRow } from "../bookings/loadClubRow";
-import { takeTurn } from "../bookings/takeTurn";
+import { loadClubRow } from "../clubs/loadClubRow";
+import { takeTurn } from "../clubs/takeTurn";
 import type { Resource } from "../http/route";
 import { type Ledger, openLedger } from "./ledger";
 

@@ -3,7 +3,7 @@ import { wallTimeAt } from "../../src/rules/range/clubTime";
 import { awaitsPayment, feeReference, feeReminderAt, feeStatus } from "../../src/rules/range/fees";
 import type { Fee, FeeInput } from "../../src/validation/contract/fees";
 import type { Page } from "../../src/validation/contract/wire";
-import { isInClub } from "../bookings/takeTurn";
+import { isInClub } from "../clubs/takeTurn";
 import { fetchPage } from "../db/fetchPage";
 import type { Db, Tables } from "../db/tables";
 import type { ClubRow } from "../db/tables/clubs";

@@ -1,6 +1,6 @@
 import type { SelectQueryBuilder } from "kysely";
 import { calls } from "../../src/validation/contract";
-import { takeTurn } from "../bookings/takeTurn";
+import { takeTurn } from "../clubs/takeTurn";
 import { fetchPage } from "../db/fetchPage";
 import type { Tables } from "../db/tables";
 import type { Resource } from "../http/route";

@@ -1,10 +1,14 @@
 import { tz } from "@date-fns/tz";
 import { addMonths } from "date-fns/addMonths";
-import { hoursToMilliseconds } from "date-fns/hoursToMilliseconds";
-import { type PlanDates, planStatusAt } from "./paidAccess";
+import { millisecondsInDay } from "date-fns/constants";
+import type { PlanDates } from "./paidAccess";
 
 export const TRIAL_DAYS = 14;
 export const PLAN_CENTS_PER_MONTH = 2900;
+const DAYS_TO_PAY = 14;
+
+export type Plan = PlanDates & { cancelledAt: number | null };
+type Subscription = Omit<Plan, "trialEndsAt">;
 
 type Period = { periodStart: number; periodEnd: number };
 
@@ -12,7 +16,7 @@ type Period = { periodStart: number; periodEnd: number };
 const monthsAfter = (instant: number, months: number): number =>
   addMonths(instant, months, { in: tz("UTC") }).getTime();
 
-/** The monthly periods of the subscription that have begun. Each is billed once. */
+/** The monthly periods of the subscription that have begun. Each is billed once, and none after a lapse. */
 export const periodsBegun = (
   { subscribedFrom, subscribedUntil }: PlanDates,
   now: number,
@@ -28,47 +32,76 @@ export const periodsBegun = (
   return periods;
 };
 
-export const renews = ({ subscribedFrom, subscribedUntil }: PlanDates): boolean =>
-  subscribedFrom !== null && subscribedUntil === null;
+/** The end of the billed period under way, or of the trial before the first. Else nothing. */
+const runsUntil = (plan: PlanDates, now: number): number | undefined => {
+  const end = periodsBegun(plan, now).at(-1)?.periodEnd ?? plan.subscribedFrom;
+  return end !== null && now < end ? end : undefined;
+};
+
+export const renews = (plan: Plan, now: number): boolean =>
+  plan.cancelledAt === null && runsUntil(plan, now) !== undefined;
 
 export type TrialFault = "trialUsed" | "planActive";
 
-export const trialRefusal = (plan: PlanDates, now: number): TrialFault | undefined => {
-  if (plan.trialEndsAt !== null) return "trialUsed";
-  return planStatusAt(plan, now) === "active" ? "planActive" : undefined;
+export const trialRefusal = (
+  plan: PlanDates & { trialUsed: boolean },
+  now: number,
+): TrialFault | undefined => {
+  if (plan.trialUsed) return "trialUsed";
+  return runsUntil(plan, now) === undefined ? undefined : "planActive";
 };
 
-export const trialEndFrom = (now: number): number => now + hoursToMilliseconds(24 * TRIAL_DAYS);
+export const trialEndFrom = (now: number): number => now + TRIAL_DAYS * millisecondsInDay;
 
-type Subscription = Omit<PlanDates, "trialEndsAt">;
+export const paymentDeadline = (periodStart: number): number =>
+  periodStart + DAYS_TO_PAY * millisecondsInDay;
 
-/** The first period starts when the trial ends. A cancelled plan that still runs carries on. */
-export const subscribing = (plan: PlanDates, now: number): Subscription => {
-  const running = plan.subscribedFrom !== null && now < (plan.subscribedUntil ?? Infinity);
-  return {
-    subscribedFrom: running ? plan.subscribedFrom : Math.max(now, plan.trialEndsAt ?? now),
-    subscribedUntil: null,
-  };
+/**
+ * The first period starts when the trial ends. A cancelled plan that still runs carries on.
+ * `unpaidSince` is the start of the oldest period that is owed, or Infinity.
+ */
+export const subscribing = (
+  plan: PlanDates,
+  unpaidSince: number,
+  now: number,
+): Partial<Subscription> => {
+  if (runsUntil(plan, now) !== undefined) return { cancelledAt: null };
+  const subscribedFrom = Math.max(now, plan.trialEndsAt ?? now);
+  const subscribedUntil = paymentDeadline(Math.min(subscribedFrom, unpaidSince));
+  return { subscribedFrom, subscribedUntil, cancelledAt: null };
 };
 
-/** The plan runs to the end of the billed period. Cancelled within the trial, it is never billed. */
+/** The plan runs to the end of the billed period at most. Cancelled within the trial, it is never billed. */
 export const cancelling = (plan: PlanDates, now: number): Subscription => {
   const last = periodsBegun(plan, now).at(-1);
   return {
     subscribedFrom: last ? plan.subscribedFrom : null,
-    subscribedUntil: last?.periodEnd ?? null,
+    subscribedUntil: last ? Math.min(last.periodEnd, plan.subscribedUntil ?? Infinity) : null,
+    cancelledAt: now,
   };
+};
+
+/**
+ * `subscribedUntil` as far as payments carry it: to the deadline of the oldest period that is owed,
+ * or of the next one. It never moves back, and a plan whose last period is over stays ended.
+ */
+export const coveredUntil = (plan: Plan, unpaidSince: number, now: number): number | null => {
+  const periodEnd = runsUntil(plan, now);
+  if (periodEnd === undefined) return plan.subscribedUntil;
+  const furthest = plan.cancelledAt === null ? paymentDeadline(periodEnd) : periodEnd;
+  return Math.max(plan.subscribedUntil ?? 0, Math.min(furthest, paymentDeadline(unpaidSince)));
 };
 
 type PlanNote = { code: "trialEnds" | "nextInvoice" | "planEnds"; at: number };
 
-/** The dates ahead that an owner should know of. */
+/** The dates ahead that an owner should know of. A plan with an open invoice ends at its deadline. */
 export const planNotes = (plan: PlanDates, now: number): PlanNote[] => {
-  const nextInvoice = periodsBegun(plan, now).at(-1)?.periodEnd ?? plan.subscribedFrom;
+  const periodEnd = runsUntil(plan, now) ?? Infinity;
   const dates = [
     ["trialEnds", plan.trialEndsAt],
-    ["nextInvoice", renews(plan) ? nextInvoice : null],
-    ["planEnds", plan.subscribedUntil],
+    periodEnd < (plan.subscribedUntil ?? 0)
+      ? (["nextInvoice", periodEnd] as const)
+      : (["planEnds", plan.subscribedUntil] as const),
   ] as const;
   return dates.flatMap(([code, at]) => (at !== null && at > now ? [{ code, at }] : []));
 };

@@ -5,7 +5,7 @@ export type PlanStatus = (typeof PLAN_STATUSES)[number];
 export type PlanDates = {
   trialEndsAt: number | null;
   subscribedFrom: number | null;
-  /** Null while the subscription runs on; the end of the last billed period once cancelled. */
+  /** When the plan ends: by a cancellation, or else unless a further invoice is paid. */
   subscribedUntil: number | null;
 };
 
@@ -16,7 +16,7 @@ export const planStatusAt = (
   now: number,
 ): PlanStatus => {
   if (trialEndsAt !== null && now < trialEndsAt) return "trial";
-  if (subscribedFrom !== null && now < (subscribedUntil ?? Infinity)) return "active";
+  if (subscribedUntil !== null && now < subscribedUntil) return "active";
   return trialEndsAt === null && subscribedFrom === null ? "none" : "lapsed";
 };
 

@@ -1,4 +1,5 @@
 import {
+  paymentDeadline,
   PLAN_CENTS_PER_MONTH,
   planNotes,
   renews,
@@ -11,7 +12,12 @@ import type { ClubRow, InvoiceRow } from "../../db/tables/clubs";
 import { alert, form, type View } from "./frame";
 import { html } from "./html";
 
-type Statement = { club: ClubRow; invoices: InvoiceRow[]; now: number; fault?: TrialFault };
+type Statement = {
+  club: ClubRow & { trialUsed: boolean };
+  invoices: InvoiceRow[];
+  now: number;
+  fault?: TrialFault;
+};
 
 export const planView =
   ({ club, invoices, now, fault }: Statement): View =>
@@ -21,9 +27,13 @@ export const planView =
     const days = new Intl.DateTimeFormat(locale, { dateStyle: "medium", timeZone: club.timezone });
     const euros = new Intl.NumberFormat(locale, { style: "currency", currency: "EUR" });
 
-    const notes = planNotes(club, now).map(
-      ({ code, at }) => html`<p>${t(`billing.notes.${code}`, { day: days.format(at) })}</p>`,
+    const overdue = invoices.some(
+      ({ paidAt, periodStart }) => paidAt === null && paymentDeadline(periodStart) <= now,
     );
+    // This page words an end as a cancellation, which a payment deadline is not.
+    const notes = planNotes(club, now)
+      .filter(({ code }) => code !== "planEnds" || club.cancelledAt !== null)
+      .map(({ code, at }) => html`<p>${t(`billing.notes.${code}`, { day: days.format(at) })}</p>`);
     const rows = invoices.map(
       ({ id, periodStart, periodEnd, amountCents, paidAt }) =>
         html`<li>
@@ -40,13 +50,13 @@ export const planView =
     return html`<h2 class="verbatim">${club.name}</h2>
       ${alert(fault && t(`billing.faults.${fault}`))}
       <p>${t(`billing.status.${planStatusAt(club, now)}`)}</p>
-      ${notes}
+      ${notes} ${overdue && alert(t("billing.howToPay"))}
       <p>${t("billing.offer", { price: euros.format(PLAN_CENTS_PER_MONTH / 100) })}</p>
       ${!trialRefusal(club, now) && form(viewer, "trial", t("billing.trial", { days: TRIAL_DAYS }))}
       ${
-        renews(club)
+        renews(club, now)
           ? form(viewer, "cancel", t("billing.cancel"))
-          : form(viewer, "subscribe", t("billing.subscribe"))
+          : !overdue && form(viewer, "subscribe", t("billing.subscribe"))
       }
       <h2>${t("billing.invoices")}</h2>
       ${
@@ -55,7 +65,7 @@ export const planView =
           : html`<ul>
                 ${rows}
               </ul>
-              <p>${t("billing.howToPay")}</p>`
+              ${!overdue && html`<p>${t("billing.howToPay")}</p>`}`
       }
       ${form(viewer, "sign-out", t("billing.signOut"))}`;
   };

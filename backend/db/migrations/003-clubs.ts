@@ -14,8 +14,11 @@ export const clubs: Migration = {
       .addColumn("trialEndsAt", "bigint")
       .addColumn("subscribedFrom", "bigint")
       .addColumn("subscribedUntil", "bigint")
+      .addColumn("cancelledAt", "bigint")
       .addColumn("createdAt", "bigint", required)
+      .addColumn("founderId", "text", mentions("users"))
       .execute();
+    await schema.createIndex("clubsByFounder").on("clubs").column("founderId").execute();
     await schema
       .createTable("memberships")
       .addColumn("id", "text", key)
@@ -42,6 +45,7 @@ export const clubs: Migration = {
       .addColumn("periodEnd", "bigint", required)
       .addColumn("amountCents", "integer", required)
       .addColumn("paidAt", "bigint")
+      .addColumn("billedTo", "text", mentions("users"))
       .execute();
     await schema.createIndex("invoicesByClub").on("invoices").column("clubId").execute();
     await schema

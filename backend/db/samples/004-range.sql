@@ -17,11 +17,12 @@ CREATE TABLE "reminders" ("id" text not null primary key, "userId" text not null
 CREATE TABLE "changes" ("userId" text not null references "users" ("id") on delete cascade, "kind" text not null, "recordId" text not null, "seq" bigint not null, "editedAt" bigint not null, "deleted" integer not null, constraint "changesKey" primary key ("userId", "kind", "recordId"));
 CREATE INDEX "changesInOrder" on "changes" ("userId", "seq");
 CREATE TABLE "cursors" ("id" text not null primary key, "userId" text not null references "users" ("id") on delete cascade, "seq" bigint not null, constraint "oneCursorForEachPlace" unique ("userId", "seq"));
-CREATE TABLE "clubs" ("id" text not null primary key, "name" text not null, "lanes" integer not null, "timezone" text not null, "inviteCode" text not null unique, "ownerId" text references "users" ("id") on delete set null, "trialEndsAt" bigint, "subscribedFrom" bigint, "subscribedUntil" bigint, "createdAt" bigint not null);
+CREATE TABLE "clubs" ("id" text not null primary key, "name" text not null, "lanes" integer not null, "timezone" text not null, "inviteCode" text not null unique, "ownerId" text references "users" ("id") on delete set null, "trialEndsAt" bigint, "subscribedFrom" bigint, "subscribedUntil" bigint, "cancelledAt" bigint, "createdAt" bigint not null, "founderId" text references "users" ("id") on delete set null);
+CREATE INDEX "clubsByFounder" on "clubs" ("founderId");
 CREATE TABLE "memberships" ("id" text not null primary key, "userId" text not null references "users" ("id") on delete cascade, "clubId" text not null references "clubs" ("id") on delete cascade, "role" text not null, "joinedAt" bigint not null, "leftAt" bigint);
 CREATE INDEX "membershipsByClub" on "memberships" ("clubId");
 CREATE UNIQUE INDEX "oneClubAtATime" on "memberships" ("userId") where "leftAt" is null;
-CREATE TABLE "invoices" ("id" text not null primary key, "idempotencyKey" text not null unique, "clubId" text not null references "clubs" ("id") on delete cascade, "periodStart" bigint not null, "periodEnd" bigint not null, "amountCents" integer not null, "paidAt" bigint);
+CREATE TABLE "invoices" ("id" text not null primary key, "idempotencyKey" text not null unique, "clubId" text not null references "clubs" ("id") on delete cascade, "periodStart" bigint not null, "periodEnd" bigint not null, "amountCents" integer not null, "paidAt" bigint, "billedTo" text references "users" ("id") on delete set null);
 CREATE INDEX "invoicesByClub" on "invoices" ("clubId");
 CREATE TABLE "billingVisits" ("hash" text not null primary key, "userId" text not null references "users" ("id") on delete cascade, "expiresAt" bigint not null);
 CREATE TABLE "openHours" ("clubId" text not null references "clubs" ("id") on delete cascade, "weekday" integer not null, "opens" text not null, "closes" text not null);
@@ -54,7 +55,7 @@ INSERT INTO "changes" VALUES ('9ca10c7a-9bc4-4981-9a1b-3412f1cb4787', 'reminder'
 INSERT INTO "changes" VALUES ('9ca10c7a-9bc4-4981-9a1b-3412f1cb4787', 'reminder', '7177cf61-31dd-4d7a-9e67-cb72ebe79828', 7, 1894017600371, 0);
 INSERT INTO "changes" VALUES ('9ca10c7a-9bc4-4981-9a1b-3412f1cb4787', 'reminder', '7629794b-e3db-4185-abe4-c4748669fecb', 9, 1894017600385, 1);
 INSERT INTO "closedDates" VALUES ('e3e1f835-d4e9-430b-ba4c-94d926927d65', '2030-12-25');
-INSERT INTO "clubs" VALUES ('e3e1f835-d4e9-430b-ba4c-94d926927d65', 'private', 8, 'Europe/Berlin', 'T32GYQRV', '43cb5c50-bab7-445c-bc60-75fa102b7a7c', 1895227200343, 1895227200343, NULL, 1894017600338);
+INSERT INTO "clubs" VALUES ('e3e1f835-d4e9-430b-ba4c-94d926927d65', 'private', 8, 'Europe/Berlin', 'T32GYQRV', '43cb5c50-bab7-445c-bc60-75fa102b7a7c', 1895227200343, 1895227200343, 1896436800343, NULL, 1894017600338, '43cb5c50-bab7-445c-bc60-75fa102b7a7c');
 INSERT INTO "codeRequests" VALUES ('e3993cf3-8376-4641-9c8b-4393eee90d37', 'private-athlete@example.org', '127.0.0.1', 1894017600045);
 INSERT INTO "codeRequests" VALUES ('04d52769-8011-4451-a14e-9b0b71d5d0ab', 'private-athlete@example.org', '127.0.0.1', 1894017600174);
 INSERT INTO "competitions" VALUES ('2b1994a3-f82f-4752-9ccf-20ba6d646268', 'e3e1f835-d4e9-430b-ba4c-94d926927d65', 'private', '2030-01-21', '10:00', 'rifle', 4, 'live');
@@ -64,7 +65,7 @@ INSERT INTO "feeInstructions" VALUES ('e3e1f835-d4e9-430b-ba4c-94d926927d65', 'p
 INSERT INTO "fees" VALUES ('7629794b-e3db-4185-abe4-c4748669fecb', 'e3e1f835-d4e9-430b-ba4c-94d926927d65', '9ca10c7a-9bc4-4981-9a1b-3412f1cb4787', 2500, '2030-01-21', 'FEE-7629794B', 1894017600385, NULL);
 INSERT INTO "goals" VALUES ('70a9014a-3e06-44d5-bec5-0b2e32ba0222', '9ca10c7a-9bc4-4981-9a1b-3412f1cb4787', 'total', 'rifle', 1, 60, 6205, '2030-01-01', '2030-01-21', 0);
 INSERT INTO "guns" VALUES ('31a5e7ae-14b5-46cb-9862-be3686224e1d', 'e3e1f835-d4e9-430b-ba4c-94d926927d65', 'private', 'rifle', 'private', 'ok');
-INSERT INTO "invoices" VALUES ('8407fbcb-45f6-46f1-8088-1cd51431ce98', 'e3e1f835-d4e9-430b-ba4c-94d926927d65:1895227200343', 'e3e1f835-d4e9-430b-ba4c-94d926927d65', 1895227200343, 1897905600343, 2900, NULL);
+INSERT INTO "invoices" VALUES ('8407fbcb-45f6-46f1-8088-1cd51431ce98', 'e3e1f835-d4e9-430b-ba4c-94d926927d65:1895227200343', 'e3e1f835-d4e9-430b-ba4c-94d926927d65', 1895227200343, 1897905600343, 2900, NULL, '43cb5c50-bab7-445c-bc60-75fa102b7a7c');
 INSERT INTO "kysely_migration" VALUES ('001-accounts', '2027-01-06T06:46:16.683Z');
 INSERT INTO "kysely_migration" VALUES ('002-records', '2027-01-06T06:46:16.685Z');
 INSERT INTO "kysely_migration" VALUES ('003-clubs', '2027-01-06T06:46:16.686Z');

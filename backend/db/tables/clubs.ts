@@ -1,8 +1,8 @@
-import type { PlanDates } from "../../../src/rules/paidAccess";
+import type { Plan } from "../../../src/rules/clubPlan";
 import type { Role } from "../../../src/validation/basics";
 
 export type ClubTables = {
-  clubs: PlanDates & {
+  clubs: Plan & {
     id: string;
     name: string;
     lanes: number;
@@ -11,6 +11,8 @@ export type ClubTables = {
     /** Null once the last member has left, which closes the club. */
     ownerId: string | null;
     createdAt: number;
+    /** Whoever created the club. Their clubs share one trial. */
+    founderId: string | null;
   };
   memberships: {
     id: string;
@@ -29,6 +31,8 @@ export type ClubTables = {
     periodEnd: number;
     amountCents: number;
     paidAt: number | null;
+    /** Who owned the club then. While it is open, it counts against any club that they own. */
+    billedTo: string | null;
   };
   /** Sign-ins on the billing page. Unlike a phone's token, one expires and opens nothing else. */
   billingVisits: { hash: string; userId: string; expiresAt: number };

@@ -1,6 +1,6 @@
 import type { Member } from "../accounts/tokens";
-import { currentMembers } from "../clubs/currentMembers";
-import { lockClub } from "../clubs/lockClub";
+import { currentMembers } from "./currentMembers";
+import { lockClub } from "./lockClub";
 import type { Db } from "../db/tables";
 import type { ClubRow } from "../db/tables/clubs";
 import { Refusal } from "../http/refusal";
