@@ -1,0 +1,34 @@
+import { createMMKV } from "react-native-mmkv";
+import { openDisk } from "./openDisk";
+
+jest.mock("react-native-mmkv", () => ({
+  createMMKV: jest.fn(jest.requireActual("react-native-mmkv").createMMKV),
+}));
+
+const open = () => {
+  const disk = openDisk("account");
+  disk.set("a", "1");
+  disk.set("b", "2");
+  return { disk, mmkv: jest.mocked(createMMKV).mock.results.at(-1)!.value };
+};
+
+test("a damaged file is to be recovered, not discarded", () => {
+  open();
+  expect(createMMKV).toHaveBeenCalledWith({ id: "account", recoveryStrategy: "recover-on-error" });
+});
+
+test("a removal that the disk refuses throws, and that of a missing key does not", () => {
+  const { disk, mmkv } = open();
+  mmkv.remove = () => false;
+  expect(() => disk.remove("a")).toThrow("Could not remove a");
+  expect(() => disk.remove("missing")).not.toThrow();
+});
+
+test("the file is cut back once its last key is gone", () => {
+  const { disk, mmkv } = open();
+  const clearAll = jest.spyOn(mmkv, "clearAll");
+  disk.remove("a");
+  expect([disk.get("b"), clearAll.mock.calls.length]).toEqual(["2", 0]);
+  disk.remove("b");
+  expect(clearAll).toHaveBeenCalledTimes(1);
+});
