@@ -1,14 +1,14 @@
 import { execFileSync } from "node:child_process";
 import { existsSync, readFileSync } from "node:fs";
 import { expect, test } from "@playwright/test";
-import { dependencies } from "../package.json";
+import { devDependencies } from "../package.json";
 
 const nameOf = ({ $ }) => $["android:name"];
 const isRemoved = ({ $ }) => $["tools:node"] === "remove";
 
 /** What the libraries' own manifests add when Android merges them. */
 const libraryPermissions = () =>
-  Object.keys(dependencies)
+  Object.keys(devDependencies)
     .map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
     .filter((path) => existsSync(path))
     .flatMap((path) => [
@@ -36,12 +36,15 @@ test("the phone apps ask only for what they use, and send no metrics", () => {
     "SCHEDULE_EXACT_ALARM",
     "VIBRATE",
   ]);
-  const removed = [...application[0].service, ...application[0].receiver].filter(isRemoved);
+  const { service, receiver, "meta-data": metaData, $: attributes } = application[0];
+  const removed = [...service, ...receiver, ...metaData].filter(isRemoved);
   expect(removed.map((part) => nameOf(part).split(".").at(-1))).toEqual([
     "TransportBackendDiscovery",
     "JobInfoSchedulerService",
     "AlarmManagerSchedulerBroadcastReceiver",
+    "DEPENDENCIES",
   ]);
+  expect(attributes["android:allowBackup"]).toBe("false");
   expect(android.gradleProperties).toContainEqual(
     expect.objectContaining({ key: "expo.camera.barcode-scanner-enabled", value: "false" }),
   );

@@ -6,20 +6,22 @@ const {
 
 const TRANSPORT = "com.google.android.datatransport.runtime";
 
-// ML Kit uploads usage metrics through these. Without them it has no backend and no scheduler.
-const UPLOADERS = {
+const UNWANTED = {
+  // ML Kit uploads usage metrics through these. Without them it has no backend and no scheduler.
   service: [
     `${TRANSPORT}.backends.TransportBackendDiscovery`,
     `${TRANSPORT}.scheduling.jobscheduling.JobInfoSchedulerService`,
   ],
   receiver: [`${TRANSPORT}.scheduling.jobscheduling.AlarmManagerSchedulerBroadcastReceiver`],
+  // With this, expo-camera has Play services download a barcode scanner at install.
+  "meta-data": ["com.google.mlkit.vision.DEPENDENCIES"],
 };
 
 const withoutMetrics = (config) =>
   withAndroidManifest(config, (mod) => {
     AndroidConfig.Manifest.ensureToolsAvailable(mod.modResults);
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
-    for (const [tag, names] of Object.entries(UPLOADERS)) {
+    for (const [tag, names] of Object.entries(UNWANTED)) {
       application[tag] = [
         ...(application[tag] ?? []).filter(({ $ }) => !names.includes($["android:name"])),
         ...names.map((name) => ({ $: { "android:name": name, "tools:node": "remove" } })),
