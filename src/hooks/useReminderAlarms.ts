@@ -54,7 +54,7 @@ export const useReminderAlarms = (): void => {
       () => i18n.off("languageChanged", align),
       workspace.reminders.subscribe(align),
       workspace.preferences.subscribe(align),
-      watchPermission(align),
+      watchPermission(() => void alarms.rearm().catch(showFailure)),
       askAfterBooking(workspace),
     ];
     return () => {

@@ -67,6 +67,18 @@ test("one that the system showed is marked as sent, and does not fire again", as
   expect(reminders.unsynced()).toMatchObject([{ id, data: { sent: true } }]);
 });
 
+test("rearming sets a waiting one again, and aligning does not", async () => {
+  const { notifier, pull, open } = createPhone();
+  const schedule = jest.spyOn(notifier, "schedule");
+  const alarms = open();
+  pull(HOUR);
+  await alarms.align();
+  await alarms.align();
+  expect(schedule).toHaveBeenCalledTimes(1);
+  await alarms.rearm();
+  expect(schedule).toHaveBeenCalledTimes(2);
+});
+
 test("one that the system never got, or never showed, fires once", async () => {
   const { phone, pull, launch } = createPhone();
   const stuck = pull(HOUR);

@@ -9,6 +9,8 @@ import type { Note, Notifier } from "./notifier";
 export type Alarms = {
   /** Makes the system hold this account's reminders and no others, and catches up on missed ones. */
   align(): Promise<void>;
+  /** Aligns, and hands each one over again: Android makes an alarm exact only as it is set. */
+  rearm(): Promise<void>;
   /** Takes them all back for good, as signing out must. */
   release(): Promise<void>;
 };
@@ -104,6 +106,12 @@ export const openAlarms = ({ workspace, notifier, word }: Needs): Alarms => {
   return {
     // One pass serves a whole burst of changes, such as a page of sync.
     align: () => (next ??= inTurn(align)),
+    rearm: () =>
+      inTurn(() => {
+        for (const reminder of reminders.all())
+          if (reminder.fireAt > now()) armed.delete(reminder.id);
+        return align();
+      }),
     release: () => {
       released = true;
       return inTurn(async () => takeBack(await notifier.waiting()));
