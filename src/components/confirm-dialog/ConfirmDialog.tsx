@@ -1,12 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { AppText } from "../app-text/AppText";
 import { Button } from "../button/Button";
+import { Overlay } from "../overlay/Overlay";
 
 type Props = { question: string; confirmLabel: string; onConfirm(): void; onCancel(): void };
 
-/** Shows while it is mounted. */
+/** Shows while it is mounted. In very large text the question scrolls, and the answers stay. */
 export const ConfirmDialog = ({
   question,
   confirmLabel,
@@ -15,18 +16,20 @@ export const ConfirmDialog = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   return (
-    <Modal transparent aria-label={question} onRequestClose={onCancel}>
+    <Overlay label={question} onClose={onCancel}>
       <View className="flex-1 items-center justify-center bg-ground/90 p-4">
-        <View className="w-full max-w-sm gap-4 border-2 border-caution bg-ground p-4">
-          <AppText size="large" tone="caution">
-            {question}
-          </AppText>
+        <View className="max-h-[80%] w-full max-w-sm gap-4 border-2 border-caution bg-ground p-4">
+          <ScrollView alwaysBounceVertical={false} className="shrink grow-0">
+            <AppText size="large" tone="caution">
+              {question}
+            </AppText>
+          </ScrollView>
           <View className="flex-row gap-2">
             <Button label={t("common.cancel")} onPress={onCancel} className="flex-1" />
             <Button label={confirmLabel} onPress={onConfirm} className="flex-1" />
           </View>
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 };

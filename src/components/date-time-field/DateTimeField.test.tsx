@@ -10,8 +10,9 @@ test.each([
   const onChange = jest.fn();
   renderPart(<DateTimeField label="When" mode={mode} value={value} onChange={onChange} />);
   fireEvent.press(screen.getByRole("button", { name: "When" }));
-  const { date, onConfirm } = screen.UNSAFE_getByType(Picker).props;
+  const { date, locale, onConfirm } = screen.UNSAFE_getByType(Picker).props;
   expect(mode === "date" ? date.getDate() : date.getHours()).toBe(mode === "date" ? 6 : 9);
+  expect(locale).toBe("en-GB");
   act(() => onConfirm(new Date(2027, 2, 28, 18, 30)));
   expect(onChange).toHaveBeenCalledWith(picked);
 });

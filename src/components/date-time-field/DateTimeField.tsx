@@ -24,6 +24,8 @@ export const DateTimeField = ({
   const format = useFormat();
   const [openAt, setOpenAt] = useState<Date>();
   const shown = value === "" ? t("common.choose") : mode === "date" ? format.day(value) : value;
+  // iOS ignores `is24Hour`, and takes the clock and the order of a date from the locale.
+  const locale = mode === "time" || i18n.language === "en" ? "en-GB" : i18n.language;
   const open = (): void =>
     setOpenAt(
       value === "" ? new Date() : parseISO(mode === "date" ? value : `2001-01-15T${value}`),
@@ -50,7 +52,7 @@ export const DateTimeField = ({
           is24Hour
           mode={mode}
           date={openAt}
-          locale={i18n.language}
+          locale={locale}
           themeVariant="dark"
           textColor={colors.phosphor}
           buttonTextColorIOS={colors.phosphor}

@@ -1,12 +1,13 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors } from "../../theme";
 import { AppText } from "../app-text/AppText";
 import { Button } from "../button/Button";
+import { Overlay } from "../overlay/Overlay";
 
 type Props = { title: string; onClose(): void; children: ReactNode };
 
@@ -21,13 +22,7 @@ export const Sheet = ({ title, onClose, children }: Props): ReactElement => {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-ground/80">
         <GestureHandlerRootView style={styles.root}>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
@@ -56,6 +51,6 @@ export const Sheet = ({ title, onClose, children }: Props): ReactElement => {
           </BottomSheet>
         </GestureHandlerRootView>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 };
