@@ -101,6 +101,7 @@ test("a 60-shot match goes in with no touch and no request", async ({ page, back
     if (index === 20) {
       await say(page, "that series was one hundred and two");
       await expect(page.getByTestId("outcome")).toHaveText("Not understood");
+      await expect(page.getByTestId("heard")).toHaveText("> …one hundred and two");
       await snap(page, "voice-not-understood");
       await say(page, "seven point one");
       await say(page, "undo");
@@ -114,6 +115,16 @@ test("a 60-shot match goes in with no touch and no request", async ({ page, back
   await expect(shown(page, (total / 10).toFixed(1))).toBeVisible();
   expect(await page.evaluate("speech.run")).toBeNull();
   expect(await page.evaluate("speech.starts.every((start) => start.processLocally)")).toBe(true);
+});
+
+test("every key stays on a screen that the system's bars have shortened", async ({
+  page,
+  backend,
+}) => {
+  await openVoice(page, backend);
+  await page.setViewportSize({ width: 360, height: 592 });
+  await expect(page.getByRole("button", { name: "10", exact: true })).toBeInViewport({ ratio: 1 });
+  await expect(microphone(page)).toBeInViewport({ ratio: 0.5 });
 });
 
 test("shot 60 by voice and keypad at once leaves 60 shots", async ({ page, backend }) => {

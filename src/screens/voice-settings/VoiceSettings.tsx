@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking, Platform, View } from "react-native";
+import { Platform, View } from "react-native";
 import { AppText, Button, Fact, Notice, Screen, Section, SelectField } from "../../components";
 import { usePreferences, useVoiceGate } from "../../hooks";
 import { LANGUAGE_NAMES, LANGUAGE_OPTIONS } from "../../i18n/languages";
 import { examplesOf } from "../../rules/spoken/vocabulary";
+import { openAppSettings } from "../../services/device/openAppSettings";
 
 const CALLS = ["decimal", "wholeRings", "innerTen", "miss", "undo"] as const;
 
@@ -39,9 +40,7 @@ export const VoiceSettings = (): ReactElement => {
       <Section title={t("voice.settings.privacy")}>
         <AppText>{t("voice.settings.promise")}</AppText>
         <AppText>{t(`voice.settings.needs.${platform}`)}</AppText>
-        {platform !== "web" && (
-          <Button label={t("voice.settings.phone")} onPress={() => void Linking.openSettings()} />
-        )}
+        {openAppSettings && <Button label={t("voice.settings.phone")} onPress={openAppSettings} />}
       </Section>
       {clearance && (
         <Section title={t("voice.settings.calls")}>

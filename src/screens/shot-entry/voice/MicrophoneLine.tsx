@@ -20,6 +20,12 @@ const TONES: Record<Heard["outcome"], Tone> = {
 
 const PROMPT = "> ";
 
+/** As much of the latest words as one line holds. A CJK character is two cells wide. */
+const endOf = (text: string): string => {
+  const room = /[\u3000-\ud7af]/.test(text) ? 10 : 20;
+  return text.length > room ? `…${text.slice(1 - room).trimStart()}` : text;
+};
+
 /** The toggle, and beside it three lines: the microphone's state, what it heard and what came of that. */
 export const MicrophoneLine = ({ voice, language, decimal }: Props): ReactElement => {
   const { t } = useTranslation();
@@ -41,9 +47,9 @@ export const MicrophoneLine = ({ voice, language, decimal }: Props): ReactElemen
         >
           {t(`voice.status.${status}`, { language: language ? LANGUAGE_NAMES[language] : "" })}
         </AppText>
-        <AppText {...line} testID="heard" size="large" tone={tone} ellipsizeMode="head">
+        <AppText {...line} testID="heard" size="large" tone={tone}>
           {PROMPT}
-          {heard?.text}
+          {heard && endOf(heard.text)}
         </AppText>
         <AppText {...line} testID="outcome" size="small" tone={tone}>
           {heard ? t(`voice.outcomes.${heard.outcome}`) : hint}

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking, Platform } from "react-native";
 import { Notice } from "../../../components";
 import { type VoiceGate } from "../../../hooks";
 import { LANGUAGE_NAMES } from "../../../i18n/languages";
+import { openAppSettings } from "../../../services/device/openAppSettings";
 import type { VoiceRefusal } from "../../../services/voice/recogniser";
 import type { Language } from "../../../validation/basics";
 
@@ -20,7 +20,7 @@ export const RefusalBanner = ({ refusal, language, gate }: Props): ReactElement 
     permission: {
       label: t("voice.openSettings"),
       // A page cannot open the browser's settings, so it says where they are.
-      onPress: Platform.OS === "web" ? explain : () => void Linking.openSettings(),
+      onPress: openAppSettings ?? explain,
     },
     noMicrophone: retry,
     switchedOff: retry,

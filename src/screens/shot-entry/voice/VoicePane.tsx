@@ -15,13 +15,14 @@ export const VoicePane = ({ session, entry, keypad }: Props): ReactElement => {
   const language = gate.clearance?.language;
   return (
     <View className="flex-1 gap-1">
-      {voice.refusal && language ? (
-        <ScrollView tabIndex={0} className="shrink grow-0">
+      {/* On a short phone this gives way, so that no key lies under the system's bar. */}
+      <ScrollView alwaysBounceVertical={false} className="shrink grow-0">
+        {voice.refusal && language ? (
           <RefusalBanner refusal={voice.refusal} language={language} gate={gate} />
-        </ScrollView>
-      ) : (
-        <MicrophoneLine voice={voice} language={language} decimal={session.decimal} />
-      )}
+        ) : (
+          <MicrophoneLine voice={voice} language={language} decimal={session.decimal} />
+        )}
+      </ScrollView>
       <View className="min-h-[272px] flex-1">{keypad}</View>
     </View>
   );
