@@ -19,6 +19,7 @@ const openScan = async (plan = {}) => {
     ...plan,
   });
   await open();
+  await settle();
   return () => stored().logbook.running()!.session.shots;
 };
 
