@@ -41,9 +41,15 @@ export const openAccount = (
   const state = openSettings(store, "account", stateSchema);
   const serverUrl = (): string => state.get().serverUrl ?? defaultServerUrl;
 
+  // A secret that is damaged, or that the keychain cannot decrypt, leads to a new sign-in.
+  const readSecret = (): Promise<z.infer<typeof secretSchema> | undefined> =>
+    vault
+      .get(VAULT_KEY)
+      .then((text) => secretSchema.parse(JSON.parse(text ?? "null")))
+      .catch(() => undefined);
   // A token counts only beside its stored profile, since the iOS keychain outlives a reinstall.
   const tokenOf = async (url: string, userId: string | null): Promise<string | null> => {
-    const secret = secretSchema.safeParse(JSON.parse((await vault.get(VAULT_KEY)) ?? "null")).data;
+    const secret = await readSecret();
     const current = state.get().profile?.id === userId;
     return current && secret?.serverUrl === url && secret.userId === userId ? secret.token : null;
   };
@@ -58,10 +64,11 @@ export const openAccount = (
       },
     });
   const api = (): Api => apiFor(serverUrl(), state.get().profile?.id ?? null);
+  // An answer also shows that the token works, where the keychain was only locked for a while.
   const keepProfile = (profile: Profile): void => {
-    const kept = state.get().profile;
-    if (kept?.id === profile.id && JSON.stringify(kept) !== JSON.stringify(profile))
-      state.update({ profile });
+    const { profile: kept, expired } = state.get();
+    if (kept?.id === profile.id && (expired || JSON.stringify(kept) !== JSON.stringify(profile)))
+      state.update({ profile, expired: false });
   };
 
   return {

@@ -3,6 +3,7 @@ import { createSignal } from "./signal";
 
 const STORE_FORMAT = 1;
 const FORMAT_KEY = "format";
+const RESERVE_KEY = "reserve";
 
 export class StoreError extends Error {
   constructor(
@@ -21,6 +22,16 @@ export type Store = Omit<Disk, "onOutsideChange"> & {
   /** Makes many writes that the screens do not hear of until `release`. */
   quietly(write: () => void): void;
   release(): void;
+  /** Makes writes that fail unless they leave this many characters free. */
+  sparing(length: number, write: () => void): void;
+};
+
+const onDisk = (work: () => void): void => {
+  try {
+    work();
+  } catch (cause) {
+    throw new StoreError("writeFailed", cause);
+  }
 };
 
 /** A disk with a format version, change listeners and one kind of write error. */
@@ -29,17 +40,15 @@ export const openStore = (disk: Disk): Store => {
   const heldBack = new Set<() => void>();
   let quiet = false;
   const write = (key: string, change: () => void): void => {
-    try {
-      change();
-    } catch (cause) {
-      throw new StoreError("writeFailed", cause);
-    }
+    onDisk(change);
     announce(key);
   };
 
-  const format = disk.get(FORMAT_KEY);
-  if (Number(format) > STORE_FORMAT) throw new StoreError("newerFormat");
-  if (format === undefined) write(FORMAT_KEY, () => disk.set(FORMAT_KEY, String(STORE_FORMAT)));
+  // A browser that blocks storage fails this first read.
+  onDisk(() => disk.get(FORMAT_KEY) ?? disk.set(FORMAT_KEY, String(STORE_FORMAT)));
+  if (Number(disk.get(FORMAT_KEY)) > STORE_FORMAT) throw new StoreError("newerFormat");
+  // A kill during `sparing` leaves this behind.
+  disk.remove(RESERVE_KEY);
   disk.onOutsideChange?.(announce);
 
   return {
@@ -61,6 +70,14 @@ export const openStore = (disk: Disk): Store => {
       const emits = [...heldBack];
       heldBack.clear();
       emits.forEach((emit) => emit());
+    },
+    sparing: (length, work) => {
+      onDisk(() => disk.set(RESERVE_KEY, " ".repeat(length)));
+      try {
+        work();
+      } finally {
+        onDisk(() => disk.remove(RESERVE_KEY));
+      }
     },
   };
 };

@@ -24,22 +24,26 @@ const rewindForUnreadable = ({ collections, progress }: Needs): void => {
     progress.update({ pulledAgainFor: unreadable });
 };
 
+/** An answer that was long on its way, as to an app put to sleep, says nothing of the clock. */
+const measureClock = ({ progress, now }: Needs, askedAt: number, serverTime: number): void => {
+  if (Math.abs(now() - askedAt) > CLOCK_TOLERANCE_MS) return;
+  const offset = serverTime - now();
+  progress.update({ clockOffset: Math.abs(offset) > CLOCK_TOLERANCE_MS ? offset : 0 });
+};
+
 /** Fetches and stores every page of changes, and calls `onPage` after each. */
 export const pull = async (needs: Needs, onPage: () => void): Promise<void> => {
   const { store, progress, api, now } = needs;
   rewindForUnreadable(needs);
   for (;;) {
     const { cursor, seen } = progress.get();
+    const askedAt = now();
     const page = await api.pullChanges({ query: { cursor, seen } });
+    measureClock(needs, askedAt, page.serverTime);
     // Another browser tab has moved on meanwhile, and may hold newer versions than this page.
     if (progress.get().cursor !== cursor) continue;
     store.quietly(() => storePage(needs, page));
     onPage();
-    if (!page.more) {
-      const offset = page.serverTime - now();
-      const clockOffset = Math.abs(offset) > CLOCK_TOLERANCE_MS ? offset : 0;
-      progress.update({ clockOffset, syncedAt: page.serverTime });
-      return;
-    }
+    if (!page.more) return progress.update({ syncedAt: page.serverTime });
   }
 };

@@ -5,10 +5,8 @@ import type { Store } from "../store/store";
 import type { Collections } from "./collectionsByKind";
 import type { Progress } from "./progress";
 
-// A long history must not fill the storage that the next sessions need. This much is taken while
-// new records are written, and given back after.
-const RESERVE_KEY = "reserve";
-const RESERVE_LENGTH = 64_000;
+/** A long history must not fill the storage that the next sessions need. */
+const ROOM_FOR_LOGGING = 64_000;
 
 type Pulled<Kind extends RecordKind> = {
   kind: Kind;
@@ -55,11 +53,8 @@ export const storePage = (
   if (restarted) doubtEverything(collections);
   if (changes.length > 0) progress.update({ seen: cursor });
   const grows = changes.some(({ kind, id }) => !collections[kind].row(id));
-  try {
-    if (grows) store.set(RESERVE_KEY, " ".repeat(RESERVE_LENGTH));
-    for (const change of changes) storeChange(collections, change);
-  } finally {
-    if (grows) store.remove(RESERVE_KEY);
-  }
+  const write = (): void => changes.forEach((change) => storeChange(collections, change));
+  if (grows) store.sparing(ROOM_FOR_LOGGING, write);
+  else write();
   progress.update({ cursor, seen: cursor });
 };

@@ -6,6 +6,7 @@ import { backUpRecords } from "../../../testing/recordsBackup";
 import { startBackend } from "../../../testing/testBackend";
 import { createPhone } from "../../../testing/testPhone";
 
+const HOUR = 3_600_000;
 const PLAN = {
   discipline: "rifle",
   type: "training",
@@ -136,6 +137,25 @@ test.each([
   }
 });
 
+test("an answer that reaches the app after hours asleep does not set its clock back", async () => {
+  const { backend, a, newSession } = await start();
+  a.network.beforeReply = (call) => call.includes("/changes") && (backend.clock.offset += 5 * HOUR);
+  await a.sync.run();
+  a.sessions.save(newSession());
+  expect(backend.now() - a.sessions.list()[0].editedAt).toBeLessThan(HOUR);
+});
+
+test("a wrong clock is allowed for from the first page of a pull that never ends", async () => {
+  const { backend, user, a, newSession, upload } = await start();
+  await upload(buildHistory(25, user.id));
+  a.clock.error = 5 * HOUR;
+  a.network.fault = (call) => (call.includes("cursor=") ? "offline" : undefined);
+  await a.sync.run();
+  const session = newSession();
+  a.sessions.save(session);
+  expect(a.sessions.row(session.id)!.editedAt - backend.now()).toBeLessThan(HOUR);
+});
+
 test("a refused session is parked, the rest go on, and it can be sent again", async () => {
   const { a, newSession, onServer } = await start();
   const [refused, fine] = [newSession(), newSession()];
@@ -218,6 +238,18 @@ test("a history too large for the disk leaves room to log, and the rest comes on
   await a.sync.run();
   expect(a.sessions.list()).toHaveLength(71);
   expect(a.sessions.unsynced()).toEqual([]);
+});
+
+test("a kill while a page is being stored does not take the room kept for logging", async () => {
+  const { user, a, upload } = await start();
+  await upload(buildHistory(5, user.id));
+  a.disk.quota = 66_000;
+  jest.spyOn(a.disk, "remove").mockImplementationOnce(() => {});
+  await a.sync.run();
+
+  const { logbook } = a.launch().workspace()!;
+  logbook.start({ ...PLAN, plannedShots: 60 });
+  expect(logbook.add(Array(60).fill(shotInput([1, 2]))).fault).toBeUndefined();
 });
 
 test("an unreadable row is set aside and pulled again; one that the server lacks is sought once", async () => {
