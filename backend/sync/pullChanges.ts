@@ -7,7 +7,7 @@ import { lockUser } from "./recordChange";
 import { loadVerdicts } from "./verdicts";
 
 /** A phone checks and stores a page in one go, and a key press must not wait long for that. */
-const CHANGES_PER_PAGE = 20;
+const CHANGES_PER_PAGE = 10;
 
 type Loader<T> = (db: Db, ids: string[], userId: string) => Promise<T[]>;
 
