@@ -1,4 +1,7 @@
-import { readdirSync } from "node:fs";
+import { once } from "node:events";
+import { readdirSync, readFileSync } from "node:fs";
+import { createServer, request as forward } from "node:http";
+import type { AddressInfo } from "node:net";
 import { buildSession } from "../testing/builders";
 import {
   addUser,
@@ -33,6 +36,39 @@ const signOut = async (page) => {
   await field(page, "Email").waitFor();
 };
 
+/** Stands in front of the backend. Once deployed, it serves a version whose German file is new. */
+const openSite = async (backendUrl: string) => {
+  const german = readdirSync("dist/web", { recursive: true, encoding: "utf8" }).find(
+    (file) =>
+      /app-\w+\.js$/.test(file) && readFileSync(`dist/web/${file}`).includes("Einstellungen"),
+  )!;
+  const renamed = german.replace("app-", "app-next-");
+  const files = new Map<string, string | null>();
+  const server = createServer((request, reply) => {
+    const { url = "", method, headers } = request;
+    const text = files.get(url);
+    if (text === null) reply.writeHead(404).end();
+    else if (text) reply.writeHead(200, { "content-type": "text/javascript" }).end(text);
+    else
+      request.pipe(
+        forward(backendUrl + url, { method, headers }, (answer) =>
+          answer.pipe(reply.writeHead(answer.statusCode!, answer.headers)),
+        ),
+      );
+  }).listen(0, "127.0.0.1");
+  await once(server, "listening");
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    german: `/${german}`,
+    deploy: () =>
+      files
+        .set("/sw.js", readFileSync("dist/web/sw.js", "utf8").replace(german, renamed))
+        .set(`/${german}`, null)
+        .set(`/${renamed}`, "// The next version"),
+    close: () => server.close().closeAllConnections(),
+  };
+};
+
 test.describe("with the service worker", () => {
   test.use({ serviceWorkers: "allow" });
 
@@ -57,6 +93,33 @@ test.describe("with the service worker", () => {
     await tap(page, "Back");
     await openTab(page, "History");
     await expect(button(page, /^Rifle training, 30\.3/)).not.toHaveAccessibleName(/Not synced/);
+  });
+
+  test("an update leaves an open page its files and its shots", async ({ page, backend, user }) => {
+    const site = await openSite(backend.url);
+    await signIn(page, { ...backend, url: site.url }, user.email);
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await startSession(page);
+    await keyShots(page, ["10.4"]);
+
+    site.deploy();
+    await page.evaluate(() => void navigator.serviceWorker.ready.then((worker) => worker.update()));
+    const kept = () =>
+      page.evaluate(
+        async (url) => !!(await caches.match(url, { ignoreSearch: true })),
+        site.german,
+      );
+    await expect.poll(kept).toBe(false);
+    await keyShots(page, ["9.8"]);
+    // The worker has dropped the old version's file, but the browser's own cache still has it.
+    expect(await page.evaluate(async (url) => (await fetch(url)).text(), site.german)).toContain(
+      "Einstellungen",
+    );
+
+    await page.reload();
+    await finishSession(page);
+    await expect.poll(() => totalsOnServer(user)).toEqual([202]);
+    site.close();
   });
 
   test("the worker keeps the app's files, and neither API answers nor the billing page", async ({
@@ -146,4 +209,13 @@ test("deleting the account leaves nothing of it in the browser", async ({
   await expect(field(page, "Email")).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(user.id);
   await expect(user.api.getProfile()).rejects.toThrow("signedOut");
+});
+
+test("a browser that blocks storage says so", async ({ backend, newPhone }) => {
+  const page = await newPhone();
+  await page.addInitScript(`Object.defineProperty(window, "localStorage", {
+    get: () => { throw new DOMException("Access is denied", "SecurityError"); },
+  })`);
+  await page.goto(backend.url);
+  await expect(shown(page, /storage is full or blocked/)).toBeVisible();
 });
