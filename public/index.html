@@ -24,6 +24,9 @@
         touch-action: manipulation;
         -webkit-tap-highlight-color: transparent;
       }
+      :lang(ko) {
+        word-break: keep-all;
+      }
       option {
         background: #0a0a0a;
       }

@@ -30,7 +30,9 @@ export const cutOffText = (page: Page) =>
       )
         continue;
 
-      range.selectNodeContents(node);
+      // A space at the end of a line hangs over the edge without being cut off.
+      range.setStart(node, 0);
+      range.setEnd(node, text.trimEnd().length);
       const { left, right } = range.getBoundingClientRect();
       const control = block
         .closest("button, [role=tab], [role=radio], [role=switch]")

@@ -72,6 +72,7 @@ const Words = ({
     <Text
       className={`font-console ${SIZES[size]} ${TONES[tone]} ${upper ? "uppercase" : ""} ${className}`}
       style={NO_LIGATURES}
+      lineBreakStrategyIOS="hangul-word"
       {...text}
     >
       {Children.map(children, (child) =>

@@ -20,7 +20,7 @@ const Cells = ({ values, count, current, size }: CellsProps): ReactElement[] =>
       size={size}
       tone={index === current ? "inverse" : index < values.length ? "normal" : "muted"}
       maxFontSizeMultiplier={1}
-      className={`flex-1 text-center ${index === current ? "bg-phosphor" : ""}`}
+      className={`flex-1 text-center tracking-[-0.6px] ${index === current ? "bg-phosphor" : ""}`}
     >
       {values[index] ?? "-"}
     </AppText>
