@@ -32,6 +32,8 @@ module.exports = {
       testMatch: ["**/*.test.tsx", "**/src/services/device/**/*.test.ts"],
       resolver: "react-native-worklets/jest/resolver.js",
       moduleNameMapper: {
+        // Tests look for text as it is written, without the marks that phones get between f and i.
+        "^\\./ligatures$": "./ligatures.web",
         "\\.css$": "<rootDir>/testing/noStyles.js",
         // The backend runs in these tests too, and needs the Node build.
         "^yaml$": require.resolve("yaml", { paths: [require.resolve("@fastify/swagger")] }),

@@ -23,7 +23,7 @@ test("a real pistol match goes in by plot and reads 564-17x with the snatch flag
   await expect(shown(page, /snatch/i)).toBeVisible();
 });
 
-test("holding shows the loupe, dragging is geared, and a cancelled touch stores nothing", async ({
+test("holding shows the loupe, dragging is geared, and a cancelled touch or a pinch stores nothing", async ({
   page,
 }) => {
   await startSession(page);
@@ -51,6 +51,10 @@ test("holding shows the loupe, dragging is geared, and a cancelled touch stores 
   await expect(loupe).toBeHidden();
   await finger.down(0, 5);
   await finger.cancel();
+  await finger.down(0, 5);
+  await finger.addSecond();
+  await finger.lift();
+  await expect(page.getByTestId("total")).toHaveText("10.1");
 
   await finger.down(0, -3.1);
   await expect(loupe).toContainText("9.7");

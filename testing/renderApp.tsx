@@ -3,19 +3,20 @@ import { App } from "../src/app/App";
 import { startBackend } from "./testBackend";
 import { createPhone } from "./testPhone";
 
-/** Lets the calls that are under way reach the backend and come back. */
-export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 30)));
+/**
+ * Lets the calls that are under way reach the backend and come back. It outlasts the 32 ms after
+ * which the tab view updates itself, since that too has to happen inside `act`.
+ */
+export const settle = async () => {
+  for (const wait of [20, 40]) await act(() => new Promise((resolve) => setTimeout(resolve, wait)));
+};
 
 export const press = async (name: string | RegExp, role = "button") => {
   const control = await screen.findByRole(role, {
     name: typeof name === "string" ? exactly(name) : name,
   });
   await act(async () => fireEvent.press(control));
-  // The tab view updates itself 32 ms after a switch, which has to happen inside `act`.
-  if (role === "tab") {
-    await settle();
-    await settle();
-  }
+  if (role === "tab") await settle();
 };
 
 export const type = async (label: string, text: string) => {

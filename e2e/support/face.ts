@@ -20,6 +20,11 @@ export const fingerOnFace = async (page: Page, discipline: Discipline, view: Plo
     },
     drag: (x: number, y: number) =>
       send("touchMove", [(point = { x: point.x + x, y: point.y + y })]),
+    addSecond: () =>
+      send("touchStart", [
+        { ...point, id: 0 },
+        { x: point.x + 40, y: point.y, id: 1 },
+      ]),
     lift: () => send("touchEnd", []),
     cancel: () => send("touchCancel", []),
     tap: async (x: number, y: number) => {

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { renderPart } from "../../../testing/renderPart";
 import { AppText } from "./AppText";
+import { withoutLigatures } from "../app-text/ligatures";
 import { scriptRuns } from "./scriptRuns";
 
 test("upper case is a style, so the text stays as written", () => {
@@ -17,4 +18,8 @@ test("each script gets a font that has it, and digits stay in VT323", () => {
   ]);
   renderPart(<AppText>Серия 4</AppText>);
   expect(screen.getByText("Серия")).toHaveStyle({ fontFamily: "Handjet_400Regular" });
+});
+
+test("on a phone, f is kept from joining the next letter", () => {
+  expect(withoutLigatures("rifle office").split("\u200c")).toEqual(["rif", "le of", "f", "ice"]);
 });

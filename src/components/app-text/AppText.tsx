@@ -2,6 +2,7 @@ import { Children, memo, type ReactElement, type ReactNode } from "react";
 import { Platform, Text, type TextProps, type TextStyle } from "react-native";
 import { i18n } from "../../i18n";
 import { fonts, type TextSize, textSizes } from "../../theme";
+import { withoutLigatures } from "./ligatures";
 import { type Script, scriptRuns } from "./scriptRuns";
 
 const SIZES: Record<TextSize, string> = {
@@ -30,11 +31,6 @@ export type Tone = keyof typeof TONES;
 
 type Props = Omit<TextProps, "style"> & { size?: TextSize; tone?: Tone; upper?: boolean };
 
-// VT323 would squeeze "fi" and "fl" into one cell. The browser build says so in its page.
-const NO_LIGATURES = Platform.select<TextStyle>({
-  native: { fontVariant: ["no-common-ligatures"] },
-});
-
 const SYSTEM_FONT = Platform.select({ ios: "System", default: "sans-serif" });
 
 /** The other fonts draw larger than VT323 at one size. */
@@ -45,10 +41,10 @@ const fontOf = (script: Exclude<Script, "latin">, size: TextSize): TextStyle =>
 
 const inScripts = (text: string, size: TextSize): ReactNode => {
   const runs = scriptRuns(text);
-  if (runs.every((run) => run.script === "latin")) return text;
+  if (runs.every((run) => run.script === "latin")) return withoutLigatures(text);
   return runs.map((run, index) =>
     run.script === "latin" ? (
-      run.text
+      withoutLigatures(run.text)
     ) : (
       <Text key={index} style={fontOf(run.script, size)}>
         {run.text}
@@ -71,7 +67,6 @@ const Words = ({
   return (
     <Text
       className={`font-console ${SIZES[size]} ${TONES[tone]} ${upper ? "uppercase" : ""} ${className}`}
-      style={NO_LIGATURES}
       lineBreakStrategyIOS="hangul-word"
       {...text}
     >

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
+import { AlertText } from "../alert-text/AlertText";
 import { AppText } from "../app-text/AppText";
 
 type Props = { label: string; error?: string; children: ReactNode };
@@ -11,10 +12,6 @@ export const FieldFrame = ({ label, error, children }: Props): ReactElement => (
       {label}
     </AppText>
     {children}
-    {error ? (
-      <AppText role="alert" aria-live="polite" tone="alarm">
-        {error}
-      </AppText>
-    ) : null}
+    {error ? <AlertText message={error} /> : null}
   </View>
 );

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { AppText } from "../app-text/AppText";
+import { AlertText } from "../alert-text/AlertText";
 import { Button } from "../button/Button";
 
 type Props = {
@@ -16,9 +16,7 @@ export const Notice = ({ message, tone = "alarm", action }: Props): ReactElement
     <View
       className={`flex-row items-center gap-2 border-2 p-2 ${tone === "alarm" ? "border-alarm" : "border-caution"}`}
     >
-      <AppText role="alert" aria-live="polite" tone={tone} className="flex-1">
-        {message}
-      </AppText>
+      <AlertText message={message} tone={tone} className="flex-1" />
       {action && <Button {...action} className="max-w-[40%]" />}
     </View>
   ) : null;

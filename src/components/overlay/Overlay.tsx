@@ -1,19 +1,54 @@
-import type { ReactElement, ReactNode } from "react";
-import { Modal, View } from "react-native";
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useState,
+} from "react";
+import { Modal, Platform, View } from "react-native";
 
 type Props = { label: string; onClose(): void; children: ReactNode };
 
+/** iOS may drop a modal that is presented while the one before it is still being dismissed. */
+const HANDOVER_MS = 120;
+
+/** How many overlays a component lies within. */
+const Depth = createContext(0);
+
+let mounted = 0;
+
 /** Covers the app while it is mounted. Back, Escape and VoiceOver's scrub all close it. */
-export const Overlay = ({ label, onClose, children }: Props): ReactElement => (
-  <Modal
-    transparent
-    statusBarTranslucent
-    navigationBarTranslucent
-    aria-label={label}
-    onRequestClose={onClose}
-  >
-    <View collapsable={false} onAccessibilityEscape={onClose} className="flex-1">
-      {children}
-    </View>
-  </Modal>
-);
+export const Overlay = ({ label, onClose, children }: Props): ReactElement => {
+  const depth = useContext(Depth);
+  // One that is mounted and not around this one is about to make way for it.
+  const [waiting, setWaiting] = useState(Platform.OS === "ios" && mounted > depth);
+
+  useEffect(() => {
+    mounted += 1;
+    return () => void (mounted -= 1);
+  }, []);
+
+  useEffect(() => {
+    if (!waiting) return undefined;
+    const timer = setTimeout(setWaiting, HANDOVER_MS, false);
+    return () => clearTimeout(timer);
+  }, [waiting]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={!waiting}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <Depth value={depth + 1}>
+        <View collapsable={false} onAccessibilityEscape={onClose} className="flex-1">
+          {children}
+        </View>
+      </Depth>
+    </Modal>
+  );
+};

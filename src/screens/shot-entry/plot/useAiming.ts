@@ -1,5 +1,9 @@
 import { type RefObject, useMemo } from "react";
-import { type ComposedGesture, Gesture } from "react-native-gesture-handler";
+import {
+  type ComposedGesture,
+  Gesture,
+  type GestureTouchEvent,
+} from "react-native-gesture-handler";
 import { type Aim, aimAtLift, dragged, type Point, positionUnder } from "../../../rules/plot";
 import { tenthsAt } from "../../../rules/scoring";
 import { buzz } from "../../../services/device/buzz";
@@ -17,6 +21,7 @@ type Touch = {
   begin(point: Point): void;
   move(point: Point): void;
   end(event: unknown, lifted: boolean): void;
+  countFingers(event: GestureTouchEvent): void;
   putLoupeAway(): void;
 };
 
@@ -50,12 +55,16 @@ const followTouch = (
     trail = [];
     if (lifted && position) onPlot(position);
   };
+  // A pinch or a palm is no shot.
+  const countFingers = ({ allTouches }: GestureTouchEvent): void => {
+    if (allTouches.length > 1) trail = [];
+  };
   const putLoupeAway = (): void => {
     clearTimeout(holding);
     loupe.current?.show(undefined);
   };
 
-  return { begin, move, end, putLoupeAway };
+  return { begin, move, end, countFingers, putLoupeAway };
 };
 
 /** A tap, a hold or a geared drag on the face. Only lifting the finger commits. */
@@ -75,6 +84,11 @@ export const useAiming = (
         .onUpdate(touch.move)
         .onEnd(touch.end)
         .onFinalize(touch.putLoupeAway),
-      Gesture.Tap().runOnJS(true).maxDuration(LONGEST_HOLD_MS).onEnd(touch.end),
+      Gesture.Tap()
+        .runOnJS(true)
+        .maxDuration(LONGEST_HOLD_MS)
+        .onTouchesDown(touch.countFingers)
+        .onTouchesUp(touch.countFingers)
+        .onEnd(touch.end),
     );
   }, [discipline, loupe, onPlot, size, span]);

@@ -23,11 +23,14 @@ export const Viewfinder = ({ onRead }: Props): ReactElement => {
       return scanPanel(() => takePhoto(camera.current));
     },
     (outcome) => {
-      const failed = typeof outcome === "string";
-      buzz(failed ? "reject" : "pending");
-      announce(t(failed ? `scan.faults.${outcome}` : "scan.ready"));
-      if (failed) setFault(outcome);
-      else onRead(outcome);
+      if (typeof outcome === "string") {
+        buzz("reject");
+        setFault(outcome);
+      } else {
+        buzz("pending");
+        announce(t("scan.ready"));
+        onRead(outcome);
+      }
     },
   );
   const message = fault ? t(`scan.faults.${fault}`) : scan.error;
