@@ -67,7 +67,9 @@ for (const language of LANGUAGES) {
       await look("debrief");
       await tap(page, words.debrief.save);
       await look("read");
-      await shown(page, words.read.keyShots.title).evaluate((heading) => heading.scrollIntoView());
+      await page
+        .getByRole("heading", { name: words.read.keyShots.title, exact: true })
+        .evaluate((heading) => heading.scrollIntoView());
       await look("read-key-shots");
       await tap(page, words.common.back);
 

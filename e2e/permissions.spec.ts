@@ -54,8 +54,7 @@ test("the phone apps ask only for what they use, and send no metrics", () => {
     NSCameraUsageDescription: expect.stringContaining("deleted straight away"),
     NSMicrophoneUsageDescription: expect.stringContaining("stays on this phone"),
     NSSpeechRecognitionUsageDescription: expect.stringContaining("on this phone only"),
-    // The development launcher's own, which it strips from a release build.
-    NSLocalNetworkUsageDescription: expect.stringContaining("Expo Dev Launcher"),
+    NSLocalNetworkUsageDescription: expect.stringContaining("your club's server"),
   });
   expect(ios.entitlements).toEqual({});
   expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();

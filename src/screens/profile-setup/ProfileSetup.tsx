@@ -42,7 +42,7 @@ export const ProfileSetup = (): ReactElement => {
         <Button label={t("common.save")} busy={save.busy} onPress={submit} className="flex-1" />
       }
     >
-      <TextField label={t("common.name")} {...useField(control, "name")} autoComplete="name" />
+      <TextField label={t("profile.name")} {...useField(control, "name")} autoComplete="name" />
       <SelectField
         label={t("common.discipline")}
         {...useField(control, "discipline")}

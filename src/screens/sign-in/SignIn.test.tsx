@@ -14,8 +14,9 @@ const openSignIn = async () => {
 
 test.each([
   ["offline", "Needs connection"],
+  [{ status: 503, code: "mailFailed" }, /could not send the email/],
   ["timeout", "The server did not answer in 15 seconds. Try again."],
-] as const)("the button waits, and %s then says: %s", async (fault, message) => {
+] as const)("the button waits, and %j then says: %s", async (fault, message) => {
   const { phone } = await openSignIn();
   let answer;
   Object.assign(phone.network, { fault, delay: new Promise((resolve) => (answer = resolve)) });

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 import { AppText, Button, Fact, Notice, Screen, Section, SelectField } from "../../components";
-import { usePreferences, useVoiceGate } from "../../hooks";
+import { useLanguage, usePreferences, useVoiceGate } from "../../hooks";
 import { LANGUAGE_NAMES, LANGUAGE_OPTIONS } from "../../i18n/languages";
 import { examplesOf } from "../../rules/spoken/vocabulary";
 import { openAppSettings } from "../../services/device/openAppSettings";
@@ -13,6 +13,8 @@ export const VoiceSettings = (): ReactElement => {
   const { t } = useTranslation();
   const [{ voiceLanguage }, update] = usePreferences();
   const { clearance, download, downloading } = useVoiceGate(false);
+  const [appLanguage] = useLanguage();
+  const fellBack = voiceLanguage === null && clearance && clearance.language !== appLanguage;
   const platform = Platform.select({ ios: "ios", android: "android", default: "web" } as const);
   const missing = clearance?.state === "notDownloaded";
   const state =
@@ -28,6 +30,11 @@ export const VoiceSettings = (): ReactElement => {
         onChange={(language) => update({ voiceLanguage: language })}
         options={[{ value: null, label: t("voice.settings.followApp") }, ...LANGUAGE_OPTIONS]}
       />
+      {fellBack && (
+        <AppText>
+          {t("voice.states.notInThisLanguage", { language: LANGUAGE_NAMES[appLanguage] })}
+        </AppText>
+      )}
       {clearance && clearance.state !== "ready" ? (
         <Notice
           tone="caution"

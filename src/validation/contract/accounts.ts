@@ -69,4 +69,4 @@ export const accountCalls = {
   },
 } as const satisfies Record<string, Call>;
 
-export const accountRefusals = { wrongCode: 401, tooManyCodes: 429 } as const;
+export const accountRefusals = { wrongCode: 401, tooManyCodes: 429, mailFailed: 503 } as const;
