@@ -1,5 +1,8 @@
+import hindi from "../src/i18n/locales/hi/server.json";
+import japanese from "../src/i18n/locales/ja/server.json";
+import russian from "../src/i18n/locales/ru/server.json";
 import { buildHistory } from "../testing/builders";
-import { foundClub } from "./support/clubSteps";
+import { confirm, foundClub } from "./support/clubSteps";
 import {
   addUser,
   button,
@@ -18,12 +21,6 @@ import { expect, signedInTest, test } from "./support/test";
 
 const NAME = "<b>O'Neil</b>";
 
-const confirm = async (page, label: string) => {
-  await tap(page, label);
-  await button(page, "Cancel").waitFor();
-  await button(page, label).last().tap();
-};
-
 signedInTest("acceptance 7", async ({ page, backend, newPhone }) => {
   await openTab(page, "Stats");
   await expect(page.getByRole("heading", { name: "Upgrade to unlock" })).toBeVisible();
@@ -38,7 +35,9 @@ signedInTest("acceptance 7", async ({ page, backend, newPhone }) => {
   await confirm(ownersPhone, "Start 14-day trial");
   await expect(shown(ownersPhone, "Status: Trial")).toBeVisible();
 
-  await openTab(page, "Club");
+  await openTab(page, "Book");
+  await snap(page, "book-no-club");
+  await tap(page, "Go to Club");
   await field(page, "Invite code").fill(code.toLowerCase());
   await snap(page, "club-join");
   await tap(page, "Join");
@@ -49,13 +48,9 @@ signedInTest("acceptance 7", async ({ page, backend, newPhone }) => {
 });
 
 test("acceptance 10", async ({ page, backend, newPhone }) => {
-  const [athlete, coach] = [
-    await addUser(backend, { name: NAME }),
-    await addUser(backend, { name: "Coach" }),
-  ];
-  const { admit } = await foundClub(backend);
-  await admit(athlete);
-  await admit(coach, "coach");
+  const { owner, athletes } = await foundClub(backend, [NAME, "Coach"]);
+  const [athlete, coach] = athletes;
+  await owner.api.setMemberRole({ params: coach, body: { role: "coach" } });
   for (const record of buildHistory(8, athlete.id))
     await athlete.api.putSession({ params: record, body: { editedAt: Date.now(), record } });
   await signIn(page, backend, athlete.email);
@@ -133,7 +128,7 @@ test("a founder creates a club, promotes a member and reads the scoreboard", asy
 });
 
 test("an owner subscribes and cancels on the billing page", async ({ page, backend }) => {
-  const { owner } = await foundClub(backend, NAME);
+  const { owner } = await foundClub(backend, [], { name: NAME });
   await page.goto(`${backend.url}/billing`);
   await field(page, "Email").fill(owner.email);
   await snap(page, "billing-email");
@@ -157,4 +152,33 @@ test("an owner subscribes and cancels on the billing page", async ({ page, backe
   await snap(page, "billing-plan");
   await tap(page, "Sign out");
   await expect(field(page, "Email")).toBeVisible();
+});
+
+test("the billing page speaks the browser's language, and then the owner's", async ({
+  backend,
+  newPhone,
+}) => {
+  const { owner } = await foundClub(backend);
+  const page = await newPhone({ locale: "ru-RU" });
+  await page.goto(`${backend.url}/billing`);
+  await expect(page.locator("html")).toHaveAttribute("lang", "ru");
+  await field(page, russian.billing.email).fill(owner.email);
+  await snap(page, "billing-ru");
+  await tap(page, russian.billing.sendCode);
+  await field(page, russian.billing.code).fill(await backend.takeCode(owner.email));
+  await tap(page, russian.billing.signIn);
+  await tap(page, "Subscribe");
+  await button(page, "Cancel subscription").waitFor();
+
+  for (const [language, { billing }] of [
+    ["ru", russian],
+    ["ja", japanese],
+    ["hi", hindi],
+  ] as const) {
+    await owner.api.saveProfile({ body: { ...(await owner.api.getProfile()), language } });
+    await page.reload();
+    await expect(page.locator("html")).toHaveAttribute("lang", language);
+    await expect(button(page, billing.cancel)).toBeVisible();
+    await snap(page, `billing-plan-${language}`);
+  }
 });

@@ -1,27 +1,19 @@
-import { createPostgresDatabase, POSTGRES_URL } from "../testing/testDatabase";
-import { spawnBackend } from "./support/backendProcess";
 import { foundClub } from "./support/clubSteps";
 import { expect, test } from "./support/test";
+import { DATABASES, onTwoServers } from "./support/twoServers";
 
 const RACERS = 50;
 
-for (const database of ["SQLite", "PostgreSQL"]) {
-  test(`two processes on ${database} start one trial and bill a period once`, async ({
-    request,
-  }) => {
-    test.skip(database === "PostgreSQL" && !POSTGRES_URL, "TEST_DATABASE_URL is not set");
-    const postgres = database === "PostgreSQL" ? await createPostgresDatabase() : undefined;
-    const shared: Record<string, string> = postgres ? { DATABASE_URL: postgres.url } : {};
-    const first = await spawnBackend(shared);
-    const second = await spawnBackend({ ...shared, DATA_DIR: first.dataDir });
-    const race = async (path: string, options: object) => {
-      const replies = Array.from({ length: RACERS }, (_, racer) =>
-        request.post((racer % 2 ? first : second).url + path, options),
-      );
-      return (await Promise.all(replies)).map((reply) => reply.status()).sort();
-    };
+for (const database of DATABASES) {
+  test(`two processes on ${database} start one trial and bill a period once`, ({ request }) =>
+    onTwoServers(database, async ([first, second]) => {
+      const race = async (path: string, options: object) => {
+        const replies = Array.from({ length: RACERS }, (_, racer) =>
+          request.post((racer % 2 ? first : second).url + path, options),
+        );
+        return (await Promise.all(replies)).map((reply) => reply.status()).sort();
+      };
 
-    try {
       const { token } = (await foundClub(first)).owner;
       const headers = { authorization: `Bearer ${token}` };
       expect(await race("/club/trial", { headers })).toEqual([200, ...Array(RACERS - 1).fill(409)]);
@@ -36,10 +28,5 @@ for (const database of ["SQLite", "PostgreSQL"]) {
         Array(RACERS).fill(200),
       );
       expect((await page()).match(/Open: €/g)).toHaveLength(1);
-    } finally {
-      await second.stop();
-      await first.stop();
-      await postgres?.drop();
-    }
-  });
+    }));
 }

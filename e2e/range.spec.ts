@@ -1,5 +1,5 @@
 import { MONDAY, saveGun } from "../testing/rangeBuilders";
-import { foundRange, openFromClub, pick } from "./support/range";
+import { confirm, foundClub, openFromClub, pick } from "./support/clubSteps";
 import { button, field, openTab, shown, signIn, snap, tap } from "./support/steps";
 import { expect, test } from "./support/test";
 
@@ -13,13 +13,8 @@ const fillBooking = async (page, time) => {
   await pick(page, "Lane", "3");
 };
 
-const confirm = async (page, name) => {
-  await tap(page, name);
-  await page.getByRole("dialog").getByRole("button", { name, exact: true }).tap();
-};
-
 test("acceptance 8", async ({ page, backend, newPhone }) => {
-  const { admin, athletes } = await foundRange(backend, [MARKUP, "Second"]);
+  const { owner: admin, athletes } = await foundClub(backend, [MARKUP, "Second"]);
   await saveGun(admin.api);
   await signIn(page, backend, athletes[0].email);
   await fillBooking(page, "18:00");
@@ -50,11 +45,14 @@ test("acceptance 8", async ({ page, backend, newPhone }) => {
   await snap(page, "cancel-booking");
   await tap(page, "Cancel this and following");
   await expect(button(page, /Lane 3, 18:00–19:00/)).toHaveCount(1);
+  await page.getByRole("switch", { name: "Past bookings" }).tap();
+  await expect(shown(page, "No bookings")).toBeVisible();
+  await snap(page, "book-past");
 });
 
 test("acceptance 9", async ({ page, backend, newPhone }) => {
   const names = Array.from({ length: 12 }, (_, index) => `Entrant ${"ABCDEFGHIJKL"[index]}`);
-  const { admin, athletes } = await foundRange(backend, names);
+  const { owner: admin, athletes } = await foundClub(backend, names);
   await signIn(page, backend, admin.email);
   await openFromClub(page, "Competitions");
   await tap(page, "Add competition");
@@ -105,7 +103,7 @@ test("an admin charges a fee, the member pays it, and the admin confirms", async
   backend,
   newPhone,
 }) => {
-  const { admin, athletes } = await foundRange(backend, [MARKUP]);
+  const { owner: admin, athletes } = await foundClub(backend, [MARKUP]);
   await signIn(page, backend, admin.email);
   await openFromClub(page, "Fees");
   await tap(page, "How to pay");
@@ -146,7 +144,7 @@ test("offline, the range's screens need a connection and its forms keep what was
   backend,
   context,
 }) => {
-  const { admin } = await foundRange(backend, [], { timezone: "Europe/London" });
+  const { owner: admin } = await foundClub(backend, [], { timezone: "Europe/London" });
   await signIn(page, backend, admin.email);
   const saveAfterAnOutage = async (submit, label, typed, picture) => {
     await context.setOffline(true);
@@ -161,7 +159,7 @@ test("offline, the range's screens need a connection and its forms keep what was
 
   await fillBooking(page, "18:00");
   await saveAfterAnOutage("Book", "Time", "18:00", "booking-offline");
-  await expect(button(page, /Lane 3, 19:00–20:00 \(club time 18:00–19:00\)/)).toBeVisible();
+  await expect(button(page, /Lane 3, 19:00–20:00 \(club time 18:00–\u206019:00\)/)).toBeVisible();
 
   await openFromClub(page, "Guns");
   await tap(page, "Add gun");

@@ -118,7 +118,7 @@ test("the axes can be read with 1, 2, 200 and 2,000 sessions", async ({ page, us
           ),
       );
       expect(unreadable, `${tab} with ${count}`).toEqual([]);
-      if (tab === "Trend") await snap(page, `stats-trend-${count}`);
+      if (tab === "Trend" || count === 200) await snap(page, `stats-${tab}-${count}`);
     }
   }
 });
@@ -150,6 +150,9 @@ test("a free user sets a goal, meets it, and buys the tier to see the badge", as
   await tap(page, "Goals");
   await expect(button(page, /^620\.5 in 60 shots, Achieved.*624\.0/)).toBeVisible();
   await snap(page, "goals");
+  await tap(page, /^620\.5 in 60 shots/);
+  await snap(page, "goal-edit");
+  await tap(page, "Back");
   await tap(page, "Back");
 
   await openTab(page, "Stats");

@@ -18,7 +18,7 @@ export const startClub = async (clubFields = {}) => {
   return { backend, clubId, athlete, coach, admin, outsider, leaver };
 };
 
-export type TestClub = Awaited<ReturnType<typeof startClub>>;
+type TestClub = Awaited<ReturnType<typeof startClub>>;
 type Caller = TestClub["admin"];
 
 /** 200, or the status with which the call was refused. */

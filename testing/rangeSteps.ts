@@ -5,6 +5,3 @@ export const select = async (label: string, position: number) => {
   const picker = await screen.findByLabelText(label);
   await act(async () => fireEvent(picker, "valueChange", String(position)));
 };
-
-/** Works on the server while the app is open, and so may be redrawing. */
-export const meanwhile = <T>(work: () => Promise<T>): Promise<T> => act(work);

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { hasPaidAccess } from "../../src/rules/paidAccess";
 import { calls } from "../../src/validation/contract";
 import { type Offer, offerSchema } from "../../src/validation/contract/premium";
@@ -5,7 +6,6 @@ import { loadProfile } from "../accounts/users";
 import { Refusal } from "../http/refusal";
 import type { Resource } from "../http/route";
 
-const DAY_MS = 86_400_000;
 const DAYS: Record<Offer, number> = { month: 31, year: 366 };
 
 export const premium: Resource = ({ route, db, config, now }) => {
@@ -14,9 +14,9 @@ export const premium: Resource = ({ route, db, config, now }) => {
   route(calls.sendReceipt, async ({ caller, body: { offer, purchasedAt } }) => {
     if (!config.localBilling) throw new Refusal("purchasesOff");
     // A phone's clock may run somewhat ahead of the server's.
-    if (purchasedAt > now() + DAY_MS) throw new Refusal("receiptFromFuture");
+    if (purchasedAt > now() + millisecondsInDay) throw new Refusal("receiptFromFuture");
     // A receipt fixes its own end, as a store's does, so sending it twice grants once.
-    const until = purchasedAt + DAYS[offer] * DAY_MS;
+    const until = purchasedAt + DAYS[offer] * millisecondsInDay;
     await db
       .updateTable("users")
       .set({ premiumUntil: until })

@@ -1,16 +1,28 @@
+import type { Page } from "@playwright/test";
 import type { BackendProcess } from "./backendProcess";
-import { addUser } from "./steps";
+import { addUser, field, openTab, tap } from "./steps";
 
-type User = Awaited<ReturnType<typeof addUser>>;
-
-/** A club made over REST, and its owner. */
-export const foundClub = async (backend: BackendProcess, name = "Test club") => {
+/** A club made over REST: its owner, and an athlete for each name. */
+export const foundClub = async (backend: BackendProcess, names: string[] = [], fields = {}) => {
   const owner = await addUser(backend, { name: "Owner" });
-  const club = await owner.api.createClub({ body: { name, lanes: 10, timezone: "Europe/Berlin" } });
-  const code = club.inviteCode!;
-  const admit = async (user: User, role: "athlete" | "coach" = "athlete") => {
-    await user.api.joinClub({ body: { code } });
-    await owner.api.setMemberRole({ params: { id: user.id }, body: { role } });
-  };
-  return { owner, code, admit };
+  const body = { name: "Test club", lanes: 10, timezone: "Europe/Berlin", ...fields };
+  const code = (await owner.api.createClub({ body })).inviteCode!;
+  const athletes: (typeof owner)[] = [];
+  for (const name of names) athletes.push(await addUser(backend, { name }));
+  await Promise.all(athletes.map(({ api }) => api.joinClub({ body: { code } })));
+  return { owner, code, athletes };
+};
+
+export const openFromClub = async (page: Page, name: string) => {
+  await openTab(page, "Club");
+  await tap(page, name);
+};
+
+export const pick = (page: Page, label: string, option: string) =>
+  field(page, label).selectOption({ label: option });
+
+/** Taps a button that asks first, and agrees. */
+export const confirm = async (page: Page, name: string) => {
+  await tap(page, name);
+  await page.getByRole("dialog").getByRole("button", { name, exact: true }).tap();
 };

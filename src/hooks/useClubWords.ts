@@ -25,9 +25,13 @@ export const useClubWords = (): ClubWords => {
   return {
     today: lightFormat(now, "yyyy-MM-dd"),
     times: (...instants) => {
-      const time = instants.map((instant) => format.time(instant)).join("–");
-      const clubTime = instants.map((instant) => format.time(instant, zone)).join("–");
-      return time === clubTime ? time : t("range.withClubTime", { time, clubTime });
+      const spanIn = (clock?: string): string =>
+        instants.map((instant) => format.time(instant, clock)).join("–");
+      const [time, clubTime] = [spanIn(), spanIn(zone)];
+      // A word joiner, so that a narrow card breaks before the club's span and not inside it.
+      return time === clubTime
+        ? time
+        : t("range.withClubTime", { time, clubTime: clubTime.replace("–", "–\u2060") });
     },
     zoneNote:
       format.time(now) === format.time(now, zone) ? undefined : t("range.clubZone", { zone }),

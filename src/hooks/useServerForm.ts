@@ -9,7 +9,7 @@ type Setup<Input, Output, Reply> = {
   /** What the fields start with. A later change reaches only those that the user has not edited. */
   values: NoInfer<Input>;
   send(output: Output): Promise<Reply>;
-  onSaved(reply: Reply): void;
+  onSaved?(reply: Reply): void;
 };
 
 type ServerForm<Input extends FieldValues, Output> = {

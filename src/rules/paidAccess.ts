@@ -1,6 +1,6 @@
 export const PLAN_STATUSES = ["none", "trial", "active", "lapsed"] as const;
 
-export type PlanStatus = (typeof PLAN_STATUSES)[number];
+type PlanStatus = (typeof PLAN_STATUSES)[number];
 
 export type PlanDates = {
   trialEndsAt: number | null;

@@ -1,9 +1,9 @@
-/** What a form's frame needs in order to send it to the server. */
+/** What a form's frame needs in order to save it. */
 export type Submission = {
   submit(): void;
-  busy: boolean;
+  busy?: boolean;
   /** The last failure, already worded. */
-  error: string | undefined;
+  error?: string;
   /** True while the form holds typing that is neither saved nor being saved. */
   unsaved: boolean;
 };

@@ -7,28 +7,34 @@ import { LeaveGuard } from "../leave-guard/LeaveGuard";
 import { Notice } from "../notice/Notice";
 import { Screen } from "../screen/Screen";
 
-type Props = Submission & { title: string; children: ReactNode };
+type Props = Submission & {
+  title: string;
+  /** A lesser action, at the left of Save. */
+  beside?: ReactNode;
+  children: ReactNode;
+};
 
 /** A screen of fields, with Save at its foot and any failure just above that. */
-export const FormScreen = ({
-  title,
-  submit,
-  busy,
-  error,
-  unsaved,
-  children,
-}: Props): ReactElement => {
+export const FormScreen = ({ title, beside, children, ...form }: Props): ReactElement => {
   const { t } = useTranslation();
   const foot = (
     <View className="flex-1 gap-2">
-      <Notice message={error} />
-      <Button label={t("common.save")} busy={busy} onPress={submit} />
+      <Notice message={form.error} />
+      <View className="flex-row gap-2">
+        {beside}
+        <Button
+          label={t("common.save")}
+          busy={form.busy}
+          onPress={form.submit}
+          className="flex-1"
+        />
+      </View>
     </View>
   );
   return (
     <Screen title={title} foot={foot}>
       {children}
-      <LeaveGuard when={unsaved} />
+      <LeaveGuard when={form.unsaved} />
     </Screen>
   );
 };

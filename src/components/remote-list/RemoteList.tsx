@@ -6,7 +6,7 @@ import { Loaded } from "../loaded/Loaded";
 type Props<T> = { remote: Remote<T[]>; empty: string; children(item: T): ReactNode };
 
 /** A list from the server, with the line that shows while it is empty. */
-export const RemoteList = <T extends { id: string }>({
+export const RemoteList = <T extends { id: string } | { userId: string }>({
   remote,
   empty,
   children,
@@ -16,7 +16,9 @@ export const RemoteList = <T extends { id: string }>({
       items.length === 0 ? (
         <EmptyLine message={empty} />
       ) : (
-        items.map((item) => <Fragment key={item.id}>{children(item)}</Fragment>)
+        items.map((item) => (
+          <Fragment key={"id" in item ? item.id : item.userId}>{children(item)}</Fragment>
+        ))
       )
     }
   </Loaded>

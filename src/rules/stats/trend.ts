@@ -25,7 +25,7 @@ export const courseOf = <S extends { startedAt: number }>(
 };
 
 /** Every shot weighs the same, so a short session moves it less than a long one. */
-export const averagePerShot = (sessions: readonly Totals[]): number =>
+const averagePerShot = (sessions: readonly Totals[]): number =>
   sum(sessions.map((session) => session.totalTenths)) /
   (10 * sum(sessions.map((session) => session.shotCount)));
 

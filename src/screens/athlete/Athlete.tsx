@@ -1,12 +1,14 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { EmptyLine, Loaded, Screen, Section, SessionCard } from "../../components";
+import { EmptyLine, Loaded, Screen, Section, SessionCard, TrendChart } from "../../components";
+import { ScoredChart } from "../../components/scoring-choice/ScoredChart";
 import { useRemote, useRemoteList } from "../../hooks";
+import type { Scoring } from "../../rules/scoring";
 import type { ScreenProps } from "../../types/routes";
-import { AthleteTrend } from "./AthleteTrend";
 
 export const Athlete = ({ navigation, route }: ScreenProps<"Athlete">): ReactElement => {
   const { t } = useTranslation();
+  const [scoring, setScoring] = useState<Scoring>();
   const params = { id: route.params.userId };
   const name = useRemote(["athlete", params.id], (api) => api.getAthlete({ params })).data?.name;
   const sessions = useRemoteList(["athleteSessions", params.id], (api, offset) =>
@@ -21,7 +23,7 @@ export const Athlete = ({ navigation, route }: ScreenProps<"Athlete">): ReactEle
             <EmptyLine message={t("coaching.noSessions")} />
           ) : (
             <>
-              <AthleteTrend sessions={list} />
+              <ScoredChart all={list} Chart={TrendChart} chosen={scoring} onChoose={setScoring} />
               <Section title={t("coaching.sessions")}>
                 {list.map((session) => (
                   <SessionCard

@@ -2,16 +2,13 @@ import { lightFormat } from "date-fns/lightFormat";
 import { screen } from "@testing-library/react-native";
 import { openClubApp } from "../../../testing/openClubApp";
 import { bookLane, saveGun } from "../../../testing/rangeBuilders";
-import { meanwhile, select } from "../../../testing/rangeSteps";
+import { select } from "../../../testing/rangeSteps";
 import { prepareApp, press, settle } from "../../../testing/renderApp";
 
-/** The club keeps the phone's clock, so the form's next hour is in the future wherever this runs. */
+/** Far from any test machine's clock, where the form's next hour must still be in the future. */
 const openBook = () =>
   openClubApp("athlete", "Book", ({ db }) =>
-    db
-      .updateTable("clubs")
-      .set({ timezone: Intl.DateTimeFormat().resolvedOptions().timeZone })
-      .execute(),
+    db.updateTable("clubs").set({ timezone: "Pacific/Kiritimati" }).execute(),
   );
 
 const submit = async () => {
@@ -53,16 +50,12 @@ test("a booking whose reply was lost is made once, reaches the reminders, and ca
 
 test("a refusal shows its reason and dates, and closing the sheet asks first", async () => {
   const { backend, athlete } = await openBook();
-  await meanwhile(async () => {
-    const { id: clubId } = await athlete.api.getClub();
-    const dates = [6, 7, 8].map((days) =>
-      lightFormat(Date.now() + days * 86_400_000, "yyyy-MM-dd"),
-    );
-    await backend.db
-      .insertInto("closedDates")
-      .values(dates.map((date) => ({ clubId, date })))
-      .execute();
-  });
+  const { id: clubId } = await athlete.api.getClub();
+  const dates = [6, 7, 8].map((days) => lightFormat(Date.now() + days * 86_400_000, "yyyy-MM-dd"));
+  await backend.db
+    .insertInto("closedDates")
+    .values(dates.map((date) => ({ clubId, date })))
+    .execute();
   await press("Book a lane");
   await select("Repeat", 1);
   await submit();
@@ -78,11 +71,9 @@ test("a refusal shows its reason and dates, and closing the sheet asks first", a
 
 test("past bookings are folded, and a gun that went into service is flagged", async () => {
   const { backend, user, open } = await openClubApp("admin", "Book");
-  await meanwhile(async () => {
-    const { id: gunId } = await saveGun(user.api);
-    await bookLane(user.api, { gunId, weeks: 2 });
-    await saveGun(user.api, { id: gunId, status: "service" });
-  });
+  const { id: gunId } = await saveGun(user.api);
+  await bookLane(user.api, { gunId, weeks: 2 });
+  await saveGun(user.api, { id: gunId, status: "service" });
   backend.clock.set(Date.parse("2060-03-04"));
   await open();
   await press("Book", "tab");

@@ -1,4 +1,3 @@
-import { lightFormat } from "date-fns/lightFormat";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, DateTimeField, FieldPair, FormSheet, Notice, SelectField } from "../../components";
@@ -6,13 +5,15 @@ import {
   useClubWords,
   useField,
   useLaneOptions,
+  useProfile,
   useRemoteList,
   useServerForm,
   useWorkspace,
 } from "../../hooks";
 import { useFormat } from "../../i18n/format";
-import { MINUTE } from "../../rules/range/clubTime";
+import { MINUTE, wallTimeAt } from "../../rules/range/clubTime";
 import { ApiError } from "../../services/api/failure";
+import { deviceZone } from "../../utils/deviceZone";
 import { LIMITS } from "../../validation/basics";
 import { bookingInputSchema } from "../../validation/contract/bookings";
 
@@ -31,7 +32,8 @@ export const BookingForm = ({ onClose }: Props): ReactElement => {
   const format = useFormat();
   const { api, sync, now, newId } = useWorkspace();
   const { zoneNote } = useClubWords();
-  const [nextHour] = useState(() => now() + 60 * MINUTE);
+  const zone = useProfile().club?.timezone ?? deviceZone();
+  const [nextHour] = useState(() => wallTimeAt(zone, now() + 60 * MINUTE));
   // Sending the same booking again repeats its id, so that it cannot clash with itself.
   const [ids] = useState(() => new Map<string, string>());
   const guns = useRemoteList(["bookableGuns"], (api, offset) =>
@@ -41,8 +43,8 @@ export const BookingForm = ({ onClose }: Props): ReactElement => {
     schema: bookingInputSchema,
     values: {
       lane: 1,
-      date: lightFormat(nextHour, "yyyy-MM-dd"),
-      time: lightFormat(nextHour, "HH:00"),
+      date: nextHour.date,
+      time: `${nextHour.time.slice(0, 2)}:00`,
       minutes: 60,
       gunId: null,
       weeks: 1,

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText, Card, EmptyLine, Loaded, Screen, TextTabs } from "../../components";
+import { AppText, Card, RemoteList, Screen, TextTabs } from "../../components";
 import { useOptions, useProfile, useRemoteList } from "../../hooks";
 import { useFormat } from "../../i18n/format";
 
@@ -26,23 +26,16 @@ export const ClubScoreboard = (): ReactElement => {
         <TextTabs tabs={scorings} value={decimal} onChange={setScoring} />
       </View>
       <AppText>{t("clubBoard.rule")}</AppText>
-      <Loaded remote={standings}>
-        {(list) =>
-          list.length === 0 ? (
-            <EmptyLine message={t("clubBoard.empty")} />
-          ) : (
-            list.map(({ userId, rank, name, total, innerTens, startedAt }) => (
-              <Card
-                key={userId}
-                verbatim
-                title={t("clubBoard.place", { rank, name })}
-                figure={format.result({ totalTenths: total, innerTens, decimal })}
-                detail={format.day(startedAt)}
-              />
-            ))
-          )
-        }
-      </Loaded>
+      <RemoteList remote={standings} empty={t("clubBoard.empty")}>
+        {({ rank, name, total, innerTens, startedAt }) => (
+          <Card
+            verbatim
+            title={t("clubBoard.place", { rank, name })}
+            figure={format.result({ totalTenths: total, innerTens, decimal })}
+            detail={format.day(startedAt)}
+          />
+        )}
+      </RemoteList>
     </Screen>
   );
 };

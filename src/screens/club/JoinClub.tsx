@@ -1,22 +1,20 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { AddButton, AppText, Button, Notice, Screen, TextField } from "../../components";
-import { useClubAction, useField, useWorkspace } from "../../hooks";
+import { useField, useServerForm, useServices, useWorkspace } from "../../hooks";
 import { calls } from "../../validation/contract";
 
 export const JoinClub = (): ReactElement => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { api } = useWorkspace();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(calls.joinClub.body),
-    defaultValues: { code: "" },
+  const { account } = useServices();
+  const { control, submission } = useServerForm({
+    schema: calls.joinClub.body,
+    values: { code: "" },
+    send: (body) => api.joinClub({ body }).finally(account.refreshProfile),
   });
-  const join = useClubAction(api.joinClub);
-  const submit = (): void => void handleSubmit((body) => join.run({ body }))();
 
   return (
     <Screen
@@ -30,10 +28,11 @@ export const JoinClub = (): ReactElement => {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
+        onSubmitEditing={submission.submit}
       />
       <AppText>{t("club.consent")}</AppText>
-      <Notice message={join.error} />
-      <Button label={t("club.join")} busy={join.busy} onPress={submit} />
+      <Notice message={submission.error} />
+      <Button label={t("club.join")} busy={submission.busy} onPress={submission.submit} />
     </Screen>
   );
 };

@@ -7,6 +7,7 @@ import { awaitsConfirmation, awaitsPayment } from "../../rules/range/fees";
 import type { ScreenProps } from "../../types/routes";
 import { AdminActions } from "./AdminActions";
 import { HowToPay } from "./HowToPay";
+import { ReportPaid } from "./ReportPaid";
 
 export const FeeDetails = ({ route }: ScreenProps<"FeeDetails">): ReactElement => {
   const { t } = useTranslation();
@@ -15,7 +16,15 @@ export const FeeDetails = ({ route }: ScreenProps<"FeeDetails">): ReactElement =
   const { id: myId, role } = useProfile();
   const { feeId } = route.params;
   const remote = useRemote(["fee", feeId], (api) => api.getFee({ params: { id: feeId } }));
-  const foot = role === "admin" && remote.data && <AdminActions fee={remote.data} />;
+  const mustPay = remote.data?.userId === myId && awaitsPayment(remote.data);
+  // An admin marks their own fee like any other, with no report first.
+  const foot =
+    remote.data &&
+    (role === "admin" ? (
+      <AdminActions fee={remote.data} />
+    ) : (
+      mustPay && <ReportPaid fee={remote.data} />
+    ));
   return (
     <Screen title={t("fees.one")} foot={foot}>
       <Loaded remote={remote}>
@@ -38,7 +47,7 @@ export const FeeDetails = ({ route }: ScreenProps<"FeeDetails">): ReactElement =
               ]}
             />
             {awaitsConfirmation(fee) && <Notice tone="caution" message={t("fees.reported")} />}
-            {awaitsPayment(fee) && fee.userId === myId && <HowToPay fee={fee} />}
+            {mustPay && <HowToPay />}
           </>
         )}
       </Loaded>

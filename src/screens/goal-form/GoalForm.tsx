@@ -4,16 +4,14 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import {
   AppText,
-  Button,
   Choice,
   ConfirmButton,
   DateTimeField,
-  LeaveGuard,
+  FormScreen,
   ScoringChoice,
-  Screen,
   TextField,
 } from "../../components";
-import { useField, useLocalChange, useWorkspace } from "../../hooks";
+import { useField, useLocalChange, useRecordId, useWorkspace } from "../../hooks";
 import { useFormat } from "../../i18n/format";
 import { SCORINGS } from "../../rules/stats/scorings";
 import type { ScreenProps } from "../../types/routes";
@@ -24,10 +22,10 @@ import { useGoalDefaults } from "./useGoalDefaults";
 export const GoalForm = ({ navigation, route }: ScreenProps<"GoalForm">): ReactElement => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { goals, userId, newId } = useWorkspace();
+  const { goals, userId } = useWorkspace();
   const change = useLocalChange();
   const [edited] = useState(() => route.params && goals.get(route.params.goalId));
-  const [id] = useState(() => edited?.id ?? newId());
+  const id = useRecordId(edited?.id);
   const [done, setDone] = useState(false);
   const defaultValues = useGoalDefaults(edited);
   const { control, handleSubmit, formState } = useForm({
@@ -54,22 +52,20 @@ export const GoalForm = ({ navigation, route }: ScreenProps<"GoalForm">): ReactE
   );
 
   return (
-    <Screen
+    <FormScreen
       title={t(edited ? "goals.edit" : "goals.new")}
-      foot={
-        <>
-          {edited && (
-            <ConfirmButton
-              label={t("common.delete")}
-              question={t("goals.deleteQuestion")}
-              onPress={() => setDone(change(() => goals.delete(id)))}
-            />
-          )}
-          <Button label={t("common.save")} onPress={() => void save()} className="flex-1" />
-        </>
+      submit={() => void save()}
+      unsaved={formState.isDirty && !done}
+      beside={
+        edited && (
+          <ConfirmButton
+            label={t("common.delete")}
+            question={t("goals.deleteQuestion")}
+            onPress={() => setDone(change(() => goals.delete(id)))}
+          />
+        )
       }
     >
-      <LeaveGuard when={formState.isDirty && !done} />
       <ScoringChoice
         among={SCORINGS}
         value={{ discipline: discipline.value, decimal: decimal.value }}
@@ -101,6 +97,6 @@ export const GoalForm = ({ navigation, route }: ScreenProps<"GoalForm">): ReactE
       )}
       <DateTimeField mode="date" label={t("goals.deadline")} {...useField(control, "deadline")} />
       <AppText>{t("goals.hint", { from: format.day(defaultValues.from) })}</AppText>
-    </Screen>
+    </FormScreen>
   );
 };

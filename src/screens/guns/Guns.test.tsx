@@ -1,12 +1,11 @@
 import { screen } from "@testing-library/react-native";
 import { openClubApp } from "../../../testing/openClubApp";
 import { saveGun } from "../../../testing/rangeBuilders";
-import { meanwhile } from "../../../testing/rangeSteps";
 import { press, type } from "../../../testing/renderApp";
 
 test("an admin sends a gun into service from the form that added it", async () => {
   const { user } = await openClubApp("admin", "Club");
-  const gun = await meanwhile(() => saveGun(user.api));
+  const gun = await saveGun(user.api);
   await press("Guns");
   await press(/Walther 1/);
   await press("Edit");

@@ -27,7 +27,7 @@ export const EntryList = ({ entries, order, rifle, onOpen }: Props): ReactElemen
       <Card
         key={id}
         verbatim
-        title={order === "rank" && rank ? `${rank}. ${name}` : name}
+        title={order === "rank" && rank ? t("clubBoard.place", { rank, name }) : name}
         figure={total === null ? undefined : format.score(total, decimal)}
         detail={t(order === "rank" ? "competitions.place" : "range.laneNumber", { relay, lane })}
         onPress={onOpen && (() => onOpen(entry))}

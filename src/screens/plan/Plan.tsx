@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking, View } from "react-native";
+import { Linking } from "react-native";
 import {
   AppText,
   Button,
   ConfirmButton,
   EmptyLine,
-  Fact,
+  FactList,
   flash,
   Loaded,
   Notice,
@@ -48,15 +48,15 @@ export const Plan = (): ReactElement => {
         {(club) =>
           club ? (
             <>
-              <View className="gap-1">
-                <Fact
-                  label={t("clubPlan.status")}
-                  value={t(`clubPlan.statuses.${club.planStatus}`)}
-                />
-                {planNotes(club, now()).map(({ code, at }) => (
-                  <Fact key={code} label={t(`clubPlan.${code}`)} value={format.dayAndTime(at)} />
-                ))}
-              </View>
+              <FactList
+                facts={[
+                  { label: t("clubPlan.status"), value: t(`clubPlan.statuses.${club.planStatus}`) },
+                  ...planNotes(club, now()).map(({ code, at }) => ({
+                    label: t(`clubPlan.${code}`),
+                    value: format.dayAndTime(at),
+                  })),
+                ]}
+              />
               <AppText>{t("clubPlan.offer")}</AppText>
               <AppText>{t("clubPlan.ownerOnly")}</AppText>
               {club.ownerId === userId && (

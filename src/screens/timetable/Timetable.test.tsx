@@ -1,14 +1,14 @@
 import { screen } from "@testing-library/react-native";
 import { openClubApp } from "../../../testing/openClubApp";
 import { MONDAY } from "../../../testing/rangeBuilders";
-import { meanwhile, select } from "../../../testing/rangeSteps";
+import { select } from "../../../testing/rangeSteps";
 import { press } from "../../../testing/renderApp";
 
 test("adding and deleting hours keeps a change that was made elsewhere", async () => {
   const { user } = await openClubApp("admin", "Club");
   await press("Timetable");
   await screen.findByText(/always open/);
-  await meanwhile(() => user.api.saveTimetable({ body: { hours: [], closedDates: [MONDAY] } }));
+  await user.api.saveTimetable({ body: { hours: [], closedDates: [MONDAY] } });
   await press("Open hours");
   await select("Day", 2);
   await press("Save");

@@ -20,7 +20,7 @@ test("a coach goes from the reason to the trend, and writes and rewords one verd
   const { phone, backend } = await openClubApp("coach", "Today", slipping);
   await press(`<b>O'Neil</b>, -0.60, ${REASON}`);
   expect(await screen.findByText("Latest: 9.50")).toBeOnTheScreen();
-  await press("Pistol, Whole rings", "radio");
+  await press("Pistol, whole rings", "radio");
   expect(screen.getByText("Latest: 8.00")).toBeOnTheScreen();
 
   await press(/^Rifle training, 95\.0/);

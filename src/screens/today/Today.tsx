@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, EmptyLine, Loaded, Screen } from "../../components";
+import { Card, RemoteList, Screen } from "../../components";
 import { useProfile, useRemoteList } from "../../hooks";
 import { useFormat } from "../../i18n/format";
 import type { Reason } from "../../rules/triage";
@@ -32,23 +32,16 @@ export const Today = (): ReactElement => {
 
   return (
     <Screen title={t("tabs.Today.name")}>
-      <Loaded remote={athletes}>
-        {(list) =>
-          list.length === 0 ? (
-            <EmptyLine message={t("today.empty")} />
-          ) : (
-            list.map(({ userId, name, reason }) => (
-              <Card
-                key={userId}
-                verbatim
-                title={name}
-                {...word(reason)}
-                onPress={() => navigate("Athlete", { userId })}
-              />
-            ))
-          )
-        }
-      </Loaded>
+      <RemoteList remote={athletes} empty={t("today.empty")}>
+        {({ userId, name, reason }) => (
+          <Card
+            verbatim
+            title={name}
+            {...word(reason)}
+            onPress={() => navigate("Athlete", { userId })}
+          />
+        )}
+      </RemoteList>
     </Screen>
   );
 };
