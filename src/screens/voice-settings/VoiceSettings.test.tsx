@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { prepareApp, press } from "../../../testing/renderApp";
+import sv from "../../i18n/locales/sv/app.json";
 
 jest.mock("../../services/device/recogniser", () => ({
   recogniser: jest
@@ -44,4 +45,15 @@ test("a failed download is shown, and one that the system takes over is waited f
   await screen.findByText("Downloading Deutsch…");
   speech.phone.installed.push("de-DE");
   expect(await screen.findByText("Deutsch is ready on this device.")).toBeOnTheScreen();
+});
+
+test("falling back to English says why", async () => {
+  const { open, phone } = await prepareApp();
+  phone.launch().account.state.update({ language: "sv" });
+  await open();
+  await press(sv.tabs.Settings.name, "tab");
+  await press(new RegExp(`^${sv.settings.voice}`));
+  const { notInThisLanguage, ready } = sv.voice.states;
+  expect(await screen.findByText(ready.replace("{{language}}", "English"))).toBeOnTheScreen();
+  expect(screen.getByText(notInThisLanguage.replace("{{language}}", "Svenska"))).toBeOnTheScreen();
 });
