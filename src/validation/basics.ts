@@ -43,9 +43,19 @@ export const instantSchema = z.int().min(0).max(Date.UTC(9999, 0));
 /** A calendar day, `YYYY-MM-DD`. */
 export const daySchema = z.iso.date("date");
 
+// PostgreSQL cannot store a NUL, and SQLite gives half an emoji back as three characters, which can
+// take a text past its limit. Both are mended where text comes in.
+const plainText = z
+  .string()
+  .overwrite((text) =>
+    text
+      .replaceAll("\0", "")
+      .replace(/[\ud800-\udbff][\udc00-\udfff]?|[\udc00-\udfff]/g, (found) =>
+        found.length === 2 ? found : "\ufffd",
+      ),
+  );
+
 // A schema's messages are codes, which the app words from `invalid` in the locale files.
-// PostgreSQL cannot store a NUL, so it is dropped where text comes in.
-const plainText = z.string().overwrite((text) => text.replaceAll("\0", ""));
 export const nameSchema = plainText.trim().min(1, "required").max(LIMITS.nameLength, "nameTooLong");
 export const longTextSchema = plainText.max(LIMITS.textLength, "textTooLong");
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { positionFromMillimetres, totalOf } from "../../rules/scoring";
 import { badgeSchema } from "../badge";
-import { idSchema, LIMITS, longTextSchema } from "../basics";
+import { idSchema, LIMITS } from "../basics";
 import { goalSchema } from "../goal";
 import { reminderSchema } from "../reminder";
 import {
@@ -53,17 +53,9 @@ const toRest = (shots: Shot[], sessionId: string): RestShot[] =>
 
 const restHead = { startedAt: wireInstant, finishedAt: wireInstant.nullable(), total: wireTenths };
 
-// SQLite gives half an emoji back as three characters, which can take a note past its limit.
-const noteSchema = longTextSchema.overwrite((text) =>
-  text.replace(/[\ud800-\udbff][\udc00-\udfff]?|[\udc00-\udfff]/g, (found) =>
-    found.length === 2 ? found : "\ufffd",
-  ),
-);
-
 const restSessionSchema = sessionSchema
   .extend({
     ...restHead,
-    note: noteSchema,
     shots: z.array(restShotSchema).max(LIMITS.maxPlannedShots),
     sighters: z.array(restShotSchema).max(LIMITS.sighters),
   })
