@@ -74,6 +74,7 @@ test("a founder has one trial, however many clubs they found", async () => {
 test("a plan lapses when an invoice is 14 days open, and returns when that is paid", async () => {
   const { page, athlete, wait, pay, hasAccess, post } = await ownerAtPage();
   await page.post("subscribe");
+  expect(await page.text()).toMatch(/Pay the open invoice by \d+ \w+ \d{4}, or the plan lapses/);
   wait(13.9);
   expect(await hasAccess(athlete)).toBe(true);
   wait(0.1);

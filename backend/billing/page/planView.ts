@@ -30,10 +30,11 @@ export const planView =
     const overdue = invoices.some(
       ({ paidAt, periodStart }) => paidAt === null && paymentDeadline(periodStart) <= now,
     );
-    // This page words an end as a cancellation, which a payment deadline is not.
-    const notes = planNotes(club, now)
-      .filter(({ code }) => code !== "planEnds" || club.cancelledAt !== null)
-      .map(({ code, at }) => html`<p>${t(`billing.notes.${code}`, { day: days.format(at) })}</p>`);
+    const notes = planNotes(club, now).map(({ code, at }) => {
+      // A plan that nobody cancelled can only end at a payment deadline.
+      const note = code === "planEnds" && club.cancelledAt === null ? "payBy" : code;
+      return html`<p>${t(`billing.notes.${note}`, { day: days.format(at) })}</p>`;
+    });
     const rows = invoices.map(
       ({ id, periodStart, periodEnd, amountCents, paidAt }) =>
         html`<li>

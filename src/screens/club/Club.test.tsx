@@ -85,6 +85,8 @@ test("a trial that was started elsewhere is refused with its reason, and billing
   await settle();
   await user.api.startTrial();
   await confirm("Start 14-day trial");
-  expect(await screen.findByText("This club has already used its trial.")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("This club, or its founder, has already used the trial."),
+  ).toBeOnTheScreen();
   expect(await screen.findByText("Status: Trial")).toBeOnTheScreen();
 });
