@@ -1,5 +1,3 @@
-import { tz } from "@date-fns/tz";
-import { addMonths } from "date-fns/addMonths";
 import { millisecondsInDay } from "date-fns/constants";
 import type { PlanDates } from "./paidAccess";
 
@@ -13,8 +11,14 @@ type Subscription = Omit<Plan, "trialEndsAt">;
 type Period = { periodStart: number; periodEnd: number };
 
 // Counted from the first day each time, so that February does not pull later periods off the 31st.
-const monthsAfter = (instant: number, months: number): number =>
-  addMonths(instant, months, { in: tz("UTC") }).getTime();
+// Plan runs this on the phone too, where date-fns cannot count in UTC without more of Intl.
+const monthsAfter = (instant: number, months: number): number => {
+  const date = new Date(instant);
+  const day = date.getUTCDate();
+  date.setUTCMonth(date.getUTCMonth() + months);
+  if (date.getUTCDate() !== day) date.setUTCDate(0);
+  return date.getTime();
+};
 
 /** The monthly periods of the subscription that have begun. Each is billed once, and none after a lapse. */
 export const periodsBegun = (

@@ -9,9 +9,26 @@ type WallTime = { date: string; time: string };
 const offsetAt = (zone: string, instant: number): number =>
   Math.round(tzOffset(zone, new Date(instant)) * MINUTE);
 
+const clocks = new Map<string, Intl.DateTimeFormat>();
+
+/** The booking form runs this on the phone, where `tzOffset` needs more of Intl than Hermes has. */
 export const wallTimeAt = (zone: string, instant: number): WallTime => {
-  const text = new Date(instant + offsetAt(zone, instant)).toISOString();
-  return { date: text.slice(0, 10), time: text.slice(11, 16) };
+  const clock =
+    clocks.get(zone) ??
+    new Intl.DateTimeFormat("en-GB", {
+      timeZone: zone,
+      hourCycle: "h23",
+      year: "numeric",
+      month: "2-digit",
+      day: "2-digit",
+      hour: "2-digit",
+      minute: "2-digit",
+    });
+  clocks.set(zone, clock);
+  const { year, month, day, hour, minute } = Object.fromEntries(
+    clock.formatToParts(instant).map(({ type, value }) => [type, value]),
+  );
+  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 };
 
 /**
