@@ -27,6 +27,9 @@
       :lang(ko) {
         word-break: keep-all;
       }
+      ::-webkit-calendar-picker-indicator {
+        filter: invert(50%) sepia(100%) saturate(30) hue-rotate(70deg) brightness(1.3);
+      }
       option {
         background: #0a0a0a;
       }

@@ -13,7 +13,7 @@ const ROLES_ALLOWED: Partial<Record<Access, (Role | null)[]>> = {
   admin: ["admin"],
 };
 
-const hashOf = (token: string): string => createHash("sha256").update(token).digest("hex");
+export const hashOf = (token: string): string => createHash("sha256").update(token).digest("hex");
 
 export const issueToken = async (db: Db, userId: string, now: number): Promise<string> => {
   const token = randomBytes(32).toString("base64url");
@@ -25,7 +25,7 @@ export const issueToken = async (db: Db, userId: string, now: number): Promise<s
 };
 
 /** Role and club come from the current membership at each call, so leaving takes effect at once. */
-export const userOfToken = (db: Db, token: string): Promise<User | undefined> =>
+const userOfToken = (db: Db, token: string): Promise<User | undefined> =>
   db
     .selectFrom("tokens")
     .leftJoin("memberships", (join) =>

@@ -1,4 +1,5 @@
-import { createHash, randomBytes } from "node:crypto";
+import { randomBytes } from "node:crypto";
+import { hashOf } from "../accounts/tokens";
 import type { Language } from "../../src/validation/basics";
 import type { Backend } from "../backend";
 
@@ -6,8 +7,6 @@ export const VISIT_COOKIE = "billingVisit";
 export const VISIT_SECONDS = 3600;
 
 export type Owner = { clubId: string; language: Language };
-
-const digest = (secret: string): string => createHash("sha256").update(secret).digest("hex");
 
 /** The secret for the cookie, or nothing when this email owns no club. */
 export const beginVisit = async (
@@ -25,7 +24,7 @@ export const beginVisit = async (
   await db.deleteFrom("billingVisits").where("expiresAt", "<=", now()).execute();
   await db
     .insertInto("billingVisits")
-    .values({ hash: digest(secret), userId: owner.id, expiresAt: now() + VISIT_SECONDS * 1000 })
+    .values({ hash: hashOf(secret), userId: owner.id, expiresAt: now() + VISIT_SECONDS * 1000 })
     .execute();
   return secret;
 };
@@ -37,10 +36,10 @@ export const ownerOfVisit = ({ db, now }: Backend, secret = ""): Promise<Owner |
     .innerJoin("users", "users.id", "billingVisits.userId")
     .innerJoin("clubs", "clubs.ownerId", "users.id")
     .select(["clubs.id as clubId", "language"])
-    .where("hash", "=", digest(secret))
+    .where("hash", "=", hashOf(secret))
     .where("expiresAt", ">", now())
     .executeTakeFirst();
 
 export const endVisit = async ({ db }: Backend, secret = ""): Promise<void> => {
-  await db.deleteFrom("billingVisits").where("hash", "=", digest(secret)).execute();
+  await db.deleteFrom("billingVisits").where("hash", "=", hashOf(secret)).execute();
 };

@@ -1,7 +1,14 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { EmptyLine, Loaded, Screen, Section, SessionCard, TrendChart } from "../../components";
-import { ScoredChart } from "../../components/scoring-choice/ScoredChart";
+import {
+  EmptyLine,
+  Loaded,
+  ScoredChart,
+  Screen,
+  Section,
+  SessionCard,
+  TrendChart,
+} from "../../components";
 import { useRemote, useRemoteList } from "../../hooks";
 import type { Scoring } from "../../rules/scoring";
 import type { ScreenProps } from "../../types/routes";

@@ -63,7 +63,7 @@ test("a refusal shows its reason and dates, and closing the sheet asks first", a
     await screen.findByText(/The range is closed.*these dates: \d+ \w+ \d{4}$/s),
   ).toBeOnTheScreen();
   await press("Close");
-  expect(screen.getByText("Leave without saving what you typed?")).toBeOnTheScreen();
+  expect(await screen.findByText("Leave without saving what you typed?")).toBeOnTheScreen();
   await press("Cancel");
   await submit();
   expect(await screen.findByText(/The range is closed/)).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import { addMonths } from "date-fns/addMonths";
 import { lightFormat } from "date-fns/lightFormat";
-import { goalFigure } from "../../components/goal-list/goalFigure";
+import { goalFigure } from "../../components";
 import { usePreferences, useProfile, useWorkspace } from "../../hooks";
 import { useFormat } from "../../i18n/format";
 import { LIMITS } from "../../validation/basics";

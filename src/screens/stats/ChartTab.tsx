@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from "react";
-import { ScoredChart } from "../../components/scoring-choice/ScoredChart";
+import { ScoredChart } from "../../components";
 import { useSessionSummaries } from "../../hooks";
 
 type Props = Omit<ComponentProps<typeof ScoredChart>, "all">;

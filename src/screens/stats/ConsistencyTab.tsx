@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText, EmptyLine, Fact } from "../../components";
-import { CourseGraph } from "../../components/line-graph/CourseGraph";
+import { AppText, CourseGraph, EmptyLine, Fact } from "../../components";
 import { useFormat } from "../../i18n/format";
 import { consistencyOf } from "../../rules/stats/shotFigures";
 import { type ChartProps, useShots } from "./useShots";

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText, Button, Fact, flash, Notice, Screen } from "../../components";
-import { PaidTierPitch } from "../../components/upgrade-prompt/PaidTierPitch";
+import { AppText, Button, Fact, flash, Notice, PaidTierPitch, Screen } from "../../components";
 import {
   useAction,
   useBilling,
