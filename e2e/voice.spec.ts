@@ -124,7 +124,8 @@ test("every key stays on a screen that the system's bars have shortened", async 
   await openVoice(page, backend);
   await page.setViewportSize({ width: 360, height: 592 });
   await expect(page.getByRole("button", { name: "10", exact: true })).toBeInViewport({ ratio: 1 });
-  await expect(microphone(page)).toBeInViewport({ ratio: 0.5 });
+  await expect(microphone(page)).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId("heard")).toBeInViewport({ ratio: 0.8 });
 });
 
 test("shot 60 by voice and keypad at once leaves 60 shots", async ({ page, backend }) => {

@@ -13,7 +13,7 @@ export type Aim = { at: number; position: Position };
 
 export const LOWEST_RING: Record<PlotView, number> = { whole: 1, seven: 7, nine: 9 };
 
-export const POINTS_PER_TENTH = 12;
+const POINTS_PER_TENTH = 12;
 
 /** A finger slips as it lifts, so the aim from this long before counts. */
 const LIFT_SLIP_MS = 100;

@@ -86,7 +86,7 @@ export const scoreOf = (
 
 export const totalOf = (shots: readonly Score[]): number => sum(shots.map((shot) => shot.tenths));
 
-export const innerTensOf = (shots: readonly Score[]): number =>
+const innerTensOf = (shots: readonly Score[]): number =>
   shots.filter((shot) => shot.innerTen).length;
 
 /** The shots in series of ten; the last may be short. */

@@ -13,7 +13,7 @@ const Strip = ({ message }: MessageComponentProps): ReactElement => {
   return (
     <View className="bg-ground" style={{ paddingTop: useSafeAreaInsets().top }}>
       <View
-        className={`min-h-14 justify-center border-2 px-3 ${alarm ? "border-alarm" : "border-phosphor"}`}
+        className={`min-h-14 justify-center border-2 px-1 ${alarm ? "border-alarm" : "border-phosphor"}`}
       >
         <AppText role="alert" tone={alarm ? "alarm" : "normal"} className="text-center">
           {message.message}
@@ -23,9 +23,11 @@ const Strip = ({ message }: MessageComponentProps): ReactElement => {
   );
 };
 
-/** Where flash messages show: over the title bar, and never over the score. Mount it once. */
+/** Where flash messages show: over the title, and never over Back or the score. Mount it once. */
 export const Flash = (): ReactElement => (
-  <FlashMessage position="top" animated={false} duration={3500} MessageComponent={Strip} />
+  <View className="absolute left-12 right-0 top-0">
+    <FlashMessage position="top" animated={false} duration={3500} MessageComponent={Strip} />
+  </View>
 );
 
 export const flash = (message: string, type: "danger" | "success" = "danger"): void => {

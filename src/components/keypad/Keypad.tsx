@@ -28,6 +28,7 @@ const Keys = ({ decimal, leftThumb, onKey }: Props): ReactElement => {
               label={labels[key] ?? key}
               caption={key === "." ? decimalMark : key}
               size="title"
+              guarded
               onPress={() => onKey(key)}
               className="flex-1"
             />

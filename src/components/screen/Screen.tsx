@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useNavigation, useNavigationState, useRoute } from "@react-navigation/native";
-import { type ReactElement, type ReactNode, useContext } from "react";
+import { type ReactElement, type ReactNode, useContext, useRef } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Scanlines } from "../scanlines/Scanlines";
@@ -16,6 +16,8 @@ type Props = {
   foot?: ReactNode;
   /** For content that fills the screen or scrolls itself. */
   fixed?: boolean;
+  /** Scrolls to the end as the content grows, for fields that appear there. */
+  followEnd?: boolean;
   /** Replaces going back one screen. */
   onBack?: () => void;
   children?: ReactNode;
@@ -28,10 +30,12 @@ export const Screen = ({
   action,
   foot,
   fixed = false,
+  followEnd = false,
   onBack,
   children,
 }: Props): ReactElement => {
   const navigation = useNavigation();
+  const scroller = useRef<ScrollView>(null);
   const { key } = useRoute();
   const { top, bottom } = useSafeAreaInsets();
   const inTab = useContext(BottomTabBarHeightContext) !== undefined;
@@ -52,7 +56,15 @@ export const Screen = ({
         {fixed ? (
           <View className="flex-1 px-4">{children}</View>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} className="flex-1">
+          <ScrollView
+            ref={scroller}
+            onContentSizeChange={() =>
+              followEnd && scroller.current?.scrollToEnd({ animated: false })
+            }
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+            className="flex-1"
+          >
             <View className="gap-4 px-4 pb-4 pt-2">{children}</View>
           </ScrollView>
         )}

@@ -3,6 +3,7 @@ import { Pressable, View } from "react-native";
 import type { TextSize } from "../../theme";
 import type { Option } from "../../types/field";
 import { AppText } from "../app-text/AppText";
+import { noteTap } from "../button/doubleTap";
 
 type Props<T> = {
   /** A tab shows its `short` label where it has one; screen readers get the full one. */
@@ -32,7 +33,10 @@ export const TextTabs = <T,>({
           role="tab"
           aria-label={tab.label}
           aria-selected={selected}
-          onPress={() => onChange(tab.value)}
+          onPress={(event) => {
+            noteTap(event);
+            onChange(tab.value);
+          }}
           className="min-h-12 min-w-11 shrink grow select-none items-center justify-center active:bg-faint"
         >
           <AppText

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { AppText, Section } from "../../components";
+import { noteTap } from "../../components/button/doubleTap";
 import { useFormat } from "../../i18n/format";
 import type { Shot } from "../../validation/session";
 
@@ -40,7 +41,10 @@ export const ShotGrid = ({
               role="button"
               aria-label={t(`corrections.name.${list}`, { number, score })}
               aria-expanded={selected}
-              onPress={() => onSelect(shot.id)}
+              onPress={(event) => {
+                noteTap(event);
+                onSelect(shot.id);
+              }}
               className={`group min-h-12 w-1/5 items-center border-2 active:bg-phosphor ${selected ? "border-phosphor bg-phosphor" : "border-faint"}`}
             >
               <AppText

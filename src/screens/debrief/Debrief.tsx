@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText, Button, Choice, EmptyLine, Screen, TextField } from "../../components";
+import { AppText, Choice, EmptyLine, Screen, TextField } from "../../components";
+import { MainButton } from "../../components/button/MainButton";
 import { useLogged, useRunningSession, useWorkspace } from "../../hooks";
 import { useFormat } from "../../i18n/format";
 import { summaryOf } from "../../rules/scoring";
@@ -52,15 +53,7 @@ export const Debrief = ({ navigation }: ScreenProps<"Debrief">): ReactElement =>
   return (
     <Screen
       title={t("debrief.title")}
-      foot={
-        <Button
-          label={t("debrief.save")}
-          size="large"
-          disabled={!checked.success}
-          onPress={finish}
-          className="min-h-14 flex-1"
-        />
-      }
+      foot={<MainButton label={t("debrief.save")} disabled={!checked.success} onPress={finish} />}
     >
       <AppText size="figure" className="text-center">
         {format.result(summaryOf(session))}

@@ -3,7 +3,8 @@ import { lightFormat } from "date-fns/lightFormat";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Button, Choice, DateTimeField, Screen, TextField } from "../../components";
+import { Choice, DateTimeField, Screen, TextField } from "../../components";
+import { MainButton } from "../../components/button/MainButton";
 import {
   useField,
   useLogged,
@@ -56,14 +57,8 @@ export const SessionSetup = ({ navigation }: ScreenProps<"SessionSetup">): React
   return (
     <Screen
       title={t("setup.title")}
-      foot={
-        <Button
-          label={t("setup.start")}
-          size="large"
-          onPress={() => void start()}
-          className="min-h-14 flex-1"
-        />
-      }
+      followEnd={earlier.value}
+      foot={<MainButton label={t("setup.start")} onPress={() => void start()} />}
     >
       <Choice
         label={t("common.discipline")}

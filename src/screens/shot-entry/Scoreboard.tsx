@@ -32,7 +32,8 @@ const Figures = ({ session, list }: Props): ReactElement => {
         testID="last"
         label={t(`entry.last.${list}`)}
         value={last ? format.shot(last, session.decimal) : "-"}
-        className="items-start"
+        // As wide as its widest score, so that the clock beside it stands still.
+        className={`items-start ${session.decimal ? "min-w-[112px]" : "min-w-12"}`}
       />
       <SimulatorClock />
       <Figure

@@ -41,7 +41,7 @@ const Shooting = ({ running }: { running: RunningSession }): ReactElement => {
     onReject: reject,
   });
   // A ring left pending behind a shot from another mode would spoil the next one keyed.
-  const { clear } = keys;
+  const { clear, press } = keys;
   const paneEntry = useMemo<Entry>(
     () => ({
       ...entry,
@@ -50,8 +50,10 @@ const Shooting = ({ running }: { running: RunningSession }): ReactElement => {
         if (added) clear();
         return added;
       },
+      // Beside the keypad, a spoken "undo" does what the key does: a pending ring goes first.
+      undo: mode === "voice" ? () => press("undo") : entry.undo,
     }),
-    [clear, entry],
+    [clear, entry, mode, press],
   );
 
   const full = session.shots.length >= session.plannedShots;

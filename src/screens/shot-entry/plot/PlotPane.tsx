@@ -59,6 +59,7 @@ export const PlotPane = ({ session, list, entry }: PaneProps): ReactElement => {
         label={label}
         caption={caption}
         size="key"
+        guarded
         disabled={!position}
         onPress={move}
         className="w-14"
@@ -90,8 +91,8 @@ export const PlotPane = ({ session, list, entry }: PaneProps): ReactElement => {
       </View>
       <GroupFacts shots={shots} />
       <View className={`gap-1.5 ${leftThumb ? "flex-row-reverse" : "flex-row"}`}>
-        <Button label={t("entry.undo")} onPress={entry.undo} className="flex-1" />
-        <Button label={t("plot.miss")} onPress={miss} className="flex-1" />
+        <Button label={t("entry.undo")} guarded onPress={entry.undo} className="flex-1" />
+        <Button label={t("plot.miss")} guarded onPress={miss} className="flex-1" />
         {nudge(-1, "-", t("plot.lower"))}
         {nudge(1, "+", t("plot.higher"))}
       </View>

@@ -12,8 +12,13 @@ const VIEWS = Object.keys(LOWEST_RING) as PlotView[];
 const Buttons = ({ inRow, onDial }: Props): ReactElement => {
   const { t } = useTranslation();
   const [{ plotView }, update] = usePreferences();
+  const share = inRow ? "grow" : "";
   return (
-    <View className={`gap-1.5 ${inRow ? "flex-row self-stretch" : "w-12"}`}>
+    <View
+      className={
+        inRow ? "flex-row gap-1.5 self-stretch" : "h-[210px] max-h-full w-12 justify-between"
+      }
+    >
       {VIEWS.map((view) => (
         <Button
           key={view}
@@ -21,14 +26,14 @@ const Buttons = ({ inRow, onDial }: Props): ReactElement => {
           caption={`${LOWEST_RING[view]}+`}
           on={view === plotView}
           onPress={() => update({ plotView: view })}
-          className="grow"
+          className={share}
         />
       ))}
       <Button
         label={t("plot.byNumbers")}
         caption="123"
         onPress={() => onDial(true)}
-        className="grow"
+        className={share}
       />
     </View>
   );

@@ -2,6 +2,7 @@ import { type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { AppText, Button, Fact, Notice } from "../../../components";
+import { MainButton } from "../../../components/button/MainButton";
 import { useFormat } from "../../../i18n/format";
 import { offerOf } from "../../../rules/scan/offer";
 import type { Panel } from "../../../rules/scan/panel";
@@ -51,12 +52,10 @@ export const ScanPreview = ({ session, list, entry, panel, onDone }: Props): Rea
       </View>
       <View className="flex-row gap-2">
         <Button label={t("common.discard")} onPress={onDone} className="min-w-[32%]" />
-        <Button
+        <MainButton
           label={t("common.confirm")}
-          size="large"
           disabled={obstacle !== undefined}
           onPress={confirm}
-          className="min-h-14 flex-1"
         />
       </View>
     </View>

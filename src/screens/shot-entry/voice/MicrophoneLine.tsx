@@ -34,10 +34,11 @@ export const MicrophoneLine = ({ voice, language, decimal }: Props): ReactElemen
   const example = language && examplesOf(language)[decimal ? "decimal" : "wholeRings"];
   const hint = on ? example && t("voice.hint", { example }) : t("voice.hintOff");
   const tone = heard ? TONES[heard.outcome] : "muted";
-  const line = { numberOfLines: 1, maxFontSizeMultiplier: 1.1 };
+  const line = { numberOfLines: 1, maxFontSizeMultiplier: 1.1, className: "w-full" };
   return (
-    <View className="h-[84px] flex-row items-center gap-2">
-      <View className="flex-1">
+    <View className="h-[84px] shrink flex-row items-center gap-2 overflow-hidden">
+      {/* A line that a short phone has no room for wraps out of sight, and is not cut in half. */}
+      <View className="h-full flex-1 flex-wrap justify-center overflow-hidden">
         <AppText
           {...line}
           testID="hearing"
@@ -47,7 +48,7 @@ export const MicrophoneLine = ({ voice, language, decimal }: Props): ReactElemen
         >
           {t(`voice.status.${status}`, { language: language ? LANGUAGE_NAMES[language] : "" })}
         </AppText>
-        <AppText {...line} testID="heard" size="large" tone={tone}>
+        <AppText {...line} testID="heard" size="large" tone={tone} className="-my-1 w-full">
           {PROMPT}
           {heard && endOf(heard.text)}
         </AppText>
@@ -60,7 +61,7 @@ export const MicrophoneLine = ({ voice, language, decimal }: Props): ReactElemen
         caption={t(on ? "voice.micOn" : "voice.micOff")}
         on={on}
         onPress={toggle}
-        className="h-[76px] w-[32%]"
+        className="h-full max-h-[76px] w-[32%]"
       />
     </View>
   );

@@ -1,7 +1,8 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { speech } from "expo-speech-recognition";
 import { AccessibilityInfo, AppState, Linking } from "react-native";
-import { prepareApp, press, settle } from "../../../../testing/renderApp";
+import { atTheLine } from "../../../../testing/atTheLine";
+import { press, settle } from "../../../../testing/renderApp";
 import { appSpeech } from "../../../services/device/appSpeech";
 
 const { phone } = speech;
@@ -21,20 +22,11 @@ const moveApp = (state) =>
   });
 
 const openVoice = async ({ on = true, ...plan } = {}) => {
-  const app = await prepareApp();
-  app.workspace.logbook.start({
-    discipline: "rifle",
-    type: "training",
-    plannedShots: 10,
-    decimal: true,
-    hand: "right",
-    ...plan,
-  });
-  await app.open();
+  const app = await atTheLine([], plan);
   await press("Voice", "tab");
   if (on) await press("Microphone", "switch");
   const session = () => app.stored().logbook.running()!.session;
-  return { ...app, session, scores: () => session().shots.map((shot) => shot.tenths) };
+  return { ...app, session };
 };
 
 beforeEach(() => {
@@ -54,7 +46,7 @@ test("calls are logged, undone and refused, and the keypad works beside them", a
   await say("undo");
   await say("one hundred and four");
   expect(screen.getByTestId("outcome")).toHaveTextContent("Not understood");
-  expect(scores()).toEqual([94, 102, 87]);
+  expect(scores()).toEqual([9.4, 10.2, 8.7]);
   expect(session().shots.map((shot) => shot.source)).toEqual(["voice", "voice", "keypad"]);
 });
 
@@ -67,6 +59,15 @@ test("a breath with more shots than are left logs none, and undo works at the pl
   expect(screen.getByTestId("total")).toHaveTextContent("91-1x");
   await say("undo");
   expect(scores()).toHaveLength(9);
+});
+
+test("a spoken undo takes a pending ring before it takes a shot", async () => {
+  const { scores } = await openVoice();
+  await say("10.4");
+  await press("9");
+  await say("undo");
+  expect(screen.getByTestId("pending")).toHaveTextContent(">_");
+  expect(scores()).toEqual([10.4]);
 });
 
 test("a remembered Voice tab does not switch the microphone on", async () => {
@@ -90,7 +91,7 @@ test("a denied microphone links to settings, leaves the keypad, and clears on re
   phone.granted = true;
   await moveApp("active");
   await screen.findByRole("switch", { name: "Microphone" });
-  expect([scores(), phone.asked, phone.starts]).toEqual([[104], 1, []]);
+  expect([scores(), phone.asked, phone.starts]).toEqual([[10.4], 1, []]);
 });
 
 test("a refusal in mid-match has its banner, and Retry brings the toggle back", async () => {
@@ -129,7 +130,7 @@ test("the background, the debrief and the app's own speech pause it; ending sigh
   await running(false);
   await press("Back");
   await say("10.3");
-  expect([session().sighters.length, scores()]).toEqual([1, [103, 103]]);
+  expect([session().sighters.length, scores()]).toEqual([1, [10.3, 10.3]]);
 });
 
 test("a call under way is kept when another mode is chosen", async () => {
@@ -138,7 +139,7 @@ test("a call under way is kept when another mode is chosen", async () => {
   await act(async () => speech.hear("9.6"));
   await press("Keypad", "tab");
   await act(async () => speech.fail("client"));
-  expect([scores(), phone.running]).toEqual([[96], false]);
+  expect([scores(), phone.running]).toEqual([[9.6], false]);
 });
 
 test("the microphone is closed while a screen reader reads out a shot", async () => {

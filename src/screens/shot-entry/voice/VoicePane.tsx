@@ -16,13 +16,13 @@ export const VoicePane = ({ session, entry, keypad }: Props): ReactElement => {
   return (
     <View className="flex-1 gap-1">
       {/* On a short phone this gives way, so that no key lies under the system's bar. */}
-      <ScrollView alwaysBounceVertical={false} className="shrink grow-0">
-        {voice.refusal && language ? (
+      {voice.refusal && language ? (
+        <ScrollView alwaysBounceVertical={false} className="shrink grow-0">
           <RefusalBanner refusal={voice.refusal} language={language} gate={gate} />
-        ) : (
-          <MicrophoneLine voice={voice} language={language} decimal={session.decimal} />
-        )}
-      </ScrollView>
+        </ScrollView>
+      ) : (
+        <MicrophoneLine voice={voice} language={language} decimal={session.decimal} />
+      )}
       <View className="min-h-[272px] flex-1">{keypad}</View>
     </View>
   );
