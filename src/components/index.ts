@@ -1,6 +1,7 @@
 export * from "./app-text/AppText";
 export * from "./button/AddButton";
 export * from "./button/Button";
+export * from "./button/MainButton";
 export * from "./cancel-sheet/CancelSheet";
 export * from "./card/Card";
 export * from "./choice/Choice";

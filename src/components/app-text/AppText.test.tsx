@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { renderPart } from "../../../testing/renderPart";
 import { AppText } from "./AppText";
+import { i18n } from "../../i18n";
 import { withoutLigatures } from "../app-text/ligatures";
 import { scriptRuns } from "./scriptRuns";
 
@@ -22,4 +23,11 @@ test("each script gets a font that has it, and digits stay in VT323", () => {
 
 test("on a phone, f is kept from joining the next letter", () => {
   expect(withoutLigatures("rifle office").split("\u200c")).toEqual(["rif", "le of", "f", "ice"]);
+});
+
+test("on a phone, Turkish upper case keeps the dot on its İ", () => {
+  const language = jest.replaceProperty(i18n, "language", "tr");
+  renderPart(<AppText upper>Bitir, ışık</AppText>);
+  expect(screen.getByText("Bİtİr, ışık")).toBeOnTheScreen();
+  language.restore();
 });

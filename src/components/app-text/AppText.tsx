@@ -61,9 +61,9 @@ const Words = ({
   children,
   ...text
 }: Props): ReactElement => {
-  // textTransform does not know the app's language, and would lose the dot of a Turkish i.
+  // A phone's textTransform does not know the app's language, and would lose the dot of a Turkish i.
   const dotted = (words: string): string =>
-    upper && i18n.language === "tr" ? words.replaceAll("i", "İ") : words;
+    upper && Platform.OS !== "web" && i18n.language === "tr" ? words.replaceAll("i", "İ") : words;
   return (
     <Text
       className={`font-console ${SIZES[size]} ${TONES[tone]} ${upper ? "uppercase" : ""} ${className}`}

@@ -1,7 +1,6 @@
 import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText, Choice, EmptyLine, Screen, TextField } from "../../components";
-import { MainButton } from "../../components/button/MainButton";
+import { AppText, Choice, EmptyLine, MainButton, Screen, TextField } from "../../components";
 import { useLogged, useRunningSession, useWorkspace } from "../../hooks";
 import { useFormat } from "../../i18n/format";
 import { summaryOf } from "../../rules/scoring";

@@ -3,8 +3,7 @@ import { lightFormat } from "date-fns/lightFormat";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Choice, DateTimeField, Screen, TextField } from "../../components";
-import { MainButton } from "../../components/button/MainButton";
+import { Choice, DateTimeField, MainButton, Screen, TextField } from "../../components";
 import {
   useField,
   useLogged,

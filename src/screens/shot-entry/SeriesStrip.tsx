@@ -76,7 +76,7 @@ const Strip = ({ session, list }: Props): ReactElement => {
         <Cells
           values={subtotals}
           count={Math.ceil(plannedShots / SERIES_LENGTH)}
-          current={-1}
+          current={subtotals.length - 1}
           size="body"
         />
       </View>

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText, Button, Choice, Fact, Screen } from "../../components";
+import { AppText, Choice, Fact, MainButton, Screen } from "../../components";
 import { useOptions, useProfile } from "../../hooks";
 import { type Programme, PROGRAMMES, type Step, stepsOf } from "../../rules/simulator/programmes";
 import { secondsOf } from "../../rules/simulator/run";
@@ -16,14 +16,7 @@ export const ProgrammeChoice = ({ onStart }: Props): ReactElement => {
   return (
     <Screen
       title={t("log.simulator")}
-      foot={
-        <Button
-          label={t("setup.start")}
-          size="large"
-          onPress={() => onStart(steps)}
-          className="min-h-14 flex-1"
-        />
-      }
+      foot={<MainButton label={t("setup.start")} onPress={() => onStart(steps)} />}
     >
       <Choice
         label={t("simulator.programme")}

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText, Button, ConfirmButton, Notice, Screen } from "../../components";
+import { AppText, Button, ConfirmButton, MainButton, Notice, Screen } from "../../components";
 import { useRunningSession } from "../../hooks";
 import { countdown } from "../../rules/simulator/countdown";
 import type { Moment } from "../../rules/simulator/run";
@@ -28,11 +28,9 @@ export const RangeClock = ({ moment, simulator }: Props): ReactElement => {
           onPress={simulator.stop}
           className="min-w-[32%]"
         />
-        <Button
+        <MainButton
           label={t(state === "running" ? "simulator.pause" : "simulator.resume")}
-          size="large"
           onPress={state === "running" ? simulator.pause : simulator.resume}
-          className="min-h-14 flex-1"
         />
       </>
     );

@@ -1,8 +1,7 @@
 import { type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
-import { AppText, Button, Fact, Notice } from "../../../components";
-import { MainButton } from "../../../components/button/MainButton";
+import { AppText, Button, Fact, MainButton, Notice } from "../../../components";
 import { useFormat } from "../../../i18n/format";
 import { offerOf } from "../../../rules/scan/offer";
 import type { Panel } from "../../../rules/scan/panel";
