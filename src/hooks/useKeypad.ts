@@ -1,9 +1,10 @@
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 import { DIGIT_KEYS, type Key, type Pending, pressKey } from "../rules/keypad";
 import type { ShotInput } from "../rules/shotChanges";
 import { buzz } from "../services/device/buzz";
 import { onHardwareKey } from "../services/device/hardwareKeys";
+import { createSignal } from "../services/store/signal";
 import { toAsciiDigits } from "../utils/typedNumbers";
 
 type Wiring = {
@@ -15,7 +16,30 @@ type Wiring = {
   onReject(message: string): void;
 };
 
-export type KeypadState = { pending: Pending; press(key: Key): void; clear(): void };
+/** Kept outside React's state: two presses can come before one render, and few parts show it. */
+type PendingCell = {
+  get(): Pending;
+  set(next: Pending): void;
+  subscribe(listener: () => void): () => void;
+};
+
+export type KeypadState = { pending: PendingCell; press(key: Key): void; clear(): void };
+
+const createPendingCell = (): PendingCell => {
+  const { emit, subscribe } = createSignal();
+  let value: Pending = null;
+  return {
+    subscribe,
+    get: () => value,
+    set: (next) => {
+      value = next;
+      emit();
+    },
+  };
+};
+
+export const usePending = ({ pending }: KeypadState): Pending =>
+  useSyncExternalStore(pending.subscribe, pending.get);
 
 const HARDWARE_KEYS: Record<string, Key> = {
   ...Object.fromEntries(DIGIT_KEYS.map((digit) => [digit, digit])),
@@ -36,21 +60,19 @@ export const useKeypad = ({
   onReject,
 }: Wiring): KeypadState => {
   const { t } = useTranslation();
-  const [pending, setPending] = useState<Pending>(null);
-  // Two presses can come before one render, so the truth is kept outside React's state.
-  const latest = useRef<Pending>(null);
-  const hold = useCallback((next: Pending) => setPending((latest.current = next)), []);
+  const [pending] = useState(createPendingCell);
+  const clear = useCallback(() => pending.set(null), [pending]);
 
   const press = useCallback(
     (key: Key) => {
-      const { pending: next, shot, fault, undo } = pressKey(decimal, latest.current, key);
-      hold(next);
+      const { pending: next, shot, fault, undo } = pressKey(decimal, pending.get(), key);
+      pending.set(next);
       if (shot) onShot({ ...shot, source: "keypad" });
       if (undo) onUndo();
       if (fault) onReject(t(`entry.faults.${fault}`));
       if (!shot && !undo && !fault) buzz("pending");
     },
-    [decimal, hold, onShot, onUndo, onReject, t],
+    [decimal, pending, onShot, onUndo, onReject, t],
   );
 
   useEffect(() => {
@@ -59,7 +81,7 @@ export const useKeypad = ({
     return onHardwareKey((typed) => {
       const key = HARDWARE_KEYS[toAsciiDigits(typed).toLowerCase()];
       // Unless it confirms a whole 1, Enter belongs to the control that has the focus.
-      const confirmsOne = !decimal && latest.current === "one";
+      const confirmsOne = !decimal && pending.get() === "one";
       if (key === undefined || (key === "enter" && !confirmsOne)) return false;
       // In whole rings, the tenth of a typed "9.4" must not become a shot of its own.
       const strayTenth = afterPoint && !decimal && key !== "undo";
@@ -67,7 +89,7 @@ export const useKeypad = ({
       if (!strayTenth) press(key);
       return true;
     });
-  }, [decimal, listening, press]);
+  }, [decimal, listening, pending, press]);
 
-  return { pending, press, clear: useCallback(() => hold(null), [hold]) };
+  return useMemo(() => ({ pending, press, clear }), [clear, pending, press]);
 };

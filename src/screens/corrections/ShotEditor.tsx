@@ -3,7 +3,14 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Animated from "react-native-reanimated";
 import { AppText, Button, ConfirmButton, flash, Keypad, KeypadPrompt } from "../../components";
-import { useKeypad, useLogged, usePreferences, useRejection, useWorkspace } from "../../hooks";
+import {
+  useKeypad,
+  useLogged,
+  usePending,
+  usePreferences,
+  useRejection,
+  useWorkspace,
+} from "../../hooks";
 import { useFormat } from "../../i18n/format";
 import type { ShotInput } from "../../rules/shotChanges";
 import { buzz } from "../../services/device/buzz";
@@ -80,7 +87,7 @@ export const ShotEditor = ({ session, list, index, onDone }: Props): ReactElemen
           )}
         </View>
         <View className="h-14 flex-row items-center gap-2">
-          <KeypadPrompt decimal={decimal} pending={keys.pending} />
+          <KeypadPrompt decimal={decimal} pending={usePending(keys)} />
           <Button label={t("common.cancel")} onPress={() => keys.press("undo")} />
         </View>
         <View className="h-[226px]">

@@ -2,16 +2,17 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmButton } from "../../components";
-import { type KeypadState, useLogged, useWorkspace } from "../../hooks";
+import { type KeypadState, useLogged, usePending, useWorkspace } from "../../hooks";
 
 type Props = { full: boolean; keys: KeypadState };
 
 /** Leads to the debrief, asking first about a ring that was keyed and not logged. */
-export const FinishButton = ({ full, keys: { pending, clear } }: Props): ReactElement => {
+export const FinishButton = ({ full, keys }: Props): ReactElement => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { logbook } = useWorkspace();
   const unwrap = useLogged();
+  const pending = usePending(keys);
   const ring = pending === "one" ? 1 : pending;
   return (
     <ConfirmButton
@@ -20,7 +21,7 @@ export const FinishButton = ({ full, keys: { pending, clear } }: Props): ReactEl
       filled={full}
       question={ring === null ? undefined : t("entry.pendingQuestion", { ring })}
       onPress={() => {
-        clear();
+        keys.clear();
         if (unwrap(logbook.setStage("debrief"))) navigate("Debrief");
       }}
     />

@@ -1,25 +1,30 @@
-import { type ReactElement, useCallback } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button, Keypad, KeypadPrompt } from "../../components";
-import { type KeypadState } from "../../hooks";
+import { type KeypadState, usePending } from "../../hooks";
 
 type Props = { decimal: boolean; leftThumb: boolean; keys: KeypadState };
 
-export const KeypadPane = ({
-  decimal,
-  leftThumb,
-  keys: { pending, press },
-}: Props): ReactElement => {
+const Prompt = ({ decimal, keys }: Omit<Props, "leftThumb">): ReactElement => (
+  <KeypadPrompt decimal={decimal} pending={usePending(keys)} />
+);
+
+const Pane = ({ decimal, leftThumb, keys }: Props): ReactElement => {
   const { t } = useTranslation();
-  const undo = useCallback(() => press("undo"), [press]);
   return (
     <View className="flex-1 gap-1.5">
       <View className="h-14 flex-row items-center gap-2">
-        <KeypadPrompt decimal={decimal} pending={pending} />
-        <Button label={t("entry.undo")} onPress={undo} className="min-w-[32%] max-w-[45%]" />
+        <Prompt decimal={decimal} keys={keys} />
+        <Button
+          label={t("entry.undo")}
+          onPress={() => keys.press("undo")}
+          className="min-w-[32%] max-w-[45%]"
+        />
       </View>
-      <Keypad decimal={decimal} leftThumb={leftThumb} onKey={press} />
+      <Keypad decimal={decimal} leftThumb={leftThumb} onKey={keys.press} />
     </View>
   );
 };
+
+export const KeypadPane = memo(Pane);

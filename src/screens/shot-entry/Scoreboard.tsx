@@ -2,12 +2,11 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../../components";
+import { useRunningSession } from "../../hooks";
 import { useFormat } from "../../i18n/format";
 import { summaryOf } from "../../rules/scoring";
-import type { PaneProps } from "./pane";
+import { openListOf } from "../../services/logbook/logbook";
 import { SimulatorClock } from "./SimulatorClock";
-
-type Props = Omit<PaneProps, "entry">;
 
 type FigureProps = { label: string; value: string; testID: string; className: string };
 
@@ -22,9 +21,15 @@ const Figure = ({ label, value, testID, className }: FigureProps): ReactElement 
   </View>
 );
 
-const Figures = ({ session, list }: Props): ReactElement => {
+const CLOCK = <SimulatorClock />;
+
+const Figures = (): ReactElement | null => {
   const { t } = useTranslation();
   const format = useFormat();
+  const running = useRunningSession();
+  if (!running) return null;
+  const { session } = running;
+  const list = openListOf(running);
   const last = session[list].at(-1);
   return (
     <View className="flex-row justify-between">
@@ -35,7 +40,7 @@ const Figures = ({ session, list }: Props): ReactElement => {
         // As wide as its widest score, so that the clock beside it stands still.
         className={`items-start ${session.decimal ? "min-w-[112px]" : "min-w-12"}`}
       />
-      <SimulatorClock />
+      {CLOCK}
       <Figure
         testID="total"
         label={t("entry.total")}
@@ -46,5 +51,5 @@ const Figures = ({ session, list }: Props): ReactElement => {
   );
 };
 
-/** The last shot and the total, readable at arm's length. */
+/** The last shot and the total, readable at arm's length. It listens to the logbook itself, to be drawn first. */
 export const Scoreboard = memo(Figures);

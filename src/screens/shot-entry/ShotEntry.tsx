@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { type ReactElement, useCallback, useEffect, useMemo } from "react";
+import { memo, type ReactElement, useCallback, useDeferredValue, useEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
@@ -23,7 +23,7 @@ import { VoicePane } from "./voice/VoicePane";
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });
 
-const Shooting = ({ running }: { running: RunningSession }): ReactElement => {
+const AtTheLine = ({ running }: { running: RunningSession }): ReactElement => {
   useEffect(holdAwake, []);
   const { t } = useTranslation();
   const [preferences] = usePreferences();
@@ -71,7 +71,7 @@ const Shooting = ({ running }: { running: RunningSession }): ReactElement => {
       action={!full && finish}
     >
       <Animated.View style={[styles.fill, shake]}>
-        <Scoreboard session={session} list={list} />
+        <Scoreboard />
         <SeriesStrip session={session} list={list} />
         <View className="h-[50px] justify-end">{full ? finish : <ModeTabs />}</View>
         <View className="flex-1 pb-2 pt-1">
@@ -85,9 +85,12 @@ const Shooting = ({ running }: { running: RunningSession }): ReactElement => {
   );
 };
 
+const Shooting = memo(AtTheLine);
+
 export const ShotEntry = ({ navigation }: ScreenProps<"ShotEntry">): ReactElement => {
   const { t } = useTranslation();
-  const running = useRunningSession();
+  // The scoreboard shows a shot at once. On a slow phone, the rest may follow a frame later.
+  const running = useDeferredValue(useRunningSession());
   // On iOS, a drag across the target face would otherwise also swipe the screen away.
   useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
   if (running) return <Shooting key={running.session.id} running={running} />;
