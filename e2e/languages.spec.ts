@@ -55,7 +55,7 @@ for (const language of LANGUAGES) {
         await openTab(page, words.entry.modes[mode]);
         await look(`entry-${mode}`);
       }
-      for (const _ of Array(5))
+      for (let shot = 0; shot < 5; shot++)
         await page.getByTestId("face").tap({ position: { x: 110, y: 150 } });
       await look("entry-plotted");
       await visit(words.plot.byNumbers, "plot-by-numbers", words.common.close);
