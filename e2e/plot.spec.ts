@@ -102,3 +102,17 @@ test("a shot can be plotted by numbers alone, and the view is remembered", async
   await expect(page.getByRole("switch", { name: "Show the whole face" })).toBeChecked();
   await snap(page, "plot-whole");
 });
+
+test("a nudge moves the stored last shot, also before the face is drawn again", async ({
+  page,
+}) => {
+  await startSession(page);
+  await openTab(page, "Plot");
+  await (await fingerOnFace(page, "rifle", "seven")).tap(0, -3.1);
+  await expect(page.getByTestId("total")).toHaveText("9.7");
+  await button(page, "Move the last shot one score higher").evaluate((higher: HTMLElement) => {
+    higher.click();
+    higher.click();
+  });
+  await expect(page.getByTestId("total")).toHaveText("9.9", { timeout: 5000 });
+});

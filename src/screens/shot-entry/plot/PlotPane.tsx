@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { Button, ShotGroup } from "../../../components";
-import { usePreferences } from "../../../hooks";
+import { usePreferences, useWorkspace } from "../../../hooks";
 import { useFormat } from "../../../i18n/format";
 import { clockOf } from "../../../rules/group";
 import { nudged, spanOf } from "../../../rules/plot";
-import type { Position } from "../../../validation/session";
+import type { Position, Shot } from "../../../validation/session";
 import type { PaneProps } from "../pane";
 import { DialSheet } from "./DialSheet";
 import { GroupFacts } from "./GroupFacts";
@@ -22,6 +22,7 @@ export const PlotPane = ({ session, list, entry }: PaneProps): ReactElement => {
   const { t } = useTranslation();
   const format = useFormat();
   const [{ plotView, leftThumb }] = usePreferences();
+  const { logbook } = useWorkspace();
   const [room, setRoom] = useState({ width: 0, height: 0 });
   const [dialling, setDialling] = useState(false);
   const loupe = useRef<LoupeHandle>(null);
@@ -42,30 +43,33 @@ export const PlotPane = ({ session, list, entry }: PaneProps): ReactElement => {
   const miss = useCallback(() => entry.add([{ source: "plot", tenths: 0 }]), [entry]);
   const aiming = useAiming(face, loupe, plot);
 
-  const nudge = (by: 1 | -1, caption: string, label: string): ReactElement => {
-    const position = last?.position ? nudged(session, last.position, by) : undefined;
-    const move = (): void =>
-      void (
-        position &&
-        entry.change({
-          list,
-          index: shots.length - 1,
-          remove: 1,
-          insert: [{ source: "plot", position }],
-        })
-      );
-    return (
-      <Button
-        label={label}
-        caption={caption}
-        size="key"
-        guarded
-        disabled={!position}
-        onPress={move}
-        className="w-14"
-      />
-    );
+  const nudgedLast = (some: readonly Shot[], by: 1 | -1): Position | undefined => {
+    const position = some.at(-1)?.position;
+    return position ? nudged(session, position, by) : undefined;
   };
+  // What is drawn can lag a frame behind the logbook, so a press asks the logbook.
+  const move = (by: 1 | -1): void => {
+    const stored = logbook.running()?.session[list] ?? [];
+    const position = nudgedLast(stored, by);
+    if (!position) return;
+    entry.change({
+      list,
+      index: stored.length - 1,
+      remove: 1,
+      insert: [{ source: "plot", position }],
+    });
+  };
+  const nudge = (by: 1 | -1, caption: string, label: string): ReactElement => (
+    <Button
+      label={label}
+      caption={caption}
+      size="key"
+      guarded
+      disabled={!nudgedLast(shots, by)}
+      onPress={() => move(by)}
+      className="w-14"
+    />
+  );
   const summary = last?.position
     ? t("plot.faceWithLast", {
         score: format.score(last.tenths, decimal),
@@ -76,7 +80,6 @@ export const PlotPane = ({ session, list, entry }: PaneProps): ReactElement => {
   return (
     <View className="flex-1">
       <View
-        testID="plot-room"
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
         className={`flex-1 items-center gap-1.5 overflow-hidden ${tall ? "justify-evenly" : `justify-between ${leftThumb ? "flex-row-reverse" : "flex-row"}`}`}
       >
