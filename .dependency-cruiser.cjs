@@ -11,7 +11,7 @@ module.exports = {
       { path: "^src/screens/" },
     ),
     forbid(
-      "screens-stand-alone",
+      "areas-stand-alone",
       { path: "^src/screens/([^/]+)/" },
       { path: "^src/screens/", pathNot: "^src/screens/$1/" },
     ),
@@ -29,6 +29,11 @@ module.exports = {
       "shared-code-is-pure",
       { path: shared },
       { pathNot: `${shared}|^node_modules/(zod|date-fns|@date-fns)/` },
+    ),
+    forbid(
+      "validation-knows-no-rules",
+      { path: "^src/(validation|utils)/" },
+      { path: "^src/rules/" },
     ),
     forbid(
       "audio-and-photos-have-no-way-out",

@@ -22,25 +22,28 @@ module.exports = {
       testPathIgnorePatterns: ["/src/services/device/"],
       transform,
       transformIgnorePatterns: untransformed([...esModules, "expo/virtual"]),
-      setupFilesAfterEnv: ["<rootDir>/testing/setupLogic.ts"],
+      setupFilesAfterEnv: ["<rootDir>/testing/setup/setupLogic.ts"],
     },
     {
       displayName: "app",
       preset: "jest-expo",
-      // testing/__mocks__ holds the device fakes, each named after the library that it replaces.
+      // testing/fakes/__mocks__ holds the device fakes, each named after the library that it replaces.
       roots: ["<rootDir>/src", "<rootDir>/testing"],
       testMatch: ["**/*.test.tsx", "**/src/services/device/**/*.test.ts"],
       resolver: "react-native-worklets/jest/resolver.js",
       moduleNameMapper: {
         // Tests look for text as it is written, without the marks that phones get between f and i.
         "^\\./ligatures$": "./ligatures.web",
-        "\\.css$": "<rootDir>/testing/noStyles.js",
+        "\\.css$": "<rootDir>/testing/setup/noStyles.js",
         // The backend runs in these tests too, and needs the Node build.
         "^yaml$": require.resolve("yaml", { paths: [require.resolve("@fastify/swagger")] }),
       },
       transformIgnorePatterns: untransformed([...esModules, ...nativeModules]),
       setupFiles: ["react-native-gesture-handler/jestSetup"],
-      setupFilesAfterEnv: ["<rootDir>/testing/setupLogic.ts", "<rootDir>/testing/setupApp.ts"],
+      setupFilesAfterEnv: [
+        "<rootDir>/testing/setup/setupLogic.ts",
+        "<rootDir>/testing/setup/setupApp.ts",
+      ],
     },
   ],
 };

@@ -1,7 +1,7 @@
 import hindi from "../src/i18n/locales/hi/server.json";
 import japanese from "../src/i18n/locales/ja/server.json";
 import russian from "../src/i18n/locales/ru/server.json";
-import { buildHistory } from "../testing/builders";
+import { buildHistory } from "../testing/builders/sessionBuilders";
 import { confirm, foundClub } from "./support/clubSteps";
 import {
   addUser,

@@ -1,4 +1,4 @@
-import { buildHistory } from "../testing/builders";
+import { buildHistory } from "../testing/builders/sessionBuilders";
 import {
   button,
   choose,

@@ -1,12 +1,11 @@
-import { readFileSync } from "node:fs";
 import { LANGUAGES } from "../src/validation/basics";
+import { localeWords } from "../testing/setup/localeWords";
 import { spawnBackend } from "./support/backendProcess";
 import { cutOffText } from "./support/inspect";
 import { button, field, keyShots, openTab, shown, signIn, snap, tap } from "./support/steps";
 import { expect, signedInTest, test } from "./support/test";
 
-const wordsOf = (language: string) =>
-  JSON.parse(readFileSync(`src/i18n/locales/${language}/app.json`, "utf8"));
+const wordsOf = (language: string) => localeWords(language, "app");
 const starting = (text: string) =>
   new RegExp(`^${text.split("{{")[0].replace(/[.*+?()[\]]/g, "\\$&")}`);
 

@@ -7,8 +7,8 @@ import { join } from "node:path";
 import { test as base, expect } from "@playwright/test";
 import Sqlite from "better-sqlite3";
 import { Client } from "pg";
-import { startMailServer } from "../testing/mailServer";
-import { createPostgresDatabase, POSTGRES_URL } from "../testing/testDatabase";
+import { startMailServer } from "../testing/fakes/mailServer";
+import { createPostgresDatabase, POSTGRES_URL } from "../testing/drivers/testDatabase";
 import { type BackendProcess, shotLogCommand, spawnBackend } from "./support/backendProcess";
 import { addUser, newEmail } from "./support/steps";
 

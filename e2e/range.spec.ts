@@ -1,4 +1,4 @@
-import { MONDAY, saveGun } from "../testing/rangeBuilders";
+import { MONDAY, saveGun } from "../testing/builders/rangeBuilders";
 import { confirm, foundClub, openFromClub, pick } from "./support/clubSteps";
 import { button, field, openTab, shown, signIn, snap, tap } from "./support/steps";
 import { expect, test } from "./support/test";

@@ -1,6 +1,12 @@
 import { expect, test } from "@playwright/test";
 import { createApi } from "../src/services/api/api";
-import { bookLane, MONDAY, refusalOf, saveCompetition, saveGun } from "../testing/rangeBuilders";
+import {
+  bookLane,
+  MONDAY,
+  refusalOf,
+  saveCompetition,
+  saveGun,
+} from "../testing/builders/rangeBuilders";
 import { foundClub } from "./support/clubSteps";
 import { DATABASES, onTwoServers } from "./support/twoServers";
 

@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { buildSession, scatter, seededRandom } from "../testing/builders";
+import { buildSession, scatter, seededRandom } from "../testing/builders/sessionBuilders";
 import {
   button,
   choose,

@@ -1,10 +1,10 @@
 import { expect, test } from "@playwright/test";
 import { wordFacts, wordFlag } from "../src/components/read-view/readWords";
-import { i18n } from "../testing/english";
+import { i18n } from "../testing/setup/english";
 import { formatFor } from "../src/i18n/format";
 import type { Discipline } from "../src/validation/basics";
-import type { Session } from "../src/validation/session";
-import { buildSession } from "../testing/builders";
+import type { Session } from "../src/validation/records/session";
+import { buildSession } from "../testing/builders/sessionBuilders";
 import { realSession } from "./support/checkData";
 
 test.skip(!process.env.CHECK_DATA, "CHECK_DATA names no folder of real sessions");

@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { panelRows } from "../testing/panels";
+import { panelRows } from "../testing/builders/panels";
 import { photographPanel, showToCamera } from "./support/panelPhoto";
 import { button, openTab, shown, snap, startSession, tap } from "./support/steps";
 import { expect, signedInTest as test } from "./support/test";

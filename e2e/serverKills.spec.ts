@@ -4,8 +4,8 @@ import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { expect, test } from "@playwright/test";
 import { createApi } from "../src/services/api/api";
-import type { Session } from "../src/validation/session";
-import { buildHistory, seededRandom } from "../testing/builders";
+import type { Session } from "../src/validation/records/session";
+import { buildHistory, seededRandom } from "../testing/builders/sessionBuilders";
 import { spawnBackend } from "./support/backendProcess";
 import { addUser } from "./support/steps";
 

@@ -1,4 +1,4 @@
-import { buildSession, scatter, seededRandom } from "../testing/builders";
+import { buildSession, scatter, seededRandom } from "../testing/builders/sessionBuilders";
 import { realSession } from "./support/checkData";
 import { unlockStats } from "./support/purchase";
 import { button, choose, field, openTab, shown, snap, tap } from "./support/steps";

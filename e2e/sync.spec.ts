@@ -2,7 +2,7 @@ import { once } from "node:events";
 import { readdirSync, readFileSync } from "node:fs";
 import { createServer, request as forward } from "node:http";
 import type { AddressInfo } from "node:net";
-import { buildSession } from "../testing/builders";
+import { buildSession } from "../testing/builders/sessionBuilders";
 import {
   addUser,
   button,

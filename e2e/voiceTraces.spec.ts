@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { mock } from "node:test";
 import { expect, test } from "@playwright/test";
-import { createVoicePhone } from "../testing/voicePhone";
+import { createVoicePhone } from "../testing/drivers/voicePhone";
 
 /** `mock.timers` runs no timer that another has set within one tick, so time passes in small steps. */
 const STEP_MS = 10;

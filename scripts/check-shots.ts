@@ -1,4 +1,5 @@
-import { positionFromMillimetres, scoreAt } from "../src/rules/scoring";
+import { scoreAt } from "../src/rules/shots/scoring";
+import { positionFromMillimetres } from "../src/utils/positions";
 import { readTypedNumber, toAsciiDigits } from "../src/utils/typedNumbers";
 import { disciplineSchema } from "../src/validation/basics";
 import { checkRows } from "./checkRows";

@@ -1,9 +1,9 @@
 import { pickLanguage } from "../src/i18n/languages";
-import { type Call, readCall } from "../src/rules/spoken/readCall";
+import { type SpokenCall, readCall } from "../src/rules/spoken/readCall";
 import { readTypedNumber } from "../src/utils/typedNumbers";
 import { checkRows } from "./checkRows";
 
-const describe = (call: Call): string =>
+const describe = (call: SpokenCall): string =>
   Array.isArray(call) ? call.map(({ tenths }) => tenths / 10).join(" ") : (call ?? "none");
 
 const readExpected = (text: string): string | undefined => {

@@ -1,4 +1,4 @@
-import { startBackend } from "../../testing/testBackend";
+import { startBackend } from "../../testing/drivers/testBackend";
 
 const email = "ann@example.org";
 

@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from "node:crypto";
 import type { Role } from "../../src/validation/basics";
-import type { Access } from "../../src/validation/contract/call";
+import type { Access } from "../../src/validation/contract/restCall";
 import type { Db } from "../db/tables";
 import { Refusal } from "../http/refusal";
 

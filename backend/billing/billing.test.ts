@@ -1,6 +1,6 @@
-import { hasPaidAccess } from "../../src/rules/paidAccess";
-import { startClub, statusOf } from "../../testing/accessTable";
-import { startBackend } from "../../testing/testBackend";
+import { hasPaidAccess } from "../../src/rules/club/paidAccess";
+import { startClub, statusOf } from "../../testing/drivers/accessTable";
+import { startBackend } from "../../testing/drivers/testBackend";
 import { listOpenInvoices, markInvoicePaid } from "./invoices";
 
 const DAY = 86_400_000;

@@ -1,4 +1,4 @@
-import { cancelling, subscribing, trialEndFrom, trialRefusal } from "../../src/rules/clubPlan";
+import { cancelling, subscribing, trialEndFrom, trialRefusal } from "../../src/rules/club/clubPlan";
 import type { Backend } from "../backend";
 import { lockClub } from "../clubs/lockClub";
 import { updateClub } from "../clubs/updateClub";

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { ExpressionBuilder, Expression, SqlBool } from "kysely";
-import { coveredUntil, periodsBegun, PLAN_CENTS_PER_MONTH } from "../../src/rules/clubPlan";
+import { coveredUntil, periodsBegun, PLAN_CENTS_PER_MONTH } from "../../src/rules/club/clubPlan";
 import { lockClub } from "../clubs/lockClub";
 import { updateClub } from "../clubs/updateClub";
 import type { Db, Tables } from "../db/tables";

@@ -1,5 +1,5 @@
 import type { FastifyInstance, FastifyReply } from "fastify";
-import type { TrialFault } from "../../src/rules/clubPlan";
+import type { TrialFault } from "../../src/rules/club/clubPlan";
 import { REFUSALS } from "../../src/validation/contract";
 import type { Backend } from "../backend";
 import { Refusal } from "../http/refusal";

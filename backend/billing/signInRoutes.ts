@@ -1,6 +1,6 @@
 import type { FastifyInstance } from "fastify";
 import { z } from "zod";
-import { codeSchema, emailSchema } from "../../src/validation/accountInput";
+import { codeSchema, emailSchema } from "../../src/validation/forms/accountInput";
 import { REFUSALS } from "../../src/validation/contract";
 import { redeemCode, sendCode } from "../accounts/codes";
 import type { Backend } from "../backend";

@@ -1,7 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { rangeCalls } from "../../src/validation/contract/range";
-import { accessTable, startClub } from "../../testing/accessTable";
-import { bookLane, MONDAY, saveCompetition, saveFee, saveGun } from "../../testing/rangeBuilders";
+import { accessTable, startClub } from "../../testing/drivers/accessTable";
+import {
+  bookLane,
+  MONDAY,
+  saveCompetition,
+  saveFee,
+  saveGun,
+} from "../../testing/builders/rangeBuilders";
 
 // Athlete, coach, admin, the admin of another club, and someone who has left.
 const OWN_CLUB = {

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { startClub, statusOf } from "../../testing/accessTable";
+import { startClub, statusOf } from "../../testing/drivers/accessTable";
 import {
   bookLane,
   MONDAY,
@@ -8,7 +8,7 @@ import {
   saveCompetition,
   saveFee,
   saveGun,
-} from "../../testing/rangeBuilders";
+} from "../../testing/builders/rangeBuilders";
 
 const listed = async ({ api }, when = "upcoming") =>
   (await api.listBookings({ query: { when } })).items;

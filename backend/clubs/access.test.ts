@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { clubCalls } from "../../src/validation/contract/clubs";
-import { accessTable } from "../../testing/accessTable";
-import { storeSession } from "../../testing/storeSession";
+import { accessTable } from "../../testing/drivers/accessTable";
+import { storeSession } from "../../testing/builders/storeSession";
 
 const body = { name: "Club", lanes: 4, timezone: "UTC" };
 const MEMBERS = [200, 200, 200, 200, 403];

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { startClub } from "../../testing/accessTable";
-import { startBackend } from "../../testing/testBackend";
+import { startClub } from "../../testing/drivers/accessTable";
+import { startBackend } from "../../testing/drivers/testBackend";
 
 const INPUT = { name: "<b>O'Neil</b>", lanes: 8, timezone: "Europe/Berlin" };
 const refused = (code: string, status = 409) => ({ failure: { code, status } });

@@ -1,6 +1,10 @@
 import { randomInt, randomUUID } from "node:crypto";
 import type { Role } from "../../src/validation/basics";
-import { type ClubInput, INVITE_ALPHABET, INVITE_LENGTH } from "../../src/validation/clubInput";
+import {
+  type ClubInput,
+  INVITE_ALPHABET,
+  INVITE_LENGTH,
+} from "../../src/validation/forms/clubInput";
 import type { Backend } from "../backend";
 import type { Db } from "../db/tables";
 import type { ClubRow } from "../db/tables/clubs";

@@ -1,4 +1,4 @@
-import { planStatusAt } from "../../src/rules/paidAccess";
+import { planStatusAt } from "../../src/rules/club/paidAccess";
 import type { Role } from "../../src/validation/basics";
 import { calls } from "../../src/validation/contract";
 import type { ClubRecord } from "../../src/validation/contract/clubs";

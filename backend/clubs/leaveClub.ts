@@ -1,4 +1,4 @@
-import { cancelling } from "../../src/rules/clubPlan";
+import { cancelling } from "../../src/rules/club/clubPlan";
 import { settleClub } from "../billing/invoices";
 import { releaseMember } from "../bookings/releaseMember";
 import type { Db } from "../db/tables";

@@ -1,4 +1,4 @@
-import type { ClubInput } from "../../src/validation/clubInput";
+import type { ClubInput } from "../../src/validation/forms/clubInput";
 import type { Backend } from "../backend";
 import type { ClubRow } from "../db/tables/clubs";
 import { Refusal } from "../http/refusal";

@@ -1,5 +1,5 @@
-import { startClub } from "../../testing/accessTable";
-import { storeSession } from "../../testing/storeSession";
+import { startClub } from "../../testing/drivers/accessTable";
+import { storeSession } from "../../testing/builders/storeSession";
 
 const MATCH = { type: "match", shots: 60 } as const;
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { startClub, statusOf } from "../../testing/accessTable";
-import { storeSession } from "../../testing/storeSession";
+import { startClub, statusOf } from "../../testing/drivers/accessTable";
+import { storeSession } from "../../testing/builders/storeSession";
 
 const TODAY = { query: { timezone: "Europe/Berlin" } };
 

@@ -1,4 +1,4 @@
-import { triage } from "../../src/rules/triage";
+import { triage } from "../../src/rules/club/triage";
 import { calls } from "../../src/validation/contract";
 import { PAGE_SIZE } from "../../src/validation/contract/wire";
 import { fetchPage } from "../db/fetchPage";

@@ -1,4 +1,4 @@
-import { EARLIER_SESSIONS, type Watched } from "../../src/rules/triage";
+import { EARLIER_SESSIONS, type Watched } from "../../src/rules/club/triage";
 import { currentMembers } from "../clubs/currentMembers";
 import type { Db } from "../db/tables";
 

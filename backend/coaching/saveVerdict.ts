@@ -1,4 +1,4 @@
-import type { Verdict } from "../../src/validation/verdict";
+import type { Verdict } from "../../src/validation/records/verdict";
 import type { Backend } from "../backend";
 import { found } from "../http/refusal";
 import { recordChange } from "../sync/recordChange";

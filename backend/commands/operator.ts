@@ -1,6 +1,6 @@
 import { existsSync } from "node:fs";
 import { millisecondsInDay } from "date-fns/constants";
-import { emailSchema } from "../../src/validation/accountInput";
+import { emailSchema } from "../../src/validation/forms/accountInput";
 import { daySchema } from "../../src/validation/basics";
 import { listOpenInvoices, markInvoicePaid } from "../billing/invoices";
 import { type DatabaseAddress, openDatabase } from "../db/openDatabase";

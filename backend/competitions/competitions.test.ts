@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { startClub } from "../../testing/accessTable";
-import { buildSession } from "../../testing/builders";
-import { MONDAY, refusalOf, saveCompetition } from "../../testing/rangeBuilders";
-import { storeSession } from "../../testing/storeSession";
+import { startClub } from "../../testing/drivers/accessTable";
+import { buildSession } from "../../testing/builders/sessionBuilders";
+import { MONDAY, refusalOf, saveCompetition } from "../../testing/builders/rangeBuilders";
+import { storeSession } from "../../testing/builders/storeSession";
 
 const entriesOf = async ({ api }, params, order = "relay") =>
   (await api.listEntries({ params, query: { order } })).items;

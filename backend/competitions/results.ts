@@ -1,4 +1,8 @@
-import type { Competition, Entry, EntryOrder } from "../../src/validation/contract/competitions";
+import type {
+  Competition,
+  CompetitionEntry,
+  EntryOrder,
+} from "../../src/validation/contract/competitions";
 import type { Page } from "../../src/validation/contract/wire";
 import { fetchPage } from "../db/fetchPage";
 import type { Db } from "../db/tables";
@@ -10,7 +14,7 @@ export const listEntries = async (
   db: Db,
   { id }: Competition,
   { order, offset }: { order: EntryOrder; offset?: number },
-): Promise<Page<Entry>> => {
+): Promise<Page<CompetitionEntry>> => {
   const { items, next } = await fetchPage(
     db
       .selectFrom("entries")
@@ -40,7 +44,7 @@ export const listEntries = async (
 export const saveTotal = async (
   transaction: Db,
   competition: Competition,
-  { id, total }: Pick<Entry, "id" | "total">,
+  { id, total }: Pick<CompetitionEntry, "id" | "total">,
 ): Promise<void> => {
   if (competition.status === "draft") throw new Refusal("notSeeded");
   if (competition.status === "closed") throw new Refusal("competitionClosed");

@@ -1,5 +1,5 @@
-import { createPhone } from "../../testing/testPhone";
-import { startBackend } from "../../testing/testBackend";
+import { createPhone } from "../../testing/drivers/testPhone";
+import { startBackend } from "../../testing/drivers/testBackend";
 import { seedDemo } from "./seedDemo";
 
 test("each printed email signs in to its role, and Today has every kind of reason", async () => {

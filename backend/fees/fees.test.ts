@@ -1,5 +1,5 @@
-import { startClub } from "../../testing/accessTable";
-import { MONDAY, refusalOf, remindersIn, saveFee } from "../../testing/rangeBuilders";
+import { startClub } from "../../testing/drivers/accessTable";
+import { MONDAY, refusalOf, remindersIn, saveFee } from "../../testing/builders/rangeBuilders";
 
 test("a fee is due to the end of the club's day, and overdue after it", async () => {
   const { backend, admin, athlete } = await startClub();

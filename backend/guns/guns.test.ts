@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { startClub } from "../../testing/accessTable";
-import { saveGun } from "../../testing/rangeBuilders";
+import { startClub } from "../../testing/drivers/accessTable";
+import { saveGun } from "../../testing/builders/rangeBuilders";
 
 test("retired guns come last, and athletes see only what they can book, without serials", async () => {
   const { admin, coach, athlete } = await startClub();

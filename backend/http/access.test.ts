@@ -1,8 +1,8 @@
 import { subscribe, unsubscribe } from "node:diagnostics_channel";
 import { calls } from "../../src/validation/contract";
-import { tableRows } from "../../testing/tableRows";
-import { startBackend } from "../../testing/testBackend";
-import { PRIVATE, startTour } from "../../testing/tour";
+import { tableRows } from "../../testing/drivers/tableRows";
+import { startBackend } from "../../testing/drivers/testBackend";
+import { PRIVATE, startTour } from "../../testing/drivers/tour";
 
 const PUBLIC = [
   "OPTIONS *",

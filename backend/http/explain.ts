@@ -1,6 +1,6 @@
 import type { FastifySchemaValidationError } from "fastify";
 import { createInstance } from "i18next";
-import en from "../../src/i18n/locales/en/app.json";
+import en from "../../src/i18n/locales/en/app";
 import type { RefusalCode, RefusalDetails } from "../../src/validation/contract";
 
 // Other clients get the app's own English for each code, so that no reason is worded twice.

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { calls } from "../../src/validation/contract";
-import { startTour } from "../../testing/tour";
+import { startTour } from "../../testing/drivers/tour";
 
 const UNUSED_ID = "00000000-0000-4000-8000-000000000000";
 const TEXTS = [

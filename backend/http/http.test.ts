@@ -1,5 +1,5 @@
 import { calls, REFUSALS } from "../../src/validation/contract";
-import { startBackend } from "../../testing/testBackend";
+import { startBackend } from "../../testing/drivers/testBackend";
 
 const profile = { name: "Ann", discipline: "rifle", language: "en", hand: "right" };
 

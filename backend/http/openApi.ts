@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifySchema } from "fastify";
 import { z } from "zod";
 import { description, version } from "../../package.json";
 import { calls, REFUSALS, refusalSchema } from "../../src/validation/contract";
-import type { Access, Call } from "../../src/validation/contract/call";
+import type { Access, RestCall } from "../../src/validation/contract/restCall";
 
 const CALLERS: Record<Access, string> = {
   public: "Needs no token.",
@@ -13,7 +13,7 @@ const CALLERS: Record<Access, string> = {
   admin: "For a club's admins.",
 };
 
-const NAMES = new Map<Call, string>(Object.entries(calls).map(([name, call]) => [call, name]));
+const NAMES = new Map<RestCall, string>(Object.entries(calls).map(([name, call]) => [call, name]));
 
 /** A schema's input side is the JSON on the wire, in answers too. */
 const onWire = (schema: z.ZodType): object => {
@@ -30,7 +30,7 @@ const refusal = (description: string): object => ({
   $ref: "#/components/schemas/Refusal",
 });
 
-const describe = (call: Call): FastifySchema => ({
+const describe = (call: RestCall): FastifySchema => ({
   operationId: NAMES.get(call),
   summary: call.summary,
   description: CALLERS[call.access],

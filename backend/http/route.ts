@@ -1,26 +1,30 @@
 import type { FastifyInstance, FastifyRequest } from "fastify";
-import type { Call, CallInput, CallOutput } from "../../src/validation/contract/call";
+import type {
+  RestCall,
+  RestCallInput,
+  RestCallOutput,
+} from "../../src/validation/contract/restCall";
 import { authorise, type Member, type User } from "../accounts/tokens";
 import type { Backend } from "../backend";
 
 declare module "fastify" {
   interface FastifyContextConfig {
     /** The call of the contract that a route serves. Pages have none. */
-    call?: Call;
+    call?: RestCall;
   }
 }
 
-type CallerOf<C extends Call> = C["access"] extends "public"
+type CallerOf<C extends RestCall> = C["access"] extends "public"
   ? null
   : C["access"] extends "user"
     ? User
     : Member;
 
-type Handler<C extends Call> = (
-  input: CallInput<C> & { caller: CallerOf<C>; request: FastifyRequest },
-) => Promise<CallOutput<C>>;
+type Handler<C extends RestCall> = (
+  input: RestCallInput<C> & { caller: CallerOf<C>; request: FastifyRequest },
+) => Promise<RestCallOutput<C>>;
 
-export type Route = <C extends Call>(call: C, handler: Handler<C>) => void;
+export type Route = <C extends RestCall>(call: C, handler: Handler<C>) => void;
 
 /** A folder of the backend: it serves its calls through `route`, and any pages through `server`. */
 export type Resource = (backend: Backend & { route: Route; server: FastifyInstance }) => void;

@@ -1,5 +1,5 @@
-import { startMailServer } from "../../testing/mailServer";
-import { startBackend } from "../../testing/testBackend";
+import { startMailServer } from "../../testing/fakes/mailServer";
+import { startBackend } from "../../testing/drivers/testBackend";
 import { readConfig } from "../config";
 import { createMailer } from "./mailer";
 

@@ -1,4 +1,4 @@
-import { startBackend } from "../../testing/testBackend";
+import { startBackend } from "../../testing/drivers/testBackend";
 import { grantPremium } from "./grantPremium";
 
 test("an operator grants the tier to one account, however its email is typed", async () => {

@@ -1,4 +1,4 @@
-import { emailSchema } from "../../src/validation/accountInput";
+import { emailSchema } from "../../src/validation/forms/accountInput";
 import type { Db } from "../db/tables";
 
 /** Sets when an account's paid tier ends; an instant in the past withdraws it. */

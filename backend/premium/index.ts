@@ -1,12 +1,12 @@
 import { millisecondsInDay } from "date-fns/constants";
-import { hasPaidAccess } from "../../src/rules/paidAccess";
+import { hasPaidAccess } from "../../src/rules/club/paidAccess";
 import { calls } from "../../src/validation/contract";
-import { type Offer, offerSchema } from "../../src/validation/contract/premium";
+import { type TierOffer, offerSchema } from "../../src/validation/contract/premium";
 import { loadProfile } from "../accounts/users";
 import { Refusal } from "../http/refusal";
 import type { Resource } from "../http/route";
 
-const DAYS: Record<Offer, number> = { month: 31, year: 366 };
+const DAYS: Record<TierOffer, number> = { month: 31, year: 366 };
 
 export const premium: Resource = ({ route, db, config, now }) => {
   route(calls.getOffers, async () => ({ offers: config.localBilling ? offerSchema.options : [] }));

@@ -1,4 +1,4 @@
-import { type SessionFault, sessionFault } from "../../src/rules/sessionFault";
+import { type SessionFault, sessionFault } from "../../src/rules/shots/sessionFault";
 import { calls } from "../../src/validation/contract";
 import { fetchPage } from "../db/fetchPage";
 import { found, Refusal } from "../http/refusal";

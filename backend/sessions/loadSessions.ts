@@ -1,5 +1,5 @@
-import type { Session, SessionSummary, Shot } from "../../src/validation/session";
-import { sessionReadSchema } from "../../src/validation/sessionRead";
+import type { Session, SessionSummary, Shot } from "../../src/validation/records/session";
+import { sessionReadSchema } from "../../src/validation/records/sessionRead";
 import type { Db, Tables } from "../db/tables";
 
 export const summaryOfRow = (row: Tables["sessions"]): SessionSummary => ({

@@ -1,5 +1,5 @@
-import { summaryOf } from "../../src/rules/scoring";
-import type { Session } from "../../src/validation/session";
+import { summaryOf } from "../../src/rules/shots/scoring";
+import type { Session } from "../../src/validation/records/session";
 import type { Db, Tables } from "../db/tables";
 import { found } from "../http/refusal";
 

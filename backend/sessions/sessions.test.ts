@@ -2,9 +2,9 @@ import { randomUUID } from "node:crypto";
 import fc from "fast-check";
 import { z } from "zod";
 import { wireSession } from "../../src/validation/contract/wireRecords";
-import { statusOf } from "../../testing/accessTable";
-import { buildSession, type ShotSpec } from "../../testing/builders";
-import { startBackend } from "../../testing/testBackend";
+import { statusOf } from "../../testing/drivers/accessTable";
+import { buildSession, type ShotSpec } from "../../testing/builders/sessionBuilders";
+import { startBackend } from "../../testing/drivers/testBackend";
 
 const start = async () => {
   const backend = await startBackend();

@@ -1,5 +1,5 @@
-import { startClub } from "../../testing/accessTable";
-import { buildSession } from "../../testing/builders";
+import { startClub } from "../../testing/drivers/accessTable";
+import { buildSession } from "../../testing/builders/sessionBuilders";
 
 const freshCode = async (backend, { api, email }) => {
   await api.requestCode({ body: { email } });

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { Change, ChangePage, PullQuery, RecordOf } from "../../src/validation/contract/sync";
-import type { RecordKind } from "../../src/validation/recordKind";
+import type { RecordKind } from "../../src/validation/records/recordKind";
 import type { Db, Tables } from "../db/tables";
 import { loadSessions } from "../sessions/loadSessions";
 import { lockUser } from "./recordChange";

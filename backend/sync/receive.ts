@@ -1,6 +1,6 @@
-import { beatsServer } from "../../src/rules/versions";
+import { beatsServer } from "../../src/rules/sync/versions";
 import type { RecordOf } from "../../src/validation/contract/sync";
-import type { UploadedKind } from "../../src/validation/recordKind";
+import type { UploadedKind } from "../../src/validation/records/recordKind";
 import type { Db } from "../db/tables";
 import { Refusal } from "../http/refusal";
 import { changeRecord } from "./recordChange";

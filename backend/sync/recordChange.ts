@@ -1,5 +1,5 @@
-import type { Version } from "../../src/rules/versions";
-import type { RecordKind } from "../../src/validation/recordKind";
+import type { Version } from "../../src/rules/sync/versions";
+import type { RecordKind } from "../../src/validation/records/recordKind";
 import type { Db } from "../db/tables";
 import { Refusal } from "../http/refusal";
 

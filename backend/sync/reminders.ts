@@ -1,4 +1,4 @@
-import type { Reminder } from "../../src/validation/reminder";
+import type { Reminder } from "../../src/validation/records/reminder";
 import type { Db } from "../db/tables";
 import { recordChange } from "./recordChange";
 

@@ -1,6 +1,6 @@
-import { badgeCodeSchema } from "../../src/validation/badge";
+import { badgeCodeSchema } from "../../src/validation/records/badge";
 import type { RecordOf } from "../../src/validation/contract/sync";
-import type { UploadedKind } from "../../src/validation/recordKind";
+import type { UploadedKind } from "../../src/validation/records/recordKind";
 import type { Db } from "../db/tables";
 import { found, Refusal } from "../http/refusal";
 import { saveSession } from "../sessions/saveSession";

@@ -1,4 +1,4 @@
-import type { Verdict } from "../../src/validation/verdict";
+import type { Verdict } from "../../src/validation/records/verdict";
 import type { Db } from "../db/tables";
 
 /** Verdicts with their coaches' names, oldest first, by their own ids or by their sessions'. */

@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { type PlotView, spanOf } from "../../src/rules/plot";
+import { type PlotView, spanOf } from "../../src/rules/shots/plot";
 import type { Discipline } from "../../src/validation/basics";
 
 /** One finger on the target face, placed in millimetres and dragged in points. */

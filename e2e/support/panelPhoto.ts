@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import type { PanelRow } from "../../testing/panels";
+import type { PanelRow } from "../../testing/builders/panels";
 
 export type Look = { font?: string; dark?: boolean; degrees?: number; blur?: number };
 

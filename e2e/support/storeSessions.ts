@@ -2,8 +2,8 @@ import type { Page } from "@playwright/test";
 import { openRecords } from "../../src/services/store/records";
 import { openStore } from "../../src/services/store/store";
 import { workspaceName } from "../../src/services/workspace";
-import type { Session } from "../../src/validation/session";
-import { memoryDisk } from "../../testing/memoryDisk";
+import type { Session } from "../../src/validation/records/session";
+import { memoryDisk } from "../../testing/fakes/memoryDisk";
 
 /** The key under which the signed-in page keeps one of this user's records. */
 export const storageKey = (page: Page, userId: string, key: string) =>

@@ -1,5 +1,5 @@
 import { test } from "@playwright/test";
-import { createPostgresDatabase, POSTGRES_URL } from "../../testing/testDatabase";
+import { createPostgresDatabase, POSTGRES_URL } from "../../testing/drivers/testDatabase";
 import { type BackendProcess, spawnBackend } from "./backendProcess";
 
 export const DATABASES = ["SQLite", "PostgreSQL"];

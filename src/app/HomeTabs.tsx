@@ -7,7 +7,7 @@ import { useProfile } from "../hooks";
 import { Book, Club, History, Log, Settings, Stats, Today } from "../screens";
 import type { TabName } from "../types/routes";
 
-export const TABS: Record<TabName, ComponentType> = {
+const TABS: Record<TabName, ComponentType> = {
   Log,
   History,
   Stats,

@@ -1,18 +1,14 @@
 import type { InitialState } from "@react-navigation/native";
-import { type ComponentType, type ReactElement, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useWorkspace } from "../hooks";
-import * as screens from "../screens";
-import type { Routes } from "../types/routes";
-import type { RunningSession } from "../validation/runningSession";
-import { BackgroundJobs } from "./BackgroundJobs";
-import { HomeTabs, TABS } from "./HomeTabs";
+import type { RunningSession } from "../validation/records/runningSession";
+import { BackgroundJobs } from "./jobs/BackgroundJobs";
 import { Navigation, Stack } from "./Navigation";
+import { STACK_SCREENS, type StackRoute } from "./stackScreens";
 
-const { SignIn, ProfileSetup, ...others } = screens;
-const stacked = Object.entries(others).filter(([name]) => !(name in TABS)) as [
-  keyof Routes,
-  ComponentType,
-][];
+const screenOf = <Name extends StackRoute>(name: Name): ReactElement => (
+  <Stack.Screen key={name} name={name} component={STACK_SCREENS[name]} />
+);
 
 /** After a kill, the app reopens where the running session was. */
 const resumeAt = (running: RunningSession | undefined): InitialState | undefined => {
@@ -27,12 +23,7 @@ export const SignedInApp = (): ReactElement => {
   return (
     <>
       <Navigation initialState={initialState}>
-        <Stack.Screen name="Home" component={HomeTabs} />
-        <Stack.Screen name="SignInAgain" component={SignIn} />
-        <Stack.Screen name="Profile" component={ProfileSetup} />
-        {stacked.map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
-        ))}
+        {(Object.keys(STACK_SCREENS) as StackRoute[]).map(screenOf)}
       </Navigation>
       <BackgroundJobs />
     </>

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { hasPaidAccess } from "../rules/paidAccess";
+import { hasPaidAccess } from "../rules/club/paidAccess";
 import { useProfile, useWorkspace } from "./useServices";
 
 /** From the stored profile, so that it holds offline. */

@@ -1,8 +1,8 @@
 import { useMemo, useSyncExternalStore } from "react";
 import type { Collection } from "../services/store/collection";
 import type { StoredSession } from "../services/store/sessionPacking";
-import type { Preferences } from "../validation/preferences";
-import type { RunningSession } from "../validation/runningSession";
+import type { Preferences } from "../validation/records/preferences";
+import type { RunningSession } from "../validation/records/runningSession";
 import { useLocalChange } from "./useLocalChange";
 import { useWorkspace } from "./useServices";
 

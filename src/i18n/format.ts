@@ -1,6 +1,6 @@
 import { parseISO } from "date-fns/parseISO";
 import { useTranslation } from "react-i18next";
-import type { SessionSummary, Shot } from "../validation/session";
+import type { SessionSummary, Shot } from "../validation/records/session";
 
 export type Format = {
   /** A fixed number of decimals, with the language's decimal mark. */

@@ -1,5 +1,4 @@
-import { readFileSync } from "node:fs";
-import { join } from "node:path";
+import { localeWords } from "../../testing/setup/localeWords";
 import { VOCABULARIES } from "../rules/spoken/vocabulary";
 import { LANGUAGES } from "../validation/basics";
 
@@ -12,12 +11,7 @@ const flatten = (words: object, prefix = ""): [string, string][] =>
 
 const wordsOf = (language: string) =>
   new Map(
-    ["app", "server", "native"].flatMap((file) =>
-      flatten(
-        JSON.parse(readFileSync(join(__dirname, "locales", language, `${file}.json`), "utf8")),
-        `${file}:`,
-      ),
-    ),
+    ["app", "server", "native"].flatMap((file) => flatten(localeWords(language, file), `${file}:`)),
   );
 
 const english = wordsOf("en");

@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import type { Scoring } from "../rules/scoring";
+import type { Scoring } from "../rules/shots/scoring";
 
 /** "Rifle, decimal". */
 export const scoringName = (t: TFunction, { discipline, decimal }: Scoring): string =>

@@ -1,4 +1,4 @@
-import { type Preferences, preferencesSchema } from "../validation/preferences";
+import { type Preferences, preferencesSchema } from "../validation/records/preferences";
 import type { Account } from "./account/account";
 import type { Api } from "./api/api";
 import { type Logbook, openLogbook } from "./logbook/logbook";

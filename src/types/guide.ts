@@ -1,3 +1,3 @@
-import type en from "../i18n/locales/en/app.json";
+import type en from "../i18n/locales/en/app";
 
 export type GuideTopic = keyof (typeof en)["guide"]["pages"];

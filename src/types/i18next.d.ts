@@ -1,5 +1,5 @@
 import "i18next";
-import type en from "../i18n/locales/en/app.json";
+import type en from "../i18n/locales/en/app";
 
 declare module "i18next" {
   interface CustomTypeOptions {

@@ -4,10 +4,11 @@ import type { GuideTopic } from "./guide";
 
 export type TabName = "Log" | "History" | "Stats" | "Today" | "Book" | "Club" | "Settings";
 
-export type Routes = {
-  SignIn: undefined;
+/** What shows before the app itself opens. */
+export type GateRoutes = { SignIn: undefined; ProfileSetup: undefined };
+
+export type Routes = GateRoutes & {
   SignInAgain: undefined;
-  ProfileSetup: undefined;
   Home: NavigatorScreenParams<Record<TabName, undefined>> | undefined;
   Profile: undefined;
   SessionSetup: undefined;
@@ -30,7 +31,7 @@ export type Routes = {
   ClubForm: undefined;
   Members: undefined;
   ClubScoreboard: undefined;
-  Plan: undefined;
+  ClubPlan: undefined;
   Athlete: { userId: string };
   AthleteSession: { sessionId: string };
   VerdictEditor: { sessionId: string };

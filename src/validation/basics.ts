@@ -36,6 +36,7 @@ export const disciplineSchema = z.enum(["rifle", "pistol"]);
 export const sessionTypeSchema = z.enum(["training", "match"]);
 export const handSchema = z.enum(["right", "left"]);
 export const roleSchema = z.enum(["athlete", "coach", "admin"]);
+export const planStatusSchema = z.enum(["none", "trial", "active", "lapsed"]);
 
 /** Milliseconds since 1970, as every instant is held outside REST. */
 export const instantSchema = z.int().min(0).max(Date.UTC(9999, 0));
@@ -64,3 +65,4 @@ export type Discipline = z.infer<typeof disciplineSchema>;
 export type SessionType = z.infer<typeof sessionTypeSchema>;
 export type Hand = z.infer<typeof handSchema>;
 export type Role = z.infer<typeof roleSchema>;
+export type PlanStatus = z.infer<typeof planStatusSchema>;

@@ -6,8 +6,8 @@ import {
   TRIAL_DAYS,
   type TrialFault,
   trialRefusal,
-} from "../../../src/rules/clubPlan";
-import { planStatusAt } from "../../../src/rules/paidAccess";
+} from "../../../src/rules/club/clubPlan";
+import { planStatusAt } from "../../../src/rules/club/paidAccess";
 import type { ClubRow, InvoiceRow } from "../../db/tables/clubs";
 import { alert, form, type View } from "./frame";
 import { html } from "./html";

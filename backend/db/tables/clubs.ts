@@ -1,8 +1,8 @@
-import type { Plan } from "../../../src/rules/clubPlan";
+import type { ClubPlan } from "../../../src/rules/club/clubPlan";
 import type { Role } from "../../../src/validation/basics";
 
 export type ClubTables = {
-  clubs: Plan & {
+  clubs: ClubPlan & {
     id: string;
     name: string;
     lanes: number;

@@ -1,9 +1,9 @@
-import type { Badge } from "../../../src/validation/badge";
-import type { Goal } from "../../../src/validation/goal";
-import type { RecordKind } from "../../../src/validation/recordKind";
-import type { Reminder } from "../../../src/validation/reminder";
-import type { SessionSummary, Shot } from "../../../src/validation/session";
-import type { Verdict } from "../../../src/validation/verdict";
+import type { Badge } from "../../../src/validation/records/badge";
+import type { Goal } from "../../../src/validation/records/goal";
+import type { RecordKind } from "../../../src/validation/records/recordKind";
+import type { Reminder } from "../../../src/validation/records/reminder";
+import type { SessionSummary, Shot } from "../../../src/validation/records/session";
+import type { Verdict } from "../../../src/validation/records/verdict";
 
 /** SQLite has no booleans, so both databases hold 0 or 1. */
 type Flags<T> = { [Key in keyof T]: T[Key] extends boolean ? number : T[Key] };

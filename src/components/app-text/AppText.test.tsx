@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
-import { renderPart } from "../../../testing/renderPart";
+import { renderPart } from "../../../testing/drivers/renderPart";
 import { AppText } from "./AppText";
 import { i18n } from "../../i18n";
-import { withoutLigatures } from "../app-text/ligatures";
+import { withoutLigatures } from "./ligatures";
 import { scriptRuns } from "./scriptRuns";
 
 test("upper case is a style, so the text stays as written", () => {

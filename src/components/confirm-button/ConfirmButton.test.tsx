@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { renderPart } from "../../../testing/renderPart";
+import { renderPart } from "../../../testing/drivers/renderPart";
 import { ConfirmButton } from "./ConfirmButton";
 
 test("it acts only after the question is answered", () => {

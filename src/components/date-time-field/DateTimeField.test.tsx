@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { renderPart } from "../../../testing/renderPart";
+import { renderPart } from "../../../testing/drivers/renderPart";
 import { DateTimeField } from "./DateTimeField";
 import Picker from "react-native-modal-datetime-picker";
 

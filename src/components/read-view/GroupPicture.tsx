@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { clockOf, groupOf } from "../../rules/group";
+import { clockOf, groupOf } from "../../rules/shots/group";
 import { spanAround } from "../../rules/read/groupSpan";
-import type { Session, Shot } from "../../validation/session";
+import type { Session, Shot } from "../../validation/records/session";
 import { AppText } from "../app-text/AppText";
 import { Fact } from "../fact/Fact";
 import { Section } from "../section/Section";

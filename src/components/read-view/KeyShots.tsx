@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { clockOf } from "../../rules/group";
-import type { Session, Shot } from "../../validation/session";
+import { clockOf } from "../../rules/shots/group";
+import type { Session, Shot } from "../../validation/records/session";
 import { AppText } from "../app-text/AppText";
 import { Section } from "../section/Section";
 import { wordAverage } from "./readWords";

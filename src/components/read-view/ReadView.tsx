@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { makeRead } from "../../rules/read/makeRead";
-import type { Session } from "../../validation/session";
-import type { Verdict } from "../../validation/verdict";
+import type { Session } from "../../validation/records/session";
+import type { Verdict } from "../../validation/records/verdict";
 import { AppText } from "../app-text/AppText";
 import { Fact } from "../fact/Fact";
 import { Section } from "../section/Section";

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { FEWEST_COMPARED } from "../../rules/read/comparison";
-import { summaryOf } from "../../rules/scoring";
-import type { Session } from "../../validation/session";
-import type { SessionRead } from "../../validation/sessionRead";
+import { summaryOf } from "../../rules/shots/scoring";
+import type { Session } from "../../validation/records/session";
+import type { SessionRead } from "../../validation/records/sessionRead";
 import { AppText } from "../app-text/AppText";
 import { wordAverage, wordComparison } from "./readWords";
 import { useReader } from "./useReader";

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useFormat } from "../../i18n/format";
-import { SERIES_LENGTH, seriesOf, totalOf } from "../../rules/scoring";
-import type { Session, Shot } from "../../validation/session";
+import { SERIES_LENGTH, seriesOf, totalOf } from "../../rules/shots/scoring";
+import type { Session, Shot } from "../../validation/records/session";
 import { AppText } from "../app-text/AppText";
 
 type Props = { session: Session; marked: readonly Shot[] };

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useFormat } from "../../i18n/format";
-import type { Verdict } from "../../validation/verdict";
+import type { Verdict } from "../../validation/records/verdict";
 import { AppText } from "../app-text/AppText";
 import { Section } from "../section/Section";
 

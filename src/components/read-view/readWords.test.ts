@@ -1,7 +1,7 @@
-import { buildSession, scatter, seededRandom } from "../../../testing/builders";
+import { buildSession, scatter, seededRandom } from "../../../testing/builders/sessionBuilders";
 import { i18n } from "../../i18n";
 import { formatFor } from "../../i18n/format";
-import { sessionReadSchema } from "../../validation/sessionRead";
+import { sessionReadSchema } from "../../validation/records/sessionRead";
 import { wordFacts, wordOffset } from "./readWords";
 
 const reader = { t: i18n.t, format: formatFor("en") };

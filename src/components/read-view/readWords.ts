@@ -2,9 +2,9 @@ import type { TFunction } from "i18next";
 import type { Format } from "../../i18n/format";
 import { FEWEST_SHOTS, TEN } from "../../rules/read/findings";
 import { type Flag, flaggedShots } from "../../rules/read/flags";
-import { totalOf } from "../../rules/scoring";
-import type { Session } from "../../validation/session";
-import type { Comparison, Held, SessionRead, Slipped } from "../../validation/sessionRead";
+import { totalOf } from "../../rules/shots/scoring";
+import type { Session } from "../../validation/records/session";
+import type { Comparison, Held, SessionRead, Slipped } from "../../validation/records/sessionRead";
 
 export type Reader = { t: TFunction; format: Format };
 

@@ -1,8 +1,8 @@
 import { type ComponentType, type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import type { Scoring } from "../../rules/scoring";
+import type { Scoring } from "../../rules/shots/scoring";
 import { scoredAlike, scoringsIn } from "../../rules/stats/scorings";
-import type { SessionSummary } from "../../validation/session";
+import type { SessionSummary } from "../../validation/records/session";
 import { EmptyLine } from "../empty-line/EmptyLine";
 import { ScoringChoice } from "./ScoringChoice";
 

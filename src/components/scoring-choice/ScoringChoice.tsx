@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { scoringName } from "../../i18n/scoringName";
-import type { Scoring } from "../../rules/scoring";
+import type { Scoring } from "../../rules/shots/scoring";
 import { scoredAlike } from "../../rules/stats/scorings";
 import { Choice } from "../choice/Choice";
 import { Fact } from "../fact/Fact";

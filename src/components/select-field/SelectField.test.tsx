@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { renderPart } from "../../../testing/renderPart";
+import { renderPart } from "../../../testing/drivers/renderPart";
 import { SelectField } from "./SelectField";
 
 test("it hands back the option's own value", () => {

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../i18n/format";
-import type { SessionSummary } from "../../validation/session";
+import type { SessionSummary } from "../../validation/records/session";
 import { Card } from "../card/Card";
 
 type Props = {

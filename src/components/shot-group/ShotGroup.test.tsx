@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
-import { renderPart } from "../../../testing/renderPart";
+import { renderPart } from "../../../testing/drivers/renderPart";
 import { ShotGroup } from "./ShotGroup";
 import { Circle, Path } from "react-native-svg";
-import { buildSession } from "../../../testing/builders";
+import { buildSession } from "../../../testing/builders/sessionBuilders";
 
 test("a marked shot is a true-size pellet, and one out of view sits at the edge", () => {
   const { shots } = buildSession([[20, 0], 9.4, [1, 2]]);

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import Svg, { Circle, G, Path } from "react-native-svg";
-import { groupOf } from "../../rules/group";
-import { PELLET_RADIUS } from "../../rules/scoring";
+import { groupOf } from "../../rules/shots/group";
+import { PELLET_RADIUS } from "../../rules/shots/scoring";
 import { colors } from "../../theme";
 import type { Discipline } from "../../validation/basics";
-import type { Position, Shot } from "../../validation/session";
+import type { Position, Shot } from "../../validation/records/session";
 import { TargetFace } from "../target-face/TargetFace";
 
 type Props = {

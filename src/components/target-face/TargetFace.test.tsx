@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { renderPart } from "../../../testing/renderPart";
+import { renderPart } from "../../../testing/drivers/renderPart";
 import { TargetFace } from "./TargetFace";
 import { Circle } from "react-native-svg";
 

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from "react";
 import Svg, { Circle, G, Text } from "react-native-svg";
-import { PELLET_RADIUS, reachOf, TARGETS } from "../../rules/scoring";
+import { PELLET_RADIUS, reachOf, TARGETS } from "../../rules/shots/scoring";
 import { colors, fonts, textSizes } from "../../theme";
 import type { Discipline } from "../../validation/basics";
-import type { Position } from "../../validation/session";
+import type { Position } from "../../validation/records/session";
 
 type Props = {
   discipline: Discipline;

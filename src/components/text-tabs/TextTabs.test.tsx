@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { renderPart } from "../../../testing/renderPart";
+import { renderPart } from "../../../testing/drivers/renderPart";
 import { TextTabs } from "./TextTabs";
 
 test("a short label shows, and screen readers get the full one", () => {

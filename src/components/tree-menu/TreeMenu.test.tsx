@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { renderPart } from "../../../testing/renderPart";
+import { renderPart } from "../../../testing/drivers/renderPart";
 import { TreeMenu } from "./TreeMenu";
 
 test("rows show their values in brackets, and switches their state", () => {

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useFormat } from "../../i18n/format";
 import { trendOf } from "../../rules/stats/trend";
-import type { SessionSummary } from "../../validation/session";
+import type { SessionSummary } from "../../validation/records/session";
 import { EmptyLine } from "../empty-line/EmptyLine";
 import { Fact } from "../fact/Fact";
 import { CourseGraph } from "../line-graph/CourseGraph";

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { summarise } from "../../../testing/progressBuilders";
+import { summarise } from "../../../testing/builders/progressBuilders";
 import { badgesOf } from "./badges";
 import { personalBestsOf } from "./bests";
 import { streakOf } from "./streak";

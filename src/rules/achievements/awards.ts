@@ -1,6 +1,6 @@
-import { type Badge, badgeCodeSchema, type Evidence } from "../../validation/badge";
-import type { Goal } from "../../validation/goal";
-import type { SessionSummary } from "../../validation/session";
+import { type Badge, badgeCodeSchema, type Evidence } from "../../validation/records/badge";
+import type { Goal } from "../../validation/records/goal";
+import type { SessionSummary } from "../../validation/records/session";
 import { progressOf } from "../goals/progress";
 import { badgesOf } from "./badges";
 import type { FactsOf } from "./shotFacts";

@@ -1,5 +1,5 @@
-import type { Badge } from "../../validation/badge";
-import type { SessionSummary } from "../../validation/session";
+import type { Badge } from "../../validation/records/badge";
+import type { SessionSummary } from "../../validation/records/session";
 import { oldestFirst } from "../stats/trend";
 import type { FactsOf } from "./shotFacts";
 import { activeWeeksOf } from "./streak";

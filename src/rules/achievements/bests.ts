@@ -1,4 +1,4 @@
-import type { SessionSummary } from "../../validation/session";
+import type { SessionSummary } from "../../validation/records/session";
 
 /** Inner tens break a tie, and then the earlier session keeps its record. */
 const bestFirst = (a: SessionSummary, b: SessionSummary): number =>

@@ -1,6 +1,6 @@
-import { MAX_TENTHS, type Session } from "../../validation/session";
+import { MAX_TENTHS, type Session } from "../../validation/records/session";
 import { flaggedShots } from "../read/flags";
-import { totalOf } from "../scoring";
+import { totalOf } from "../shots/scoring";
 import { fullSeriesOf } from "../stats/shotFigures";
 
 /** What goals and badges need of a session beyond its summary. */

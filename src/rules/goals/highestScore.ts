@@ -1,5 +1,5 @@
-import { MAX_TENTHS } from "../../validation/session";
-import { wholeRings } from "../scoring";
+import { MAX_TENTHS } from "../../validation/records/session";
+import { wholeRings } from "../shots/scoring";
 
 /** The most that a number of shots can score, in tenths. */
 export const highestScore = (shots: number, decimal: boolean): number =>

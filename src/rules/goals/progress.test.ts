@@ -1,4 +1,4 @@
-import { buildGoal, summarise } from "../../../testing/progressBuilders";
+import { buildGoal, summarise } from "../../../testing/builders/progressBuilders";
 import { standingsOf } from "./progress";
 
 const at = (day: number, hour = 12, minute = 0) => new Date(2026, 2, day, hour, minute).getTime();

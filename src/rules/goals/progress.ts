@@ -1,9 +1,9 @@
 import { addDays } from "date-fns/addDays";
 import { parseISO } from "date-fns/parseISO";
-import type { Goal } from "../../validation/goal";
-import type { SessionSummary } from "../../validation/session";
+import type { Goal } from "../../validation/records/goal";
+import type { SessionSummary } from "../../validation/records/session";
 import type { FactsOf } from "../achievements/shotFacts";
-import { SERIES_LENGTH } from "../scoring";
+import { SERIES_LENGTH } from "../shots/scoring";
 import { scoredAlike } from "../stats/scorings";
 
 type GoalProgress = {

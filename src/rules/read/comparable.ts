@@ -1,5 +1,5 @@
-import type { SessionSummary } from "../../validation/session";
-import { MOST_COMPARED } from "../../validation/sessionRead";
+import type { SessionSummary } from "../../validation/records/session";
+import { MOST_COMPARED } from "../../validation/records/sessionRead";
 
 /** The latest earlier sessions of the same discipline, type and number of counted shots. */
 export const comparableTo = (

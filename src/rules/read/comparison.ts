@@ -1,7 +1,7 @@
 import { mean, standardDeviation, sum } from "../../utils/numbers";
-import type { Session } from "../../validation/session";
-import type { Comparison } from "../../validation/sessionRead";
-import { wholeRings } from "../scoring";
+import type { Session } from "../../validation/records/session";
+import type { Comparison } from "../../validation/records/sessionRead";
+import { wholeRings } from "../shots/scoring";
 
 export const FEWEST_COMPARED = 3;
 

@@ -1,4 +1,4 @@
-import type { Held, Slipped } from "../../validation/sessionRead";
+import type { Held, Slipped } from "../../validation/records/sessionRead";
 
 /** What one look at a session found, the most telling first. A falsy entry found nothing. */
 export type Findings = { held: (Held | false)[]; slipped: (Slipped | false)[] };

@@ -1,6 +1,6 @@
-import type { Session, Shot } from "../../validation/session";
-import type { SessionRead } from "../../validation/sessionRead";
-import { totalOf } from "../scoring";
+import type { Session, Shot } from "../../validation/records/session";
+import type { SessionRead } from "../../validation/records/sessionRead";
+import { totalOf } from "../shots/scoring";
 import { TEN } from "./findings";
 
 const RIFLE_DROP = 20;

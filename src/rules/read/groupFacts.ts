@@ -1,7 +1,8 @@
 import { standardDeviation, sum } from "../../utils/numbers";
-import type { Position, Session } from "../../validation/session";
-import { clockOf, groupOf, plottedHits } from "../group";
-import { roundPosition, tenthsAt } from "../scoring";
+import type { Position, Session } from "../../validation/records/session";
+import { clockOf, groupOf, plottedHits } from "../shots/group";
+import { tenthsAt } from "../shots/scoring";
+import { roundPosition } from "../../utils/positions";
 import { FEWEST_SHOTS, type Findings, LEAST_COST, NO_FINDINGS } from "./findings";
 
 // A sight is quick to check, so an offset is mentioned on slightly weaker evidence than a shape.

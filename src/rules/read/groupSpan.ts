@@ -1,6 +1,6 @@
 import type { Discipline } from "../../validation/basics";
-import type { Shot } from "../../validation/session";
-import { PELLET_RADIUS, reachOf, wholeRings } from "../scoring";
+import type { Shot } from "../../validation/records/session";
+import { PELLET_RADIUS, reachOf, wholeRings } from "../shots/scoring";
 
 /** One stray shot must not shrink the rest, so this share of the hits may lie out of view. */
 const STRAY_SHARE = 0.03;

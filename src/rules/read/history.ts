@@ -1,8 +1,8 @@
 import { startOfDay } from "date-fns/startOfDay";
 import { subDays } from "date-fns/subDays";
 import type { Discipline, SessionType } from "../../validation/basics";
-import type { SessionSummary } from "../../validation/session";
-import { FREE_HISTORY_DAYS } from "../paidAccess";
+import type { SessionSummary } from "../../validation/records/session";
+import { FREE_HISTORY_DAYS } from "../club/paidAccess";
 
 /** Null lets every value through. */
 export type HistoryFilter = { discipline: Discipline | null; type: SessionType | null };

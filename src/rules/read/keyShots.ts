@@ -1,7 +1,7 @@
 import { sum } from "../../utils/numbers";
-import type { Shot } from "../../validation/session";
-import { MOST_KEY_SHOTS } from "../../validation/sessionRead";
-import { totalOf } from "../scoring";
+import type { Shot } from "../../validation/records/session";
+import { MOST_KEY_SHOTS } from "../../validation/records/sessionRead";
+import { totalOf } from "../shots/scoring";
 
 /**
  * The few shots furthest from the session's average, and at least one standard deviation from it.

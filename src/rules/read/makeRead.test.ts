@@ -1,7 +1,12 @@
 import fc from "fast-check";
-import { buildSession, scatter, seededRandom, type ShotSpec } from "../../../testing/builders";
-import { sessionReadSchema } from "../../validation/sessionRead";
-import { summaryOf } from "../scoring";
+import {
+  buildSession,
+  scatter,
+  seededRandom,
+  type ShotSpec,
+} from "../../../testing/builders/sessionBuilders";
+import { sessionReadSchema } from "../../validation/records/sessionRead";
+import { summaryOf } from "../shots/scoring";
 import { comparableTo } from "./comparable";
 import { flaggedShots } from "./flags";
 import { makeRead } from "./makeRead";

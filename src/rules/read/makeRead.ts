@@ -1,5 +1,5 @@
-import type { Session } from "../../validation/session";
-import { MOST_FACTS, type SessionRead } from "../../validation/sessionRead";
+import type { Session } from "../../validation/records/session";
+import { MOST_FACTS, type SessionRead } from "../../validation/records/sessionRead";
 import { compare } from "./comparison";
 import { FEWEST_SHOTS } from "./findings";
 import { flaggedShots } from "./flags";

@@ -1,6 +1,6 @@
 import { mean, standardDeviation } from "../../utils/numbers";
-import type { Session } from "../../validation/session";
-import { SERIES_LENGTH, seriesOf, totalOf } from "../scoring";
+import type { Session } from "../../validation/records/session";
+import { SERIES_LENGTH, seriesOf, totalOf } from "../shots/scoring";
 import { type Findings, LEAST_COST, NO_FINDINGS, TEN } from "./findings";
 
 // In standard errors. Chance alone passes each of the first two in about one session in a hundred;

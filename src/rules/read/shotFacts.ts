@@ -1,7 +1,7 @@
 import { mean, sum } from "../../utils/numbers";
-import { MAX_TENTHS, type Session } from "../../validation/session";
-import type { Held, Slipped } from "../../validation/sessionRead";
-import { wholeRings } from "../scoring";
+import { MAX_TENTHS, type Session } from "../../validation/records/session";
+import type { Held, Slipped } from "../../validation/records/sessionRead";
+import { wholeRings } from "../shots/scoring";
 import { type Findings, LEAST_COST, TEN } from "./findings";
 
 /** The weakest fifth of the shots are the low ones, and the rest show the shooter's level. */

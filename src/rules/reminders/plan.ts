@@ -1,4 +1,4 @@
-import type { Reminder } from "../../validation/reminder";
+import type { Reminder } from "../../validation/records/reminder";
 
 /** How long before its start a booking's reminder fires. */
 export const BOOKING_LEAD_MS = 3_600_000;
@@ -9,7 +9,7 @@ const MOST_WAITING = 60;
 /** iOS refuses a time that has passed once its milliseconds are cut off. */
 const TOO_SOON_MS = 2000;
 
-export type Plan = {
+export type AlarmPlan = {
   /** What the system should hold, soonest first. */
   ahead: Reminder[];
   /** Their time has come, so they are to be marked as sent. */
@@ -25,7 +25,7 @@ export const planReminders = (
   reminders: readonly Reminder[],
   now: number,
   wasShown: (reminder: Reminder) => boolean,
-): Plan => {
+): AlarmPlan => {
   const unsent = unsentOf(reminders);
   const due = unsent.filter(({ fireAt }) => fireAt <= now + TOO_SOON_MS);
   // After weeks away, one call to practice says it all.

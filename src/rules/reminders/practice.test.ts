@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { WEEKDAYS } from "../../validation/practiceTime";
+import { WEEKDAYS } from "../../validation/forms/practiceTime";
 import { practiceInstants, practiceTimeOf, renewPractice } from "./practice";
 
 const WEEK = 7 * 86_400_000;

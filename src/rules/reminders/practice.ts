@@ -2,8 +2,8 @@ import { addWeeks } from "date-fns/addWeeks";
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 import { setDay } from "date-fns/setDay";
-import type { PracticeTime } from "../../validation/practiceTime";
-import type { Reminder } from "../../validation/reminder";
+import type { PracticeTime } from "../../validation/forms/practiceTime";
+import type { Reminder } from "../../validation/records/reminder";
 
 /** Practice is this many reminders, a week apart, so that it goes on while the app stays closed. */
 const WEEKS_AHEAD = 8;

@@ -1,4 +1,4 @@
-import { buildSession } from "../../../testing/builders";
+import { buildSession } from "../../../testing/builders/sessionBuilders";
 import { sum } from "../../utils/numbers";
 import { offerOf } from "./offer";
 

@@ -1,10 +1,10 @@
-import type { ShotList } from "../../validation/runningSession";
-import type { Session } from "../../validation/session";
-import { type Score, scoreOf, wholeRings } from "../scoring";
+import type { ShotList } from "../../validation/records/runningSession";
+import type { Session } from "../../validation/records/session";
+import { type Score, scoreOf, wholeRings } from "../shots/scoring";
 import type { Panel } from "./panel";
 
 /** What Confirm would add to the session. */
-export type Offer = {
+export type ScannedRows = {
   /** The panel's number for the first of `scores`. */
   firstNumber: number;
   scores: Score[];
@@ -24,14 +24,14 @@ const scoresFor = (session: Session, panel: Panel): Score[] =>
 const beginsWith = (whole: Score[], part: Score[]): boolean =>
   part.every(({ tenths }, index) => whole[index]?.tenths === tenths);
 
-export const offerOf = (session: Session, list: ShotList, panel: Panel): Offer => {
+export const offerOf = (session: Session, list: ShotList, panel: Panel): ScannedRows => {
   const { shots, plannedShots, decimal } = session;
   const read = scoresFor(session, panel);
   const repeated = shots.some((_, start) => beginsWith(shots.slice(start), read));
   // A later photo of the same list starts with the rows that the last one ended with.
   const overlap = shots.slice(panel.firstNumber - 1);
   const logged = !repeated && beginsWith(read, overlap) ? overlap.length : 0;
-  const offer: Offer = {
+  const offer: ScannedRows = {
     firstNumber: panel.firstNumber + logged,
     scores: read.slice(logged),
     warning: repeated ? "repeated" : logged > 0 ? "partlyLogged" : undefined,

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { type PanelRow, panelRows, panelWords } from "../../../testing/panels";
+import { type PanelRow, panelRows, panelWords } from "../../../testing/builders/panels";
 import { sum } from "../../utils/numbers";
 import { readPanel } from "./panel";
 

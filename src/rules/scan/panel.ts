@@ -1,5 +1,5 @@
 import { sum } from "../../utils/numbers";
-import { SERIES_LENGTH } from "../scoring";
+import { SERIES_LENGTH } from "../shots/scoring";
 import { linesOf, type Word } from "./lines";
 import { type Row, rowsOf } from "./rows";
 

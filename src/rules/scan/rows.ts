@@ -1,5 +1,5 @@
 import { toAsciiDigits } from "../../utils/typedNumbers";
-import { MAX_TENTHS } from "../../validation/session";
+import { MAX_TENTHS } from "../../validation/records/session";
 import type { Line } from "./lines";
 
 export type Row = {

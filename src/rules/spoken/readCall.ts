@@ -6,7 +6,7 @@ import { VOCABULARIES, type Vocabulary } from "./vocabulary";
 type CalledShot = { tenths: number; innerTen?: true };
 
 /** What a shooter said: shots, "undo", or undefined for "Not understood". */
-export type Call = CalledShot[] | "undo" | undefined;
+export type SpokenCall = CalledShot[] | "undo" | undefined;
 
 /** Enough for sixty shots in one breath. */
 export const LONGEST_CALL = 1200;
@@ -52,7 +52,7 @@ const runTogether = (first: Token, second: Token, words: Vocabulary): boolean =>
   return words.eastAsian === true && first.ring !== 0 && second.ring === 10;
 };
 
-const decimalShots = (phrases: Phrase[]): Call => {
+const decimalShots = (phrases: Phrase[]): SpokenCall => {
   const [first, second] = phrases;
   if (phrases.length === 2 && first?.form === "bare" && second?.form !== "decimal") {
     const tenth = second?.head.tenth;
@@ -63,7 +63,7 @@ const decimalShots = (phrases: Phrase[]): Call => {
 };
 
 /** "10-4" may be a decimal, and a decimal is never split or rounded. */
-const wholeRingShots = (phrases: Phrase[]): Call =>
+const wholeRingShots = (phrases: Phrase[]): SpokenCall =>
   phrases.some(({ form, head }) => form === "decimal" || head.gap === "hyphen")
     ? undefined
     : phrases.map(({ shot }) => shot);
@@ -72,7 +72,7 @@ const wholeRingShots = (phrases: Phrase[]): Call =>
 const PAIR_AS_TIME = /^0?(\d|10):0([1-9])$/;
 
 /** Reads one utterance. All of it must make sense, since a wrong shot is worse than none. */
-export const readCall = (transcript: string, language: Language, decimal: boolean): Call => {
+export const readCall = (transcript: string, language: Language, decimal: boolean): SpokenCall => {
   if (transcript.length > LONGEST_CALL) return undefined;
   const tokens = tokensOf(plainText(transcript).replace(PAIR_AS_TIME, "$1.$2"), language);
   if (!tokens?.length) return undefined;

@@ -1,4 +1,4 @@
-import type { Scoring } from "../scoring";
+import type { Scoring } from "../shots/scoring";
 
 /** Rifle is never pooled with pistol, nor decimal values with whole rings. */
 export const scoredAlike = (a: Scoring, b: Scoring): boolean =>

@@ -1,5 +1,5 @@
 import { mean, standardDeviation, sum } from "../../utils/numbers";
-import { SERIES_LENGTH, seriesOf } from "../scoring";
+import { SERIES_LENGTH, seriesOf } from "../shots/scoring";
 import { type Course, courseOf } from "./trend";
 
 /** A session's counted shots, in firing order. */

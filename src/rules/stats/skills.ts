@@ -1,5 +1,5 @@
 import { mean, standardDeviation } from "../../utils/numbers";
-import { SERIES_LENGTH } from "../scoring";
+import { SERIES_LENGTH } from "../shots/scoring";
 import { consistencyOf, fatigueOf, type Fired, pointsOf } from "./shotFigures";
 
 export const SKILLS = ["accuracy", "consistency", "endurance", "start", "recovery"] as const;

@@ -1,5 +1,5 @@
 import { sum } from "../../utils/numbers";
-import type { SessionSummary } from "../../validation/session";
+import type { SessionSummary } from "../../validation/records/session";
 
 type Totals = Pick<SessionSummary, "startedAt" | "shotCount" | "totalTenths">;
 

@@ -1,7 +1,7 @@
-import { buildSession, shotInput } from "../../../testing/builders";
-import { memoryDisk } from "../../../testing/memoryDisk";
-import { SERVER_URL, startBackend } from "../../../testing/testBackend";
-import { createPhone } from "../../../testing/testPhone";
+import { buildSession, shotInput } from "../../../testing/builders/sessionBuilders";
+import { memoryDisk } from "../../../testing/fakes/memoryDisk";
+import { SERVER_URL, startBackend } from "../../../testing/drivers/testBackend";
+import { createPhone } from "../../../testing/drivers/testPhone";
 
 /** A signed-in phone with one session that waits for upload, and one that is running. */
 const start = async () => {

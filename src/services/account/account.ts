@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { ProfileInput } from "../../validation/accountInput";
+import type { ProfileInput } from "../../validation/forms/accountInput";
 import { languageSchema } from "../../validation/basics";
 import { type Profile, profileSchema } from "../../validation/contract/accounts";
 import { type Api, createApi } from "../api/api";

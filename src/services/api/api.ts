@@ -1,7 +1,7 @@
 import axios, { type AxiosAdapter } from "axios";
 import { z } from "zod";
 import { calls } from "../../validation/contract";
-import type { Call, CallInput, CallOutput } from "../../validation/contract/call";
+import type { RestCall, RestCallInput, RestCallOutput } from "../../validation/contract/restCall";
 import { ApiError, failureOf } from "./failure";
 
 const TIMEOUT_MS = 15_000;
@@ -11,8 +11,8 @@ type Calls = typeof calls;
 /** One method for each call in the contract. */
 export type Api = {
   [Name in keyof Calls]: (
-    ...input: keyof CallInput<Calls[Name]> extends never ? [] : [CallInput<Calls[Name]>]
-  ) => Promise<CallOutput<Calls[Name]>>;
+    ...input: keyof RestCallInput<Calls[Name]> extends never ? [] : [RestCallInput<Calls[Name]>]
+  ) => Promise<RestCallOutput<Calls[Name]>>;
 };
 
 export type Connection = {
@@ -41,7 +41,7 @@ export const createApi = ({ serverUrl, token, onSignedOut, transport }: Connecti
     ...(transport && { adapter: transport }),
   });
 
-  const send = async (call: Call, input: Parts = {}): Promise<unknown> => {
+  const send = async (call: RestCall, input: Parts = {}): Promise<unknown> => {
     const params = encode(call.params, input.params) as Record<string, string>;
     const request = {
       method: call.method,

@@ -1,7 +1,7 @@
-import { buildHistory, buildSession } from "../../../testing/builders";
-import { buildGoal } from "../../../testing/progressBuilders";
-import { startBackend } from "../../../testing/testBackend";
-import { createPhone } from "../../../testing/testPhone";
+import { buildHistory, buildSession } from "../../../testing/builders/sessionBuilders";
+import { buildGoal } from "../../../testing/builders/progressBuilders";
+import { startBackend } from "../../../testing/drivers/testBackend";
+import { createPhone } from "../../../testing/drivers/testPhone";
 import { keepAwards, settleAwards } from "./awards";
 import { hasFacts } from "./storedFacts";
 

@@ -1,5 +1,5 @@
 import { awardChanges, evidenceOf } from "../../rules/achievements/awards";
-import { evidenceSchema } from "../../validation/badge";
+import { evidenceSchema } from "../../validation/records/badge";
 import type { Collection } from "../store/collection";
 import { openSettings } from "../store/settings";
 import type { Workspace } from "../workspace";

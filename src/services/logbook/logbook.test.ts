@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import fc from "fast-check";
-import { buildSession, shotInput } from "../../../testing/builders";
-import { memoryDisk } from "../../../testing/memoryDisk";
+import { buildSession, shotInput } from "../../../testing/builders/sessionBuilders";
+import { memoryDisk } from "../../../testing/fakes/memoryDisk";
 import { openRecords } from "../store/records";
 import { openStore } from "../store/store";
 import { openLogbook } from "./logbook";

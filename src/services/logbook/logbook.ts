@@ -1,20 +1,20 @@
 import { comparableTo } from "../../rules/read/comparable";
 import { makeRead } from "../../rules/read/makeRead";
-import { summaryOf } from "../../rules/scoring";
+import { summaryOf } from "../../rules/shots/scoring";
 import {
   applySplice,
   type ChangeFault,
   changeShots,
   type ShotChange,
   type ShotInput,
-} from "../../rules/shotChanges";
+} from "../../rules/shots/shotChanges";
 import type { Hand } from "../../validation/basics";
 import {
   type RunningSession,
   runningSessionSchema,
   type ShotList,
-} from "../../validation/runningSession";
-import type { Session, SessionPlan } from "../../validation/session";
+} from "../../validation/records/runningSession";
+import type { Session, SessionPlan } from "../../validation/records/session";
 import type { Records } from "../store/records";
 import { openSlot } from "../store/slot";
 import { type Store, StoreError } from "../store/store";

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { memoryDisk } from "../../../testing/memoryDisk";
-import { preferencesSchema } from "../../validation/preferences";
+import { memoryDisk } from "../../../testing/fakes/memoryDisk";
+import { preferencesSchema } from "../../validation/records/preferences";
 import { openRecords } from "../store/records";
 import { openSettings } from "../store/settings";
 import { openStore } from "../store/store";

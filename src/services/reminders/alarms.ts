@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { planReminders } from "../../rules/reminders/plan";
 import { renewPractice } from "../../rules/reminders/practice";
-import type { Reminder } from "../../validation/reminder";
+import type { Reminder } from "../../validation/records/reminder";
 import { openSlot } from "../store/slot";
 import type { Workspace } from "../workspace";
 import type { Note, Notifier } from "./notifier";

@@ -1,5 +1,5 @@
-import { startBackend } from "../../../testing/testBackend";
-import { createPhone } from "../../../testing/testPhone";
+import { startBackend } from "../../../testing/drivers/testBackend";
+import { createPhone } from "../../../testing/drivers/testPhone";
 import { practiceTimeOf } from "../../rules/reminders/practice";
 import { openAlarms } from "./alarms";
 import { setPractice } from "./setPractice";

@@ -1,5 +1,5 @@
 import { practiceInstants } from "../../rules/reminders/practice";
-import type { PracticeTime } from "../../validation/practiceTime";
+import type { PracticeTime } from "../../validation/forms/practiceTime";
 import type { Workspace } from "../workspace";
 
 /** Moves the weekly practice, or ends it with null. The records are the setting, so it syncs. */

@@ -1,4 +1,4 @@
-import { memoryDisk } from "../../../testing/memoryDisk";
+import { memoryDisk } from "../../../testing/fakes/memoryDisk";
 import type { Platform } from "../platform";
 import { createServices } from "../services";
 import sample from "./format-1.sample.json";

@@ -1,8 +1,8 @@
-import { type Badge, badgeSchema } from "../../validation/badge";
-import { type Goal, goalSchema } from "../../validation/goal";
-import { type Reminder, reminderSchema } from "../../validation/reminder";
-import type { Session } from "../../validation/session";
-import { type Verdict, verdictSchema } from "../../validation/verdict";
+import { type Badge, badgeSchema } from "../../validation/records/badge";
+import { type Goal, goalSchema } from "../../validation/records/goal";
+import { type Reminder, reminderSchema } from "../../validation/records/reminder";
+import type { Session } from "../../validation/records/session";
+import { type Verdict, verdictSchema } from "../../validation/records/verdict";
 import { type Collection, openCollection, unpacked } from "./collection";
 import { sessionPacking, type StoredSession } from "./sessionPacking";
 import type { Store } from "./store";

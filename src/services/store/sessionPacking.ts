@@ -1,12 +1,12 @@
 import { z } from "zod";
-import { summaryOf } from "../../rules/scoring";
+import { summaryOf } from "../../rules/shots/scoring";
 import {
   type Session,
   sessionSummarySchema,
   type Shot,
   SHOT_SOURCES,
-} from "../../validation/session";
-import { sessionReadSchema } from "../../validation/sessionRead";
+} from "../../validation/records/session";
+import { sessionReadSchema } from "../../validation/records/sessionRead";
 import type { Packing } from "./collection";
 
 // A browser stores about five million characters, so a shot is packed to about twenty: base-36

@@ -1,5 +1,5 @@
 import type { RecordOf } from "../../validation/contract/sync";
-import type { RecordKind } from "../../validation/recordKind";
+import type { RecordKind } from "../../validation/records/recordKind";
 import type { Collection } from "../store/collection";
 import type { Records } from "../store/records";
 

@@ -1,6 +1,6 @@
-import { badgeCodeSchema } from "../../validation/badge";
+import { badgeCodeSchema } from "../../validation/records/badge";
 import type { RecordOf } from "../../validation/contract/sync";
-import { UPLOADED_KINDS, type UploadedKind } from "../../validation/recordKind";
+import { UPLOADED_KINDS, type UploadedKind } from "../../validation/records/recordKind";
 import type { Api } from "../api/api";
 import { ApiError } from "../api/failure";
 import type { Store } from "../store/store";

@@ -1,8 +1,8 @@
 import fc from "fast-check";
-import { startBackend } from "../../../testing/testBackend";
-import { createPhone } from "../../../testing/testPhone";
+import { startBackend } from "../../../testing/drivers/testBackend";
+import { createPhone } from "../../../testing/drivers/testPhone";
 import { LIMITS, longTextSchema } from "../../validation/basics";
-import { SHOT_SOURCES } from "../../validation/session";
+import { SHOT_SOURCES } from "../../validation/records/session";
 
 const HALF_AN_EMOJI = "\ud83c";
 

@@ -1,6 +1,6 @@
-import { beatsServer } from "../../rules/versions";
+import { beatsServer } from "../../rules/sync/versions";
 import type { ChangePage, RecordOf } from "../../validation/contract/sync";
-import { type RecordKind, UPLOADED_KINDS } from "../../validation/recordKind";
+import { type RecordKind, UPLOADED_KINDS } from "../../validation/records/recordKind";
 import type { Store } from "../store/store";
 import type { Collections } from "./collectionsByKind";
 import type { Progress } from "./progress";

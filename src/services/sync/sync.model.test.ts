@@ -2,12 +2,12 @@ import { randomUUID } from "node:crypto";
 import { setImmediate as nextTask } from "node:timers/promises";
 import { type AxiosAdapter, AxiosError } from "axios";
 import { loadSessions } from "../../../backend/sessions/loadSessions";
-import { seededRandom, shotInput } from "../../../testing/builders";
-import { memoryDisk } from "../../../testing/memoryDisk";
-import { backUpRecords } from "../../../testing/recordsBackup";
-import { createTransport, type Fault } from "../../../testing/standIn";
-import { SERVER_URL, startBackend, type TestBackend } from "../../../testing/testBackend";
-import type { Session } from "../../validation/session";
+import { seededRandom, shotInput } from "../../../testing/builders/sessionBuilders";
+import { memoryDisk } from "../../../testing/fakes/memoryDisk";
+import { backUpRecords } from "../../../testing/drivers/recordsBackup";
+import { createTransport, type Fault } from "../../../testing/fakes/standIn";
+import { SERVER_URL, startBackend, type TestBackend } from "../../../testing/drivers/testBackend";
+import type { Session } from "../../validation/records/session";
 import { createApi } from "../api/api";
 import { openWorkspace } from "../workspace";
 

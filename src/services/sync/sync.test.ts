@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { recordChange } from "../../../backend/sync/recordChange";
 import { dropReminders, putReminder } from "../../../backend/sync/reminders";
-import { buildHistory, buildSession, shotInput } from "../../../testing/builders";
-import { backUpRecords } from "../../../testing/recordsBackup";
-import { startBackend } from "../../../testing/testBackend";
-import { createPhone } from "../../../testing/testPhone";
+import { buildHistory, buildSession, shotInput } from "../../../testing/builders/sessionBuilders";
+import { backUpRecords } from "../../../testing/drivers/recordsBackup";
+import { startBackend } from "../../../testing/drivers/testBackend";
+import { createPhone } from "../../../testing/drivers/testPhone";
 
 const HOUR = 3_600_000;
 const PLAN = {

@@ -1,5 +1,5 @@
 import { notifyManager } from "@tanstack/react-query";
-import { UPLOADED_KINDS } from "../../validation/recordKind";
+import { UPLOADED_KINDS } from "../../validation/records/recordKind";
 import type { Api } from "../api/api";
 import { ApiError } from "../api/failure";
 import type { Records } from "../store/records";

@@ -1,5 +1,5 @@
 import { plainText } from "../../rules/spoken/plainText";
-import { type Call, LONGEST_CALL } from "../../rules/spoken/readCall";
+import { type SpokenCall, LONGEST_CALL } from "../../rules/spoken/readCall";
 
 /** A call is over once its words have not changed for this long. */
 export const SETTLE_MS = 1500;
@@ -8,7 +8,7 @@ export const SETTLE_MS = 1500;
 const SECOND_OPINION_MS = 3000;
 
 type Wiring = {
-  read(text: string): Call;
+  read(text: string): SpokenCall;
   /** The words of the call under way. */
   onWords(text: string): void;
   /** `final` says that the recogniser itself ended the call. */

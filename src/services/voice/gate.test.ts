@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync } from "node:fs";
-import { createSpeechLibrary } from "../../../testing/speechLibrary";
+import { createSpeechLibrary } from "../../../testing/fakes/speechLibrary";
 import { phoneRecogniser } from "../device/phoneRecogniser";
 import { passGate } from "./gate";
 

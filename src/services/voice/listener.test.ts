@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { createVoicePhone } from "../../../testing/voicePhone";
+import { createVoicePhone } from "../../../testing/drivers/voicePhone";
 import { SETTLE_MS } from "./callCutter";
 
 const wait = (ms) => jest.advanceTimersByTime(ms);

@@ -1,4 +1,4 @@
-import type { Call } from "../../rules/spoken/readCall";
+import type { SpokenCall } from "../../rules/spoken/readCall";
 import { openCallCutter } from "./callCutter";
 import type { Recogniser, SpeechEvent, VoiceRefusal } from "./recogniser";
 
@@ -7,9 +7,9 @@ export type Hearing = "starting" | "listening" | "retrying";
 /** Whoever has the microphone. Calls that were under way still arrive after `rest`. */
 export type Audience = {
   start(): void;
-  read(text: string): Call;
+  read(text: string): SpokenCall;
   onWords(text: string): void;
-  onCall(text: string, call: Call): void;
+  onCall(text: string, call: SpokenCall): void;
   onDoubt(text: string): void;
   onHearing(hearing: Hearing): void;
   /** The listener has given up. */

@@ -1,7 +1,7 @@
 import { z } from "zod";
-import { codeSchema, emailSchema, profileInputSchema } from "../accountInput";
+import { codeSchema, emailSchema, profileInputSchema } from "../forms/accountInput";
 import { idSchema, languageSchema, roleSchema } from "../basics";
-import type { Call } from "./call";
+import type { RestCall } from "./restCall";
 import { emptyReply, wireInstant } from "./wire";
 
 export const profileSchema = profileInputSchema.extend({
@@ -67,6 +67,6 @@ export const accountCalls = {
     body: profileInputSchema,
     response: profileSchema,
   },
-} as const satisfies Record<string, Call>;
+} as const satisfies Record<string, RestCall>;
 
 export const accountRefusals = { wrongCode: 401, tooManyCodes: 429, mailFailed: 503 } as const;

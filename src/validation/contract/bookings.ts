@@ -7,7 +7,7 @@ import {
   memberNameSchema,
   RANGE_LIMITS,
 } from "../rangeBasics";
-import type { Call } from "./call";
+import type { RestCall } from "./restCall";
 import { gunSchema } from "./guns";
 import { emptyReply, idParams, pageOf, pageQuery, wireInstant } from "./wire";
 
@@ -79,7 +79,7 @@ export const bookingCalls = {
     query: z.object({ date: clubDateSchema }),
     response: z.object({ lanes: z.int(), bookings: z.array(bookingSchema) }),
   },
-} as const satisfies Record<string, Call>;
+} as const satisfies Record<string, RestCall>;
 
 export const bookingRefusals = {
   laneTaken: 409,

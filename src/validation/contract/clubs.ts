@@ -1,8 +1,7 @@
 import { z } from "zod";
-import { PLAN_STATUSES } from "../../rules/paidAccess";
-import { disciplineSchema, idSchema, roleSchema } from "../basics";
-import { clubInputSchema, inviteCodeSchema } from "../clubInput";
-import type { Call } from "./call";
+import { disciplineSchema, idSchema, planStatusSchema, roleSchema } from "../basics";
+import { clubInputSchema, inviteCodeSchema } from "../forms/clubInput";
+import type { RestCall } from "./restCall";
 import { coachingCalls } from "./coaching";
 import { emptyReply, idParams, pageOf, pageQuery, wireInstant, wireTenths } from "./wire";
 
@@ -14,7 +13,7 @@ const clubSchema = z.object({
   ownerId: idSchema.nullable(),
   /** Null for an athlete. */
   inviteCode: z.string().nullable(),
-  planStatus: z.enum(PLAN_STATUSES),
+  planStatus: planStatusSchema,
   trialUsed: z.boolean(),
   trialEndsAt: wireInstant.nullable(),
   subscribedFrom: wireInstant.nullable(),
@@ -130,7 +129,7 @@ export const clubCalls = {
     query: pageQuery.extend({ discipline: disciplineSchema, decimal: z.stringbool() }),
     response: pageOf(clubStandingSchema),
   },
-} as const satisfies Record<string, Call>;
+} as const satisfies Record<string, RestCall>;
 
 export const clubRefusals = {
   unknownInvite: 404,

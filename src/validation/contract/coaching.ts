@@ -1,8 +1,8 @@
 import { z } from "zod";
 import { disciplineSchema, idSchema } from "../basics";
-import { timezoneSchema } from "../clubInput";
-import { verdictSchema } from "../verdict";
-import type { Call } from "./call";
+import { timezoneSchema } from "../forms/clubInput";
+import { verdictSchema } from "../records/verdict";
+import type { RestCall } from "./restCall";
 import { idParams, pageOf, pageQuery, wireInstant } from "./wire";
 import { wireSession, wireSessionSummary, wireVerdict } from "./wireRecords";
 
@@ -61,4 +61,4 @@ export const coachingCalls = {
     body: verdictSchema.pick({ id: true, sessionId: true, text: true }),
     response: wireVerdict,
   },
-} as const satisfies Record<string, Call>;
+} as const satisfies Record<string, RestCall>;

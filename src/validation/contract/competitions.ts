@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { disciplineSchema, idSchema, nameSchema } from "../basics";
 import { clubDateSchema, clubTimeSchema, laneSchema, memberNameSchema } from "../rangeBasics";
-import type { Call } from "./call";
+import type { RestCall } from "./restCall";
 import { emptyReply, idParams, pageOf, pageQuery, wireInstant, wireTenths } from "./wire";
 
 export const competitionInputSchema = z.object({
@@ -36,7 +36,7 @@ const entrantParams = idParams.extend({ userId: idSchema });
 
 export type CompetitionInput = z.output<typeof competitionInputSchema>;
 export type Competition = z.output<typeof competitionSchema>;
-export type Entry = z.output<typeof entrySchema>;
+export type CompetitionEntry = z.output<typeof entrySchema>;
 export type EntryOrder = z.output<typeof entryOrderSchema>;
 
 export const competitionCalls = {
@@ -125,7 +125,7 @@ export const competitionCalls = {
     params: idParams,
     response: competitionSchema,
   },
-} as const satisfies Record<string, Call>;
+} as const satisfies Record<string, RestCall>;
 
 export const competitionRefusals = {
   notDraft: 409,

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { idSchema, longTextSchema, nameSchema } from "../basics";
 import { clubDateSchema, memberNameSchema, RANGE_LIMITS } from "../rangeBasics";
-import type { Call } from "./call";
+import type { RestCall } from "./restCall";
 import { emptyReply, idParams, pageOf, pageQuery, wireInstant } from "./wire";
 
 const feeInputSchema = z.object({
@@ -104,6 +104,6 @@ export const feeCalls = {
     body: z.object({ paid: z.boolean(), paymentRef: nameSchema.optional() }),
     response: feeSchema,
   },
-} as const satisfies Record<string, Call>;
+} as const satisfies Record<string, RestCall>;
 
 export const feeRefusals = { feePaid: 409, notInClub: 409 } as const;

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { disciplineSchema, idSchema, longTextSchema, nameSchema } from "../basics";
 import { clubDateSchema, memberNameSchema } from "../rangeBasics";
-import type { Call } from "./call";
+import type { RestCall } from "./restCall";
 import { emptyReply, idParams, pageOf, pageQuery } from "./wire";
 
 export const gunInputSchema = z.object({
@@ -79,4 +79,4 @@ export const gunCalls = {
     body: maintenanceInputSchema.extend({ id: idSchema }),
     response: emptyReply,
   },
-} as const satisfies Record<string, Call>;
+} as const satisfies Record<string, RestCall>;

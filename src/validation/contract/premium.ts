@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { Call } from "./call";
+import type { RestCall } from "./restCall";
 import { wireInstant } from "./wire";
 
 export const offerSchema = z.enum(["month", "year"]);
@@ -12,7 +12,7 @@ const entitlementSchema = z.object({
   premiumUntil: wireInstant.nullable(),
 });
 
-export type Offer = z.output<typeof offerSchema>;
+export type TierOffer = z.output<typeof offerSchema>;
 export type Entitlement = z.output<typeof entitlementSchema>;
 
 export const premiumCalls = {
@@ -31,6 +31,6 @@ export const premiumCalls = {
     body: receiptSchema,
     response: entitlementSchema,
   },
-} as const satisfies Record<string, Call>;
+} as const satisfies Record<string, RestCall>;
 
 export const premiumRefusals = { purchasesOff: 403, receiptFromFuture: 400 } as const;

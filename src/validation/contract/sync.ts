@@ -1,9 +1,9 @@
 import { z } from "zod";
-import { codeSchema } from "../accountInput";
-import { badgeCodeSchema } from "../badge";
+import { codeSchema } from "../forms/accountInput";
+import { badgeCodeSchema } from "../records/badge";
 import { idSchema } from "../basics";
-import type { RecordKind } from "../recordKind";
-import type { Call } from "./call";
+import type { RecordKind } from "../records/recordKind";
+import type { RestCall } from "./restCall";
 import { emptyReply, idParams, pageOf, pageQuery, wireInstant } from "./wire";
 import {
   wireBadge,
@@ -127,6 +127,6 @@ export const syncCalls = {
     body: z.object({ code: codeSchema }),
     response: emptyReply,
   },
-} as const satisfies Record<string, Call>;
+} as const satisfies Record<string, RestCall>;
 
 export const syncRefusals = {} as const;

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { clubDateSchema, clubTimeSchema, RANGE_LIMITS } from "../rangeBasics";
-import type { Call } from "./call";
+import type { RestCall } from "./restCall";
 
 /** `weekday` is 1 for Monday to 7 for Sunday. Closing at 00:00 is closing at the end of the day. */
 export const openingSchema = z
@@ -34,4 +34,4 @@ export const timetableCalls = {
     body: timetableSchema,
     response: timetableSchema,
   },
-} as const satisfies Record<string, Call>;
+} as const satisfies Record<string, RestCall>;

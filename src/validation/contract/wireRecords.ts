@@ -1,9 +1,10 @@
 import { z } from "zod";
-import { positionFromMillimetres, totalOf } from "../../rules/scoring";
-import { badgeSchema } from "../badge";
+import { sum } from "../../utils/numbers";
+import { positionFromMillimetres } from "../../utils/positions";
+import { badgeSchema } from "../records/badge";
 import { idSchema, LIMITS } from "../basics";
-import { goalSchema } from "../goal";
-import { reminderSchema } from "../reminder";
+import { goalSchema } from "../records/goal";
+import { reminderSchema } from "../records/reminder";
 import {
   MAX_TENTHS,
   type Session,
@@ -11,8 +12,8 @@ import {
   sessionSummarySchema,
   type Shot,
   shotSchema,
-} from "../session";
-import { verdictSchema } from "../verdict";
+} from "../records/session";
+import { verdictSchema } from "../records/verdict";
 import { wireInstant, wireTenths } from "./wire";
 
 const millimetres = z.number().min(-1000).max(1000).nullable();
@@ -50,6 +51,8 @@ const toRest = (shots: Shot[], sessionId: string): RestShot[] =>
     source,
     at,
   }));
+
+const totalOf = (shots: Shot[]): number => sum(shots.map((shot) => shot.tenths));
 
 const restHead = { startedAt: wireInstant, finishedAt: wireInstant.nullable(), total: wireTenths };
 

@@ -1,0 +1,49 @@
+import type { ComponentType } from "react";
+import * as screens from "../screens";
+import type { GateRoutes, Routes, ScreenProps } from "../types/routes";
+import { HomeTabs } from "./HomeTabs";
+
+export type StackRoute = Exclude<keyof Routes, keyof GateRoutes>;
+
+/** A route without a screen, or a screen that expects other parameters, is a type error. */
+export const STACK_SCREENS: { [Name in StackRoute]: ComponentType<ScreenProps<Name>> } = {
+  Home: HomeTabs,
+  SignInAgain: screens.SignIn,
+  Profile: screens.ProfileSetup,
+  SessionSetup: screens.SessionSetup,
+  ShotEntry: screens.ShotEntry,
+  Corrections: screens.Corrections,
+  Debrief: screens.Debrief,
+  Guide: screens.Guide,
+  GuidePage: screens.GuidePage,
+  SessionRead: screens.SessionRead,
+  VoiceSettings: screens.VoiceSettings,
+  SyncStatus: screens.SyncStatus,
+  DeleteAccount: screens.DeleteAccount,
+  Goals: screens.Goals,
+  GoalForm: screens.GoalForm,
+  Achievements: screens.Achievements,
+  Subscription: screens.Subscription,
+  Simulator: screens.Simulator,
+  Reminders: screens.Reminders,
+  ClubForm: screens.ClubForm,
+  Members: screens.Members,
+  ClubScoreboard: screens.ClubScoreboard,
+  ClubPlan: screens.ClubPlan,
+  Athlete: screens.Athlete,
+  AthleteSession: screens.AthleteSession,
+  VerdictEditor: screens.VerdictEditor,
+  Timetable: screens.Timetable,
+  DayBoard: screens.DayBoard,
+  Guns: screens.Guns,
+  GunDetails: screens.GunDetails,
+  GunForm: screens.GunForm,
+  Fees: screens.Fees,
+  FeeDetails: screens.FeeDetails,
+  FeeForm: screens.FeeForm,
+  Competitions: screens.Competitions,
+  CompetitionDetails: screens.CompetitionDetails,
+  CompetitionForm: screens.CompetitionForm,
+  Entrants: screens.Entrants,
+  LiveScoreboard: screens.LiveScoreboard,
+};

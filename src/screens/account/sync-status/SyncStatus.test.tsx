@@ -1,0 +1,61 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import * as network from "expo-network";
+import { buildSession } from "../../../../testing/builders/sessionBuilders";
+import { prepareApp, press, type } from "../../../../testing/drivers/renderApp";
+
+const openWithUnsynced = async (fault) => {
+  const app = await prepareApp();
+  app.workspace.sessions.save(buildSession([9.5], { userId: app.user.id }));
+  app.phone.network.fault = fault;
+  await app.open();
+  await press("Settings", "tab");
+  return app;
+};
+
+test("offline, the status says what waits, and reconnecting sends it", async () => {
+  const { phone, user } = await openWithUnsynced("offline");
+  await press(/^Sync: \d changes? to send/);
+  expect(await screen.findByText("Needs connection")).toBeVisible();
+  expect(screen.getByText("Sessions to send: 1")).toBeVisible();
+
+  phone.network.fault = undefined;
+  act(() => (network as any).reportNetwork(true));
+  expect(await screen.findByText("Status: Up to date")).toBeVisible();
+  expect((await user.api.listSessions({ query: {} })).items).toHaveLength(1);
+});
+
+test("Sync now sends a refused session again", async () => {
+  const { phone } = await openWithUnsynced((call) =>
+    call.startsWith("PUT /sessions") ? { status: 400, code: "invalid" } : undefined,
+  );
+  await press(/^Sync: 1 change to send/);
+  expect(await screen.findByText(/The server refused 1 change/)).toBeVisible();
+  phone.network.fault = undefined;
+  await press("Sync now");
+  expect(await screen.findByText("Status: Up to date")).toBeVisible();
+});
+
+test("after a 401, signing in again sends what waited", async () => {
+  const { phone, backend, user } = await openWithUnsynced({ status: 401, code: "signedOut" });
+  await press("Sync: Sign in again");
+  phone.network.fault = undefined;
+  await press("Sign in again");
+  await press("Send code");
+  await screen.findByLabelText("Code");
+  await type("Code", backend.codes.get(user.email)!);
+  await press("Sign in");
+  expect(await screen.findByText("Status: Up to date")).toBeVisible();
+});
+
+test("signing out warns of unsynced sessions, and keeps them", async () => {
+  const { phone, user } = await openWithUnsynced("offline");
+  await press("Sign out");
+  expect(screen.getByText(/^1 session is not synced/)).toBeVisible();
+  await act(async () =>
+    fireEvent.press(screen.getAllByRole("button", { name: "Sign out" }).at(-1)!),
+  );
+  expect(await screen.findByLabelText("Email")).toBeVisible();
+
+  phone.network.fault = undefined;
+  expect((await phone.signIn(user.email)).workspace()!.sessions.all()).toHaveLength(1);
+});

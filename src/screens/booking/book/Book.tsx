@@ -1,0 +1,56 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { AddButton, Button, EmptyLine, Screen, Section } from "../../../components";
+import { CancelSheet } from "../cancel-sheet/CancelSheet";
+import { useCancellation } from "../hooks/useCancellation";
+import { useProfile } from "../../../hooks";
+import { BookingForm } from "./BookingForm";
+import { BookingList } from "./BookingList";
+
+const MemberBook = (): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [booking, setBooking] = useState(false);
+  const [showPast, setShowPast] = useState(false);
+  const [cancellation, offerToCancel] = useCancellation();
+  const foot = (
+    <>
+      <Button
+        label={t("dayBoard.title")}
+        onPress={() => navigation.navigate("DayBoard")}
+        className="flex-1"
+      />
+      <AddButton label={t("bookings.book")} onPress={() => setBooking(true)} />
+    </>
+  );
+  return (
+    <Screen title={t("tabs.Book.name")} foot={foot}>
+      <Section title={t("bookings.upcoming")}>
+        <BookingList when="upcoming" onOpen={offerToCancel} />
+      </Section>
+      <Button label={t("bookings.past")} on={showPast} onPress={() => setShowPast(!showPast)} />
+      {showPast && <BookingList when="past" />}
+      {booking && <BookingForm onClose={() => setBooking(false)} />}
+      {cancellation && <CancelSheet {...cancellation} />}
+    </Screen>
+  );
+};
+
+export const Book = (): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (useProfile().club) return <MemberBook />;
+  const foot = (
+    <Button
+      label={t("bookings.findClub")}
+      onPress={() => navigation.navigate("Home", { screen: "Club" })}
+      className="flex-1"
+    />
+  );
+  return (
+    <Screen title={t("tabs.Book.name")} foot={foot}>
+      <EmptyLine message={t("bookings.noClub")} />
+    </Screen>
+  );
+};

@@ -1,0 +1,36 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Card, RemoteList } from "../../../components";
+import { useClubWords, useProfile, useRemoteList } from "../../../hooks";
+import { useFormat } from "../../../i18n/format";
+import type { Booking } from "../../../validation/contract/bookings";
+
+type Props = { when: "upcoming" | "past"; onOpen?: (booking: Booking) => void };
+
+export const BookingList = ({ when, onOpen }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { times, gunNeeded, gunFlag } = useClubWords();
+  const bookings = useRemoteList(["bookings", useProfile().clubId, when], (api, offset) =>
+    api.listBookings({ query: { when, offset } }),
+  );
+  return (
+    <RemoteList remote={bookings} empty={t("bookings.none")}>
+      {(booking) => (
+        <Card
+          title={format.day(booking.start)}
+          figure={t("range.laneNumber", { lane: booking.lane })}
+          detail={[
+            times(booking.start, booking.end),
+            booking.recurrenceId && t("bookings.weekly"),
+            gunNeeded(booking),
+          ]
+            .filter(Boolean)
+            .join("\n")}
+          warning={gunFlag(booking)}
+          onPress={onOpen && (() => onOpen(booking))}
+        />
+      )}
+    </RemoteList>
+  );
+};

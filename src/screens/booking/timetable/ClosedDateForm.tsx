@@ -1,0 +1,22 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { DateTimeField, FormSheet } from "../../../components";
+import { useClubWords, useField, useServerForm } from "../../../hooks";
+import { closedDateFormSchema } from "../../../validation/forms/rangeForms";
+
+type Props = { send(closed: { date: string }): Promise<unknown>; onClose(): void };
+
+export const ClosedDateForm = ({ send, onClose }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { control, submission } = useServerForm({
+    schema: closedDateFormSchema,
+    values: { date: useClubWords().today },
+    send,
+    onSaved: onClose,
+  });
+  return (
+    <FormSheet {...submission} title={t("timetable.addClosedDate")} onClose={onClose}>
+      <DateTimeField mode="date" label={t("common.date")} {...useField(control, "date")} />
+    </FormSheet>
+  );
+};

@@ -1,0 +1,19 @@
+import { screen } from "@testing-library/react-native";
+import { openClubApp } from "../../../../testing/drivers/openClubApp";
+import { MONDAY } from "../../../../testing/builders/rangeBuilders";
+import { select } from "../../../../testing/drivers/rangeSteps";
+import { press } from "../../../../testing/drivers/renderApp";
+
+test("adding and deleting hours keeps a change that was made elsewhere", async () => {
+  const { user } = await openClubApp("admin", "Club");
+  await press("Timetable");
+  await screen.findByText(/always open/);
+  await user.api.saveTimetable({ body: { hours: [], closedDates: [MONDAY] } });
+  await press("Open hours");
+  await select("Day", 2);
+  await press("Save");
+  expect(await screen.findAllByText("Closed")).toHaveLength(6);
+  await press("Delete Wednesday 17:00–21:00");
+  await screen.findByText(/always open/);
+  expect(await user.api.getTimetable()).toEqual({ hours: [], closedDates: [MONDAY] });
+});

@@ -1,0 +1,92 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Linking } from "react-native";
+import { openClubApp } from "../../../../testing/drivers/openClubApp";
+import { prepareApp, press, settle, type } from "../../../../testing/drivers/renderApp";
+import { storeSession } from "../../../../testing/builders/storeSession";
+
+const confirm = async (label: string) => {
+  await press(label);
+  await screen.findByRole("button", { name: "Cancel" });
+  const answer = screen.getAllByRole("button", { name: label }).at(-1)!;
+  await act(async () => fireEvent.press(answer));
+};
+
+test("a solo shooter creates a club, loses nothing offline, and gets Today", async () => {
+  const { open, phone } = await prepareApp();
+  await open();
+  await press("Club", "tab");
+  await press("Create club");
+  await type("Name", "<b>O'Neil</b>");
+  await type("Lanes", "201");
+  await type("Time zone", "Berlin");
+  await press("Save");
+  expect(await screen.findByText("Type a number from 1 to 200.")).toBeOnTheScreen();
+  expect(screen.getByText("Type a time zone such as Europe/Berlin.")).toBeOnTheScreen();
+
+  await type("Lanes", " ８");
+  await type("Time zone", "europe/berlin");
+  phone.network.fault = "offline";
+  await press("Save");
+  expect(await screen.findByText("Needs connection")).toBeOnTheScreen();
+  phone.network.fault = undefined;
+  await press("Save");
+  expect(await screen.findByText("<b>O'Neil</b>")).toBeOnTheScreen();
+  await press("Today", "tab");
+  expect(await screen.findByText(/^No athletes yet/)).toBeOnTheScreen();
+});
+
+test("a coach leaves, is told of a wrong code, and joins again as an athlete", async () => {
+  const { user } = await openClubApp("coach", "Club");
+  const { inviteCode } = await user.api.getClub();
+  expect(await screen.findByRole("button", { name: "Guns" })).toBeOnTheScreen();
+  await confirm("Leave club");
+  await type("Invite code", "ZZZZ ZZZZ");
+  expect(screen.getByText(/coaches and admins see all your sessions and notes/)).toBeOnTheScreen();
+  await press("Join");
+  expect(await screen.findByText(/^No club has this invite code/)).toBeOnTheScreen();
+  await type("Invite code", inviteCode!.toLowerCase());
+  await press("Join");
+  expect(await screen.findByText("Your role: Athlete")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Guns" })).toBeNull();
+  expect(screen.queryByRole("tab", { name: "Today" })).toBeNull();
+});
+
+test("the last admin is told why they cannot leave, and manages a member", async () => {
+  const { athlete } = await openClubApp("admin", "Club");
+  await confirm("Leave club");
+  expect(await screen.findByText(/^A club needs an admin/)).toBeOnTheScreen();
+  await press("Members");
+  await press(/^<b>O'Neil<\/b>, Athlete/);
+  await press("Coach", "radio");
+  await press("Save");
+  await press(/^<b>O'Neil<\/b>, Coach/);
+  await confirm("Remove");
+  await waitFor(() => expect(screen.queryByText("<b>O'Neil</b>")).toBeNull());
+  expect((await athlete.api.getProfile()).clubId).toBeNull();
+});
+
+test("the scoreboard shows one discipline at a time", async () => {
+  await openClubApp("athlete", "Club", (backend, athlete) =>
+    storeSession(backend, athlete, { type: "match", shots: 60, score: 10.3 }),
+  );
+  await press("Scoreboard");
+  expect(await screen.findByText("1. <b>O'Neil</b>")).toBeOnTheScreen();
+  expect(screen.getByText("618.0")).toBeOnTheScreen();
+  await press("Pistol", "tab");
+  expect(await screen.findByText(/^No such match yet/)).toBeOnTheScreen();
+});
+
+test("a trial that was started elsewhere is refused with its reason, and billing opens on the web", async () => {
+  const openURL = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+  const { user } = await openClubApp("admin", "Club");
+  await press("Plan: No plan");
+  await press("Billing page");
+  expect(openURL).toHaveBeenCalledWith("http://backend.test/billing");
+  await settle();
+  await user.api.startTrial();
+  await confirm("Start 14-day trial");
+  expect(
+    await screen.findByText("This club, or its founder, has already used the trial."),
+  ).toBeOnTheScreen();
+  expect(await screen.findByText("Status: Trial")).toBeOnTheScreen();
+});

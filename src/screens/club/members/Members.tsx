@@ -1,0 +1,51 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Card, Loaded, Screen } from "../../../components";
+import { useProfile, useRemoteList } from "../../../hooks";
+import { useFormat } from "../../../i18n/format";
+import type { ScreenProps } from "../../../types/routes";
+import type { ClubMember } from "../../../validation/contract/clubs";
+import { Invitation } from "./Invitation";
+import { MemberSheet } from "./MemberSheet";
+
+export const Members = ({ navigation }: ScreenProps<"Members">): ReactElement => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { clubId, role } = useProfile();
+  const members = useRemoteList(["members", clubId], (api, offset) =>
+    api.listMembers({ query: { offset } }),
+  );
+  const [chosen, setChosen] = useState<ClubMember>();
+  const openSessions = ({ userId }: ClubMember): void => {
+    setChosen(undefined);
+    navigation.navigate("Athlete", { userId });
+  };
+  const open = { athlete: undefined, coach: openSessions, admin: setChosen }[role];
+
+  return (
+    <Screen title={t("members.title")}>
+      {role === "admin" && <Invitation />}
+      <Loaded remote={members}>
+        {(list) =>
+          list.map((member) => (
+            <Card
+              key={member.userId}
+              verbatim
+              title={member.name}
+              figure={t(`role.${member.role}`)}
+              detail={t("members.joined", { day: format.day(member.joinedAt) })}
+              onPress={open && (() => open(member))}
+            />
+          ))
+        }
+      </Loaded>
+      {chosen && (
+        <MemberSheet
+          member={chosen}
+          onSessions={() => openSessions(chosen)}
+          onClose={() => setChosen(undefined)}
+        />
+      )}
+    </Screen>
+  );
+};

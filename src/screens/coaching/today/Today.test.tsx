@@ -1,0 +1,60 @@
+import { screen } from "@testing-library/react-native";
+import { openClubApp } from "../../../../testing/drivers/openClubApp";
+import { press, type } from "../../../../testing/drivers/renderApp";
+import { storeSession } from "../../../../testing/builders/storeSession";
+
+const slipping = async (backend, athlete) => {
+  for (const [daysAgo, score] of [9.5, 10, 10.2].entries())
+    await storeSession(backend, athlete, { score, daysAgo });
+  await storeSession(backend, athlete, {
+    score: 8,
+    daysAgo: 5,
+    discipline: "pistol",
+    decimal: false,
+  });
+};
+
+const REASON = "Rifle: down 0.60 a shot against the mean of 2 earlier sessions.";
+
+test("a coach goes from the reason to the trend, and writes and rewords one verdict", async () => {
+  const { phone, backend } = await openClubApp("coach", "Today", slipping);
+  await press(`<b>O'Neil</b>, -0.60, ${REASON}`);
+  expect(await screen.findByText("Latest: 9.50")).toBeOnTheScreen();
+  await press("Pistol, whole rings", "radio");
+  expect(screen.getByText("Latest: 8.00")).toBeOnTheScreen();
+
+  await press(/^Rifle training, 95\.0/);
+  await press("Write verdict");
+  await press("Save");
+  expect(await screen.findByText("Fill this in.")).toBeOnTheScreen();
+  await type("Your verdict", "Slow down");
+  phone.network.fault = "lostReply";
+  await press("Save");
+  expect(await screen.findByText("Needs connection")).toBeOnTheScreen();
+  await press("Back");
+  expect(screen.getByText("Leave without saving what you typed?")).toBeOnTheScreen();
+  await press("Cancel");
+  phone.network.fault = undefined;
+  await press("Save");
+
+  await press("Edit verdict");
+  expect(screen.getByLabelText("Your verdict")).toHaveDisplayValue("Slow down");
+  await type("Your verdict", "Breathe first");
+  await press("Save");
+  expect(await screen.findByText(/Breathe first/)).toBeOnTheScreen();
+  expect(await backend.db.selectFrom("verdicts").select("text").execute()).toEqual([
+    { text: "Breathe first" },
+  ]);
+});
+
+test("offline, Today says so and can be retried", async () => {
+  const { phone, open } = await openClubApp("coach", "Log");
+  phone.network.fault = "offline";
+  await open();
+  await press("Today", "tab");
+  expect(await screen.findByText("Needs connection")).toBeOnTheScreen();
+  phone.network.fault = undefined;
+  await press("Retry");
+  await press("<b>O'Neil</b>, Inactive, No session logged yet.");
+  expect(await screen.findByText(/once the athlete's phone has synced/)).toBeOnTheScreen();
+});

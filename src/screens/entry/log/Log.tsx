@@ -1,0 +1,80 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  AddButton,
+  Button,
+  ConfirmButton,
+  EmptyLine,
+  Notice,
+  Screen,
+  Section,
+  SessionCard,
+  TreeMenu,
+} from "../../../components";
+import {
+  useAccountState,
+  useRunningSession,
+  useSessionSummaries,
+  useWorkspace,
+} from "../../../hooks";
+import { useLogged } from "../hooks/useLogged";
+import { summaryOf } from "../../../rules/shots/scoring";
+
+export const Log = (): ReactElement => {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { logbook } = useWorkspace();
+  const { expired } = useAccountState();
+  const running = useRunningSession(useIsFocused())?.session;
+  const [latest] = useSessionSummaries();
+  const unwrap = useLogged();
+  const resume = (): void => navigate("ShotEntry");
+
+  const foot = running ? (
+    <>
+      <ConfirmButton
+        label={t("common.discard")}
+        question={t("log.discardQuestion", { count: running.shots.length })}
+        onPress={() => unwrap(logbook.discard())}
+      />
+      <Button label={t("log.continue")} onPress={resume} className="flex-1" />
+    </>
+  ) : (
+    <AddButton label={t("setup.title")} onPress={() => navigate("SessionSetup")} />
+  );
+
+  return (
+    <Screen title={t("appName")} foot={foot}>
+      {expired && (
+        <Notice
+          tone="caution"
+          message={t("refusals.signedOut")}
+          action={{ label: t("signIn.again"), onPress: () => navigate("SignInAgain") }}
+        />
+      )}
+      {logbook.runningIsUnreadable() && <Notice tone="caution" message={t("log.unreadable")} />}
+      {running && (
+        <Section title={t("log.running")}>
+          <SessionCard session={summaryOf(running)} onPress={resume} />
+        </Section>
+      )}
+      {latest && (
+        <Section title={t("log.latest")}>
+          <SessionCard
+            session={latest}
+            onPress={() => navigate("SessionRead", { sessionId: latest.id })}
+          />
+        </Section>
+      )}
+      {!running && !latest && <EmptyLine message={t("common.noSessions")} />}
+      <TreeMenu
+        title={t("log.practice")}
+        items={[
+          { label: t("log.simulator"), onPress: () => navigate("Simulator") },
+          { label: t("log.goals"), onPress: () => navigate("Goals") },
+        ]}
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,28 @@
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { TextTabs } from "../../../components";
+import { usePreferences } from "../../../hooks";
+import type { Preferences } from "../../../validation/records/preferences";
+
+const MODES = ["keypad", "voice", "plot", "scan"] as const;
+
+const modesOf = ({ scanEnabled }: Preferences): Preferences["entryMode"][] =>
+  MODES.filter((mode) => scanEnabled || mode !== "scan");
+
+/** The remembered mode, unless Settings has since hidden it. */
+export const modeOf = (preferences: Preferences): Preferences["entryMode"] =>
+  modesOf(preferences).includes(preferences.entryMode) ? preferences.entryMode : "keypad";
+
+const Tabs = (): ReactElement => {
+  const { t } = useTranslation();
+  const [preferences, update] = usePreferences();
+  return (
+    <TextTabs
+      tabs={modesOf(preferences).map((value) => ({ value, label: t(`entry.modes.${value}`) }))}
+      value={modeOf(preferences)}
+      onChange={(entryMode) => update({ entryMode })}
+    />
+  );
+};
+
+export const ModeTabs = memo(Tabs);

@@ -1,0 +1,160 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { speech } from "expo-speech-recognition";
+import { AccessibilityInfo, AppState, Linking } from "react-native";
+import { atTheLine } from "../../../../../testing/drivers/atTheLine";
+import { press, settle } from "../../../../../testing/drivers/renderApp";
+import { appSpeech } from "../../../../services/device/appSpeech";
+
+const { phone } = speech;
+
+const running = (is) => waitFor(() => expect(phone.running).toBe(is));
+const say = async (text) => {
+  await running(true);
+  await act(async () => speech.hear(text, true));
+  await settle();
+};
+const moveApp = (state) =>
+  act(async () => {
+    AppState.currentState = state;
+    jest.mocked(AppState.addEventListener).mock.calls.forEach(([event, listener]) => {
+      if (event === "change") listener(state);
+    });
+  });
+
+const openVoice = async ({ on = true, ...plan } = {}) => {
+  const app = await atTheLine([], plan);
+  await press("Voice", "tab");
+  if (on) await press("Microphone", "switch");
+  const session = () => app.stored().logbook.running()!.session;
+  return { ...app, session };
+};
+
+beforeEach(() => {
+  speech.reset();
+  AppState.currentState = "active";
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(false);
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+});
+
+test("calls are logged, undone and refused, and the keypad works beside them", async () => {
+  const { session, scores } = await openVoice();
+  await say("nine point four ten point two");
+  expect(screen.getByTestId("heard")).toHaveTextContent("> …four ten point two");
+  await press("8");
+  await press("7");
+  await say("miss");
+  await say("undo");
+  await say("one hundred and four");
+  expect(screen.getByTestId("outcome")).toHaveTextContent("Not understood");
+  expect(scores()).toEqual([9.4, 10.2, 8.7]);
+  expect(session().shots.map((shot) => shot.source)).toEqual(["voice", "voice", "keypad"]);
+});
+
+test("a breath with more shots than are left logs none, and undo works at the planned count", async () => {
+  const { scores } = await openVoice({ decimal: false });
+  await say("9 9 9 9 9 9 9 9 9");
+  await say("ten ten");
+  expect(screen.getByTestId("outcome")).toHaveTextContent("Not logged");
+  await say("inner ten");
+  expect(screen.getByTestId("total")).toHaveTextContent("91-1x");
+  await say("undo");
+  expect(scores()).toHaveLength(9);
+});
+
+test("a spoken undo takes a pending ring before it takes a shot", async () => {
+  const { scores } = await openVoice();
+  await say("10.4");
+  await press("9");
+  await say("undo");
+  expect(screen.getByTestId("pending")).toHaveTextContent(">_");
+  expect(scores()).toEqual([10.4]);
+});
+
+test("a remembered Voice tab does not switch the microphone on", async () => {
+  const { open } = await openVoice();
+  await running(true);
+  await open();
+  expect(await screen.findByRole("switch", { name: "Microphone" })).not.toBeChecked();
+  expect([phone.running, phone.starts.length]).toEqual([false, 1]);
+});
+
+test("a denied microphone links to settings, leaves the keypad, and clears on return", async () => {
+  Object.assign(phone, { granted: false, grantsWhenAsked: false });
+  const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
+  const { scores } = await openVoice({ on: false });
+  await screen.findByText("Microphone access is denied.");
+  await press("10");
+  await press("4");
+  await press("Settings");
+  expect(openSettings).toHaveBeenCalled();
+  await moveApp("background");
+  phone.granted = true;
+  await moveApp("active");
+  await screen.findByRole("switch", { name: "Microphone" });
+  expect([scores(), phone.asked, phone.starts]).toEqual([[10.4], 1, []]);
+});
+
+test("a refusal in mid-match has its banner, and Retry brings the toggle back", async () => {
+  await openVoice();
+  await running(true);
+  await act(async () => speech.fail("service-not-allowed"));
+  await screen.findByText("Dictation is off in the device's settings.");
+  await press("Retry");
+  await press("Microphone", "switch");
+  await running(true);
+  expect(phone.starts).toHaveLength(2);
+});
+
+test("the background, the debrief and the app's own speech pause it; ending sighters does not", async () => {
+  const { session, scores } = await openVoice();
+  await press("Sighters", "switch");
+  await say("8.1");
+  await running(true);
+  const starts = phone.starts.length;
+  await press("Sighters", "switch");
+  expect([phone.running, phone.starts.length]).toEqual([true, starts]);
+
+  await act(async () => speech.hear("10"));
+  await moveApp("background");
+  await act(async () => speech.hear("10.3", true));
+  expect(phone.running).toBe(false);
+  await moveApp("active");
+  await running(true);
+
+  await act(async () => appSpeech.setSpeaking(true));
+  expect(phone.running).toBe(false);
+  await act(async () => appSpeech.setSpeaking(false));
+  await running(true);
+
+  await press("Finish");
+  await running(false);
+  await press("Back");
+  await say("10.3");
+  expect([session().sighters.length, scores()]).toEqual([1, [10.3, 10.3]]);
+});
+
+test("a call under way is kept when another mode is chosen", async () => {
+  const { scores } = await openVoice();
+  await running(true);
+  await act(async () => speech.hear("9.6"));
+  await press("Keypad", "tab");
+  await act(async () => speech.fail("client"));
+  expect([scores(), phone.running]).toEqual([[9.6], false]);
+});
+
+test("the microphone is closed while a screen reader reads out a shot", async () => {
+  await openVoice();
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(true);
+  await say("9.4");
+  expect(screen.getByTestId("hearing")).toHaveTextContent("Paused for speech");
+  expect(phone.running).toBe(false);
+  await running(true);
+});
+
+test("an echo of Not understood is not announced again", async () => {
+  await openVoice();
+  await say("good shot");
+  await say("not understood");
+  const announced = jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls;
+  expect(announced).toEqual([["Not understood"]]);
+});

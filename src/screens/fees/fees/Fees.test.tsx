@@ -1,0 +1,31 @@
+import { screen } from "@testing-library/react-native";
+import { openClubApp } from "../../../../testing/drivers/openClubApp";
+import { select } from "../../../../testing/drivers/rangeSteps";
+import { press, settle, type } from "../../../../testing/drivers/renderApp";
+
+test("an admin adds a fee as typed, edits it in the same form, and marks it paid", async () => {
+  const { athlete } = await openClubApp("admin", "Club");
+  const fees = async () => (await athlete.api.listFees({ query: {} })).items;
+  await press("Fees");
+  await press("Add fee");
+  await type("Amount in euros", "1,250");
+  await press("Save");
+  expect(await screen.findByText("Choose a member.")).toBeOnTheScreen();
+  expect(screen.getByText(/thousands or decimals/)).toBeOnTheScreen();
+  await select("Member", 1);
+  await type("Amount in euros", "12,50");
+  await press("Save");
+  await press(/<b>O'Neil<\/b>, €12.50/);
+  expect(await fees()).toMatchObject([{ amountCents: 1250 }]);
+
+  await press("Edit");
+  expect(await screen.findByLabelText("Amount in euros")).toHaveDisplayValue("12.50");
+  await type("Amount in euros", "20");
+  await press("Save");
+  await press("Mark paid");
+  await type("Payment reference", "Cash");
+  await press("Save");
+  await screen.findByRole("button", { name: "Mark unpaid" });
+  await settle();
+  expect(await fees()).toMatchObject([{ amountCents: 2000, status: "paid", paymentRef: "Cash" }]);
+});

@@ -1,0 +1,119 @@
+import { useNavigation } from "@react-navigation/native";
+import type { TFunction } from "i18next";
+import { type ReactElement, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, View } from "react-native";
+import { AddButton, AppText, Button, EmptyLine, Notice, Screen } from "../../../components";
+import {
+  usePaidAccess,
+  useRecords,
+  useRunningSession,
+  useSessionSummaries,
+  useSyncOnFocus,
+  useWorkspace,
+} from "../../../hooks";
+import { FREE_HISTORY_DAYS } from "../../../rules/club/paidAccess";
+import { freeHistoryStart, type HistoryFilter, narrowHistory } from "../../../rules/read/history";
+import { FilterSheet } from "./FilterSheet";
+import { HistoryCard } from "./HistoryCard";
+
+const EVERYTHING: HistoryFilter = { discipline: null, type: null };
+
+const nameOf = (t: TFunction, { discipline, type }: HistoryFilter): string => {
+  if (discipline) return t(type ? `sessionName.${discipline}.${type}` : `discipline.${discipline}`);
+  return t(type ? `sessionType.${type}` : "common.all");
+};
+
+/** Apart from the list, so that a shot in the running session does not redraw the cards. */
+const StartButton = (): ReactElement => {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  return useRunningSession() ? (
+    <Button label={t("log.continue")} onPress={() => navigate("ShotEntry")} className="flex-1" />
+  ) : (
+    <AddButton label={t("setup.title")} onPress={() => navigate("SessionSetup")} />
+  );
+};
+
+const OlderSessions = ({ count }: { count: number }): ReactElement => {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  return (
+    <View className="gap-2">
+      <AppText className="text-center">
+        {t("history.older", { count, days: FREE_HISTORY_DAYS })}
+      </AppText>
+      <Button label={t("settings.subscription")} onPress={() => navigate("Subscription")} />
+    </View>
+  );
+};
+
+export const History = (): ReactElement => {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const sessions = useSessionSummaries();
+  const verdicts = useRecords(workspace.verdicts);
+  const from = usePaidAccess() ? 0 : freeHistoryStart(workspace.now());
+  const [filter, setFilter] = useState(EVERYTHING);
+  const [filtering, setFiltering] = useState(false);
+  useSyncOnFocus();
+
+  const { shown, older } = useMemo(
+    () => narrowHistory(sessions, filter, from),
+    [sessions, filter, from],
+  );
+  const judged = useMemo(() => new Set(verdicts.map((verdict) => verdict.sessionId)), [verdicts]);
+  const unreadable = workspace.sessions.unreadableIds().length;
+  const none = sessions.length === 0;
+
+  const empty = none ? (
+    <EmptyLine message={t("common.noSessions")} />
+  ) : older > 0 ? (
+    <EmptyLine message={t("history.noneRecent", { days: FREE_HISTORY_DAYS })} />
+  ) : (
+    <View>
+      <EmptyLine message={t("history.noMatch")} />
+      <Button label={t("history.showAll")} onPress={() => setFilter(EVERYTHING)} />
+    </View>
+  );
+  const foot = none ? (
+    <StartButton />
+  ) : (
+    <Button
+      label={t("history.filterBy", { filter: nameOf(t, filter) })}
+      onPress={() => setFiltering(true)}
+      className="flex-1"
+    />
+  );
+
+  return (
+    <Screen fixed title={t("tabs.History.name")} foot={foot}>
+      <FlatList
+        // A new filter starts at the newest session again.
+        key={`${filter.discipline} ${filter.type}`}
+        data={shown}
+        keyExtractor={(session) => session.id}
+        renderItem={({ item }) => (
+          <HistoryCard
+            session={item}
+            mark={workspace.sessions.row(item.id)?.mark}
+            hasVerdict={judged.has(item.id)}
+          />
+        )}
+        initialNumToRender={8}
+        windowSize={7}
+        contentContainerClassName="gap-4 py-2"
+        ListHeaderComponent={
+          unreadable > 0 ? (
+            <Notice tone="caution" message={t("history.unreadable", { count: unreadable })} />
+          ) : null
+        }
+        ListEmptyComponent={empty}
+        ListFooterComponent={older > 0 ? <OlderSessions count={older} /> : null}
+      />
+      {filtering && (
+        <FilterSheet filter={filter} onChange={setFilter} onClose={() => setFiltering(false)} />
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,27 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { SessionCard } from "../../../components";
+import type { Row } from "../../../services/store/collection";
+import type { SessionSummary } from "../../../validation/records/session";
+
+type Props = { session: SessionSummary; mark?: Row<unknown>["mark"]; hasVerdict: boolean };
+
+const MarkedCard = ({ session, mark = "synced", hasVerdict }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const signs = [
+    hasVerdict && t("read.verdicts.title", { count: 1 }),
+    mark !== "synced" && t(`history.${mark}`),
+  ];
+  return (
+    <SessionCard
+      session={session}
+      warning={signs.filter(Boolean).join(" · ")}
+      onPress={() => navigate("SessionRead", { sessionId: session.id })}
+    />
+  );
+};
+
+/** A session's card, which also says whether a coach wrote on it and whether the server has it. */
+export const HistoryCard = memo(MarkedCard);

@@ -1,0 +1,93 @@
+import { randomUUID } from "node:crypto";
+import { act, render, screen, waitFor } from "@testing-library/react-native";
+import { system } from "expo-notifications";
+import { prepareApp, press, settle } from "../../../../testing/drivers/renderApp";
+import { ServicesContext, SignedInContext } from "../../../hooks";
+import { useReminderAlarms } from "../../../app/jobs/useReminderAlarms";
+
+const HOUR = 3_600_000;
+
+const pull = (workspace, kind: string, fireAt: number) =>
+  workspace.reminders.put(
+    { id: randomUUID(), userId: workspace.userId, kind, fireAt, sent: false },
+    { mark: "synced", editedAt: 1 },
+  );
+
+const openReminders = async (open) => {
+  await open();
+  await press("Settings", "tab");
+  await press("Reminders: On");
+};
+
+test("setting a weekly practice asks for the permission, and schedules it", async () => {
+  const { open, stored } = await prepareApp();
+  await openReminders(open);
+  expect(screen.getByText(/No reminders yet/)).toBeOnTheScreen();
+  expect(system.prompts).toBe(0);
+  await press("Weekly practice: Off");
+  await press("Save");
+  await settle();
+  expect(system.prompts).toBe(1);
+  expect(screen.queryByRole("alert")).toBeNull();
+  const times = [...system.waiting.values()].map(({ trigger }) => new Date(trigger.date));
+  expect(times.map((at) => [at.getDay(), at.getHours()])).toEqual(Array(8).fill([1, 18]));
+
+  await press("Remind me on this phone", "switch");
+  await settle();
+  expect(system.waiting.size).toBe(0);
+  await press("Weekly practice: Monday 18:00");
+  await press("Turn off");
+  expect(stored().reminders.all()).toEqual([]);
+  await waitFor(() => expect(stored().reminders.unsynced()).toEqual([]));
+});
+
+test("a refusal says where to change it", async () => {
+  system.allows = false;
+  await openReminders((await prepareApp()).open);
+  await press("Allow");
+  expect(await screen.findByText(/Notifications are blocked/)).toBeOnTheScreen();
+});
+
+test("a missed one fires at the next launch, and not at the one after", async () => {
+  system.permission.granted = true;
+  const { workspace, open } = await prepareApp();
+  pull(workspace, "booking", new Date(2026, 0, 5, 17).getTime());
+  await open();
+  await open();
+  expect(system.shown.map(({ content }) => content.body)).toEqual([
+    "Your lane is booked for 5 Jan 2026 18:00.",
+  ]);
+});
+
+test("a new booking asks, but not at launch or over a session; signing out cancels", async () => {
+  const { backend, phone } = await prepareApp();
+  const services = phone.launch();
+  const workspace = services.workspace()!;
+  const Job = () => void useReminderAlarms();
+  const { unmount } = render(
+    <ServicesContext value={services}>
+      <SignedInContext value={{ workspace } as any}>
+        <Job />
+      </SignedInContext>
+    </ServicesContext>,
+  );
+  const book = async () => {
+    pull(workspace, "booking", Date.now() + 5 * HOUR);
+    await settle();
+  };
+  await book();
+  backend.clock.offset += 60_000;
+  const plan = { discipline: "rifle", type: "match", plannedShots: 10, decimal: true } as const;
+  workspace.logbook.start({ ...plan, hand: "right" });
+  await book();
+  expect(system.prompts).toBe(0);
+  expect(await system.handler.handleNotification()).toMatchObject({ shouldPlaySound: false });
+
+  workspace.logbook.discard();
+  await book();
+  expect([system.prompts, system.waiting.size]).toEqual([1, 3]);
+  await act(() => services.account.signOut());
+  unmount();
+  await settle();
+  expect(system.waiting.size).toBe(0);
+});

@@ -1,0 +1,60 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText, Button, ConfirmButton, MainButton, Notice, Screen } from "../../../components";
+import { useRunningSession } from "../../../hooks";
+import { countdown } from "../../../rules/simulator/countdown";
+import type { Moment } from "../../../rules/simulator/run";
+import type { Simulator } from "../../../services/simulator/simulator";
+
+type Props = { moment: Moment; simulator: Simulator };
+
+/** A programme under way: its step, the time left and the latest call. */
+export const RangeClock = ({ moment, simulator }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const logging = useRunningSession() !== undefined;
+  const { state, step, secondsLeft, call } = moment;
+
+  const foot =
+    state === "finished" ? (
+      <Button label={t("common.close")} onPress={simulator.stop} className="flex-1" />
+    ) : (
+      <>
+        <ConfirmButton
+          label={t("simulator.end")}
+          question={t("simulator.endQuestion")}
+          onPress={simulator.stop}
+          className="min-w-[32%]"
+        />
+        <MainButton
+          label={t(state === "running" ? "simulator.pause" : "simulator.resume")}
+          onPress={state === "running" ? simulator.pause : simulator.resume}
+        />
+      </>
+    );
+
+  return (
+    <Screen title={t("log.simulator")} foot={foot}>
+      {state !== "finished" && (
+        <View accessible role="timer" className="items-center border-2 border-phosphor p-3">
+          <AppText upper size="large" className="text-center">
+            {t(`simulator.steps.${step.kind}`, { number: step.number })}
+          </AppText>
+          <AppText size="figure">{countdown(secondsLeft)}</AppText>
+        </View>
+      )}
+      <View className="min-h-36 justify-center">
+        <AppText upper size="key" className="text-center">
+          {t(`simulator.calls.${call}`)}
+        </AppText>
+      </View>
+      <Button
+        label={t("simulator.logShots")}
+        onPress={() => navigate(logging ? "ShotEntry" : "SessionSetup")}
+      />
+      {state !== "running" && <Notice tone="caution" message={t(`simulator.states.${state}`)} />}
+    </Screen>
+  );
+};

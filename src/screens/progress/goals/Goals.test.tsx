@@ -1,0 +1,49 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { buildSession } from "../../../../testing/builders/sessionBuilders";
+import { buildGoal } from "../../../../testing/builders/progressBuilders";
+import { prepareApp, press, settle, type } from "../../../../testing/drivers/renderApp";
+
+test("a free user sets, meets and deletes a goal with no connection", async () => {
+  const { open, stored, workspace, user, phone } = await prepareApp();
+  workspace.sessions.save(
+    buildSession(Array(60).fill(10.3), { userId: user.id, startedAt: Date.now() }),
+  );
+  phone.network.fault = "offline";
+  await open();
+  await press("Goals");
+  expect(screen.getByText("No goals yet — set your first")).toBeOnTheScreen();
+  await press("New goal");
+  await type("Target, at least", "700");
+  await press("Save");
+  expect(await screen.findByText(/^No session can reach this/)).toBeOnTheScreen();
+  await type("Target, at least", "620,5");
+  await press("Save");
+  await press(/^620\.5 in 60 shots, Open, Rifle, decimal\sBest result: 618\.0/);
+  expect(stored().goals.all()).toMatchObject([{ targetTenths: 6205, achieved: false }]);
+
+  await type("Target, at least", "618");
+  await press("Save");
+  await waitFor(() => expect(stored().goals.all()).toMatchObject([{ achieved: true }]));
+  await press(/^618\.0 in 60 shots, Achieved/);
+  await press("Delete");
+  await act(async () => fireEvent.press(screen.getAllByRole("button", { name: "Delete" }).at(-1)!));
+  expect(await screen.findByText("No goals yet — set your first")).toBeOnTheScreen();
+  expect(stored().goals.all()).toEqual([]);
+});
+
+test("a failed save and Back both keep what was typed", async () => {
+  const { open, workspace, user, phone } = await prepareApp();
+  workspace.goals.save(buildGoal({ userId: user.id }));
+  await open();
+  await press("Goals");
+  await press(/^100\.0 in 10 shots/);
+  await type("Target, at least", "101");
+  await settle();
+  phone.disks.get(workspace.name)!.full = true;
+  await press("Save");
+  expect(await screen.findByText(/^Not saved/)).toBeOnTheScreen();
+  await press("Back");
+  expect(screen.getByText("Leave without saving what you typed?")).toBeOnTheScreen();
+  await press("Cancel");
+  expect(screen.getByLabelText("Target, at least")).toHaveDisplayValue("101");
+});

@@ -1,0 +1,18 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { AddButton, Screen } from "../../../components";
+import { GoalList } from "../goal-list/GoalList";
+import { useGoalStandings } from "../hooks/useGoalStandings";
+import type { ScreenProps } from "../../../types/routes";
+
+export const Goals = ({ navigation }: ScreenProps<"Goals">): ReactElement => {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      title={t("goals.title")}
+      foot={<AddButton label={t("goals.new")} onPress={() => navigation.navigate("GoalForm")} />}
+    >
+      <GoalList standings={useGoalStandings()} />
+    </Screen>
+  );
+};

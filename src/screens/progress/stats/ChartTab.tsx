@@ -1,0 +1,10 @@
+import type { ComponentProps, ReactElement } from "react";
+import { ScoredChart } from "../../../components";
+import { useSessionSummaries } from "../../../hooks";
+
+type Props = Omit<ComponentProps<typeof ScoredChart>, "all">;
+
+/** Apart from Stats, so that only a chart in view follows the sessions. */
+export const ChartTab = (props: Props): ReactElement => (
+  <ScoredChart all={useSessionSummaries()} {...props} />
+);

@@ -1,0 +1,29 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { EmptyLine, Fact, LineGraph } from "../../../components";
+import { useFormat } from "../../../i18n/format";
+import { numbered } from "../../../rules/stats/points";
+import { fatigueOf } from "../../../rules/stats/shotFigures";
+import { type ChartProps, useShots } from "./useShots";
+
+export const FatigueTab = ({ sessions }: ChartProps): ReactElement => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const fatigue = fatigueOf(useShots(sessions));
+  if (!fatigue) return <EmptyLine message={t("stats.fatigue.empty")} />;
+  const change = (fatigue.change >= 0.005 ? "+" : "") + format.number(fatigue.change, 2);
+  return (
+    <View className="gap-1">
+      <Fact label={t("stats.fatigue.change")} value={t("stats.fatigue.perShot", { change })} />
+      <LineGraph
+        title={t("stats.fatigue.title")}
+        across={t("stats.fatigue.across")}
+        points={numbered(fatigue.byPosition)}
+      />
+      <Fact label={t("stats.fatigue.first")} value={format.number(fatigue.first, 2)} />
+      <Fact label={t("stats.fatigue.last")} value={format.number(fatigue.last, 2)} />
+      <Fact label={t("stats.sessions")} value={format.number(fatigue.sessions)} />
+    </View>
+  );
+};

@@ -1,0 +1,34 @@
+import { z } from "zod";
+import { nameSchema } from "../basics";
+import { clubDateSchema, RANGE_LIMITS } from "../rangeBasics";
+import { typedNumberSchema } from "./typedNumber";
+
+export const feeFormSchema = z.object({
+  userId: z.uuid("feeMember"),
+  amountCents: typedNumberSchema({
+    places: 2,
+    min: 1,
+    max: RANGE_LIMITS.feeCents,
+    outOfRange: "feeAmount",
+  }),
+  dueDate: clubDateSchema,
+});
+
+export const paymentFormSchema = z.object({ paymentRef: nameSchema });
+
+export const closedDateFormSchema = z.object({ date: clubDateSchema });
+
+/** An empty field clears the total. */
+export const totalFormSchema = z.object({
+  total: z
+    .string()
+    .transform((typed) => typed.trim() || null)
+    .pipe(
+      typedNumberSchema({
+        places: 1,
+        min: 0,
+        max: RANGE_LIMITS.totalTenths,
+        outOfRange: "entryTotal",
+      }).nullable(),
+    ),
+});

@@ -1,0 +1,36 @@
+import { z } from "zod";
+import { idSchema, instantSchema } from "../basics";
+
+export const badgeCodeSchema = z.enum([
+  "firstSession",
+  "sessions10",
+  "sessions50",
+  "sessions100",
+  "shots1000",
+  "shots10000",
+  "firstMatch",
+  "perfectShot",
+  "series100",
+  "noneBelow7",
+  "streak4",
+  "streak12",
+  "goalMet",
+]);
+
+/** Stored and synced under its code. */
+export const badgeSchema = z.object({
+  userId: idSchema,
+  code: badgeCodeSchema,
+  earnedAt: instantSchema,
+});
+
+export type Badge = z.infer<typeof badgeSchema>;
+
+/** What one phone's own sessions prove. It stays on that phone. */
+export const evidenceSchema = z.object({
+  badges: z.partialRecord(badgeCodeSchema, instantSchema.optional()).default({}),
+  /** The terms of each goal that is met. */
+  goals: z.array(z.string()).default([]),
+});
+
+export type Evidence = z.infer<typeof evidenceSchema>;

@@ -1,0 +1,79 @@
+import { randomUUID } from "node:crypto";
+import { makeRead } from "../../src/rules/read/makeRead";
+import { positionFromMillimetres } from "../../src/utils/positions";
+import { changeShots } from "../../src/rules/shots/shotChanges";
+import type { Session } from "../../src/validation/records/session";
+
+/** A score such as 10.4, or a position in millimetres. */
+export type ShotSpec = number | [x: number, y: number];
+
+export const shotInput = (shot: ShotSpec) =>
+  typeof shot === "number"
+    ? { source: "keypad" as const, tenths: Math.round(shot * 10) }
+    : { source: "plot" as const, position: positionFromMillimetres(...shot) };
+
+/** A finished session, scored and read by the real rules. */
+export const buildSession = (shots: ShotSpec[], fields: Partial<Session> = {}): Session => {
+  const startedAt = fields.startedAt ?? Date.now() - 3_600_000;
+  const empty: Session = {
+    id: randomUUID(),
+    userId: randomUUID(),
+    discipline: "rifle",
+    type: "training",
+    plannedShots: Math.max(10, shots.length),
+    decimal: true,
+    hand: "right",
+    status: "finished",
+    startedAt,
+    finishedAt: startedAt + 3_000_000,
+    feeling: null,
+    note: "",
+    shots: [],
+    sighters: [],
+    read: null,
+    ...fields,
+  };
+  const changed = changeShots(
+    empty,
+    { list: "shots", index: 0, remove: 0, insert: shots.map(shotInput) },
+    startedAt,
+  );
+  if (typeof changed === "string") throw new Error(changed);
+  const session = {
+    ...changed.session,
+    shots: changed.session.shots.map((shot, index) => ({
+      ...shot,
+      at: startedAt + index * 41_237,
+    })),
+  };
+  return { ...session, read: makeRead(session, []) };
+};
+
+/** Numbers from 0 up to 1, the same for each seed. */
+export const seededRandom = (seed: number) => {
+  let state = Math.imul(seed + 1, 0x9e3779b1);
+  return () => (state = (Math.imul(state, 1664525) + 1013904223) >>> 0) / 2 ** 32;
+};
+
+/** A round, centred group whose standard deviation on each axis is `sigma` millimetres. */
+export const scatter = (random: () => number, count: number, sigma: number): ShotSpec[] =>
+  Array.from({ length: count }, () => {
+    const radius = sigma * Math.sqrt(-2 * Math.log(1 - random()));
+    const angle = 2 * Math.PI * random();
+    return [radius * Math.cos(angle), radius * Math.sin(angle)];
+  });
+
+/** Plotted 60-shot sessions, one a day up to yesterday, in both disciplines and types. */
+export const buildHistory = (count: number, userId: string, seed = 1): Session[] => {
+  const random = seededRandom(seed);
+  return Array.from({ length: count }, (_, index) => {
+    const rifle = random() < 0.6;
+    return buildSession(scatter(random, 60, rifle ? 1.6 : 7), {
+      userId,
+      discipline: rifle ? "rifle" : "pistol",
+      decimal: rifle,
+      type: random() < 0.3 ? "match" : "training",
+      startedAt: Date.now() - (count - index) * 86_400_000,
+    });
+  });
+};
