@@ -1,3 +1,6 @@
+// The tests of local days and weeks need a zone with daylight saving.
+process.env.TZ = "Europe/Berlin";
+
 const transform = { "\\.[cm]?[jt]sx?$": "babel-jest" };
 const esModules = ["cookie", "fastify-type-provider-zod"];
 const nativeModules = [
