@@ -33,6 +33,14 @@ module.exports = [
       "react/jsx-key": "error",
       // Words belong in the locale files.
       "react/jsx-no-literals": "error",
+      "no-restricted-imports": [
+        "error",
+        {
+          name: "react-native",
+          importNames: ["Pressable", "TouchableOpacity", "TouchableHighlight"],
+          message: "Use TapArea, which guards against double taps.",
+        },
+      ],
     },
   },
   {

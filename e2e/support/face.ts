@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { type PlotView, spanOf } from "../../src/rules/shots/plot";
 import type { Discipline } from "../../src/validation/basics";
+import { touched, unhurried } from "./taps";
 
 /** One finger on the target face, placed in millimetres and dragged in points. */
 export const fingerOnFace = async (page: Page, discipline: Discipline, view: PlotView) => {
@@ -11,12 +12,14 @@ export const fingerOnFace = async (page: Page, discipline: Discipline, view: Plo
   const send = (type, touchPoints) =>
     devtools.send("Input.dispatchTouchEvent", { type, touchPoints });
   const finger = {
-    down: (x: number, y: number) => {
+    down: async (x: number, y: number) => {
       point = {
         x: box.x + box.width / 2 + x * pointsPerMillimetre,
         y: box.y + box.height / 2 - y * pointsPerMillimetre,
       };
-      return send("touchStart", [point]);
+      await unhurried(page, point.x, point.y);
+      await send("touchStart", [point]);
+      touched(page, point.x, point.y);
     },
     drag: (x: number, y: number) =>
       send("touchMove", [(point = { x: point.x + x, y: point.y + y })]),

@@ -2,6 +2,7 @@ import { type BrowserContext, test as base, expect, type Page } from "@playwrigh
 import { type BackendProcess, spawnBackend } from "./backendProcess";
 import { PHONE } from "./browser";
 import { addUser, signIn } from "./steps";
+import { paceTaps } from "./taps";
 
 type Fixtures = {
   /** A new user, signed in on `page`. */
@@ -40,6 +41,7 @@ export const test = base.extend<Fixtures, { backend: BackendProcess }>({
     watch(context);
     await provide(context);
   },
+  page: ({ page }, provide) => provide(paceTaps(page)),
   user: async ({ page, backend }, provide) => {
     const user = await addUser(backend);
     await signIn(page, backend, user.email);
@@ -51,7 +53,7 @@ export const test = base.extend<Fixtures, { backend: BackendProcess }>({
       const context = await browser.newContext({ ...PHONE, ...options });
       contexts.push(context);
       watch(context);
-      return context.newPage();
+      return paceTaps(await context.newPage());
     });
     await Promise.all(contexts.map((context) => context.close()));
   },

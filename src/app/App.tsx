@@ -6,7 +6,7 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
-import { Flash } from "../components";
+import { Flash, noteTouch } from "../components";
 import { ServicesContext, useLanguage } from "../hooks";
 import type { Platform } from "../services/platform";
 import { createServices } from "../services/services";
@@ -37,7 +37,10 @@ export const App = ({ platform }: Props): ReactElement => {
   return (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <View className="flex-1 items-center bg-ground">
+        <View
+          onStartShouldSetResponderCapture={noteTouch}
+          className="flex-1 items-center bg-ground"
+        >
           <View className="w-full max-w-[480px] flex-1 overflow-hidden">
             <CrashNotice>
               {(fontsLoaded || fontError) && <Started platform={platform} />}

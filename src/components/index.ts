@@ -30,6 +30,8 @@ export * from "./select-field/SelectField";
 export * from "./session-card/SessionCard";
 export * from "./sheet/Sheet";
 export * from "./shot-group/ShotGroup";
+export * from "./tap-area/doubleTap";
+export * from "./tap-area/TapArea";
 export * from "./target-face/TargetFace";
 export * from "./text-field/TextField";
 export * from "./text-tabs/TextTabs";

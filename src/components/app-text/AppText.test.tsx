@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { renderPart } from "../../../testing/drivers/renderPart";
 import { AppText } from "./AppText";
 import { i18n } from "../../i18n";
-import { withoutLigatures } from "./ligatures";
+import { withoutLigatures } from "../app-text/ligatures";
 import { scriptRuns } from "./scriptRuns";
 
 test("upper case is a style, so the text stays as written", () => {

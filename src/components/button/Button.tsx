@@ -1,10 +1,10 @@
-import { memo, type ReactElement, useState } from "react";
-import { ActivityIndicator, Pressable } from "react-native";
+import { memo, type ReactElement } from "react";
+import { ActivityIndicator } from "react-native";
 import { colors, type TextSize } from "../../theme";
 import { AppText } from "../app-text/AppText";
-import { latestTap, noteTap, repeats } from "./doubleTap";
+import { TapArea, type TapRules } from "../tap-area/TapArea";
 
-type Props = {
+type Props = TapRules & {
   /** What a screen reader says, and what shows unless there is a `caption`. */
   label: string;
   caption?: string;
@@ -16,8 +16,6 @@ type Props = {
   on?: boolean;
   /** Inverse video for the one thing left to do. */
   filled?: boolean;
-  /** Ignores the second half of a double tap on the control that made this one appear. */
-  guarded?: boolean;
   size?: TextSize;
   className?: string;
 };
@@ -25,41 +23,34 @@ type Props = {
 const Outlined = ({
   label,
   caption = label,
-  onPress,
   busy = false,
   disabled = false,
   on,
   filled = on,
-  guarded = false,
   size = "body",
   className = "",
-}: Props): ReactElement => {
-  const [opener] = useState(latestTap);
-  return (
-    <Pressable
-      role={on === undefined ? "button" : "switch"}
-      aria-label={label}
-      aria-checked={on}
-      aria-busy={busy}
-      disabled={disabled || busy}
-      onPress={(event) => {
-        noteTap(event);
-        if (!guarded || !repeats(opener)) onPress();
-      }}
-      className={`group min-h-12 min-w-12 select-none flex-row items-center justify-center gap-2 border-2 px-2 ${disabled ? "border-muted" : "border-phosphor active:bg-phosphor"} ${filled ? "bg-phosphor" : ""} ${className}`}
+  ...tap
+}: Props): ReactElement => (
+  <TapArea
+    role={on === undefined ? "button" : "switch"}
+    aria-label={label}
+    aria-checked={on}
+    aria-busy={busy}
+    disabled={disabled || busy}
+    {...tap}
+    className={`group min-h-12 min-w-12 select-none flex-row items-center justify-center gap-2 border-2 px-2 ${disabled ? "border-muted" : "border-phosphor active:bg-phosphor"} ${filled ? "bg-phosphor" : ""} ${className}`}
+  >
+    {busy && <ActivityIndicator aria-hidden color={colors.phosphor} />}
+    <AppText
+      upper
+      size={size}
+      tone={disabled ? "muted" : filled ? "inverse" : "pressable"}
+      maxFontSizeMultiplier={1.4}
+      className="shrink text-center"
     >
-      {busy && <ActivityIndicator aria-hidden color={colors.phosphor} />}
-      <AppText
-        upper
-        size={size}
-        tone={disabled ? "muted" : filled ? "inverse" : "pressable"}
-        maxFontSizeMultiplier={1.4}
-        className="shrink text-center"
-      >
-        {caption}
-      </AppText>
-    </Pressable>
-  );
-};
+      {caption}
+    </AppText>
+  </TapArea>
+);
 
 export const Button = memo(Outlined);

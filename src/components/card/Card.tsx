@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { AppText } from "../app-text/AppText";
+import { TapArea } from "../tap-area/TapArea";
 
 type Props = {
   title: string;
@@ -56,13 +57,13 @@ export const Card = ({
   if (!onPress) return <View className={FRAME}>{content}</View>;
   const label = [title, figure, detail, warning].filter(Boolean).join(", ");
   return (
-    <Pressable
+    <TapArea
       role="button"
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`group active:bg-phosphor ${FRAME}`}
     >
       {content}
-    </Pressable>
+    </TapArea>
   );
 };

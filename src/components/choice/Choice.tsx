@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import type { FieldProps, Option } from "../../types/field";
 import { AppText } from "../app-text/AppText";
 import { FieldFrame } from "../field-frame/FieldFrame";
+import { TapArea } from "../tap-area/TapArea";
 
 type Props<T> = FieldProps<T> & { options: readonly Option<T>[] };
 
@@ -13,7 +14,7 @@ export const Choice = <T,>({ label, value, onChange, error, options }: Props<T>)
       {options.map((option) => {
         const chosen = option.value === value;
         return (
-          <Pressable
+          <TapArea
             key={option.label}
             role="radio"
             aria-label={option.label}
@@ -24,7 +25,7 @@ export const Choice = <T,>({ label, value, onChange, error, options }: Props<T>)
             <AppText upper tone={chosen ? "inverse" : "pressable"} className="text-center">
               {option.label}
             </AppText>
-          </Pressable>
+          </TapArea>
         );
       })}
     </View>

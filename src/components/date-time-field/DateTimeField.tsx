@@ -2,7 +2,6 @@ import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable } from "react-native";
 import DateTimePickerModal from "react-native-modal-datetime-picker";
 import { useFormat } from "../../i18n/format";
 import { colors } from "../../theme";
@@ -10,6 +9,7 @@ import { AppText } from "../app-text/AppText";
 import { FieldFrame } from "../field-frame/FieldFrame";
 import { PromptLine } from "../field-frame/PromptLine";
 import type { DateTimeProps } from "./dateTimeProps";
+import { TapArea } from "../tap-area/TapArea";
 
 const PATTERNS = { date: "yyyy-MM-dd", time: "HH:mm" };
 
@@ -33,7 +33,7 @@ export const DateTimeField = ({
   return (
     <FieldFrame label={label} error={error}>
       <PromptLine>
-        <Pressable
+        <TapArea
           role="button"
           aria-label={label}
           aria-valuetext={shown}
@@ -43,7 +43,7 @@ export const DateTimeField = ({
           <AppText size="large" tone="pressable">
             {shown}
           </AppText>
-        </Pressable>
+        </TapArea>
       </PromptLine>
       {openAt && (
         <DateTimePickerModal

@@ -7,6 +7,7 @@ import {
   useState,
 } from "react";
 import { Modal, Platform, View } from "react-native";
+import { noteTouch } from "../tap-area/doubleTap";
 
 type Props = { label: string; onClose(): void; children: ReactNode };
 
@@ -45,7 +46,12 @@ export const Overlay = ({ label, onClose, children }: Props): ReactElement => {
       onRequestClose={onClose}
     >
       <Depth value={depth + 1}>
-        <View collapsable={false} onAccessibilityEscape={onClose} className="flex-1">
+        <View
+          collapsable={false}
+          onAccessibilityEscape={onClose}
+          onStartShouldSetResponderCapture={noteTouch}
+          className="flex-1"
+        >
           {children}
         </View>
       </Depth>

@@ -1,9 +1,10 @@
 import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { colors, type TextSize } from "../../theme";
 import { AppText } from "../app-text/AppText";
+import { TapArea } from "../tap-area/TapArea";
 
 type Props = { title: string; verbatim?: boolean; onBack?: () => void; action?: ReactNode };
 
@@ -16,16 +17,16 @@ const sizeFor = (title: string, crowded: boolean): TextSize => {
 const Back = ({ onPress }: { onPress(): void }): ReactElement => {
   const { t } = useTranslation();
   return (
-    <Pressable
+    <TapArea
       role="button"
       aria-label={t("common.back")}
-      onPress={() => onPress()}
+      onPress={onPress}
       className="h-12 w-12 items-center justify-center active:bg-faint"
     >
       <Svg width={14} height={24}>
         <Path d="M12 2 2 12l10 10" stroke={colors.phosphor} strokeWidth={2.5} fill="none" />
       </Svg>
-    </Pressable>
+    </TapArea>
   );
 };
 

@@ -1,13 +1,14 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors } from "../../theme";
 import { AppText } from "../app-text/AppText";
 import { Button } from "../button/Button";
 import { Overlay } from "../overlay/Overlay";
+import { TapArea } from "../tap-area/TapArea";
 
 type Props = { title: string; onClose(): void; children: ReactNode };
 
@@ -25,7 +26,7 @@ export const Sheet = ({ title, onClose, children }: Props): ReactElement => {
     <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-ground/80">
         <GestureHandlerRootView style={styles.root}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
+          <TapArea aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
           <BottomSheet
             enablePanDownToClose
             accessible={false}

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import type { TextSize } from "../../theme";
 import type { Option } from "../../types/field";
 import { AppText } from "../app-text/AppText";
-import { noteTap } from "../button/doubleTap";
+import { TapArea } from "../tap-area/TapArea";
 
 type Props<T> = {
   /** A tab shows its `short` label where it has one; screen readers get the full one. */
@@ -28,15 +28,12 @@ export const TextTabs = <T,>({
     {tabs.map((tab) => {
       const selected = tab.value === value;
       return (
-        <Pressable
+        <TapArea
           key={tab.label}
           role="tab"
           aria-label={tab.label}
           aria-selected={selected}
-          onPress={(event) => {
-            noteTap(event);
-            onChange(tab.value);
-          }}
+          onPress={() => onChange(tab.value)}
           className="min-h-12 min-w-11 shrink grow select-none items-center justify-center active:bg-faint"
         >
           <AppText
@@ -49,7 +46,7 @@ export const TextTabs = <T,>({
           >
             {tab.short ?? tab.label}
           </AppText>
-        </Pressable>
+        </TapArea>
       );
     })}
   </View>

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { AppText } from "../app-text/AppText";
+import { TapArea } from "../tap-area/TapArea";
 
 export type TreeItem = {
   label: string;
@@ -26,11 +27,11 @@ const Branch = ({ item, last }: { item: TreeItem; last: boolean }): ReactElement
   const value = on === undefined ? item.value : t(on ? "common.on" : "common.off");
   const lead = value === undefined ? label : t("common.fact", { label });
   return (
-    <Pressable
+    <TapArea
       role={on === undefined ? "button" : "switch"}
       aria-label={on === undefined ? lead + (value ?? "") : label}
       aria-checked={on}
-      onPress={() => onPress()}
+      onPress={onPress}
       className="group min-h-12 flex-row gap-2 pl-2 active:bg-phosphor"
     >
       <View className="w-6">
@@ -45,7 +46,7 @@ const Branch = ({ item, last }: { item: TreeItem; last: boolean }): ReactElement
           <AppText upper={!verbatim} tone="pressable">{`[${value}]`}</AppText>
         )}
       </AppText>
-    </Pressable>
+    </TapArea>
   );
 };
 

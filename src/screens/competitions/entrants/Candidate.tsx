@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable } from "react-native";
-import { AppText, Notice } from "../../../components";
+import { AppText, Notice, TapArea } from "../../../components";
 import { useAction, useWorkspace } from "../../../hooks";
 
 type Props = { competitionId: string; userId: string; name: string; registered: boolean };
@@ -13,7 +12,7 @@ export const Candidate = ({ competitionId, userId, name, registered }: Props): R
   const tone = registered ? "inverse" : "pressable";
   return (
     <>
-      <Pressable
+      <TapArea
         role="checkbox"
         aria-label={name}
         aria-checked={registered}
@@ -31,7 +30,7 @@ export const Candidate = ({ competitionId, userId, name, registered }: Props): R
             {t("competitions.registered")}
           </AppText>
         )}
-      </Pressable>
+      </TapArea>
       <Notice message={error} />
     </>
   );

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
-import { AppText, Section } from "../../../components";
-import { noteTap } from "../../../components/button/doubleTap";
+import { View } from "react-native";
+import { AppText, Section, TapArea } from "../../../components";
 import { useFormat } from "../../../i18n/format";
 import type { Shot } from "../../../validation/records/session";
 
@@ -36,15 +35,12 @@ export const ShotGrid = ({
           const number = offset + index + 1;
           const score = format.shot(shot, decimal);
           return (
-            <Pressable
+            <TapArea
               key={shot.id}
               role="button"
               aria-label={t(`corrections.name.${list}`, { number, score })}
               aria-expanded={selected}
-              onPress={(event) => {
-                noteTap(event);
-                onSelect(shot.id);
-              }}
+              onPress={() => onSelect(shot.id)}
               className={`group min-h-12 w-1/5 items-center border-2 active:bg-phosphor ${selected ? "border-phosphor bg-phosphor" : "border-faint"}`}
             >
               <AppText
@@ -62,7 +58,7 @@ export const ShotGrid = ({
               >
                 {score}
               </AppText>
-            </Pressable>
+            </TapArea>
           );
         })}
       </View>

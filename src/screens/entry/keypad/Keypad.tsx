@@ -1,15 +1,16 @@
-import { memo, type ReactElement } from "react";
+import { memo, type ReactElement, useId } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useFormat } from "../../../i18n/format";
 import type { Key } from "../../../rules/shots/keypad";
-import { Button } from "../../../components/button/Button";
+import { Button } from "../../../components";
 
 type Props = { decimal: boolean; leftThumb: boolean; onKey(key: Key): void };
 
 const Keys = ({ decimal, leftThumb, onKey }: Props): ReactElement => {
   const { t } = useTranslation();
   const { decimalMark } = useFormat();
+  const group = useId();
   const bottom: Key[] = [decimal ? "." : "X", "0", "10"];
   const rows: Key[][] = [
     ["1", "2", "3"],
@@ -28,7 +29,7 @@ const Keys = ({ decimal, leftThumb, onKey }: Props): ReactElement => {
               label={labels[key] ?? key}
               caption={key === "." ? decimalMark : key}
               size="title"
-              guarded
+              group={group}
               onPress={() => onKey(key)}
               className="flex-1"
             />

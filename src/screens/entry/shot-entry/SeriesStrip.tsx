@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
-import { AppText, Button } from "../../../components";
+import { View } from "react-native";
+import { AppText, Button, TapArea } from "../../../components";
 import { useLogged } from "../hooks/useLogged";
 import { useWorkspace } from "../../../hooks";
 import { useFormat } from "../../../i18n/format";
@@ -81,14 +81,14 @@ const Strip = ({ session, list }: Props): ReactElement => {
           size="body"
         />
       </View>
-      <Pressable
+      <TapArea
         role="button"
         aria-label={t("entry.correctSeries", { scores: scores.join("; ") })}
         onPress={() => navigate("Corrections", { sessionId: session.id })}
         className="-mx-2 h-12 flex-row items-center border-y-2 border-faint active:bg-faint"
       >
         {shotCells(scores)}
-      </Pressable>
+      </TapArea>
     </View>
   );
 };

@@ -2,7 +2,7 @@ import { type ReactElement, useCallback, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import { Button, ShotGroup } from "../../../../components";
+import { BETWEEN_SHOTS_MS, Button, ShotGroup } from "../../../../components";
 import { usePreferences } from "../../../../hooks";
 import { useFormat } from "../../../../i18n/format";
 import { clockOf } from "../../../../rules/shots/group";
@@ -59,7 +59,6 @@ export const PlotPane = ({ session, list, entry }: PaneProps): ReactElement => {
       label={label}
       caption={caption}
       size="key"
-      guarded
       disabled={!nudgedLast(by)}
       onPress={() => move(by)}
       className="w-14"
@@ -89,8 +88,13 @@ export const PlotPane = ({ session, list, entry }: PaneProps): ReactElement => {
       </View>
       <GroupFacts shots={shots} />
       <View className={`gap-1.5 ${leftThumb ? "flex-row-reverse" : "flex-row"}`}>
-        <Button label={t("entry.undo")} guarded onPress={entry.undo} className="flex-1" />
-        <Button label={t("plot.miss")} guarded onPress={miss} className="flex-1" />
+        <Button label={t("entry.undo")} onPress={entry.undo} className="flex-1" />
+        <Button
+          label={t("plot.miss")}
+          restMs={BETWEEN_SHOTS_MS}
+          onPress={miss}
+          className="flex-1"
+        />
         {nudge(-1, "-", t("plot.lower"))}
         {nudge(1, "+", t("plot.higher"))}
       </View>

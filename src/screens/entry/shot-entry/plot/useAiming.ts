@@ -4,6 +4,7 @@ import {
   Gesture,
   type GestureTouchEvent,
 } from "react-native-gesture-handler";
+import { BETWEEN_SHOTS_MS, tapCounts } from "../../../../components";
 import {
   type Aim,
   aimAtLift,
@@ -59,7 +60,7 @@ const followTouch = (
   const end = (_: unknown, lifted: boolean): void => {
     const position = aimAtLift(trail, performance.now());
     trail = [];
-    if (lifted && position) onPlot(position);
+    if (lifted && position && tapCounts("face", BETWEEN_SHOTS_MS)) onPlot(position);
   };
   // A pinch or a palm is no shot.
   const countFingers = ({ allTouches }: GestureTouchEvent): void => {
