@@ -7,14 +7,16 @@ export const summaryOfRow = (row: Tables["sessions"]): SessionSummary => ({
   decimal: row.decimal === 1,
 });
 
-const shotOfRow = ({ id, tenths, innerTen, x, y, source, at }: Tables["shots"]): Shot => ({
-  id,
-  tenths,
-  innerTen: innerTen === 1,
-  position: x === null || y === null ? null : { x, y },
-  source,
-  at,
-});
+const shotOfRow = (row: Tables["shots"]): Shot => {
+  const { sessionId, sighter, index, x, y, estimated, sightsMoved, ...shot } = row;
+  return {
+    ...shot,
+    innerTen: shot.innerTen === 1,
+    position: x === null || y === null ? null : { x, y },
+    ...(estimated === 1 && { estimated: true }),
+    ...(sightsMoved === 1 && { sightsMoved: true }),
+  };
+};
 
 /** Whole sessions, in the order of `ids` and without those that do not exist. Checks no access. */
 export const loadSessions = async (db: Db, ids: readonly string[]): Promise<Session[]> => {

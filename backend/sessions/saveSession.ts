@@ -4,17 +4,16 @@ import type { Db, Tables } from "../db/tables";
 import { found } from "../http/refusal";
 
 const shotRows = (session: Session, list: "shots" | "sighters"): Tables["shots"][] =>
-  session[list].map(({ id, tenths, innerTen, position, source, at }, index) => ({
+  session[list].map(({ position, ...shot }, index) => ({
+    ...shot,
     sessionId: session.id,
-    id,
     sighter: Number(list === "sighters"),
     index,
-    tenths,
-    innerTen: Number(innerTen),
     x: position?.x ?? null,
     y: position?.y ?? null,
-    source,
-    at,
+    innerTen: Number(shot.innerTen),
+    estimated: Number(shot.estimated ?? false),
+    sightsMoved: Number(shot.sightsMoved ?? false),
   }));
 
 /**
@@ -23,7 +22,7 @@ const shotRows = (session: Session, list: "shots" | "sighters"): Tables["shots"]
  */
 export const saveSession = async (transaction: Db, session: Session): Promise<void> => {
   const { id, userId, read } = session;
-  const head = { ...summaryOf(session), decimal: Number(session.decimal) };
+  const head: Tables["sessions"] = { ...summaryOf(session), decimal: Number(session.decimal) };
   const created = await transaction
     .insertInto("sessions")
     .values(head)

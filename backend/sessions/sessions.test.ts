@@ -124,6 +124,7 @@ test("bad input gets a 400 that names the cause, and stores nothing", async () =
     [/shots\/2: does not have the score of its position/, (s) => (s.shots[2].x = 9)],
     [/shots\/1: has an innerTen/, (s) => (s.shots[1].innerTen = true)],
     [/shots\/2\/x: must be null exactly when y is/, (s) => (s.shots[2].y = null)],
+    [/shots\/1: is estimated/, (s) => (s.shots[1].estimated = true)],
     [/shots\/1\/index/, (s) => (s.shots[1].index = 5)],
     [/shots\/1\/sessionId/, (s) => (s.shots[1].sessionId = randomUUID())],
     [/sighters\/0: has the id of another shot/, (s) => s.sighters.push(s.shots[0])],

@@ -1,4 +1,6 @@
 import { calls } from "../../src/validation/contract";
+import { SYNCED_KINDS, UPLOADED_KINDS } from "../../src/validation/contract/syncedKinds";
+import { callName } from "../../src/validation/contract/uploadCalls";
 import type { Resource } from "../http/route";
 import { sessions } from "../sessions";
 import { deleteAccount } from "./deleteAccount";
@@ -9,26 +11,16 @@ export const sync: Resource = (backend) => {
   const { route, db, now } = backend;
   sessions(backend);
 
-  route(calls.putGoal, ({ caller: { userId }, params, body }) =>
-    receive(db, { userId, kind: "goal", recordId: params.id, ...body }),
-  );
-  route(calls.deleteGoal, ({ caller: { userId }, params, query: { editedAt = now() } }) =>
-    receive(db, { userId, kind: "goal", recordId: params.id, editedAt, record: null }),
-  );
-
-  route(calls.putBadge, ({ caller: { userId }, params, body }) =>
-    receive(db, { userId, kind: "badge", recordId: params.code, ...body }),
-  );
-  route(calls.deleteBadge, ({ caller: { userId }, params, query: { editedAt = now() } }) =>
-    receive(db, { userId, kind: "badge", recordId: params.code, editedAt, record: null }),
-  );
-
-  route(calls.putReminder, ({ caller: { userId }, params, body }) =>
-    receive(db, { userId, kind: "reminder", recordId: params.id, ...body }),
-  );
-  route(calls.deleteReminder, ({ caller: { userId }, params, query: { editedAt = now() } }) =>
-    receive(db, { userId, kind: "reminder", recordId: params.id, editedAt, record: null }),
-  );
+  for (const kind of UPLOADED_KINDS) {
+    const idIn = (params: object): string => Reflect.get(params, SYNCED_KINDS[kind].key);
+    route(calls[callName("put", kind)], ({ caller: { userId }, params, body }) =>
+      receive(db, { userId, kind, recordId: idIn(params), ...body }),
+    );
+    route(calls[callName("delete", kind)], ({ caller: { userId }, params, query }) => {
+      const { editedAt = now() } = query;
+      return receive(db, { userId, kind, recordId: idIn(params), editedAt, record: null });
+    });
+  }
 
   route(calls.pullChanges, async ({ caller, query }) => ({
     ...(await pullChanges(db, caller.userId, query)),

@@ -1,33 +1,12 @@
 import { randomUUID } from "node:crypto";
-import type { Change, ChangePage, PullQuery, RecordOf } from "../../src/validation/contract/sync";
-import type { RecordKind } from "../../src/validation/records/recordKind";
+import type { Change, ChangePage, PullQuery } from "../../src/validation/contract/sync";
+import { idOf, type RecordKind, type RecordOf } from "../../src/validation/contract/syncedKinds";
 import type { Db, Tables } from "../db/tables";
-import { loadSessions } from "../sessions/loadSessions";
 import { lockUser } from "./recordChange";
-import { loadVerdicts } from "./verdicts";
+import { shelves } from "./shelves";
 
 /** A phone checks and stores a page in one go, and a key press must not wait long for that. */
 const CHANGES_PER_PAGE = 10;
-
-type Loader<T> = (db: Db, ids: string[], userId: string) => Promise<T[]>;
-
-const loaders: { [Kind in RecordKind]: Loader<RecordOf[Kind]> } = {
-  session: loadSessions,
-  verdict: (db, ids) => loadVerdicts(db, ids),
-  goal: async (db, ids) =>
-    (await db.selectFrom("goals").selectAll().where("id", "in", ids).execute()).map((row) => ({
-      ...row,
-      decimal: row.decimal === 1,
-      achieved: row.achieved === 1,
-    })),
-  badge: (db, _, userId) =>
-    db.selectFrom("badges").selectAll().where("userId", "=", userId).execute(),
-  reminder: async (db, ids) =>
-    (await db.selectFrom("reminders").selectAll().where("id", "in", ids).execute()).map((row) => ({
-      ...row,
-      sent: row.sent === 1,
-    })),
-};
 
 const withRecords = async (
   db: Db,
@@ -38,8 +17,8 @@ const withRecords = async (
   const records = new Map<string, RecordOf[RecordKind]>();
   for (const kind of new Set(live.map((row) => row.kind))) {
     const ids = live.filter((row) => row.kind === kind).map((row) => row.recordId);
-    for (const record of await loaders[kind](db, ids, userId))
-      records.set(`${kind}/${"code" in record ? record.code : record.id}`, record);
+    for (const record of await shelves[kind].load(db, ids, userId))
+      records.set(`${kind}/${idOf(kind, record)}`, record);
   }
   return rows.map(
     ({ kind, recordId: id, editedAt }) =>

@@ -1,5 +1,5 @@
 import type { Version } from "../../src/rules/sync/versions";
-import type { RecordKind } from "../../src/validation/records/recordKind";
+import type { RecordKind } from "../../src/validation/contract/syncedKinds";
 import type { Db } from "../db/tables";
 import { Refusal } from "../http/refusal";
 

@@ -1,60 +1,25 @@
 import { badgeCodeSchema } from "../../src/validation/records/badge";
-import type { RecordOf } from "../../src/validation/contract/sync";
-import type { UploadedKind } from "../../src/validation/records/recordKind";
-import type { Db } from "../db/tables";
-import { found, Refusal } from "../http/refusal";
-import { saveSession } from "../sessions/saveSession";
+import type { RecordKind, RecordOf, UploadedKind } from "../../src/validation/contract/syncedKinds";
+import { found } from "../http/refusal";
+import { sessionShelf } from "../sessions/sessionShelf";
+import { checkOwner, removeFrom, type Shelf, type Source } from "./shelf";
+import { loadVerdicts } from "./verdicts";
 
-/** How one kind of record is written. Both refuse an id that is another user's. */
-type Shelf<T> = {
-  /** Gives false where it leaves the server's record as it was. */
-  save(transaction: Db, record: T): Promise<boolean>;
-  remove(transaction: Db, userId: string, id: string): Promise<void>;
+type Shelves = { [Kind in UploadedKind]: Shelf<RecordOf[Kind]> } & {
+  [Kind in Exclude<RecordKind, UploadedKind>]: Source<RecordOf[Kind]>;
 };
 
-const checkOwner = async (
-  transaction: Db,
-  table: "sessions" | "goals" | "reminders",
-  userId: string,
-  id: string,
-): Promise<void> => {
-  const row = await transaction
-    .selectFrom(table)
-    .select("userId")
-    .where("id", "=", id)
-    .executeTakeFirst();
-  if (row && row.userId !== userId) throw new Refusal("notFound");
-};
-
-const removeFrom =
-  (table: "sessions" | "goals" | "reminders"): Shelf<unknown>["remove"] =>
-  async (transaction, userId, id) => {
-    await checkOwner(transaction, table, userId, id);
-    await transaction.deleteFrom(table).where("id", "=", id).where("userId", "=", userId).execute();
-  };
-
-export const shelves: { [Kind in UploadedKind]: Shelf<RecordOf[Kind]> } = {
-  session: {
-    save: async (transaction, session) => {
-      await saveSession(transaction, session);
-      return true;
-    },
-    remove: async (transaction, userId, id) => {
-      // The session's deletion tells phones that its verdicts are gone too.
-      await transaction
-        .deleteFrom("changes")
-        .where("userId", "=", userId)
-        .where("kind", "=", "verdict")
-        .where(
-          "recordId",
-          "in",
-          transaction.selectFrom("verdicts").select("id").where("sessionId", "=", id),
-        )
-        .execute();
-      await removeFrom("sessions")(transaction, userId, id);
-    },
-  },
+/** Where the server keeps each synced kind. Its routes and its place in a pull follow. */
+export const shelves: Shelves = {
+  session: sessionShelf,
+  verdict: { load: (db, ids) => loadVerdicts(db, ids) },
   goal: {
+    load: async (db, ids) =>
+      (await db.selectFrom("goals").selectAll().where("id", "in", ids).execute()).map((row) => ({
+        ...row,
+        decimal: row.decimal === 1,
+        achieved: row.achieved === 1,
+      })),
     save: async (transaction, goal) => {
       const row = { ...goal, decimal: Number(goal.decimal), achieved: Number(goal.achieved) };
       found(
@@ -72,6 +37,8 @@ export const shelves: { [Kind in UploadedKind]: Shelf<RecordOf[Kind]> } = {
     remove: removeFrom("goals"),
   },
   badge: {
+    load: (db, _, userId) =>
+      db.selectFrom("badges").selectAll().where("userId", "=", userId).execute(),
     save: async (transaction, badge) => {
       await transaction
         .insertInto("badges")
@@ -89,6 +56,13 @@ export const shelves: { [Kind in UploadedKind]: Shelf<RecordOf[Kind]> } = {
     },
   },
   reminder: {
+    load: async (db, ids) =>
+      (await db.selectFrom("reminders").selectAll().where("id", "in", ids).execute()).map(
+        (row) => ({
+          ...row,
+          sent: row.sent === 1,
+        }),
+      ),
     save: async (transaction, reminder) => {
       const { id, userId, kind, fireAt } = reminder;
       await checkOwner(transaction, "reminders", userId, id);

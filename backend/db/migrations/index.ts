@@ -3,6 +3,7 @@ import { accounts } from "./001-accounts";
 import { records } from "./002-records";
 import { clubs } from "./003-clubs";
 import { range } from "./004-range";
+import { shots } from "./005-shots";
 
 /** The database's format version is the last of these. A released one never changes. */
 export const migrations: Record<string, Migration> = {
@@ -10,4 +11,5 @@ export const migrations: Record<string, Migration> = {
   "002-records": records,
   "003-clubs": clubs,
   "004-range": range,
+  "005-shots": shots,
 };

@@ -1,16 +1,23 @@
+import type { RecordKind } from "../../../src/validation/contract/syncedKinds";
 import type { Badge } from "../../../src/validation/records/badge";
 import type { Goal } from "../../../src/validation/records/goal";
-import type { RecordKind } from "../../../src/validation/records/recordKind";
 import type { Reminder } from "../../../src/validation/records/reminder";
 import type { SessionSummary, Shot } from "../../../src/validation/records/session";
 import type { Verdict } from "../../../src/validation/records/verdict";
 
-/** SQLite has no booleans, so both databases hold 0 or 1. */
-type Flags<T> = { [Key in keyof T]: T[Key] extends boolean ? number : T[Key] };
+/**
+ * A column for every field, so that a new one fails to compile until it is written and read. SQLite
+ * has no booleans, so both databases hold 0 or 1, and any other field that is left out is null.
+ */
+type Columns<T> = {
+  [Key in keyof Required<T>]: Required<T>[Key] extends boolean
+    ? number
+    : Required<T>[Key] | (undefined extends T[Key] ? null : never);
+};
 
 export type RecordTables = {
-  sessions: Flags<SessionSummary>;
-  shots: Flags<Omit<Shot, "position">> & {
+  sessions: Columns<SessionSummary>;
+  shots: Columns<Omit<Shot, "position">> & {
     sessionId: string;
     sighter: number;
     index: number;
@@ -20,9 +27,9 @@ export type RecordTables = {
   /** `content` is the read as JSON. */
   reads: { sessionId: string; content: string };
   verdicts: Omit<Verdict, "coachName">;
-  goals: Flags<Goal>;
-  badges: Badge;
-  reminders: Flags<Reminder>;
+  goals: Columns<Goal>;
+  badges: Columns<Badge>;
+  reminders: Columns<Reminder>;
   /** The latest change to each of a user's records. A deleted record leaves only this row. */
   changes: {
     userId: string;

@@ -9,12 +9,14 @@ export type SessionFault = {
     | "foreignRead"
     | "outOfRange"
     | "wholeRingsOnly"
+    | "unplacedEstimate"
     | "wrongScore"
     | "wrongInnerTen";
   field: string;
 };
 
 const shotFault = (session: Session, shot: Shot): SessionFault["code"] | undefined => {
+  if (shot.estimated && !shot.position) return "unplacedEstimate";
   const score = shot.position
     ? scoreAt(session, shot.position)
     : scoreOf(session, shot.tenths, shot.innerTen);

@@ -1,12 +1,9 @@
-import type { RecordKind } from "../../validation/records/recordKind";
+import { SYNCED_KINDS, type UploadedKind } from "../../validation/contract/syncedKinds";
 
 export type Version = { editedAt: number; deleted: boolean };
 
-/** Badges and reminders can come back under the same id; these cannot. */
-const DELETED_FOR_GOOD: readonly RecordKind[] = ["session", "goal"];
-
 /** Whether a phone's version of a record beats the server's. Both sides decide by this alone. */
-export const beatsServer = (kind: RecordKind, phone: Version, server: Version): boolean =>
-  DELETED_FOR_GOOD.includes(kind) && phone.deleted !== server.deleted
+export const beatsServer = (kind: UploadedKind, phone: Version, server: Version): boolean =>
+  SYNCED_KINDS[kind].upload.deletedForGood && phone.deleted !== server.deleted
     ? phone.deleted
     : phone.editedAt > server.editedAt;

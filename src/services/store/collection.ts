@@ -54,18 +54,6 @@ export type Collection<T, S = T> = {
   onEdit(listener: () => void): () => void;
 };
 
-export const unpacked = <T>(
-  name: string,
-  schema: z.ZodType<T>,
-  idOf: (record: T) => string,
-): Packing<T, T> => ({
-  name,
-  schema,
-  idOf,
-  pack: (record) => record,
-  unpack: (stored) => stored,
-});
-
 const isLive = <S>(row: Row<S>): row is LiveRow<S> => row.data !== null;
 
 /** One key for each record, so that a write costs the same however many there are. */

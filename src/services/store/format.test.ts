@@ -2,16 +2,39 @@ import { memoryDisk } from "../../../testing/fakes/memoryDisk";
 import type { Platform } from "../platform";
 import { createServices } from "../services";
 import sample from "./format-1.sample.json";
+import { upgrade } from "./upgrade";
 
-// The sample is what phones hold. Never write it anew: a change that breaks it needs a migration.
-const openSample = (changes = {}) =>
-  createServices({
-    openDisk: (name) => memoryDisk({ ...sample[name], ...changes }),
-    now: Date.now,
-  } as unknown as Platform);
+// The sample is what phones hold. Never write it anew: a change that breaks it needs an upgrade.
+const sampleDisks = (changes = {}) =>
+  Object.fromEntries(
+    Object.entries(sample).map(([name, values]) => [name, memoryDisk({ ...values, ...changes })]),
+  );
 
-test("a store in format 1 opens with every record", () => {
-  const services = openSample();
+const open = (disks) =>
+  createServices({ openDisk: (name) => disks[name], now: Date.now } as unknown as Platform);
+
+/** Runs `work` on disks that die after so many writes, and says whether they did. */
+const killedAfter = (writes: number, disks, work) => {
+  let left = writes;
+  const mortal =
+    (write) =>
+    (...given) => {
+      if (left-- <= 0) throw new Error("Killed");
+      write(...given);
+    };
+  const dying = Object.entries<any>(disks).map(([name, disk]) => [
+    name,
+    { ...disk, set: mortal(disk.set), remove: mortal(disk.remove) },
+  ]);
+  try {
+    work(Object.fromEntries(dying));
+  } catch (error) {
+    if (left >= 0) throw error;
+  }
+  return left < 0;
+};
+
+const expectEveryRecord = (services) => {
   expect(services.account.state.get()).toMatchObject({
     language: "de",
     profile: { name: "Shooter" },
@@ -44,8 +67,53 @@ test("a store in format 1 opens with every record", () => {
   expect(preferences.get().leftThumb).toBe(true);
   expect(sync.state().syncedAt).not.toBeNull();
   expect(logbook.undo()).toMatchObject({ session: { shots: [{ tenths: 106 }] } });
+};
+
+test("a store in format 1 opens with every record, wherever a kill cuts its upgrade short", () => {
+  let writes = 0;
+  for (let killed = true; killed; writes++) {
+    const disks = sampleDisks();
+    killed = killedAfter(writes, disks, (dying) => open(dying).workspace());
+    expectEveryRecord(open(disks));
+    for (const disk of Object.values(disks)) {
+      expect(disk.get("format")).toBe("2");
+      expect(disk.keys().filter((key) => key.startsWith("upgrad"))).toEqual([]);
+      expect(disk.get("sync") ?? "").not.toContain("cursor");
+    }
+  }
+  expect(writes).toBeGreaterThan(8);
+});
+
+test("each part converts each value once, through two kills, and spares a damaged one", () => {
+  const adding = (more: number) => ({ keys: /^n\//, convert: ({ n }) => ({ n: n + more }) });
+  const dropping = { keys: /^old$/, convert: () => undefined };
+  const run = ({ disk }) =>
+    upgrade(disk, [
+      [adding(1), adding(10)],
+      [adding(100), dropping],
+    ]);
+  const kept = { "n/bad": "{", other: '{"n":0}' };
+  for (let first = 0; first < 15; first++) {
+    for (let second = 0; second < 15; second++) {
+      const disk = memoryDisk({
+        format: "1",
+        "n/a": '{"n":0}',
+        "n/b": '{"n":1}',
+        old: "{}",
+        ...kept,
+      });
+      for (const writes of [first, second]) killedAfter(writes, { disk }, run);
+      run({ disk });
+      expect(Object.fromEntries(disk.values)).toEqual({
+        format: "3",
+        "n/a": '{"n":111}',
+        "n/b": '{"n":112}',
+        ...kept,
+      });
+    }
+  }
 });
 
 test("a store in a newer format is refused", () => {
-  expect(() => openSample({ format: "2" })).toThrow("newerFormat");
+  expect(() => open(sampleDisks({ format: "3" }))).toThrow("newerFormat");
 });

@@ -1,32 +1,43 @@
-import { type Badge, badgeSchema } from "../../validation/records/badge";
-import { type Goal, goalSchema } from "../../validation/records/goal";
-import { type Reminder, reminderSchema } from "../../validation/records/reminder";
-import type { Session } from "../../validation/records/session";
-import { type Verdict, verdictSchema } from "../../validation/records/verdict";
-import { type Collection, openCollection, unpacked } from "./collection";
+import type { z } from "zod";
+import {
+  idOf,
+  RECORD_KINDS,
+  type RecordKind,
+  type RecordOf,
+  SYNCED_KINDS,
+} from "../../validation/contract/syncedKinds";
+import { type Collection, openCollection, type Packing } from "./collection";
 import { sessionPacking, type StoredSession } from "./sessionPacking";
 import type { Store } from "./store";
 
-/** All that one account keeps on the phone and syncs. */
+type StoredAs<Kind extends RecordKind> = Kind extends "session" ? StoredSession : RecordOf[Kind];
+
+/** All that one account keeps on the phone and syncs. The running session is the logbook's. */
 export type Records = {
-  /** Finished sessions only; the logbook holds the running one. */
-  sessions: Collection<Session, StoredSession>;
-  verdicts: Collection<Verdict>;
-  goals: Collection<Goal>;
-  badges: Collection<Badge>;
-  reminders: Collection<Reminder>;
+  [Kind in RecordKind as `${Kind}s`]: Collection<RecordOf[Kind], StoredAs<Kind>>;
 };
 
-const byId = (record: { id: string }): string => record.id;
+const packingOf = (kind: RecordKind): Packing<RecordOf[RecordKind], unknown> =>
+  kind === "session"
+    ? sessionPacking
+    : {
+        name: kind,
+        schema: SYNCED_KINDS[kind].schema as z.ZodType,
+        idOf: (record) => idOf(kind, record),
+        pack: (record) => record,
+        unpack: (stored) => stored as RecordOf[RecordKind],
+      };
 
-export const openRecords = (store: Store, now: () => number): Records => ({
-  sessions: openCollection(store, sessionPacking, now),
-  verdicts: openCollection(store, unpacked<Verdict>("verdict", verdictSchema, byId), now),
-  goals: openCollection(store, unpacked<Goal>("goal", goalSchema, byId), now),
-  badges: openCollection(
-    store,
-    unpacked("badge", badgeSchema, (badge) => badge.code),
-    now,
-  ),
-  reminders: openCollection(store, unpacked<Reminder>("reminder", reminderSchema, byId), now),
-});
+export const openRecords = (store: Store, now: () => number): Records =>
+  Object.fromEntries(
+    RECORD_KINDS.map((kind) => [`${kind}s`, openCollection(store, packingOf(kind), now)]),
+  ) as Records;
+
+export const collectionOf = <Kind extends RecordKind>(
+  records: Records,
+  kind: Kind,
+): Collection<RecordOf[Kind], unknown> =>
+  records[`${kind}s`] as Collection<RecordOf[RecordKind], unknown> as Collection<
+    RecordOf[Kind],
+    unknown
+  >;

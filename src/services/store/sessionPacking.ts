@@ -9,12 +9,13 @@ import {
 import { sessionReadSchema } from "../../validation/records/sessionRead";
 import type { Packing } from "./collection";
 
-// A browser stores about five million characters, so a shot is packed to about twenty: base-36
-// `id,tenths,flags,milliseconds since the shot before[,x,y];` with flags = 2 * source + innerTen.
+// A launch reads every stored session, so a shot is packed to a quarter of its JSON, and unpacked
+// only on demand: base-36 `id,tenths,flags,milliseconds since the shot before[,x,y];`.
 const RADIX = 36;
+const FLAG = { innerTen: 1, source: 2, estimated: 8, sightsMoved: 16 };
 const packedShotsSchema = z
   .string()
-  .regex(/^(?:(?:[0-9a-z]+,){2}[0-7],-?[0-9a-z]+(?:(?:,-?[0-9a-z]+){2})?;)*$/);
+  .regex(/^(?:(?:[0-9a-z]+,){2}[0-9a-v],-?[0-9a-z]+(?:(?:,-?[0-9a-z]+){2})?;)*$/);
 
 const storedSessionSchema = sessionSummarySchema.extend({
   shots: packedShotsSchema,
@@ -24,10 +25,20 @@ const storedSessionSchema = sessionSummarySchema.extend({
 
 export type StoredSession = z.infer<typeof storedSessionSchema>;
 
+// A fifth source would run into the next flag.
+SHOT_SOURCES.length satisfies 4;
+
 const packShots = (shots: readonly Shot[], startedAt: number): string =>
   shots
-    .map(({ id, tenths, innerTen, source, at, position }, index) => {
-      const flags = 2 * SHOT_SOURCES.indexOf(source) + Number(innerTen);
+    .map((shot, index) => {
+      const { id, tenths, innerTen, source, at, position, estimated, sightsMoved, ...left } = shot;
+      // A new field of a shot fails to compile here until it is packed.
+      left satisfies Record<string, never>;
+      const flags =
+        FLAG.source * SHOT_SOURCES.indexOf(source) +
+        (innerTen ? FLAG.innerTen : 0) +
+        (estimated ? FLAG.estimated : 0) +
+        (sightsMoved ? FLAG.sightsMoved : 0);
       const wait = at - (shots[index - 1]?.at ?? startedAt);
       const fields = [id, tenths, flags, wait, ...(position ? [position.x, position.y] : [])];
       return `${fields.map((field) => field.toString(RADIX)).join()};`;
@@ -47,10 +58,12 @@ const unpackShots = (packed: string, startedAt: number): Shot[] => {
       return {
         id,
         tenths,
-        innerTen: flags % 2 === 1,
+        innerTen: (flags & FLAG.innerTen) > 0,
         position: x === undefined || y === undefined ? null : { x, y },
-        source: SHOT_SOURCES[flags >> 1] ?? "keypad",
+        source: SHOT_SOURCES[Math.floor((flags % FLAG.estimated) / FLAG.source)] ?? "keypad",
         at,
+        ...((flags & FLAG.estimated) > 0 && { estimated: true }),
+        ...((flags & FLAG.sightsMoved) > 0 && { sightsMoved: true }),
       };
     });
 };

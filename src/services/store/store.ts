@@ -1,8 +1,7 @@
 import type { Disk } from "./disk";
 import { createSignal } from "./signal";
+import { upgrade } from "./upgrade";
 
-const STORE_FORMAT = 1;
-const FORMAT_KEY = "format";
 const RESERVE_KEY = "reserve";
 
 export class StoreError extends Error {
@@ -26,9 +25,9 @@ export type Store = Omit<Disk, "onOutsideChange"> & {
   sparing(length: number, write: () => void): void;
 };
 
-const onDisk = (work: () => void): void => {
+const onDisk = <T>(work: () => T): T => {
   try {
-    work();
+    return work();
   } catch (cause) {
     throw new StoreError("writeFailed", cause);
   }
@@ -44,9 +43,7 @@ export const openStore = (disk: Disk): Store => {
     announce(key);
   };
 
-  // A browser that blocks storage fails this first read.
-  onDisk(() => disk.get(FORMAT_KEY) ?? disk.set(FORMAT_KEY, String(STORE_FORMAT)));
-  if (Number(disk.get(FORMAT_KEY)) > STORE_FORMAT) throw new StoreError("newerFormat");
+  if (!onDisk(() => upgrade(disk))) throw new StoreError("newerFormat");
   // A kill during `sparing` leaves this behind.
   disk.remove(RESERVE_KEY);
   disk.onOutsideChange?.(announce);

@@ -1,6 +1,7 @@
+import { RECORD_KINDS } from "../../validation/contract/syncedKinds";
 import type { Api } from "../api/api";
+import { collectionOf, type Records } from "../store/records";
 import type { Store } from "../store/store";
-import type { Collections } from "./collectionsByKind";
 import type { Progress } from "./progress";
 import { storePage } from "./storePage";
 
@@ -9,14 +10,14 @@ const CLOCK_TOLERANCE_MS = 30_000;
 
 type Needs = {
   store: Store;
-  collections: Collections;
+  records: Records;
   progress: Progress;
   api: Api;
   now(): number;
 };
 
-const rewindForUnreadable = ({ collections, progress }: Needs): void => {
-  const unreadable = Object.values(collections).flatMap((each) => each.unreadableIds());
+const rewindForUnreadable = ({ records, progress }: Needs): void => {
+  const unreadable = RECORD_KINDS.flatMap((kind) => collectionOf(records, kind).unreadableIds());
   const { pulledAgainFor } = progress.get();
   if (unreadable.some((id) => !pulledAgainFor.includes(id)))
     progress.update({ cursor: undefined, pulledAgainFor: unreadable });

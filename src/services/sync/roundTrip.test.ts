@@ -1,8 +1,9 @@
 import fc from "fast-check";
+import { buildSession } from "../../../testing/builders/sessionBuilders";
 import { startBackend } from "../../../testing/drivers/testBackend";
 import { createPhone } from "../../../testing/drivers/testPhone";
 import { LIMITS, longTextSchema } from "../../validation/basics";
-import { SHOT_SOURCES } from "../../validation/records/session";
+import { sessionSchema, SHOT_SOURCES, shotSchema } from "../../validation/records/session";
 
 const HALF_AN_EMOJI = "\ud83c";
 
@@ -101,4 +102,23 @@ test("whatever the logbook takes, the server accepts, and a second phone gets th
     { numRuns: 100, endOnFailure: true },
   );
   expect(second.sessions.list().length).toBeGreaterThan(80);
+});
+
+test("every field of a session and of a shot reaches a second phone", async () => {
+  const backend = await startBackend();
+  const { id: userId, email } = await backend.addUser();
+  const session = buildSession([[1.25, -3], [0, 1], 9.1], { userId, feeling: 3, note: "Calm" });
+  Object.assign(session.shots[0], { id: 2 ** 53 - 1, estimated: true, sightsMoved: true });
+  Object.assign(session.shots[1], { source: "scan", estimated: true });
+  Object.assign(session.shots[2], { sightsMoved: true });
+  // A new field belongs in this sample.
+  expect(Object.keys(session).sort()).toEqual(Object.keys(sessionSchema.shape).sort());
+  expect(Object.keys(session.shots[0]).sort()).toEqual(Object.keys(shotSchema.shape).sort());
+
+  const first = (await createPhone(backend).signIn(email)).workspace()!;
+  first.sessions.save(session);
+  await first.sync.run();
+  const second = (await createPhone(backend).signIn(email)).workspace()!;
+  await second.sync.run();
+  expect(second.sessions.get(session.id)).toStrictEqual(session);
 });

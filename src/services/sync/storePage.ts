@@ -1,29 +1,19 @@
 import { beatsServer } from "../../rules/sync/versions";
-import type { ChangePage, RecordOf } from "../../validation/contract/sync";
-import { type RecordKind, UPLOADED_KINDS } from "../../validation/records/recordKind";
+import type { Change, ChangePage } from "../../validation/contract/sync";
+import { isUploaded, UPLOADED_KINDS } from "../../validation/contract/syncedKinds";
+import { collectionOf, type Records } from "../store/records";
 import type { Store } from "../store/store";
-import type { Collections } from "./collectionsByKind";
 import type { Progress } from "./progress";
 
 /** A long history must not fill the storage that the next sessions need. */
 const ROOM_FOR_LOGGING = 64_000;
 
-type Pulled<Kind extends RecordKind> = {
-  kind: Kind;
-  id: string;
-  editedAt: number;
-  record: RecordOf[Kind] | null;
-};
-
-const storeChange = <Kind extends RecordKind>(
-  collections: Collections,
-  { kind, id, editedAt, record }: Pulled<Kind>,
-): void => {
-  const collection = collections[kind];
+const storeChange = (records: Records, { kind, id, editedAt, record }: Change): void => {
+  const collection = collectionOf(records, kind);
   const row = collection.row(id);
   const keptHere =
     row &&
-    kind !== "verdict" &&
+    isUploaded(kind) &&
     beatsServer(
       kind,
       { editedAt: row.editedAt, deleted: row.data === null },
@@ -36,24 +26,24 @@ const storeChange = <Kind extends RecordKind>(
 };
 
 /** The server may have lost anything. What it still has comes back as synced; the rest goes up. */
-const doubtEverything = (collections: Collections): void => {
-  for (const collection of UPLOADED_KINDS.map((kind) => collections[kind])) {
+const doubtEverything = (records: Records): void => {
+  for (const collection of UPLOADED_KINDS.map((kind) => collectionOf(records, kind))) {
     for (const { id, mark } of collection.rows())
       if (mark === "synced") collection.mark(id, "pending");
   }
 };
 
-type Needs = { store: Store; collections: Collections; progress: Progress };
+type Needs = { store: Store; records: Records; progress: Progress };
 
 /** The cursor is written last, so a page that a kill or a full disk cuts short comes again. */
 export const storePage = (
-  { store, collections, progress }: Needs,
+  { store, records, progress }: Needs,
   { changes, cursor, restarted }: ChangePage,
 ): void => {
-  if (restarted) doubtEverything(collections);
+  if (restarted) doubtEverything(records);
   if (changes.length > 0) progress.update({ seen: cursor });
-  const grows = changes.some(({ kind, id }) => !collections[kind].row(id));
-  const write = (): void => changes.forEach((change) => storeChange(collections, change));
+  const grows = changes.some(({ kind, id }) => !collectionOf(records, kind).row(id));
+  const write = (): void => changes.forEach((change) => storeChange(records, change));
   if (grows) store.sparing(ROOM_FOR_LOGGING, write);
   else write();
   progress.update({ cursor, seen: cursor });

@@ -1,11 +1,10 @@
 import { notifyManager } from "@tanstack/react-query";
-import { UPLOADED_KINDS } from "../../validation/records/recordKind";
+import { UPLOADED_KINDS } from "../../validation/contract/syncedKinds";
 import type { Api } from "../api/api";
 import { ApiError } from "../api/failure";
-import type { Records } from "../store/records";
+import { collectionOf, type Records } from "../store/records";
 import { createSignal } from "../store/signal";
 import type { Store } from "../store/store";
-import { collectionsByKind } from "./collectionsByKind";
 import type { Progress } from "./progress";
 import { pull } from "./pull";
 import { push } from "./push";
@@ -47,11 +46,9 @@ const REDRAW_EVERY_MS = 1000;
 const needsSignIn = (error: unknown): boolean =>
   error instanceof ApiError && error.failure.kind === "refused" && error.failure.status === 401;
 
-export const openSync = ({ records, refreshProfile, ...given }: Needs): Sync => {
-  const { store, progress } = given;
-  const collections = collectionsByKind(records);
-  const needs = { ...given, collections };
-  const uploaded = UPLOADED_KINDS.map((kind) => collections[kind]);
+export const openSync = ({ refreshProfile, ...needs }: Needs): Sync => {
+  const { store, records, progress } = needs;
+  const uploaded = UPLOADED_KINDS.map((kind) => collectionOf(records, kind));
   const stateChanges = createSignal();
   const runEnds = createSignal<unknown>();
   const delivered = new Set<string>();

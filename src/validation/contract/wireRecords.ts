@@ -18,7 +18,7 @@ import { wireInstant, wireTenths } from "./wire";
 
 const millimetres = z.number().min(-1000).max(1000).nullable();
 
-const restShotSchema = shotSchema.pick({ id: true, innerTen: true, source: true }).extend({
+const restShotSchema = shotSchema.omit({ tenths: true, position: true }).extend({
   sessionId: idSchema,
   /** The shot's place in its list, from 0. */
   index: z.int(),
@@ -30,26 +30,20 @@ const restShotSchema = shotSchema.pick({ id: true, innerTen: true, source: true 
 
 type RestShot = z.output<typeof restShotSchema>;
 
-const fromRest = ({ id, score, innerTen, x, y, source, at }: RestShot): Shot => ({
-  id,
+const fromRest = ({ sessionId, index, score, x, y, ...shot }: RestShot): Shot => ({
+  ...shot,
   tenths: score,
-  innerTen,
   position: x === null || y === null ? null : positionFromMillimetres(x, y),
-  source,
-  at,
 });
 
 const toRest = (shots: Shot[], sessionId: string): RestShot[] =>
-  shots.map(({ id, tenths, innerTen, position, source, at }, index) => ({
-    id,
+  shots.map(({ tenths, position, ...shot }, index) => ({
+    ...shot,
     sessionId,
     index,
     score: tenths,
-    innerTen,
     x: position && position.x / 100,
     y: position && position.y / 100,
-    source,
-    at,
   }));
 
 const totalOf = (shots: Shot[]): number => sum(shots.map((shot) => shot.tenths));

@@ -21,13 +21,17 @@ const positionSchema = z.object({ x: hundredths, y: hundredths });
 /** A shot's number and session are given by the list that holds it. */
 export const shotSchema = z.object({
   /** Unique within its session. */
-  id: z.int().min(0).max(1_000_000),
+  id: z.int().min(0),
   /** The score, as an integer count of tenths. */
   tenths: z.int().min(0).max(MAX_TENTHS),
   innerTen: z.boolean(),
   position: positionSchema.nullable(),
   source: z.enum(SHOT_SOURCES),
   at: instantSchema,
+  /** The position was placed from a direction, and not measured. */
+  estimated: z.literal(true).optional(),
+  /** The sights were moved after this shot. */
+  sightsMoved: z.literal(true).optional(),
 });
 
 export const sessionPlanSchema = z.object({

@@ -1,0 +1,73 @@
+import { mkdtempSync, readFileSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import Sqlite from "better-sqlite3";
+import { Kysely, Migrator, PostgresDialect } from "kysely";
+import { Client, Pool } from "pg";
+import { tableRows } from "../../testing/drivers/tableRows";
+import { createPostgresDatabase, POSTGRES_URL } from "../../testing/drivers/testDatabase";
+import { migrations } from "./migrations";
+import { openDatabase } from "./openDatabase";
+
+const RELEASED = "004-range";
+const SAMPLE = readFileSync(join(__dirname, "samples", `${RELEASED}.sql`), "utf8");
+
+const sampleIn = (file: string) =>
+  new Sqlite(file).exec(`BEGIN; PRAGMA defer_foreign_keys = ON; ${SAMPLE} COMMIT`);
+
+const releasedSqlite = async () => {
+  const folder = mkdtempSync(join(tmpdir(), "shot-log-"));
+  const file = join(folder, "released.sqlite");
+  sampleIn(file).close();
+  const drop = async () => rmSync(folder, { recursive: true });
+  return { address: { file }, drop, driver: [Sqlite.prototype, "prepare"] };
+};
+
+const releasedPostgres = async () => {
+  const { url, drop } = await createPostgresDatabase();
+  const pool = new Pool({ connectionString: url });
+  const provider = { getMigrations: async () => migrations };
+  const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
+  await new Migrator({ db, provider }).migrateTo(RELEASED);
+  const inserts = SAMPLE.match(/^INSERT INTO "(?!kysely).*$/gm)!.join("\n");
+  await pool.query(`BEGIN; SET LOCAL session_replication_role = replica; ${inserts} COMMIT`);
+  await db.destroy();
+  return { address: { url }, drop, driver: [Client.prototype, "query"] };
+};
+
+/** Opens the database over a connection that dies after so many statements. Says whether it did. */
+const killedAfter = async (statements: number, { address, driver: [prototype, method] }) => {
+  const real = prototype[method];
+  let left = statements;
+  const spy = jest.spyOn(prototype, method).mockImplementation(function (this: any, ...given) {
+    if (left-- > 0) return real.apply(this, given);
+    this.connection?.stream.destroy();
+    throw new Error("Killed");
+  });
+  await openDatabase(address).then(
+    (db) => db.destroy(),
+    (error) => expect([error, left < 0]).toEqual([error, true]),
+  );
+  spy.mockRestore();
+  return left < 0;
+};
+
+test("the released database opens whole, after a kill at each statement of its upgrade", async () => {
+  const released = await (POSTGRES_URL ? releasedPostgres() : releasedSqlite());
+  let statements = 0;
+  while (await killedAfter(statements, released)) statements++;
+  expect(statements).toBeGreaterThan(5);
+
+  const db = await openDatabase(released.address);
+  const rows = await tableRows(db);
+  await db.destroy().then(released.drop);
+  const before = sampleIn(":memory:");
+  for (const table of ["users", "sessions", "shots", "reads", "verdicts", "goals", "changes"]) {
+    const stored = before.prepare(`select * from "${table}"`).all();
+    expect(rows[table]).toHaveLength(stored.length);
+    expect(rows[table]).toEqual(
+      expect.arrayContaining(stored.map((row) => expect.objectContaining(row))),
+    );
+  }
+  expect(rows.shots[0]).toMatchObject({ estimated: 0, sightsMoved: 0 });
+}, 60_000);

@@ -1,0 +1,45 @@
+import { type SessionFault, sessionFault } from "../../src/rules/shots/sessionFault";
+import type { Session } from "../../src/validation/records/session";
+import { Refusal } from "../http/refusal";
+import { removeFrom, type Shelf } from "../sync/shelf";
+import { loadSessions } from "./loadSessions";
+import { saveSession } from "./saveSession";
+
+const CAUSES: Record<SessionFault["code"], string> = {
+  notFinished: "must be that of a session that finished after it started",
+  shotCount: "must number from 1 to plannedShots",
+  repeatedShotId: "has the id of another shot",
+  foreignRead: "is the read of another session",
+  outOfRange: "must score from 0 to 10.9",
+  wholeRingsOnly: "must score whole rings, since decimal is off",
+  unplacedEstimate: "is estimated, and so must have a position",
+  wrongScore: "does not have the score of its position",
+  wrongInnerTen: "has an innerTen that its score or position does not give",
+};
+
+export const sessionShelf: Shelf<Session> = {
+  load: loadSessions,
+  check: (session) => {
+    const fault = sessionFault(session);
+    if (fault)
+      throw new Refusal("invalid", {}, `body/record/${fault.field}: ${CAUSES[fault.code]}`);
+  },
+  save: async (transaction, session) => {
+    await saveSession(transaction, session);
+    return true;
+  },
+  remove: async (transaction, userId, id) => {
+    // The session's deletion tells phones that its verdicts are gone too.
+    await transaction
+      .deleteFrom("changes")
+      .where("userId", "=", userId)
+      .where("kind", "=", "verdict")
+      .where(
+        "recordId",
+        "in",
+        transaction.selectFrom("verdicts").select("id").where("sessionId", "=", id),
+      )
+      .execute();
+    await removeFrom("sessions")(transaction, userId, id);
+  },
+};

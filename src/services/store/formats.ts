@@ -1,0 +1,20 @@
+/** One area's share of an upgrade. */
+export type UpgradePart = {
+  /** The keys that it converts, in the device's store and in every account's. */
+  keys: RegExp;
+  /**
+   * Takes a key's JSON as the format before held it, and gives it as the new format holds it,
+   * or undefined to remove the key. It takes effect once, whatever kills the app. Where it throws,
+   * the value stays as it was.
+   */
+  convert(value: Record<string, unknown>): unknown;
+};
+
+/** A phone on format 1 left out of its pulls the shot fields that it did not know. */
+const pullEverythingAgain: UpgradePart = {
+  keys: /^sync$/,
+  convert: ({ cursor, ...progress }) => progress,
+};
+
+/** What leads to format 2, to format 3, and so on. A released format's parts never change. */
+export const UPGRADES: readonly (readonly UpgradePart[])[] = [[pullEverythingAgain]];
