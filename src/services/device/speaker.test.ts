@@ -37,3 +37,7 @@ test("the end of a replaced call does not end the next", () => {
   speaker.hush();
   expect(appSpeech.isSpeaking()).toBe(false);
 });
+
+test("an iPhone speaks outside the app's audio session, which its silent switch mutes", () => {
+  expect(say().useApplicationAudioSession).toBe(false);
+});

@@ -29,6 +29,8 @@ export const speaker = {
     speakingFor(STARTS_WITHIN_MS);
     Speech.speak(text, {
       language,
+      // The app's own session obeys the iPhone's silent switch, so let the system make one for speech.
+      useApplicationAudioSession: false,
       onStart: report(ENDS_WITHIN_MS),
       onDone: report(0),
       onStopped: report(0),
