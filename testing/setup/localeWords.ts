@@ -5,8 +5,6 @@ import { join } from "node:path";
 export const localeWords = (language: string, part: string): any => {
   const path = join(__dirname, "../../src/i18n/locales", language, part);
   const files =
-    part === "app"
-      ? readdirSync(path).flatMap((name) => (name.endsWith(".json") ? join(path, name) : []))
-      : [`${path}.json`];
+    part === "app" ? readdirSync(path).map((name) => join(path, name)) : [`${path}.json`];
   return Object.assign({}, ...files.map((file) => JSON.parse(readFileSync(file, "utf8"))));
 };
