@@ -5,6 +5,7 @@ import { fetchPage } from "../db/fetchPage";
 import { found } from "../http/refusal";
 import type { Resource } from "../http/route";
 import { loadSessions, summaryOfRow } from "../sessions/loadSessions";
+import { withRead } from "../sessions/withRead";
 import { loadVerdicts } from "../sync/verdicts";
 import { findAthlete, findShooterOf } from "./findAthlete";
 import { loadWatched } from "./loadWatched";
@@ -38,7 +39,10 @@ export const coaching: Resource = (backend) => {
   route(calls.reviewSession, async ({ caller, params }) => {
     await findShooterOf(db, caller.clubId, params.id);
     const [session] = await loadSessions(db, [params.id]);
-    return { session: found(session), verdicts: await loadVerdicts(db, [params.id], "sessionId") };
+    return {
+      session: await withRead(db, found(session)),
+      verdicts: await loadVerdicts(db, [params.id], "sessionId"),
+    };
   });
 
   route(calls.saveVerdict, ({ caller, body }) => saveVerdict(backend, caller, body));

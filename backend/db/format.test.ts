@@ -80,7 +80,8 @@ test.each(readdirSync(SAMPLES))("%s opens with every row, and serves its records
   expect(new Set(changes.map(({ kind }) => kind))).toEqual(
     new Set(["session", "verdict", "goal", "badge", "reminder"]),
   );
-  expect(changes.find(({ kind }) => kind === "session").record).toMatchObject({
+  const { id } = changes.find(({ kind }) => kind === "session");
+  expect(await get(`/sessions/${id}`)).toMatchObject({
     shots: [{ score: 10.4 }, { x: 1.5, y: -2 }, { score: 6.8 }],
     read: { flags: expect.arrayContaining(["below7"]) },
   });

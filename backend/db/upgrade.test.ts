@@ -62,7 +62,7 @@ test("the released database opens whole, after a kill at each statement of its u
   const rows = await tableRows(db);
   await db.destroy().then(released.drop);
   const before = sampleIn(":memory:");
-  for (const table of ["users", "sessions", "shots", "reads", "verdicts", "goals", "changes"]) {
+  for (const table of ["users", "sessions", "shots", "verdicts", "goals", "changes"]) {
     const stored = before.prepare(`select * from "${table}"`).all();
     expect(rows[table]).toHaveLength(stored.length);
     expect(rows[table]).toEqual(

@@ -3,6 +3,7 @@ import { fetchPage } from "../db/fetchPage";
 import { found } from "../http/refusal";
 import type { Resource } from "../http/route";
 import { loadSessions, summaryOfRow } from "./loadSessions";
+import { withRead } from "./withRead";
 
 export const sessions: Resource = ({ route, db }) => {
   route(calls.listSessions, async ({ caller, query }) => {
@@ -18,7 +19,8 @@ export const sessions: Resource = ({ route, db }) => {
     return { items: items.map(summaryOfRow), next };
   });
 
-  route(calls.getSession, async ({ caller, params }) =>
-    found((await loadSessions(db, [params.id])).find(({ userId }) => userId === caller.userId)),
-  );
+  route(calls.getSession, async ({ caller, params }) => {
+    const loaded = await loadSessions(db, [params.id]);
+    return withRead(db, found(loaded.find(({ userId }) => userId === caller.userId)));
+  });
 };

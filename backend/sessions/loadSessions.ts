@@ -1,5 +1,4 @@
 import type { Session, SessionSummary, Shot } from "../../src/validation/records/session";
-import { sessionReadSchema } from "../../src/validation/records/sessionRead";
 import type { Db, Tables } from "../db/tables";
 
 export const summaryOfRow = (row: Tables["sessions"]): SessionSummary => ({
@@ -21,19 +20,11 @@ const shotOfRow = (row: Tables["shots"]): Shot => {
 /** Whole sessions, in the order of `ids` and without those that do not exist. Checks no access. */
 export const loadSessions = async (db: Db, ids: readonly string[]): Promise<Session[]> => {
   if (ids.length === 0) return [];
-  const heads = await db
-    .selectFrom("sessions")
-    .leftJoin("reads", "reads.sessionId", "sessions.id")
-    .selectAll("sessions")
-    .select("reads.content")
-    .where("sessions.id", "in", ids)
-    .execute();
+  const heads = await db.selectFrom("sessions").selectAll().where("id", "in", ids).execute();
   const sessions = new Map<string, Session>();
-  for (const { content, ...row } of heads) {
+  for (const row of heads) {
     const { shotCount, totalTenths, innerTens, ...head } = summaryOfRow(row);
-    // A read in a shape that this version does not know must not hide the shots.
-    const read = sessionReadSchema.safeParse(JSON.parse(content ?? "null")).data ?? null;
-    sessions.set(head.id, { ...head, shots: [], sighters: [], read });
+    sessions.set(head.id, { ...head, shots: [], sighters: [] });
   }
   const shots = await db
     .selectFrom("shots")

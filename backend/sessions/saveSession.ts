@@ -17,11 +17,11 @@ const shotRows = (session: Session, list: "shots" | "sighters"): Tables["shots"]
   }));
 
 /**
- * Writes or replaces a session with its shots and read, and refuses an id that is another user's.
+ * Writes or replaces a session with its shots, and refuses an id that is another user's.
  * Phones hear of it only through a `recordChange` in the same transaction.
  */
 export const saveSession = async (transaction: Db, session: Session): Promise<void> => {
-  const { id, userId, read } = session;
+  const { id, userId } = session;
   const head: Tables["sessions"] = { ...summaryOf(session), decimal: Number(session.decimal) };
   const created = await transaction
     .insertInto("sessions")
@@ -40,14 +40,9 @@ export const saveSession = async (transaction: Db, session: Session): Promise<vo
         .executeTakeFirst(),
     );
     await transaction.deleteFrom("shots").where("sessionId", "=", id).execute();
-    await transaction.deleteFrom("reads").where("sessionId", "=", id).execute();
   }
   await transaction
     .insertInto("shots")
     .values([...shotRows(session, "shots"), ...shotRows(session, "sighters")])
     .execute();
-  if (read) {
-    const content = JSON.stringify(read);
-    await transaction.insertInto("reads").values({ sessionId: id, content }).execute();
-  }
 };

@@ -9,7 +9,6 @@ const CAUSES: Record<SessionFault["code"], string> = {
   notFinished: "must be that of a session that finished after it started",
   shotCount: "must number from 1 to plannedShots",
   repeatedShotId: "has the id of another shot",
-  foreignRead: "is the read of another session",
   outOfRange: "must score from 0 to 10.9",
   wholeRingsOnly: "must score whole rings, since decimal is off",
   unplacedEstimate: "is estimated, and so must have a position",

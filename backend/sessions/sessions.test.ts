@@ -1,10 +1,13 @@
 import { randomUUID } from "node:crypto";
 import fc from "fast-check";
 import { z } from "zod";
+import { makeRead } from "../../src/rules/read/makeRead";
 import { wireSession } from "../../src/validation/contract/wireRecords";
 import { statusOf } from "../../testing/drivers/accessTable";
 import { buildSession, type ShotSpec } from "../../testing/builders/sessionBuilders";
 import { startBackend } from "../../testing/drivers/testBackend";
+
+const readAlone = (session) => ({ ...session, read: makeRead(session, []) });
 
 const start = async () => {
   const backend = await startBackend();
@@ -15,7 +18,7 @@ const start = async () => {
     api.putSession({ params: { id: record.id }, body: { editedAt, record } });
   const rowCounts = () =>
     Promise.all(
-      (["sessions", "shots", "reads"] as const).map(
+      (["sessions", "shots"] as const).map(
         async (table) => (await backend.db.selectFrom(table).selectAll().execute()).length,
       ),
     );
@@ -63,7 +66,10 @@ test("any session that the rules can score comes back exactly", async () => {
     fc.asyncProperty(shots, fields, async (specs: ShotSpec[], chosen) => {
       const session = buildSession(specs, { ...chosen, userId: user.id });
       await put(session);
-      expect(await user.api.getSession({ params: { id: session.id } })).toEqual(session);
+      expect(await user.api.getSession({ params: { id: session.id } })).toEqual({
+        ...session,
+        read: expect.objectContaining({ sessionId: session.id }),
+      });
     }),
     { numRuns: 40 },
   );
@@ -72,7 +78,7 @@ test("any session that the rules can score comes back exactly", async () => {
 test("the same upload 50 times at once makes one session", async () => {
   const { put, rowCounts } = await start();
   await Promise.all(Array.from({ length: 50 }, () => put()));
-  expect(await rowCounts()).toEqual([1, 3, 1]);
+  expect(await rowCounts()).toEqual([1, 3]);
 });
 
 test("the later edit wins in any order of arrival, and the first of two equal ones", async () => {
@@ -82,10 +88,10 @@ test("the later edit wins in any order of arrival, and the first of two equal on
   await put(later, 30);
   await put({ ...session, note: "earlier" }, 20);
   await put({ ...session, note: "equal" }, 30);
-  expect(await user.api.getSession({ params })).toEqual(later);
+  expect(await user.api.getSession({ params })).toEqual(readAlone(later));
 });
 
-test("a deletion removes shots and read, and beats any later upload, even the first", async () => {
+test("a deletion removes the shots, and beats any later upload, even the first", async () => {
   const { user, session, params, put, rowCounts } = await start();
   await put();
   await user.api.deleteSession({ params, query: { editedAt: 1 } });
@@ -93,7 +99,7 @@ test("a deletion removes shots and read, and beats any later upload, even the fi
   const unsent = buildSession([9], { userId: user.id });
   await user.api.deleteSession({ params: { id: unsent.id }, query: {} });
   await put(unsent, 2 ** 50);
-  expect(await rowCounts()).toEqual([0, 0, 0]);
+  expect(await rowCounts()).toEqual([0, 0]);
 });
 
 test("only its owner reads, changes, deletes or pulls a session", async () => {
@@ -110,7 +116,7 @@ test("only its owner reads, changes, deletes or pulls a session", async () => {
   const { cursor } = await user.api.pullChanges({ query: {} });
   expect(await coach.api.pullChanges({ query: { cursor } })).toMatchObject({ changes: [] });
   expect((await coach.api.listSessions({ query: {} })).items).toEqual([]);
-  expect(await user.api.getSession({ params })).toEqual(session);
+  expect(await user.api.getSession({ params })).toEqual(readAlone(session));
 });
 
 test("bad input gets a 400 that names the cause, and stores nothing", async () => {
@@ -134,7 +140,6 @@ test("bad input gets a 400 that names the cause, and stores nothing", async () =
     [/finishedAt/, (s) => (s.finishedAt = "2001-01-01T00:00:00Z")],
     [/startedAt/, (s) => (s.startedAt = "1969-01-01T00:00:00Z")],
     [/note: .*4,?000/, (s) => (s.note = "x".repeat(4001))],
-    [/read: is the read of another/, (s) => (s.read = { ...s.read, sessionId: randomUUID() })],
   ];
   for (const [cause, edit] of cases) {
     const reply = await putEdited(edit);
@@ -142,7 +147,7 @@ test("bad input gets a 400 that names the cause, and stores nothing", async () =
   }
   const huge = await putEdited((record) => (record.note = "x".repeat(300_000)));
   expect([huge.statusCode, huge.json().code]).toEqual([413, "tooLarge"]);
-  expect(await rowCounts()).toEqual([0, 0, 0]);
+  expect(await rowCounts()).toEqual([0, 0]);
 });
 
 test("no value in any field of a session gives a 500", async () => {

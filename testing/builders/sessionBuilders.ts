@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { makeRead } from "../../src/rules/read/makeRead";
 import { positionFromMillimetres } from "../../src/utils/positions";
 import { changeShots } from "../../src/rules/shots/shotChanges";
 import type { Session } from "../../src/validation/records/session";
@@ -12,7 +11,7 @@ export const shotInput = (shot: ShotSpec) =>
     ? { source: "keypad" as const, tenths: Math.round(shot * 10) }
     : { source: "plot" as const, position: positionFromMillimetres(...shot) };
 
-/** A finished session, scored and read by the real rules. */
+/** A finished session, scored by the real rules. */
 export const buildSession = (shots: ShotSpec[], fields: Partial<Session> = {}): Session => {
   const startedAt = fields.startedAt ?? Date.now() - 3_600_000;
   const empty: Session = {
@@ -30,7 +29,6 @@ export const buildSession = (shots: ShotSpec[], fields: Partial<Session> = {}): 
     note: "",
     shots: [],
     sighters: [],
-    read: null,
     ...fields,
   };
   const changed = changeShots(
@@ -39,14 +37,13 @@ export const buildSession = (shots: ShotSpec[], fields: Partial<Session> = {}): 
     startedAt,
   );
   if (typeof changed === "string") throw new Error(changed);
-  const session = {
+  return {
     ...changed.session,
     shots: changed.session.shots.map((shot, index) => ({
       ...shot,
       at: startedAt + index * 41_237,
     })),
   };
-  return { ...session, read: makeRead(session, []) };
 };
 
 /** Numbers from 0 up to 1, the same for each seed. */

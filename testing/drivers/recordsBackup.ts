@@ -1,6 +1,6 @@
 import type { Db } from "../../backend/db/tables";
 
-const TABLES = ["sessions", "shots", "reads", "goals", "changes", "cursors"] as const;
+const TABLES = ["sessions", "shots", "goals", "changes", "cursors"] as const;
 
 /** Copies one user's sessions and goals as a backup would. What it gives back restores them. */
 export const backUpRecords = async (db: Db, userId: string) => {
@@ -10,7 +10,7 @@ export const backUpRecords = async (db: Db, userId: string) => {
     .where("id", "=", userId)
     .executeTakeFirstOrThrow();
   const theirs = (table: string): [any, any, any] =>
-    table === "shots" || table === "reads"
+    table === "shots"
       ? ["sessionId", "in", db.selectFrom("sessions").select("id").where("userId", "=", userId)]
       : ["userId", "=", userId];
   const copies = await Promise.all(

@@ -9,5 +9,7 @@ export const shots: Migration = {
     // SQLite's integers have 64 bits already.
     if (db.getExecutor().adapter instanceof PostgresAdapter)
       await table.alterColumn("id", (column) => column.setDataType("bigint")).execute();
+    // A read is worked out from the shots whenever it is asked for.
+    await db.schema.dropTable("reads").execute();
   },
 };

@@ -8,7 +8,6 @@ CREATE INDEX "tokensByUser" on "tokens" ("userId");
 CREATE TABLE "sessions" ("id" text not null primary key, "userId" text not null references "users" ("id") on delete cascade, "discipline" text not null, "type" text not null, "plannedShots" integer not null, "decimal" integer not null, "hand" text not null, "status" text not null, "startedAt" bigint not null, "finishedAt" bigint, "feeling" integer, "note" text not null, "shotCount" integer not null, "totalTenths" integer not null, "innerTens" integer not null);
 CREATE INDEX "sessionsByUser" on "sessions" ("userId", "startedAt");
 CREATE TABLE "shots" ("sessionId" text not null references "sessions" ("id") on delete cascade, "id" integer not null, "sighter" integer not null, "index" integer not null, "tenths" integer not null, "innerTen" integer not null, "x" integer, "y" integer, "source" text not null, "at" bigint not null, "estimated" integer default 0 not null, "sightsMoved" integer default 0 not null, constraint "shotsKey" primary key ("sessionId", "id"));
-CREATE TABLE "reads" ("sessionId" text not null primary key references "sessions" ("id") on delete cascade, "content" text not null);
 CREATE TABLE "verdicts" ("id" text not null primary key, "sessionId" text not null references "sessions" ("id") on delete cascade, "coachId" text references "users" ("id") on delete set null, "text" text not null, "createdAt" bigint not null);
 CREATE INDEX "verdictsBySession" on "verdicts" ("sessionId");
 CREATE TABLE "goals" ("id" text not null primary key, "userId" text not null references "users" ("id") on delete cascade, "metric" text not null, "discipline" text not null, "decimal" integer not null, "shotCount" integer, "targetTenths" integer not null, "from" text not null, "deadline" text not null, "achieved" integer not null);
@@ -77,7 +76,6 @@ INSERT INTO "memberships" VALUES ('4f3e38f6-3a58-41cd-9b70-9e2b422621af', 'b941c
 INSERT INTO "memberships" VALUES ('cf87c104-5625-406c-b379-4040e78148f0', '81942360-d575-4b9c-b858-5a1bf26c22b1', '6f66ea9c-59cf-4cf0-8582-2f18bd01c403', 'coach', 1894017600249, NULL);
 INSERT INTO "memberships" VALUES ('d809fc8f-601a-4e4d-937c-8e416caa5ee0', '26ef24b3-6202-4d5b-9c1c-0c6bd27065bd', '6f66ea9c-59cf-4cf0-8582-2f18bd01c403', 'athlete', 1894017600251, NULL);
 INSERT INTO "openHours" VALUES ('6f66ea9c-59cf-4cf0-8582-2f18bd01c403', 1, '08:00', '22:00');
-INSERT INTO "reads" VALUES ('ff5caeb2-669b-4b04-a50c-75bc126eb813', '{"sessionId":"ff5caeb2-669b-4b04-a50c-75bc126eb813","held":[],"slipped":[],"keyShotIdxs":[2],"flags":["below7","snatch"],"comparedWith":0,"comparison":null}');
 INSERT INTO "reminders" VALUES ('6f8f242d-257c-4ba1-9a72-c99341d280d1', '26ef24b3-6202-4d5b-9c1c-0c6bd27065bd', 1894017600000, 'practice', 0);
 INSERT INTO "reminders" VALUES ('d6a21ae6-0d6c-4e6d-88f2-d4c983837d23', '26ef24b3-6202-4d5b-9c1c-0c6bd27065bd', 1895241600000, 'booking', 0);
 INSERT INTO "reminders" VALUES ('80b7dcdf-2560-4b81-90b4-b71bd0c95753', '26ef24b3-6202-4d5b-9c1c-0c6bd27065bd', 1895846400000, 'booking', 0);

@@ -24,8 +24,6 @@ export type RecordTables = {
     x: number | null;
     y: number | null;
   };
-  /** `content` is the read as JSON. */
-  reads: { sessionId: string; content: string };
   verdicts: Omit<Verdict, "coachName">;
   goals: Columns<Goal>;
   badges: Columns<Badge>;

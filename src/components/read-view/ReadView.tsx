@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { makeRead } from "../../rules/read/makeRead";
 import type { Session } from "../../validation/records/session";
+import type { SessionRead } from "../../validation/records/sessionRead";
 import type { Verdict } from "../../validation/records/verdict";
 import { AppText } from "../app-text/AppText";
 import { Fact } from "../fact/Fact";
@@ -16,6 +16,7 @@ import { VerdictList } from "./VerdictList";
 
 type Props = {
   session: Session;
+  read: SessionRead;
   /** Those written against this session. */
   verdicts: readonly Verdict[];
 };
@@ -23,15 +24,14 @@ type Props = {
 const BULLET = ">";
 
 /** The whole read of a finished session, as the athlete and their coaches see it. */
-export const ReadView = ({ session, verdicts }: Props): ReactElement => {
+export const ReadView = ({ session, read, verdicts }: Props): ReactElement => {
   const reader = useReader();
   const { t } = reader;
   const { shots, feeling, note } = session;
-  const read = session.read ?? makeRead(session, []);
   const keyShots = read.keyShotIdxs.flatMap((index) => shots[index] ?? []);
   return (
     <View className="gap-4">
-      <Result session={session} />
+      <Result session={session} read={read} />
       <VerdictList verdicts={verdicts} />
       {(["held", "slipped"] as const).map((part) => (
         <Section key={part} title={t(`read.${part}.title`)}>

@@ -8,7 +8,7 @@ import { AppText } from "../app-text/AppText";
 import { wordAverage, wordComparison } from "./readWords";
 import { useReader } from "./useReader";
 
-type Props = { session: Session };
+type Props = { session: Session; read: SessionRead };
 
 const Standing = ({ read }: { read: SessionRead }): ReactElement => {
   const reader = useReader();
@@ -35,7 +35,7 @@ const Standing = ({ read }: { read: SessionRead }): ReactElement => {
 };
 
 /** The total in inverse video, its key figures, and how it stands against like sessions. */
-export const Result = ({ session }: Props): ReactElement => {
+export const Result = ({ session, read }: Props): ReactElement => {
   const reader = useReader();
   const { t, format } = reader;
   const summary = summaryOf(session);
@@ -64,13 +64,7 @@ export const Result = ({ session }: Props): ReactElement => {
           ))}
         </View>
       </View>
-      {session.read ? (
-        <Standing read={session.read} />
-      ) : (
-        <AppText tone="caution" className="text-center">
-          {t("read.remade")}
-        </AppText>
-      )}
+      <Standing read={read} />
     </View>
   );
 };

@@ -1,6 +1,7 @@
 import { buildSession, scatter, seededRandom } from "../../../testing/builders/sessionBuilders";
 import { i18n } from "../../i18n";
 import { formatFor } from "../../i18n/format";
+import { makeRead } from "../../rules/read/makeRead";
 import { sessionReadSchema } from "../../validation/records/sessionRead";
 import { wordFacts, wordOffset } from "./readWords";
 
@@ -11,7 +12,7 @@ test.each(["held", "slipped"] as const)("every %s fact has a whole sentence of i
   const sentences = sessionReadSchema.shape[part].element.options.flatMap(({ shape }) => {
     const numbers = Object.keys(shape).map((name, index) => [name, index + 2]);
     const fact = { ...Object.fromEntries(numbers), code: shape.code.value };
-    return wordFacts(reader, session, { ...session.read!, [part]: [fact] }, part);
+    return wordFacts(reader, session, { ...makeRead(session, []), [part]: [fact] }, part);
   });
   for (const sentence of sentences) {
     expect(sentence).toMatch(/^[A-Z\d].*\d.*\.$/);
@@ -22,10 +23,10 @@ test.each(["held", "slipped"] as const)("every %s fact has a whole sentence of i
 
 test("a shot that cost every dropped point is not worded as a share", () => {
   const session = buildSession([...Array(9).fill(10), 9], { decimal: false });
-  expect(wordFacts(reader, session, session.read!, "held")).toEqual([
+  expect(wordFacts(reader, session, makeRead(session, []), "held")).toEqual([
     "9 of your 10 shots were tens.",
   ]);
-  expect(wordFacts(reader, session, session.read!, "slipped")).toEqual([
+  expect(wordFacts(reader, session, makeRead(session, []), "slipped")).toEqual([
     "Shot 10 (9) was the only one that cost you points.",
   ]);
 });

@@ -3,6 +3,7 @@ import type { Format } from "../../i18n/format";
 import { FEWEST_SHOTS, TEN } from "../../rules/read/findings";
 import { type Flag, flaggedShots } from "../../rules/read/flags";
 import { totalOf } from "../../rules/shots/scoring";
+import { averageOf } from "../../rules/stats/average";
 import type { Session } from "../../validation/records/session";
 import type { Comparison, Held, SessionRead, Slipped } from "../../validation/records/sessionRead";
 
@@ -135,7 +136,7 @@ export const wordComparison = (
 ];
 
 export const wordAverage = ({ format }: Reader, { shots }: Session): string =>
-  format.number(totalOf(shots) / shots.length / 10, 2);
+  format.number(averageOf(totalOf(shots), shots.length), 2);
 
 export const wordFlag = (reader: Reader, session: Session, flag: Flag): FlagWords => {
   const { t, format } = reader;

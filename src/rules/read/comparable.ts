@@ -2,10 +2,10 @@ import type { SessionSummary } from "../../validation/records/session";
 import { MOST_COMPARED } from "../../validation/records/sessionRead";
 
 /** The latest earlier sessions of the same discipline, type and number of counted shots. */
-export const comparableTo = (
+export const comparableTo = <Summary extends SessionSummary>(
   session: SessionSummary,
-  history: readonly SessionSummary[],
-): SessionSummary[] =>
+  history: readonly Summary[],
+): Summary[] =>
   history
     .filter(
       (other) =>
@@ -14,5 +14,5 @@ export const comparableTo = (
         other.type === session.type &&
         other.shotCount === session.shotCount,
     )
-    .sort((a, b) => b.startedAt - a.startedAt)
+    .sort((a, b) => b.startedAt - a.startedAt || (a.id < b.id ? -1 : 1))
     .slice(0, MOST_COMPARED);

@@ -13,7 +13,7 @@ import { makeRead } from "./makeRead";
 
 const PISTOL = { discipline: "pistol", decimal: false } as const;
 const times = <T>(count: number, ...shots: T[]) => Array<T[]>(count).fill(shots).flat();
-const readOf = (shots: ShotSpec[], fields = {}) => buildSession(shots, fields).read!;
+const readOf = (shots: ShotSpec[], fields = {}) => makeRead(buildSession(shots, fields), []);
 const codes = (facts: { code: string }[]) => facts.map((fact) => fact.code);
 const moved = (shots: ShotSpec[], move: (x: number, y: number) => ShotSpec) =>
   (shots as [number, number][]).map(([x, y]) => move(x, y));
@@ -53,10 +53,11 @@ describe("any session", () => {
     }));
 
   test("has its low shots counted and priced as the shooter would check them", () =>
-    always(({ read, shots, decimal }) => {
+    always((session) => {
+      const { shots, decimal } = session;
       const lost = (some: typeof shots) =>
         some.reduce((cost, { tenths }) => cost + (decimal ? 109 : 100) - tenths, 0);
-      const facts = read!.slipped.filter((fact) => fact.code === "lowShots");
+      const facts = makeRead(session, []).slipped.filter((fact) => fact.code === "lowShots");
       expect(facts).toEqual(
         facts.map((fact) => {
           const low = shots.filter(({ tenths }) => tenths <= fact.tenths);

@@ -82,7 +82,7 @@ export const seriesOf = <T>(shots: readonly T[]): T[][] =>
     shots.slice(series * SERIES_LENGTH, (series + 1) * SERIES_LENGTH),
   );
 
-export const summaryOf = ({ shots, sighters, read, ...head }: Session): SessionSummary => ({
+export const summaryOf = ({ shots, sighters, ...head }: Session): SessionSummary => ({
   ...head,
   shotCount: shots.length,
   totalTenths: totalOf(shots),

@@ -6,7 +6,6 @@ export type SessionFault = {
     | "notFinished"
     | "shotCount"
     | "repeatedShotId"
-    | "foreignRead"
     | "outOfRange"
     | "wholeRingsOnly"
     | "unplacedEstimate"
@@ -27,13 +26,12 @@ const shotFault = (session: Session, shot: Shot): SessionFault["code"] | undefin
 
 /** The first thing about a finished session that the logbook could not have produced. */
 export const sessionFault = (session: Session): SessionFault | undefined => {
-  const { status, startedAt, finishedAt, shots, plannedShots, read } = session;
+  const { status, startedAt, finishedAt, shots, plannedShots } = session;
   if (status !== "finished") return { code: "notFinished", field: "status" };
   if (finishedAt === null || finishedAt < startedAt)
     return { code: "notFinished", field: "finishedAt" };
   if (shots.length === 0 || shots.length > plannedShots)
     return { code: "shotCount", field: "shots" };
-  if (read && read.sessionId !== session.id) return { code: "foreignRead", field: "read" };
 
   const ids = new Set<number>();
   for (const list of ["shots", "sighters"] as const) {

@@ -1,9 +1,12 @@
 import { mean, standardDeviation, sum } from "../../utils/numbers";
 import { SERIES_LENGTH, seriesOf } from "../shots/scoring";
+import { averageOf } from "./average";
 import { type Course, courseOf } from "./trend";
 
 /** A session's counted shots, in firing order. */
 export type Fired = { startedAt: number; shots: readonly { tenths: number }[] };
+
+const tenthsOf = ({ shots }: Fired): number[] => shots.map((shot) => shot.tenths);
 
 export const pointsOf = ({ shots }: Fired): number[] => shots.map((shot) => shot.tenths / 10);
 
@@ -28,17 +31,18 @@ type Fatigue = {
 
 /** From the sessions that have two full series. */
 export const fatigueOf = (sessions: readonly Fired[]): Fatigue | undefined => {
-  const long = sessions.map(pointsOf).filter((points) => points.length >= 2 * SERIES_LENGTH);
+  const long = sessions.map(tenthsOf).filter(({ length }) => length >= 2 * SERIES_LENGTH);
   if (long.length === 0) return undefined;
-  const averages = long.map((points) => fullSeriesOf(points).map(mean));
-  const first = mean(averages.flatMap((series) => series.slice(0, 1)));
-  const last = mean(averages.flatMap((series) => series.slice(-1)));
+  const totals = long.map((tenths) => fullSeriesOf(tenths).map(sum));
+  const first = sum(totals.flatMap((series) => series.slice(0, 1)));
+  const last = sum(totals.flatMap((series) => series.slice(-1)));
+  const shots = SERIES_LENGTH * long.length;
   return {
     sessions: long.length,
-    byPosition: columnsOf(long).map(mean),
-    first,
-    last,
-    change: last - first,
+    byPosition: columnsOf(long).map((tenths) => averageOf(sum(tenths), tenths.length)),
+    first: averageOf(first, shots),
+    last: averageOf(last, shots),
+    change: averageOf(last - first, shots),
   };
 };
 
@@ -57,6 +61,7 @@ export const consistencyOf = (
 export const seriesProfileOf = (
   sessions: readonly Fired[],
 ): { average: number; sessions: number }[] =>
-  columnsOf(
-    sessions.map(({ shots }) => fullSeriesOf(shots.map((shot) => shot.tenths)).map(sum)),
-  ).map((totals) => ({ average: mean(totals) / 10, sessions: totals.length }));
+  columnsOf(sessions.map((session) => fullSeriesOf(tenthsOf(session)).map(sum))).map((totals) => ({
+    average: averageOf(sum(totals), totals.length, 1),
+    sessions: totals.length,
+  }));

@@ -1,5 +1,6 @@
 import { sum } from "../../utils/numbers";
 import type { SessionSummary } from "../../validation/records/session";
+import { averageOf } from "./average";
 
 type Totals = Pick<SessionSummary, "startedAt" | "shotCount" | "totalTenths">;
 
@@ -26,8 +27,10 @@ export const courseOf = <S extends { startedAt: number }>(
 
 /** Every shot weighs the same, so a short session moves it less than a long one. */
 const averagePerShot = (sessions: readonly Totals[]): number =>
-  sum(sessions.map((session) => session.totalTenths)) /
-  (10 * sum(sessions.map((session) => session.shotCount)));
+  averageOf(
+    sum(sessions.map((session) => session.totalTenths)),
+    sum(sessions.map((session) => session.shotCount)),
+  );
 
 export const trendOf = (
   sessions: readonly Totals[],

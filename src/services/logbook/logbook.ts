@@ -1,6 +1,3 @@
-import { comparableTo } from "../../rules/read/comparable";
-import { makeRead } from "../../rules/read/makeRead";
-import { summaryOf } from "../../rules/shots/scoring";
 import {
   applySplice,
   type ChangeFault,
@@ -95,21 +92,16 @@ export const openLogbook = ({ store, sessions, userId, now, newId }: Needs): Log
       undo: [...current.undo, changed.undo].slice(-UNDO_DEPTH),
     });
   };
-  const saveWithRead = (session: Session): Session | LogFault => {
+  const saveFinished = (session: Session): Session | LogFault => {
     if (session.shots.length === 0) return "needsAShot";
-    const history = sessions.list().map((row) => row.data);
-    const comparable = comparableTo(summaryOf(session), history).flatMap(
-      ({ id }) => sessions.get(id) ?? [],
-    );
-    const finished = { ...session, read: makeRead(session, comparable) };
-    sessions.save(finished);
-    return finished;
+    sessions.save(session);
+    return session;
   };
   const changeFinished = (id: string, change: ShotChange): Session | LogFault => {
     const session = sessions.get(id);
     if (!session) return "noSession";
     const changed = changeShots(session, change, session.finishedAt ?? session.startedAt);
-    return typeof changed === "string" ? changed : saveWithRead(changed.session);
+    return typeof changed === "string" ? changed : saveFinished(changed.session);
   };
 
   return {
@@ -135,7 +127,6 @@ export const openLogbook = ({ store, sessions, userId, now, newId }: Needs): Log
               note: "",
               shots: [],
               sighters: [],
-              read: null,
             },
           }),
       ),
@@ -178,7 +169,7 @@ export const openLogbook = ({ store, sessions, userId, now, newId }: Needs): Log
     finish: () =>
       whileRunning(({ session, backdated }) => {
         const finishedAt = backdated ? session.startedAt : Math.max(now(), session.startedAt);
-        const outcome = saveWithRead({ ...session, status: "finished", finishedAt });
+        const outcome = saveFinished({ ...session, status: "finished", finishedAt });
         if (typeof outcome !== "string") slot.clear();
         return outcome;
       }),

@@ -1,6 +1,7 @@
 import { memoryDisk } from "../../../testing/fakes/memoryDisk";
 import type { Platform } from "../platform";
 import { createServices } from "../services";
+import { readFromLog } from "./readFromLog";
 import sample from "./format-1.sample.json";
 import { upgrade } from "./upgrade";
 
@@ -49,7 +50,7 @@ const expectEveryRecord = (services) => {
   expect(match.shots[1]).toMatchObject({ position: { x: 125, y: -300 }, source: "plot" });
   expect(match.shots[9].at - match.shots[8].at).toBe(30_000);
   expect(match).toMatchObject({ feeling: 4, note: "Rückenwind", sighters: [{ tenths: 92 }] });
-  expect(match.read).toMatchObject({
+  expect(readFromLog(match, sessions.list())).toMatchObject({
     flags: ["below7", "snatch"],
     keyShotIdxs: expect.arrayContaining([2]),
   });

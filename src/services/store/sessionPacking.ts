@@ -6,7 +6,6 @@ import {
   type Shot,
   SHOT_SOURCES,
 } from "../../validation/records/session";
-import { sessionReadSchema } from "../../validation/records/sessionRead";
 import type { Packing } from "./collection";
 
 // A launch reads every stored session, so a shot is packed to a quarter of its JSON, and unpacked
@@ -20,7 +19,6 @@ const packedShotsSchema = z
 const storedSessionSchema = sessionSummarySchema.extend({
   shots: packedShotsSchema,
   sighters: packedShotsSchema,
-  read: z.unknown(),
 });
 
 export type StoredSession = z.infer<typeof storedSessionSchema>;
@@ -76,13 +74,10 @@ export const sessionPacking: Packing<Session, StoredSession> = {
     ...summaryOf(session),
     shots: packShots(session.shots, session.startedAt),
     sighters: packShots(session.sighters, session.startedAt),
-    read: session.read,
   }),
   unpack: ({ shotCount, totalTenths, innerTens, ...stored }) => ({
     ...stored,
     shots: unpackShots(stored.shots, stored.startedAt),
     sighters: unpackShots(stored.sighters, stored.startedAt),
-    // A damaged read must not hide the shots, from which it can be made again.
-    read: sessionReadSchema.safeParse(stored.read).data ?? null,
   }),
 };

@@ -4,7 +4,7 @@ import { timezoneSchema } from "../forms/clubInput";
 import { verdictSchema } from "../records/verdict";
 import type { RestCall } from "./restCall";
 import { idParams, pageOf, pageQuery, wireInstant } from "./wire";
-import { wireSession, wireSessionSummary, wireVerdict } from "./wireRecords";
+import { wireSessionSummary, wireSessionWithRead, wireVerdict } from "./wireRecords";
 
 const athleteSchema = z.object({ userId: idSchema, name: z.string() });
 
@@ -51,7 +51,7 @@ export const coachingCalls = {
     summary: "Read a current member's session with its verdicts",
     access: "coach",
     params: idParams,
-    response: z.object({ session: wireSession, verdicts: z.array(wireVerdict) }),
+    response: z.object({ session: wireSessionWithRead, verdicts: z.array(wireVerdict) }),
   },
   saveVerdict: {
     method: "POST",

@@ -5,7 +5,7 @@ import type { RestCall } from "./restCall";
 import { RECORD_KINDS, type RecordKind, type RecordOf, SYNCED_KINDS } from "./syncedKinds";
 import { uploadCalls } from "./uploadCalls";
 import { emptyReply, idParams, pageOf, pageQuery, wireInstant } from "./wire";
-import { wireSession, wireSessionSummary } from "./wireRecords";
+import { wireSessionSummary, wireSessionWithRead } from "./wireRecords";
 
 /** A null record is a deletion. */
 export type Change<Kind extends RecordKind = RecordKind> = {
@@ -59,7 +59,7 @@ export const syncCalls = {
     summary: "Read one of the caller's sessions, with its shots and read",
     access: "user",
     params: idParams,
-    response: wireSession,
+    response: wireSessionWithRead,
   },
   ...uploadCalls,
   pullChanges: {

@@ -13,6 +13,7 @@ import {
   type Shot,
   shotSchema,
 } from "../records/session";
+import { sessionReadSchema, type SessionWithRead } from "../records/sessionRead";
 import { verdictSchema } from "../records/verdict";
 import { wireInstant, wireTenths } from "./wire";
 
@@ -68,23 +69,50 @@ const restSessionSchema = sessionSchema
     }
   });
 
-// The REST side checks every field, so the session is not walked a second time.
-export const wireSession = z.codec(restSessionSchema, z.custom<Session>(), {
-  decode: ({ total, ...rest }, { issues }) => {
-    const shots = rest.shots.map(fromRest);
-    if (total !== totalOf(shots)) {
-      const message = "must be the sum of the shots";
-      issues.push({ code: "custom", path: ["total"], input: total, message });
-    }
-    return { ...rest, shots, sighters: rest.sighters.map(fromRest) };
-  },
-  encode: (session) => ({
-    ...session,
-    total: totalOf(session.shots),
-    shots: toRest(session.shots, session.id),
-    sighters: toRest(session.sighters, session.id),
-  }),
+type RestSession = z.output<typeof restSessionSchema>;
+
+const sessionFromRest = (
+  { total, ...rest }: RestSession,
+  { issues }: z.core.ParsePayload,
+): Session => {
+  const shots = rest.shots.map(fromRest);
+  if (total !== totalOf(shots)) {
+    const message = "must be the sum of the shots";
+    issues.push({ code: "custom", path: ["total"], input: total, message });
+  }
+  return { ...rest, shots, sighters: rest.sighters.map(fromRest) };
+};
+
+const sessionToRest = (session: Session): RestSession => ({
+  ...session,
+  total: totalOf(session.shots),
+  shots: toRest(session.shots, session.id),
+  sighters: toRest(session.sighters, session.id),
 });
+
+const unreadSchema = z
+  .unknown()
+  .optional()
+  .describe("Ignored in an upload, and null in a change. GET /sessions/:id gives the read.");
+
+// The REST side checks every field, so the session is not walked a second time.
+export const wireSession = z.codec(
+  restSessionSchema.safeExtend({ read: unreadSchema }),
+  z.custom<Session>(),
+  {
+    decode: ({ read, ...rest }, payload) => sessionFromRest(rest, payload),
+    encode: (session) => ({ ...sessionToRest(session), read: null }),
+  },
+);
+
+export const wireSessionWithRead = z.codec(
+  restSessionSchema.safeExtend({ read: sessionReadSchema }),
+  z.custom<SessionWithRead>(),
+  {
+    decode: ({ read, ...rest }, payload) => ({ ...sessionFromRest(rest, payload), read }),
+    encode: ({ read, ...session }) => ({ ...sessionToRest(session), read }),
+  },
+);
 
 export const wireSessionSummary = z.codec(
   sessionSummarySchema.omit({ totalTenths: true }).extend(restHead),

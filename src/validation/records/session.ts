@@ -8,7 +8,6 @@ import {
   longTextSchema,
   sessionTypeSchema,
 } from "../basics";
-import { sessionReadSchema } from "./sessionRead";
 
 export const MAX_TENTHS = 109;
 export const SHOT_SOURCES = ["keypad", "voice", "plot", "scan"] as const;
@@ -53,12 +52,11 @@ export const sessionSchema = sessionPlanSchema.extend({
   /** The counted shots, in firing order. */
   shots: z.array(shotSchema).max(LIMITS.maxPlannedShots),
   sighters: z.array(shotSchema).max(LIMITS.sighters),
-  read: sessionReadSchema.nullable(),
 });
 
 /** What a list shows of a session, known without reading its shots. */
 export const sessionSummarySchema = sessionSchema
-  .omit({ shots: true, sighters: true, read: true })
+  .omit({ shots: true, sighters: true })
   .extend({ shotCount: z.int().min(0), totalTenths: z.int().min(0), innerTens: z.int().min(0) });
 
 export type Position = z.infer<typeof positionSchema>;

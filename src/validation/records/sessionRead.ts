@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { idSchema, LIMITS } from "../basics";
+import type { Session } from "./session";
 
 export const MOST_FACTS = 3;
 export const MOST_KEY_SHOTS = 3;
@@ -67,3 +68,4 @@ export type Held = z.infer<typeof heldSchema>;
 export type Slipped = z.infer<typeof slippedSchema>;
 export type Comparison = z.infer<typeof comparisonSchema>;
 export type SessionRead = z.infer<typeof sessionReadSchema>;
+export type SessionWithRead = Session & { read: SessionRead };

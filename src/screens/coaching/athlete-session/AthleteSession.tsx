@@ -25,7 +25,13 @@ export const AthleteSession = ({
       }
     >
       <Loaded remote={review}>
-        {(loaded) => <ReadView session={loaded.session} verdicts={loaded.verdicts} />}
+        {(loaded) => (
+          <ReadView
+            session={loaded.session}
+            read={loaded.session.read}
+            verdicts={loaded.verdicts}
+          />
+        )}
       </Loaded>
     </Screen>
   );

@@ -1,20 +1,15 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, ConfirmButton, EmptyLine, ReadView, Screen } from "../../../components";
-import {
-  useLocalChange,
-  useRecord,
-  useRecords,
-  useSyncOnFocus,
-  useWorkspace,
-} from "../../../hooks";
+import { useLocalChange, useRecords, useSyncOnFocus, useWorkspace } from "../../../hooks";
 import type { ScreenProps } from "../../../types/routes";
+import { useSessionWithRead } from "./useSessionWithRead";
 
 export const SessionRead = ({ navigation, route }: ScreenProps<"SessionRead">): ReactElement => {
   const { sessionId } = route.params;
   const { t } = useTranslation();
   const workspace = useWorkspace();
-  const session = useRecord(workspace.sessions, sessionId);
+  const session = useSessionWithRead(sessionId);
   const verdicts = useRecords(workspace.verdicts);
   const change = useLocalChange();
   useSyncOnFocus();
@@ -48,6 +43,7 @@ export const SessionRead = ({ navigation, route }: ScreenProps<"SessionRead">): 
     <Screen title={t(`sessionName.${session.discipline}.${session.type}`)} foot={foot}>
       <ReadView
         session={session}
+        read={session.read}
         verdicts={verdicts.filter((verdict) => verdict.sessionId === sessionId)}
       />
     </Screen>
