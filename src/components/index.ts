@@ -30,6 +30,7 @@ export * from "./select-field/SelectField";
 export * from "./session-card/SessionCard";
 export * from "./sheet/Sheet";
 export * from "./shot-group/ShotGroup";
+export * from "./shot-group/wordCentre";
 export * from "./tap-area/doubleTap";
 export * from "./tap-area/TapArea";
 export * from "./target-face/TargetFace";

@@ -21,5 +21,5 @@ test("a marked shot is a true-size pellet, and one out of view sits at the edge"
     cy: -20,
     r: 22.5,
   });
-  expect(screen.UNSAFE_getAllByType(Path).map((path) => path.props.d)).toContain("M92 -4h8v8h-8z");
+  expect(screen.UNSAFE_getAllByType(Path).map((path) => path.props.d)).toContain("M96 0h.01");
 });

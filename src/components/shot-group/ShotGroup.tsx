@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
-import Svg, { Circle, G, Path } from "react-native-svg";
-import { groupOf } from "../../rules/shots/group";
+import { StyleSheet, View } from "react-native";
+import Svg, { Circle, Path } from "react-native-svg";
+import { centreOf } from "../../rules/shots/group";
 import { PELLET_RADIUS } from "../../rules/shots/scoring";
 import { colors } from "../../theme";
 import type { Discipline } from "../../validation/basics";
@@ -12,81 +12,102 @@ type Props = {
   discipline: Discipline;
   size: number;
   span: number;
+  /** Drawn as bright dots. */
   shots: readonly Shot[];
-  /** Drawn as true-size pellets; the other shots are dots. */
+  /** Drawn as small, dim dots. */
+  dimmed?: readonly Shot[];
+  /** Drawn as true-size pellets. */
   marked?: readonly Shot[];
+  /** The cross marks the centre of these, or else of `shots`. */
+  centredOn?: readonly Shot[];
   /** What a screen reader says of the picture. */
   summary: string;
 };
 
-const DOT = 5;
+type StrokeProps = { d: string; colour: string; width: number; round?: boolean };
+
+const DOT = 9;
+const DIM_DOT = 5;
+/** The dark rim that sets a mark apart from the rings and from the marks beneath it. */
+const RIM = 4;
 const EDGE_MARK = 8;
 
-const Group = ({ discipline, size, span, shots, marked = [], summary }: Props): ReactElement => {
+// All marks of a kind are one path, so that the sixtieth shot draws as fast as the first.
+const Marks = ({ d, colour, width, round }: StrokeProps): ReactElement | null =>
+  d ? (
+    <Path
+      d={d}
+      stroke={colour}
+      strokeWidth={width}
+      strokeLinecap={round ? "round" : "square"}
+      fill="none"
+    />
+  ) : null;
+
+const Stroke = memo(Marks);
+
+const Group = ({
+  discipline,
+  size,
+  span,
+  shots,
+  dimmed = [],
+  marked = [],
+  centredOn = shots,
+  summary,
+}: Props): ReactElement => {
   const scale = size / 2 / span;
-  const centre = groupOf(shots)?.centre;
-  const inView = ({ x, y }: Position): boolean => Math.max(Math.abs(x), Math.abs(y)) <= span;
-  const dot = ({ x, y }: Position): string =>
-    `M${(x * scale).toFixed(1)} ${(-y * scale).toFixed(1)}h.01`;
-  const edgeMark = ({ x, y }: Position): string => {
-    const toEdge = (size - EDGE_MARK) / 2 / Math.max(Math.abs(x), Math.abs(y));
-    return `M${x * toEdge - EDGE_MARK / 2} ${-y * toEdge - EDGE_MARK / 2}h${EDGE_MARK}v${EDGE_MARK}h${-EDGE_MARK}z`;
-  };
-  // All marks of a kind are one path, so that the sixtieth shot draws as fast as the first.
-  const marks = (some: readonly Shot[], pellets: boolean): ReactElement => {
-    const positions = some.flatMap(({ position }) => position ?? []);
-    const seen = positions.filter(inView);
-    const colour = pellets ? colors.caution : colors.phosphor;
-    return (
-      <>
-        {pellets &&
-          seen.map(({ x, y }, index) => (
-            <Circle
-              key={index}
-              cx={x * scale}
-              cy={-y * scale}
-              r={PELLET_RADIUS * scale}
-              fill={colour}
-              fillOpacity={0.2}
-              stroke={colour}
-              strokeWidth={2}
-            />
-          ))}
-        <Path d={seen.map(dot).join("")} stroke={colour} strokeWidth={DOT} strokeLinecap="round" />
-        {seen.length < positions.length && (
-          <Path
-            d={positions
-              .filter((position) => !inView(position))
-              .map(edgeMark)
-              .join("")}
-            stroke={colors.caution}
-            fill={pellets ? colour : "none"}
-          />
-        )}
-      </>
+  const outOf = ({ x, y }: Position): number => Math.max(Math.abs(x), Math.abs(y));
+  const positions = (some: readonly Shot[], inView: boolean): Position[] =>
+    some.flatMap(({ position }) =>
+      position && outOf(position) <= span === inView ? [position] : [],
     );
-  };
+  const moveTo = ({ x, y }: Position, by = scale): string =>
+    `M${Math.round(x * by * 10) / 10} ${Math.round(-y * by * 10) / 10}`;
+  const dots = (some: readonly Shot[]): string =>
+    positions(some, true)
+      .map((position) => `${moveTo(position)}h.01`)
+      .join("");
+  const edgeMarks = (some: readonly Shot[]): string =>
+    positions(some, false)
+      .map((position) => `${moveTo(position, (size - EDGE_MARK) / 2 / outOf(position))}h.01`)
+      .join("");
+  const bright = dots(shots);
+  const centre = centreOf(centredOn);
+  const cross = centre ? `${moveTo(centre)}m-8 0h16m-8 -8v16` : "";
+
   return (
     <View accessible role="img" aria-label={summary} style={{ width: size, height: size }}>
       <TargetFace discipline={discipline} size={size} span={span} />
-      <View className="absolute inset-0">
-        <Svg width={size} height={size}>
-          <G transform={`translate(${size / 2} ${size / 2})`}>
-            {marks(shots, false)}
-            {marks(marked, true)}
-            {centre && (
-              <Path
-                d={`M${centre.x * scale - 6} ${-centre.y * scale}h12m-6 -6v12`}
-                stroke={colors.alarm}
-                strokeWidth={2}
-              />
-            )}
-          </G>
-        </Svg>
-      </View>
+      <Svg
+        width={size}
+        height={size}
+        viewBox={`${-size / 2} ${-size / 2} ${size} ${size}`}
+        style={StyleSheet.absoluteFill}
+      >
+        <Stroke round d={dots(dimmed)} colour={colors.muted} width={DIM_DOT} />
+        <Stroke d={edgeMarks(dimmed)} colour={colors.muted} width={DIM_DOT} />
+        <Stroke round d={bright} colour={colors.ground} width={DOT + RIM} />
+        <Stroke round d={bright} colour={colors.phosphor} width={DOT} />
+        <Stroke d={edgeMarks(shots)} colour={colors.phosphor} width={EDGE_MARK} />
+        {positions(marked, true).map(({ x, y }, index) => (
+          <Circle
+            key={index}
+            cx={x * scale}
+            cy={-y * scale}
+            r={PELLET_RADIUS * scale}
+            fill="none"
+            stroke={colors.caution}
+            strokeWidth={2}
+          />
+        ))}
+        <Stroke round d={dots(marked)} colour={colors.caution} width={DOT} />
+        <Stroke d={edgeMarks(marked)} colour={colors.caution} width={EDGE_MARK} />
+        <Stroke d={cross} colour={colors.alarm} width={2} />
+      </Svg>
     </View>
   );
 };
 
-/** Shots on the face, with a cross at the group's centre. Those out of view sit at the edge. */
+/** Shots on the face, with a cross at the group's centre. Those out of view are squares at the edge. */
 export const ShotGroup = memo(Group);

@@ -34,17 +34,18 @@ const Print = ({ discipline, scale }: { discipline: Discipline; scale: number })
   return (
     <>
       <Circle r={blackRadius * scale} fill={colors.faint} />
-      <G stroke={colors.phosphor} strokeWidth={1} strokeOpacity={0.75} fill="none">
+      <G stroke={colors.phosphor} strokeWidth={1} strokeOpacity={0.45} fill="none">
         {RINGS.map((ring) => (
           <Circle key={ring} r={ringRadius(discipline, ring) * scale} />
         ))}
         {discipline === "pistol" ? (
           <Circle r={(innerTenReach - PELLET_RADIUS) * scale} />
         ) : (
-          <Circle r={ringRadius(discipline, 10) * scale} fill={colors.phosphor} />
+          // The ten is a dot, drawn dim so that it is not taken for a hit.
+          <Circle r={ringRadius(discipline, 10) * scale} fill={colors.phosphor} fillOpacity={0.2} />
         )}
       </G>
-      <G fill={colors.phosphor} fillOpacity={0.75}>
+      <G fill={colors.phosphor} fillOpacity={0.6}>
         {RINGS.slice(0, 9).flatMap((ring) => {
           const middle = ringRadius(discipline, ring) * scale - ringWidth / 2;
           // The 9 is numbered only where a close view leaves room for it.

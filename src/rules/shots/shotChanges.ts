@@ -1,11 +1,12 @@
 import { LIMITS } from "../../validation/basics";
 import type { ShotList, Splice } from "../../validation/records/runningSession";
 import type { Position, Session, Shot } from "../../validation/records/session";
-import { scoreAt, type ScoreFault, scoreOf } from "./scoring";
+import { bearingOf, placed } from "./bearing";
+import { type Score, scoreAt, type ScoreFault, scoreOf, type Scoring } from "./scoring";
 
-/** A shot as any entry mode hands it over: a place on the face, or a score. */
+/** A shot as any entry mode hands it over: a place on the face, or a score and perhaps its bearing. */
 export type ShotInput = { source: Shot["source"] } & (
-  { position: Position } | { tenths: number; innerTen?: boolean }
+  { position: Position } | { tenths: number; innerTen?: boolean; bearing?: number }
 );
 
 export type ShotChange = { list: ShotList; index: number; remove: number; insert: ShotInput[] };
@@ -21,6 +22,25 @@ export const applySplice = (session: Session, { list, index, remove, insert }: S
     session: { ...session, [list]: shots },
     undo: { list, index, remove: insert.length, insert: removed },
   };
+};
+
+type Hit = Score & Pick<Shot, "position" | "estimated">;
+
+/** A score that corrects a shot keeps its bearing, and its very place if the score is the same. */
+const hitOf = (scoring: Scoring, input: ShotInput, corrected?: Shot): Hit | ScoreFault => {
+  if ("position" in input) return { ...scoreAt(scoring, input.position), position: input.position };
+  const score = scoreOf(scoring, input.tenths, input.innerTen);
+  if (typeof score === "string") return score;
+
+  let { bearing } = input;
+  if (bearing === undefined && corrected?.position) {
+    const { tenths, innerTen, position, estimated } = corrected;
+    if (tenths === score.tenths && (scoring.decimal || innerTen === score.innerTen))
+      return { tenths, innerTen, position, ...(estimated && { estimated }) };
+    bearing = bearingOf(position);
+  }
+  const position = bearing === undefined ? undefined : placed(scoring, score, bearing);
+  return position ? { ...score, position, estimated: true } : { ...score, position: null };
 };
 
 /** Adds, corrects or deletes shots, all of them or none. Every entry mode ends here. */
@@ -40,16 +60,13 @@ export const changeShots = (
   let nextId = 1 + Math.max(0, ...[...session.shots, ...session.sighters].map((shot) => shot.id));
   const insert: Shot[] = [];
   for (const input of change.insert) {
-    const plotted = "position" in input;
-    const score = plotted
-      ? scoreAt(session, input.position)
-      : scoreOf(session, input.tenths, input.innerTen);
-    if (typeof score === "string") return score;
     const corrected = insert.length < remove ? before[index + insert.length] : undefined;
+    const hit = hitOf(session, input, corrected);
+    if (typeof hit === "string") return hit;
     insert.push({
       id: corrected?.id ?? nextId++,
-      ...score,
-      position: plotted ? input.position : null,
+      ...hit,
+      ...(corrected?.sightsMoved && { sightsMoved: true }),
       source: input.source,
       at: corrected?.at ?? at,
     });

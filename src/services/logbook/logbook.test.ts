@@ -64,7 +64,7 @@ test("sighters are kept, count in nothing, and end with the first counted shot",
   expect(sessions.all()[0].sighters).toHaveLength(200);
 });
 
-test("a typed correction clears the position, also after finishing", () => {
+test("a typed correction keeps the bearing, also after finishing", () => {
   const { logbook, sessions, add, id } = started();
   add([1, 1], [0, 2]);
   logbook.finish();
@@ -73,7 +73,7 @@ test("a typed correction clears the position, also after finishing", () => {
   expect(correct(11)).toEqual({ fault: "outOfRange" });
   correct(6.8);
   expect(sessions.get(id)?.shots).toMatchObject([
-    { tenths: 68, position: null },
+    { tenths: 68, position: { x: 734, y: 734 }, estimated: true },
     { position: { x: 0, y: 200 } },
   ]);
   expect(logbook.change(id, { list: "shots", index: 0, remove: 2, insert: [] })).toEqual({
