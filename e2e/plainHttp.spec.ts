@@ -19,7 +19,7 @@ test.use({
     args: [
       ...launchOptions.args,
       "--no-proxy-server",
-      "--host-resolver-rules=MAP club.test 127.0.0.1",
+      "--host-resolver-rules=MAP club.internal 127.0.0.1",
     ],
   },
 });
@@ -32,7 +32,11 @@ test("a session is logged and synced over plain HTTP, where browsers withhold se
   const backend = await spawnBackend();
   try {
     const { email } = await addUser(backend);
-    await signIn(page, { ...backend, url: backend.url.replace("127.0.0.1", "club.test") }, email);
+    await signIn(
+      page,
+      { ...backend, url: backend.url.replace("127.0.0.1", "club.internal") },
+      email,
+    );
     expect(await page.evaluate("isSecureContext")).toBe(false);
     await startSession(page);
     await openTab(page, "Voice");

@@ -27,7 +27,8 @@ export const accounts: Resource = (backend) => {
   route(calls.getProfile, ({ caller }) => loadProfile(db, caller.userId));
 
   route(calls.saveProfile, async ({ caller, body }) => {
-    await db.updateTable("users").set(body).where("id", "=", caller.userId).execute();
+    if (Object.keys(body).length > 0)
+      await db.updateTable("users").set(body).where("id", "=", caller.userId).execute();
     return loadProfile(db, caller.userId);
   });
 };

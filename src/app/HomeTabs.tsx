@@ -6,14 +6,15 @@ import { TextTabs } from "../components";
 import { useProfile } from "../hooks";
 import { Book, Club, History, Log, Settings, Stats, Today } from "../screens";
 import type { TabName } from "../types/routes";
+import { needingAccount } from "./needingAccount";
 
 const TABS: Record<TabName, ComponentType> = {
   Log,
   History,
-  Stats,
+  Stats: needingAccount(Stats, "tabs.Stats.name", "paid"),
   Today,
-  Book,
-  Club,
+  Book: needingAccount(Book, "tabs.Book.name", "club"),
+  Club: needingAccount(Club, "tabs.Club.name", "club"),
   Settings,
 };
 

@@ -1,6 +1,6 @@
 import type { InitialState } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
-import { useWorkspace } from "../hooks";
+import { useServices, useWorkspace } from "../hooks";
 import type { RunningSession } from "../validation/records/runningSession";
 import { BackgroundJobs } from "./jobs/BackgroundJobs";
 import { Navigation, Stack } from "./Navigation";
@@ -10,16 +10,19 @@ const screenOf = <Name extends StackRoute>(name: Name): ReactElement => (
   <Stack.Screen key={name} name={name} component={STACK_SCREENS[name]} />
 );
 
-/** After a kill, the app reopens where the running session was. */
-const resumeAt = (running: RunningSession | undefined): InitialState | undefined => {
-  if (!running) return undefined;
-  const names = ["Home", "ShotEntry", ...(running.stage === "debrief" ? ["Debrief"] : [])];
+/** After a kill, the app reopens where the running session or a sign-in was. */
+const resumeAt = (running: RunningSession | undefined, awaitsCode: boolean): InitialState => {
+  const names: StackRoute[] = ["Home"];
+  if (awaitsCode) names.push("SignInAgain");
+  else if (running?.stage === "debrief") names.push("ShotEntry", "Debrief");
+  else if (running) names.push("ShotEntry");
   return { index: names.length - 1, routes: names.map((name) => ({ name })) };
 };
 
 export const SignedInApp = (): ReactElement => {
   const { logbook } = useWorkspace();
-  const [initialState] = useState(() => resumeAt(logbook.running()));
+  const { account } = useServices();
+  const [initialState] = useState(() => resumeAt(logbook.running(), account.awaitsCode()));
   return (
     <>
       <Navigation initialState={initialState}>

@@ -2,6 +2,7 @@ import type { ComponentType } from "react";
 import * as screens from "../screens";
 import type { GateRoutes, Routes, ScreenProps } from "../types/routes";
 import { HomeTabs } from "./HomeTabs";
+import { needingAccount } from "./needingAccount";
 
 export type StackRoute = Exclude<keyof Routes, keyof GateRoutes>;
 
@@ -22,8 +23,8 @@ export const STACK_SCREENS: { [Name in StackRoute]: ComponentType<ScreenProps<Na
   DeleteAccount: screens.DeleteAccount,
   Goals: screens.Goals,
   GoalForm: screens.GoalForm,
-  Achievements: screens.Achievements,
-  Subscription: screens.Subscription,
+  Achievements: needingAccount(screens.Achievements, "achievements.title", "paid"),
+  Subscription: needingAccount(screens.Subscription, "settings.subscription", "paid"),
   Simulator: screens.Simulator,
   Reminders: screens.Reminders,
   ClubForm: screens.ClubForm,

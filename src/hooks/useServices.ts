@@ -1,5 +1,6 @@
 import { createContext, useContext, useSyncExternalStore } from "react";
-import type { AccountState } from "../services/account/account";
+import type { AccountState } from "../services/account/accountState";
+import { isSolo } from "../services/account/solo";
 import type { Services } from "../services/services";
 import type { Workspace } from "../services/workspace";
 import type { Profile } from "../validation/contract/accounts";
@@ -21,6 +22,9 @@ export const useServices = (): Services => provided(useContext(ServicesContext))
 export const useWorkspace = (): Workspace => provided(useContext(SignedInContext)).workspace;
 
 export const useProfile = (): Profile => provided(useContext(SignedInContext)).profile;
+
+/** True while the user logs without an account, so that nothing syncs. */
+export const useSolo = (): boolean => isSolo(useProfile());
 
 export const useAccountState = (): AccountState => {
   const { state } = useServices().account;

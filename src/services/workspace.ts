@@ -1,5 +1,6 @@
 import { type Preferences, preferencesSchema } from "../validation/records/preferences";
 import type { Account } from "./account/account";
+import { SOLO_ID } from "./account/solo";
 import type { Api } from "./api/api";
 import { type Logbook, openLogbook } from "./logbook/logbook";
 import type { Platform } from "./platform";
@@ -9,7 +10,7 @@ import { openStore, type Store } from "./store/store";
 import { openProgress } from "./sync/progress";
 import { openSync, type Sync } from "./sync/sync";
 
-/** Everything that belongs to one account on one server. */
+/** Everything that belongs to one account on one server, or to the user with no account. */
 export type Workspace = Records & {
   name: string;
   userId: string;
@@ -25,7 +26,7 @@ export type Workspace = Records & {
 };
 
 export const workspaceName = (serverUrl: string, userId: string): string =>
-  `${userId}@${serverUrl.replace(/[^a-z0-9.-]+/gi, "_")}`;
+  `${userId}@${userId === SOLO_ID ? "phone" : serverUrl.replace(/[^a-z0-9.-]+/gi, "_")}`;
 
 export const openWorkspace = (
   account: Account,
@@ -41,6 +42,7 @@ export const openWorkspace = (
   const api = account.apiFor(account.serverUrl(), userId);
   const { refreshProfile } = account;
   const sync = openSync({ store, records, progress, api, now, refreshProfile });
+  if (userId === SOLO_ID) void sync.close();
   return {
     ...records,
     name,

@@ -26,16 +26,10 @@ export const type = async (label: string, text: string) => {
 
 const exactly = (name: string) => new RegExp(`^${name.replace(/[.*+?^${}()|[\]\\]/g, "\\$&")}$`);
 
-/**
- * A signed-in phone over the real store and the real backend. Fill `workspace` or the backend,
- * then call `open`; calling it again is a kill and a new launch.
- */
-export const prepareApp = async ({ name = "Shooter", before }: any = {}) => {
+/** A phone over the real store and the real backend. Each `open` is a kill and a new launch. */
+export const prepareNewPhone = async () => {
   const backend = await startBackend();
-  const user = await backend.addUser(name);
-  await before?.(backend, user);
   const phone = createPhone(backend);
-  const workspace = (await phone.signIn(user.email)).workspace()!;
   let shown: ReturnType<typeof render> | undefined;
   const open = async () => {
     shown?.unmount();
@@ -44,5 +38,13 @@ export const prepareApp = async ({ name = "Shooter", before }: any = {}) => {
   };
   /** What is on the phone's disk now. */
   const stored = () => phone.launch().workspace()!;
-  return { backend, user, phone, workspace, open, stored };
+  return { backend, phone, open, stored };
+};
+
+/** The same, signed in. Fill `workspace` or the backend, then call `open`. */
+export const prepareApp = async ({ name = "Shooter", before }: any = {}) => {
+  const app = await prepareNewPhone();
+  const user = await app.backend.addUser(name);
+  await before?.(app.backend, user);
+  return { ...app, user, workspace: (await app.phone.signIn(user.email)).workspace()! };
 };

@@ -8,7 +8,7 @@ import { createApi } from "../../src/services/api/api";
 import { createTransport } from "../fakes/standIn";
 import { openTestDatabase } from "./testDatabase";
 
-export const SERVER_URL = "http://backend.test";
+export const SERVER_URL = "http://backend.internal";
 
 const open = new Set<() => Promise<void>>();
 

@@ -104,3 +104,14 @@ test("blocked storage is named as the reason why the app cannot start", async ()
   phone.platform.openDisk = () => ({ ...memoryDisk(), get });
   expect(phone.launch).toThrow("writeFailed");
 });
+
+test("each user gets their own language, whoever had the phone before", async () => {
+  const { backend, account, signIn } = await start();
+  const german = await backend.addUser();
+  await german.api.saveProfile({ body: { language: "de" } });
+  expect(account.state.get().language).toBe("en");
+  await account.signOut();
+  expect(account.state.get().language).toBeNull();
+  await signIn(german.email);
+  expect(account.state.get().language).toBe("de");
+});

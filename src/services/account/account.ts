@@ -1,103 +1,135 @@
-import { z } from "zod";
-import type { ProfileInput } from "../../validation/forms/accountInput";
-import { languageSchema } from "../../validation/basics";
-import { type Profile, profileSchema } from "../../validation/contract/accounts";
+import { type AxiosAdapter, AxiosError } from "axios";
+import type { Language } from "../../validation/basics";
+import {
+  CODE_LIFETIME_MS,
+  type CodeSent,
+  type Profile,
+  type ProfileChanges,
+} from "../../validation/contract/accounts";
 import { type Api, createApi } from "../api/api";
 import type { Platform } from "../platform";
 import { openSettings, type Settings } from "../store/settings";
 import type { Store } from "../store/store";
-
-const stateSchema = z.object({
-  language: languageSchema.nullable().default(null),
-  /** Null uses the build's own address. */
-  serverUrl: z.string().nullable().default(null),
-  profile: profileSchema.nullable().default(null),
-  /** The server has refused the token. Logging goes on, and sync waits for a new sign-in. */
-  expired: z.boolean().default(false),
-});
-
-export type AccountState = z.output<typeof stateSchema>;
+import { type AccountState, accountStateSchema } from "./accountState";
+import { afterSignIn, afterSignOut } from "./formerAccounts";
+import { isSolo, newSoloProfile, SOLO_ID } from "./solo";
+import { openTokenKeeper } from "./tokenKeeper";
 
 export type Account = {
   state: Settings<AccountState>;
   serverUrl(): string;
   /** Signs its calls as this one user, and never as whoever signs in later. */
   apiFor(serverUrl: string, userId: string | null): Api;
+  requestCode(serverUrl: string, email: string, language: Language): Promise<CodeSent>;
+  /** Whether a code has been asked for, and may still work. */
+  awaitsCode(): boolean;
   signIn(serverUrl: string, email: string, code: string): Promise<void>;
-  saveProfile(input: ProfileInput): Promise<void>;
+  /** Opens the logbook that needs no account. */
+  goSolo(): void;
+  /** Takes only the fields that changed, so that another phone's changes stand. */
+  saveProfile(changes: ProfileChanges): Promise<void>;
   /** Fetches role, club and paid tier again. */
   refreshProfile(): Promise<void>;
   /** Works offline, and leaves the account's records on the phone. */
   signOut(): Promise<void>;
 };
 
-const VAULT_KEY = "token";
-const secretSchema = z.object({ serverUrl: z.string(), userId: z.string(), token: z.string() });
+const noServer: AxiosAdapter = () => Promise.reject(new AxiosError("There is no account"));
 
 export const openAccount = (
   store: Store,
-  { vault, transport, defaultServerUrl }: Platform,
+  { vault, transport, defaultServerUrl, now }: Platform,
 ): Account => {
-  const state = openSettings(store, "account", stateSchema);
+  const state = openSettings(store, "account", accountStateSchema);
+  const tokens = openTokenKeeper(vault);
   const serverUrl = (): string => state.get().serverUrl ?? defaultServerUrl;
+  const currentId = (): string | null => state.get().profile?.id ?? null;
 
-  // A secret that is damaged, or that the keychain cannot decrypt, leads to a new sign-in.
-  const readSecret = (): Promise<z.infer<typeof secretSchema> | undefined> =>
-    vault
-      .get(VAULT_KEY)
-      .then((text) => secretSchema.parse(JSON.parse(text ?? "null")))
-      .catch(() => undefined);
   // A token counts only beside its stored profile, since the iOS keychain outlives a reinstall.
   const tokenOf = async (url: string, userId: string | null): Promise<string | null> => {
-    const secret = await readSecret();
-    const current = state.get().profile?.id === userId;
-    return current && secret?.serverUrl === url && secret.userId === userId ? secret.token : null;
+    const token = await tokens.get(url, userId);
+    return currentId() === userId ? token : null;
   };
   const apiFor: Account["apiFor"] = (url, userId) =>
     createApi({
       serverUrl: url,
-      transport,
+      transport: userId === SOLO_ID ? noServer : transport,
       token: () => tokenOf(url, userId),
-      onSignedOut: async (refused) => {
+      onSignedOut: async (refused, reason) => {
         const stillInUse = refused === (await tokenOf(url, userId));
-        if (stillInUse && state.get().profile?.id === userId) state.update({ expired: true });
+        if (!stillInUse || userId === null || currentId() !== userId || serverUrl() !== url) return;
+        const deleted = reason === "accountDeleted" && refused !== null;
+        state.update(deleted ? { deleted } : { expired: true });
       },
     });
-  const api = (): Api => apiFor(serverUrl(), state.get().profile?.id ?? null);
+  const api = (): Api => apiFor(serverUrl(), currentId());
   // An answer also shows that the token works, where the keychain was only locked for a while.
   const keepProfile = (profile: Profile): void => {
     const { profile: kept, expired } = state.get();
     if (kept?.id === profile.id && (expired || JSON.stringify(kept) !== JSON.stringify(profile)))
       state.update({ profile, expired: false });
   };
+  /** Nothing of one person's visit carries over to the next. */
+  const switchTo = (profile: Profile | null, rest: Partial<AccountState>): void => {
+    const { profile: leaving, soloProfile, language } = state.get();
+    state.update({
+      profile,
+      soloProfile: isSolo(leaving) ? leaving : soloProfile,
+      language: !profile
+        ? null
+        : profile.unfinished || profile.id === leaving?.id
+          ? language
+          : profile.language,
+      profileDraft: null,
+      awaitedCode: null,
+      expired: false,
+      deleted: false,
+      ...rest,
+    });
+  };
 
   return {
     state,
     serverUrl,
     apiFor,
+    requestCode: async (url, email, language) => {
+      const sent = await apiFor(url, null).requestCode({ body: { email, language } });
+      state.update({ awaitedCode: { ...sent, email, serverUrl: url, at: now() } });
+      return sent;
+    },
+    awaitsCode: () => now() - (state.get().awaitedCode?.at ?? -Infinity) < CODE_LIFETIME_MS,
     signIn: async (url, email, code) => {
       const { token, profile } = await apiFor(url, null).verifyCode({ body: { email, code } });
-      await vault.set(VAULT_KEY, JSON.stringify({ serverUrl: url, userId: profile.id, token }));
-      state.update({
-        profile,
-        expired: false,
+      await tokens.set({ serverUrl: url, userId: profile.id, token });
+      const { profile: replaced, formerAccounts } = state.get();
+      const samePerson = isSolo(replaced) || replaced?.email === profile.email;
+      switchTo(profile, {
         serverUrl: url,
-        language: state.get().language ?? (profile.unfinished ? null : profile.language),
+        offerDue: true,
+        profileDraft: profile.unfinished && samePerson ? replaced : null,
+        formerAccounts: afterSignIn(formerAccounts, isSolo(replaced) ? null : replaced, profile),
       });
     },
-    saveProfile: async (body) => keepProfile(await api().saveProfile({ body })),
+    goSolo: () => switchTo(state.get().soloProfile ?? newSoloProfile(now()), {}),
+    saveProfile: async (changes) => {
+      const { profile } = state.get();
+      keepProfile(
+        profile && isSolo(profile)
+          ? { ...profile, ...changes, unfinished: false }
+          : await api().saveProfile({ body: changes }),
+      );
+    },
     refreshProfile: async () => keepProfile(await api().getProfile()),
     signOut: async () => {
-      const token = await tokenOf(serverUrl(), state.get().profile?.id ?? null);
-      state.update({ profile: null, expired: false });
-      await vault.remove(VAULT_KEY);
+      const url = serverUrl();
+      const token = await tokenOf(url, currentId());
+      const { profile, formerAccounts, deleted } = state.get();
+      if (!profile) return;
+      switchTo(null, { deleted, formerAccounts: afterSignOut(formerAccounts, profile) });
+      await tokens.remove();
+      if (token === null) return;
       // Offline, the server cannot be told; the token is gone from the phone all the same.
-      createApi({
-        serverUrl: serverUrl(),
-        transport,
-        token: async () => token,
-        onSignedOut: () => {},
-      })
+      createApi({ serverUrl: url, transport, token: async () => token, onSignedOut: () => {} })
         .signOut()
         .catch(() => {});
     },

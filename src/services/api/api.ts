@@ -19,7 +19,7 @@ export type Connection = {
   serverUrl: string;
   token(): Promise<string | null>;
   /** The server no longer knows this token. */
-  onSignedOut(token: string | null): void;
+  onSignedOut(token: string | null, reason: "signedOut" | "accountDeleted"): void;
   /** Replaces the network, for the stand-in. */
   transport?: AxiosAdapter;
 };
@@ -57,7 +57,8 @@ export const createApi = ({ serverUrl, token, onSignedOut, transport }: Connecti
       return call.response.parse((await http.request({ ...request, headers })).data);
     } catch (error) {
       const failure = failureOf(error);
-      if (failure.kind === "refused" && failure.code === "signedOut") onSignedOut(bearer);
+      const code = failure.kind === "refused" && failure.code;
+      if (code === "signedOut" || code === "accountDeleted") onSignedOut(bearer, code);
       throw new ApiError(failure, error);
     }
   };

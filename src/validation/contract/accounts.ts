@@ -28,6 +28,20 @@ export const profileSchema = profileInputSchema.extend({
 
 export type Profile = z.output<typeof profileSchema>;
 
+const profileChangesSchema = profileInputSchema.partial();
+
+export type ProfileChanges = z.output<typeof profileChangesSchema>;
+
+export const CODE_LIFETIME_MS = 10 * 60_000;
+
+export const codeSentSchema = z.object({
+  delivery: z.enum(["mail", "console"]),
+  /** The email has had its share of codes. None was sent now, and one that it has still works. */
+  earlier: z.literal(true).optional(),
+});
+
+export type CodeSent = z.output<typeof codeSentSchema>;
+
 export const accountCalls = {
   requestCode: {
     method: "POST",
@@ -35,7 +49,7 @@ export const accountCalls = {
     summary: "Send a one-time code to an email address",
     access: "public",
     body: z.object({ email: emailSchema, language: languageSchema.optional() }),
-    response: z.object({ delivery: z.enum(["mail", "console"]) }),
+    response: codeSentSchema,
   },
   verifyCode: {
     method: "POST",
@@ -62,11 +76,16 @@ export const accountCalls = {
   saveProfile: {
     method: "PUT",
     path: "/me",
-    summary: "Set name, discipline, language and shooting hand",
+    summary: "Set any of name, discipline, language and shooting hand",
     access: "user",
-    body: profileInputSchema,
+    body: profileChangesSchema,
     response: profileSchema,
   },
 } as const satisfies Record<string, RestCall>;
 
-export const accountRefusals = { wrongCode: 401, tooManyCodes: 429, mailFailed: 503 } as const;
+export const accountRefusals = {
+  wrongCode: 401,
+  accountDeleted: 401,
+  tooManyCodes: 429,
+  mailFailed: 503,
+} as const;

@@ -16,3 +16,31 @@ test("an unfinished profile resumes, needs a name, and then opens the app", asyn
     unfinished: false,
   });
 });
+
+test("a half-filled profile outlasts a kill, and Back asks before it signs out", async () => {
+  const { open } = await prepareApp({ name: "" });
+  await open();
+  await type("Name", "Kim");
+  await press("Left", "radio");
+  await open();
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Kim");
+  expect(screen.getByRole("radio", { name: "Left" })).toBeChecked();
+  await press("Back");
+  await press("Cancel");
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Kim");
+  await press("Back");
+  await press("Sign out");
+  expect(await screen.findByLabelText("Email")).toBeOnTheScreen();
+});
+
+test("an edit leaves alone what another phone has changed meanwhile", async () => {
+  const { open, user } = await prepareApp();
+  await open();
+  await press("Settings", "tab");
+  await press("Profile: Shooter");
+  await user.api.saveProfile({ body: { name: "Kim", language: "de" } });
+  await press("Left", "radio");
+  await press("Save");
+  await screen.findByRole("button", { name: "Profile: Kim" });
+  expect(await user.api.getProfile()).toMatchObject({ name: "Kim", language: "de", hand: "left" });
+});

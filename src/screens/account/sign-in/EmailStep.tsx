@@ -2,22 +2,32 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactElement, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { z } from "zod";
 import { AppText, Button, Notice, Screen, TextField, TreeMenu } from "../../../components";
-import { useAction, useField, useLanguage, useServices } from "../../../hooks";
-import { emailSchema, serverUrlSchema } from "../../../validation/forms/accountInput";
+import {
+  useAccountState,
+  useAction,
+  useField,
+  useLanguage,
+  useLocalChange,
+  useServices,
+} from "../../../hooks";
+import { emailSchema } from "../../../validation/forms/accountInput";
+import { isUnencrypted, serverUrlSchema } from "../../../validation/forms/serverAddress";
 
 const formSchema = z.object({ email: emailSchema, serverUrl: serverUrlSchema });
 
 export type Address = z.infer<typeof formSchema>;
-export type CodeSent = Address & { delivery: "mail" | "console" };
 
-type Props = { start: Address; onSent(sent: CodeSent): void };
+type Props = { start: Address; onSent(): void };
 
 export const EmailStep = ({ start, onSent }: Props): ReactElement => {
   const { t } = useTranslation();
   const { account } = useServices();
+  const { profile, deleted } = useAccountState();
   const [language] = useLanguage();
+  const change = useLocalChange();
   const [changingServer, setChangingServer] = useState(false);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
@@ -26,20 +36,33 @@ export const EmailStep = ({ start, onSent }: Props): ReactElement => {
   const email = useField(control, "email");
   const server = useField(control, "serverUrl");
   const send = useAction(
-    ({ email, serverUrl }: Address) =>
-      account.apiFor(serverUrl, null).requestCode({ body: { email, language } }),
-    ({ delivery }, address) => onSent({ ...address, delivery }),
+    ({ email, serverUrl }: Address) => account.requestCode(serverUrl, email, language),
+    onSent,
   );
-  const submit = (): void => void handleSubmit((address) => send.run(address))();
+  const submit = (): void =>
+    void handleSubmit(
+      (address) => send.run(address),
+      ({ serverUrl }) => serverUrl && setChangingServer(true),
+    )();
   const plain = { autoCapitalize: "none", autoCorrect: false, onSubmitEditing: submit } as const;
 
   return (
     <Screen
       title={t("appName")}
       foot={
-        <Button label={t("signIn.sendCode")} busy={send.busy} onPress={submit} className="flex-1" />
+        <View className="flex-1 gap-2">
+          <Button label={t("signIn.sendCode")} busy={send.busy} onPress={submit} />
+          {!profile && (
+            <Button
+              label={t("solo.start")}
+              disabled={send.busy}
+              onPress={() => change(account.goSolo)}
+            />
+          )}
+        </View>
       }
     >
+      <Notice tone="caution" message={deleted ? t("deleteAccount.done") : undefined} />
       <AppText>{t("signIn.pitch")}</AppText>
       <TextField
         label={t("signIn.email")}
@@ -48,7 +71,7 @@ export const EmailStep = ({ start, onSent }: Props): ReactElement => {
         inputMode="email"
         autoComplete="email"
       />
-      {changingServer || server.error ? (
+      {changingServer ? (
         <TextField label={t("signIn.server")} {...server} {...plain} inputMode="url" />
       ) : (
         <TreeMenu
@@ -62,6 +85,9 @@ export const EmailStep = ({ start, onSent }: Props): ReactElement => {
             },
           ]}
         />
+      )}
+      {isUnencrypted(serverUrlSchema.safeParse(server.value).data ?? "") && (
+        <AppText tone="caution">{t("signIn.unencrypted")}</AppText>
       )}
       <Notice message={send.error} />
     </Screen>

@@ -1,15 +1,11 @@
-import { render, screen } from "@testing-library/react-native";
-import { press, settle, type } from "../../../../testing/drivers/renderApp";
-import { startBackend } from "../../../../testing/drivers/testBackend";
-import { createPhone } from "../../../../testing/drivers/testPhone";
-import { App } from "../../../app/App";
+import { screen } from "@testing-library/react-native";
+import { prepareNewPhone, press, settle, type } from "../../../../testing/drivers/renderApp";
 
 const openSignIn = async () => {
-  const backend = await startBackend();
-  const phone = createPhone(backend);
-  render(<App platform={phone.platform} />);
+  const app = await prepareNewPhone();
+  await app.open();
   await type("Email", "Kim@example.org ");
-  return { backend, phone };
+  return app;
 };
 
 test.each([
@@ -43,4 +39,65 @@ test("a wrong code shows inline, and the right one leads to the profile with the
   expect(
     [...phone.disks.values()].flatMap((disk) => [...disk.values.values()]).join(),
   ).not.toContain(token);
+});
+
+test("the code step outlasts a kill, New code sends one, and Back keeps the email", async () => {
+  const { backend, phone, open } = await openSignIn();
+  await press("Send code");
+  await screen.findByLabelText("Code");
+  await open();
+  expect(screen.getByText("We sent a six-digit code to kim@example.org.")).toBeOnTheScreen();
+  backend.codes.clear();
+  await press("New code");
+  expect(await screen.findByText("A new code is on its way.")).toBeOnTheScreen();
+  expect([...backend.codes.keys()]).toEqual(["kim@example.org"]);
+  await press("Back");
+  expect(screen.getByLabelText("Email")).toHaveDisplayValue("kim@example.org");
+  expect(phone.launch().account.awaitsCode()).toBe(false);
+});
+
+test("a launch after the code has expired starts from the same email", async () => {
+  const { backend, open } = await openSignIn();
+  await press("Send code");
+  await screen.findByLabelText("Code");
+  backend.clock.offset = 10 * 60_000;
+  await open();
+  expect(screen.getByLabelText("Email")).toHaveDisplayValue("kim@example.org");
+});
+
+test("plain HTTP is shown as unencrypted, and refused with the reason for a public server", async () => {
+  const { phone } = await openSignIn();
+  expect(screen.getByText(/^Unencrypted/)).toBeOnTheScreen();
+  await press(/^Server/);
+  await type("Server", "http://shots.example.org");
+  await press("Send code");
+  expect(await screen.findByText(/only for a server on your own network/)).toBeOnTheScreen();
+  expect(phone.network.calls).toEqual([]);
+  await type("Server", "shots.example.org");
+  expect(screen.queryByText(/unencrypted/i)).toBeNull();
+});
+
+test("with no account the app opens, calls no server, and asks to sign in for the rest", async () => {
+  const { phone, open } = await openSignIn();
+  await press("Log without an account");
+  await type("Name", "Kim");
+  await press("Save");
+  await screen.findByRole("button", { name: "New session" });
+  await open();
+  await press("History", "tab");
+  await press("Settings", "tab");
+  expect(screen.getByText(/your sessions are on this phone only/)).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /^(Sync|Sign out|Delete account)/ })).toBeNull();
+  for (const tab of ["Stats", "Book", "Club"]) {
+    await press(tab, "tab");
+    expect(screen.getByText(/needs? an account\.$/)).toBeOnTheScreen();
+  }
+  expect(phone.network.calls).toEqual([]);
+
+  await press("Sign in");
+  await type("Email", "kim@example.org");
+  await press("Send code");
+  await screen.findByLabelText("Code");
+  await open();
+  expect(screen.getByLabelText("Code")).toBeOnTheScreen();
 });

@@ -81,7 +81,7 @@ test("a trial that was started elsewhere is refused with its reason, and billing
   const { user } = await openClubApp("admin", "Club");
   await press("Plan: No plan");
   await press("Billing page");
-  expect(openURL).toHaveBeenCalledWith("http://backend.test/billing");
+  expect(openURL).toHaveBeenCalledWith("http://backend.internal/billing");
   await settle();
   await user.api.startTrial();
   await confirm("Start 14-day trial");

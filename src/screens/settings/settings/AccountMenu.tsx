@@ -7,6 +7,7 @@ import {
   useProfile,
   useRunningSession,
   useServices,
+  useSolo,
   useSyncStatus,
   wordError,
 } from "../../../hooks";
@@ -16,6 +17,7 @@ export const AccountMenu = (): ReactElement => {
   const { navigate } = useNavigation();
   const { account } = useServices();
   const { name } = useProfile();
+  const solo = useSolo();
   const paid = usePaidAccess();
   const { summary, sessions } = useSyncStatus();
   const unsynced = sessions + (useRunningSession() ? 1 : 0);
@@ -40,9 +42,14 @@ export const AccountMenu = (): ReactElement => {
             value: t(paid ? "settings.paid" : "settings.free"),
             onPress: () => navigate("Subscription"),
           },
-          { label: t("sync.title"), value: summary, onPress: () => navigate("SyncStatus") },
-          { label: t("signOut.title"), onPress: () => setAsking(true) },
-          { label: t("deleteAccount.title"), onPress: () => navigate("DeleteAccount") },
+          solo && { label: t("signIn.submit"), onPress: () => navigate("SignInAgain") },
+          !solo && {
+            label: t("sync.title"),
+            value: summary,
+            onPress: () => navigate("SyncStatus"),
+          },
+          !solo && { label: t("signOut.title"), onPress: () => setAsking(true) },
+          !solo && { label: t("deleteAccount.title"), onPress: () => navigate("DeleteAccount") },
         ]}
       />
       {asking && (

@@ -13,13 +13,14 @@ test("changes are kept over a new launch", async () => {
   expect(screen.getByRole("switch", { name: /^Scan/ })).toBeChecked();
 });
 
-test("the language changes without a restart, and goes into the profile", async () => {
+test("the language changes without a restart, and only it goes into the profile", async () => {
   const { open, user } = await prepareApp();
   await open();
   await press("Settings", "tab");
+  await user.api.saveProfile({ body: { name: "Kim", hand: "left" } });
   await press("Language: English");
   await act(async () => fireEvent(screen.getByLabelText("Language"), "valueChange", "1"));
   expect(await screen.findByRole("button", { name: "Sprache: Deutsch" })).toBeOnTheScreen();
   await settle();
-  expect((await user.api.getProfile()).language).toBe("de");
+  expect(await user.api.getProfile()).toMatchObject({ language: "de", name: "Kim", hand: "left" });
 });

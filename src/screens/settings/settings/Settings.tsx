@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Screen, SelectField, Sheet, TreeMenu } from "../../../components";
-import { useLanguage, usePreferences, useProfile, useServices } from "../../../hooks";
+import { AppText, Screen, SelectField, Sheet, TreeMenu } from "../../../components";
+import { useLanguage, usePreferences, useServices, useSolo } from "../../../hooks";
 import { LANGUAGE_NAMES, LANGUAGE_OPTIONS } from "../../../i18n/languages";
 import type { Language } from "../../../validation/basics";
 import { AccountMenu } from "./AccountMenu";
@@ -14,14 +14,15 @@ export const Settings = (): ReactElement => {
   const [language, setLanguage] = useLanguage();
   const [pickingLanguage, setPickingLanguage] = useState(false);
   const { account } = useServices();
-  const profile = useProfile();
+  const solo = useSolo();
   const chooseLanguage = (chosen: Language): void => {
     setLanguage(chosen);
     // The profile's copy only tells a new phone where to start, so offline it can stay as it is.
-    account.saveProfile({ ...profile, language: chosen }).catch(() => {});
+    account.saveProfile({ language: chosen }).catch(() => {});
   };
   return (
     <Screen title={t("tabs.Settings.name")}>
+      {solo && <AppText tone="caution">{t("solo.phoneOnly")}</AppText>}
       <TreeMenu
         title={t("settings.line")}
         items={[
