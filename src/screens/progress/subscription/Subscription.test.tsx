@@ -31,6 +31,18 @@ test("a purchase that did not reach the server says so, and can be restored", as
   expect(await screen.findByText("Status: Paid")).toBeOnTheScreen();
 });
 
+test("a purchase that the server refused cannot be restored", async () => {
+  const { backend } = await openOffers();
+  await screen.findByRole("button", { name: "Test purchase: one year" });
+  backend.config.localBilling = false;
+  await press("Test purchase: one year");
+  await screen.findAllByText(/^This server takes no purchases/);
+  backend.config.localBilling = true;
+  await press("Restore purchases");
+  expect(await screen.findByText("This account has no current purchase.")).toBeOnTheScreen();
+  expect(screen.getByText("Status: Free")).toBeOnTheScreen();
+});
+
 test("a server that takes no purchases offers none", async () => {
   await openOffers({ before: ({ config }) => (config.localBilling = false) });
   expect(await screen.findByText(/^This server takes no purchases/)).toBeOnTheScreen();
