@@ -1,11 +1,11 @@
 import { useEffect } from "react";
-import { keepAwards } from "../../services/awards/awards";
+import { keepAwardsReported } from "../../services/awards/awards";
 import { useLocalChange } from "../../hooks/useLocalChange";
 import { useWorkspace } from "../../hooks/useServices";
 
-/** Keeps badges and goals in step with the sessions, on the free tier too. */
+/** Keeps the server's badges and goals in step with the sessions, on the free tier too. */
 export const useAwards = (): void => {
   const workspace = useWorkspace();
   const change = useLocalChange();
-  useEffect(() => keepAwards(workspace, change), [workspace, change]);
+  useEffect(() => keepAwardsReported(workspace, change), [workspace, change]);
 };

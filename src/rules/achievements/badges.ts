@@ -1,5 +1,7 @@
 import type { Badge } from "../../validation/records/badge";
+import type { Goal } from "../../validation/records/goal";
 import type { SessionSummary } from "../../validation/records/session";
+import { progressOf } from "../goals/progress";
 import { oldestFirst } from "../stats/trend";
 import type { FactsOf } from "./shotFacts";
 import { activeWeeksOf } from "./streak";
@@ -12,8 +14,9 @@ const MATCH_SHOTS = 60;
 export const badgesOf = <S extends SessionSummary>(
   sessions: readonly S[],
   factsOf: FactsOf<S>,
-  goalsMetAt: readonly number[],
+  goals: readonly Goal[],
 ): EarnedBadges => {
+  const goalsMetAt = goals.flatMap((goal) => progressOf(goal, sessions, factsOf).metAt ?? []);
   const ordered = oldestFirst(sessions);
   const weeks = activeWeeksOf(ordered);
   const first = (earns: (session: S) => boolean): number | undefined =>

@@ -69,12 +69,10 @@ export const standingsOf = <S extends SessionSummary>(
     .sort((a, b) => endOf(a) - endOf(b))
     .map((goal): GoalStanding => {
       const { bestTenths, metAt } = progressOf(goal, sessions, factsOf);
-      // The stored mark counts too, since the session behind it may not be on this phone yet.
-      const achieved = goal.achieved || metAt !== undefined;
       return {
         goal,
         bestTenths,
-        status: achieved ? "achieved" : now < endOf(goal) ? "open" : "missed",
+        status: metAt !== undefined ? "achieved" : now < endOf(goal) ? "open" : "missed",
       };
     });
   return [

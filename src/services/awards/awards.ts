@@ -1,61 +1,70 @@
-import { awardChanges, evidenceOf } from "../../rules/achievements/awards";
-import { evidenceSchema } from "../../validation/records/badge";
-import type { Collection } from "../store/collection";
-import { openSettings } from "../store/settings";
+import { badgesOf } from "../../rules/achievements/badges";
+import { progressOf } from "../../rules/goals/progress";
+import { badgeCodeSchema } from "../../validation/records/badge";
+import { amend } from "../store/amend";
 import type { Workspace } from "../workspace";
-import { hasFacts, storedFactsOf } from "./storedFacts";
+import { storedFactsOf } from "./storedFacts";
 
-const SESSIONS_PER_STEP = 25;
+/** Long enough for the screen that follows a Finish to be drawn. */
+const FIRST_PAUSE_MS = 1000;
 const PAUSE_MS = 20;
+const SESSIONS_PER_STEP = 25;
 
 /**
- * Stores a derived record as the version just after the one that this phone knows. Anything newer
- * on the server then wins: a real edit of a goal, or a badge from a phone with more of the history.
+ * Gives the server its copy of the badges and of each goal's `achieved`. No screen reads that copy:
+ * they all ask the sessions.
  */
-const amend = <T>(collection: Collection<T>, id: string, record: T): void =>
-  collection.put(record, { mark: "pending", editedAt: (collection.row(id)?.editedAt ?? 0) + 1 });
-
-/** Brings the badges, and each goal's `achieved`, in step with the sessions. */
-export const settleAwards = ({ store, sessions, goals, badges, userId, sync }: Workspace): void => {
-  const evidence = openSettings(store, "evidence", evidenceSchema);
+export const reportAwards = ({ sessions, goals, badges, userId, sync }: Workspace): void => {
   const history = sessions.list().map((row) => row.data);
-  const now = evidenceOf(history, storedFactsOf, goals.all());
-  const changes = awardChanges({ goals: goals.all(), badges: badges.all() }, evidence.get(), now);
-
-  for (const { code, earnedAt } of changes.badges) {
+  const earned = badgesOf(history, storedFactsOf, goals.all());
+  for (const code of badgeCodeSchema.options) {
+    const earnedAt = earned[code];
+    if (earnedAt === badges.get(code)?.earnedAt) continue;
     if (earnedAt === undefined) badges.delete(code);
-    else amend(badges, code, { userId, code, earnedAt });
+    else badges.save({ userId, code, earnedAt });
   }
-  for (const goal of changes.goals) amend(goals, goal.id, goal);
-  // Last, so that the next launch finishes what a kill has cut short.
-  if (JSON.stringify(now) !== JSON.stringify(evidence.get())) evidence.update(now);
-  if (changes.badges.length + changes.goals.length > 0) void sync.run();
+  const outdated = goals
+    .all()
+    .filter(
+      (goal) => goal.achieved !== (progressOf(goal, history, storedFactsOf).metAt !== undefined),
+    );
+  for (const goal of outdated) amend(goals, { ...goal, achieved: !goal.achieved });
+  if (outdated.length > 0) void sync.run();
 };
 
 /**
- * Settles the awards after launch and after each change, until it is stopped. A long history is
- * read in short steps, so that a tap never waits for it.
+ * Reports after each sync that moved a session or a goal, since only then is the whole history
+ * here. It reads that in short steps, and rests while a session is running.
  */
-export const keepAwards = (
+export const keepAwardsReported = (
   workspace: Workspace,
   write: (change: () => void) => void,
 ): (() => void) => {
-  const { sessions, goals, badges } = workspace;
-  let timer: ReturnType<typeof setTimeout>;
-  const schedule = (): void => {
-    clearTimeout(timer);
-    timer = setTimeout(step, PAUSE_MS);
+  const { sessions, goals, sync, logbook } = workspace;
+  let changed = false;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  const readFrom = (start: number): void => {
+    const { running, error } = sync.state();
+    if (running || error || logbook.running()) return;
+    const rows = sessions.list();
+    const end = start + SESSIONS_PER_STEP;
+    for (const { data } of rows.slice(start, end)) storedFactsOf(data);
+    if (end < rows.length) timer = setTimeout(readFrom, PAUSE_MS, end);
+    else {
+      changed = false;
+      write(() => reportAwards(workspace));
+    }
   };
-  const step = (): void => {
-    const unread = sessions.list().filter((row) => !hasFacts(row.data));
-    for (const { data } of unread.slice(0, SESSIONS_PER_STEP)) storedFactsOf(data);
-    if (unread.length > SESSIONS_PER_STEP) schedule();
-    else write(() => settleAwards(workspace));
-  };
-  const subscriptions = [sessions, goals, badges].map(({ subscribe }) => subscribe(schedule));
-  schedule();
+  const stops = [
+    ...[sessions, goals].map(({ subscribe }) => subscribe(() => (changed = true))),
+    sync.subscribe(() => {
+      clearTimeout(timer);
+      if (changed) timer = setTimeout(readFrom, FIRST_PAUSE_MS, 0);
+    }),
+  ];
   return () => {
     clearTimeout(timer);
-    subscriptions.forEach((unsubscribe) => unsubscribe());
+    stops.forEach((stop) => stop());
   };
 };

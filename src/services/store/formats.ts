@@ -16,5 +16,10 @@ const pullEverythingAgain: UpgradePart = {
   convert: ({ cursor, ...progress }) => progress,
 };
 
+/** Badges and goals are worked out from the sessions alone. */
+const dropAwardEvidence: UpgradePart = { keys: /^evidence$/, convert: () => undefined };
+
 /** What leads to format 2, to format 3, and so on. A released format's parts never change. */
-export const UPGRADES: readonly (readonly UpgradePart[])[] = [[pullEverythingAgain]];
+export const UPGRADES: readonly (readonly UpgradePart[])[] = [
+  [pullEverythingAgain, dropAwardEvidence],
+];

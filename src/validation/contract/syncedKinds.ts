@@ -25,7 +25,7 @@ export const SYNCED_KINDS = {
     schema: goalSchema,
     wire: wireGoal,
     key: "id",
-    upload: { params: idParams, noun: "a goal", deletedForGood: true },
+    upload: { params: idParams, noun: "a goal", deletedForGood: false },
   },
   badge: {
     schema: badgeSchema,

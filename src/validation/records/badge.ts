@@ -25,12 +25,3 @@ export const badgeSchema = z.object({
 });
 
 export type Badge = z.infer<typeof badgeSchema>;
-
-/** What one phone's own sessions prove. It stays on that phone. */
-export const evidenceSchema = z.object({
-  badges: z.partialRecord(badgeCodeSchema, instantSchema.optional()).default({}),
-  /** The terms of each goal that is met. */
-  goals: z.array(z.string()).default([]),
-});
-
-export type Evidence = z.infer<typeof evidenceSchema>;

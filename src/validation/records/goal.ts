@@ -15,6 +15,7 @@ export const goalSchema = z.object({
   /** The first day whose sessions count. */
   from: daySchema,
   deadline: daySchema,
+  /** For the server to keep. What the app shows comes from the sessions. */
   achieved: z.boolean(),
 });
 

@@ -4,17 +4,21 @@ import { EmptyLine, Fact, Screen, Section, SessionCard } from "../../../componen
 import { UpgradePrompt } from "../upgrade-prompt/UpgradePrompt";
 import { usePaidAccess, useRecords, useSessionSummaries, useWorkspace } from "../../../hooks";
 import { useFormat } from "../../../i18n/format";
+import { badgesOf } from "../../../rules/achievements/badges";
 import { personalBestsOf } from "../../../rules/achievements/bests";
 import { streakOf } from "../../../rules/achievements/streak";
+import { storedFactsOf } from "../../../services/awards/storedFacts";
 import type { ScreenProps } from "../../../types/routes";
 import { badgeCodeSchema } from "../../../validation/records/badge";
 
 export const Achievements = ({ navigation }: ScreenProps<"Achievements">): ReactElement => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { badges, now } = useWorkspace();
-  const earned = useRecords(badges);
+  const workspace = useWorkspace();
+  const { now } = workspace;
+  const goals = useRecords(workspace.goals);
   const sessions = useSessionSummaries();
+  const earned = useMemo(() => badgesOf(sessions, storedFactsOf, goals), [sessions, goals]);
   const streak = useMemo(() => streakOf(sessions, now()), [sessions, now]);
   const bests = useMemo(() => personalBestsOf(sessions), [sessions]);
   if (!usePaidAccess()) return <UpgradePrompt title={t("achievements.title")} />;
@@ -31,13 +35,13 @@ export const Achievements = ({ navigation }: ScreenProps<"Achievements">): React
       </Section>
       <Section title={t("achievements.badges")}>
         {badgeCodeSchema.options.map((code) => {
-          const badge = earned.find((held) => held.code === code);
+          const earnedAt = earned[code];
           return (
             <Fact
               key={code}
               label={t(`achievements.names.${code}`)}
-              value={badge ? format.day(badge.earnedAt) : t("achievements.notEarned")}
-              tone={badge ? "normal" : "muted"}
+              value={earnedAt === undefined ? t("achievements.notEarned") : format.day(earnedAt)}
+              tone={earnedAt === undefined ? "muted" : "normal"}
             />
           );
         })}

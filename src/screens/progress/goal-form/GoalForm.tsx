@@ -43,10 +43,10 @@ export const GoalForm = ({ navigation, route }: ScreenProps<"GoalForm">): ReactE
     if (done) navigation.goBack();
   }, [done, navigation]);
 
-  // Whether the new terms are met is worked out from the sessions afterwards.
+  // A goal that another phone has deleted meanwhile is stored again, changed or not.
   const save = handleSubmit((terms) =>
     setDone(
-      (edited && !formState.isDirty) ||
+      (!formState.isDirty && goals.get(id) !== undefined) ||
         change(() => goals.save({ ...terms, id, userId, achieved: false })),
     ),
   );

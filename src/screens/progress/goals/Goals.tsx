@@ -1,12 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AddButton, Screen } from "../../../components";
+import { useSyncOnFocus } from "../../../hooks";
 import { GoalList } from "../goal-list/GoalList";
 import { useGoalStandings } from "../hooks/useGoalStandings";
 import type { ScreenProps } from "../../../types/routes";
 
 export const Goals = ({ navigation }: ScreenProps<"Goals">): ReactElement => {
   const { t } = useTranslation();
+  useSyncOnFocus();
   return (
     <Screen
       title={t("goals.title")}

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button, Screen, TextTabs, TrendChart } from "../../../components";
 import { UpgradePrompt } from "../upgrade-prompt/UpgradePrompt";
 import { useEntitlementRefresh } from "../hooks/useBilling";
-import { usePaidAccess } from "../../../hooks";
+import { usePaidAccess, useSyncOnFocus } from "../../../hooks";
 import type { Scoring } from "../../../rules/shots/scoring";
 import { ChartTab } from "./ChartTab";
 import { ConsistencyTab } from "./ConsistencyTab";
@@ -30,6 +30,7 @@ export const Stats = (): ReactElement => {
   const [scoring, setScoring] = useState<Scoring>();
   // A tab stays mounted behind other screens, where it must not slow a Finish by redrawing.
   const inView = useIsFocused();
+  useSyncOnFocus();
   useEntitlementRefresh();
   if (!usePaidAccess()) return <UpgradePrompt title={t("tabs.Stats.name")} />;
   return (
