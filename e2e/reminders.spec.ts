@@ -41,6 +41,8 @@ test("weekly practice fires on time, and once after the page was closed", async 
   expect(bodies).toEqual([]);
   await page.clock.fastForward(10 * MINUTE);
   await expect.poll(() => bodies).toEqual(["It is time for your weekly practice."]);
+  await page.clock.fastForward(MINUTE);
+  await expect(shown(page, "Practice: 10 Jun 2026 19:30")).toBeVisible();
 
   await page.goto("about:blank");
   await page.clock.setSystemTime(wednesday + 2 * WEEK + MINUTE);

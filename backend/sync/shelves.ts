@@ -60,13 +60,18 @@ export const shelves: Shelves = {
       (await db.selectFrom("reminders").selectAll().where("id", "in", ids).execute()).map(
         (row) => ({
           ...row,
+          localTime: row.localTime ?? undefined,
           sent: row.sent === 1,
         }),
       ),
     save: async (transaction, reminder) => {
       const { id, userId, kind, fireAt } = reminder;
       await checkOwner(transaction, "reminders", userId, id);
-      const row = { ...reminder, sent: Number(reminder.sent) };
+      const row = {
+        ...reminder,
+        localTime: reminder.localTime ?? null,
+        sent: Number(reminder.sent),
+      };
       // A phone only marks the server's reminders as sent, and only the time that it knew of.
       const write =
         kind === "practice"

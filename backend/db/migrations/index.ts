@@ -4,6 +4,7 @@ import { records } from "./002-records";
 import { clubs } from "./003-clubs";
 import { range } from "./004-range";
 import { shots } from "./005-shots";
+import { practice } from "./008-practice";
 
 /** The database's format version is the last of these. A released one never changes. */
 export const migrations: Record<string, Migration> = {
@@ -12,4 +13,5 @@ export const migrations: Record<string, Migration> = {
   "003-clubs": clubs,
   "004-range": range,
   "005-shots": shots,
+  "008-practice": practice,
 };

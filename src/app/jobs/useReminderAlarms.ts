@@ -1,9 +1,12 @@
+import { millisecondsInHour } from "date-fns/constants";
 import { useEffect } from "react";
 import { flash } from "../../components";
 import { i18n } from "../../i18n";
 import { formatFor } from "../../i18n/format";
-import { BOOKING_LEAD_MS } from "../../rules/reminders/plan";
+import { remindedTimeOf, unsentOf } from "../../rules/reminders/plan";
+import { dueAt } from "../../rules/reminders/practice";
 import { notifier } from "../../services/device/notifier";
+import { onForeground } from "../../services/device/onForeground";
 import { openAlarms } from "../../services/reminders/alarms";
 import type { Note } from "../../services/reminders/notifier";
 import { askToNotify, watchPermission } from "../../services/reminders/permission";
@@ -14,11 +17,14 @@ import { useServices, useWorkspace } from "../../hooks/useServices";
 /** What sync brings this soon after launch was not booked just now. */
 const LAUNCH_MS = 15_000;
 
+/** The system gets this long to show a reminder before the app looks. */
+const GRACE_MS = 3000;
+
 const word = ({ id, kind, fireAt }: Reminder): Note => ({
   id,
   title: i18n.t(`reminders.kinds.${kind}`),
   body: i18n.t(`reminders.messages.${kind}`, {
-    when: formatFor(i18n.language).dayAndTime(fireAt + BOOKING_LEAD_MS),
+    when: formatFor(i18n.language).dayAndTime(remindedTimeOf({ kind, fireAt })),
   }),
 });
 
@@ -39,6 +45,26 @@ const askAfterBooking = ({ reminders, preferences, logbook, now }: Workspace): (
   });
 };
 
+/** Calls back just after each reminder's time, so that none stays listed as coming up. */
+const afterEachTime = ({ reminders, now }: Workspace, listener: () => void): (() => void) => {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const wait = (): void => {
+    clearTimeout(timer);
+    const next = unsentOf(reminders.all()).find((reminder) => dueAt(reminder) + GRACE_MS > now());
+    if (!next) return;
+    timer = setTimeout(
+      () => {
+        wait();
+        listener();
+      },
+      Math.min(dueAt(next) + GRACE_MS - now(), millisecondsInHour),
+    );
+  };
+  wait();
+  const stops = [reminders.subscribe(wait), onForeground(wait), () => clearTimeout(timer)];
+  return () => stops.forEach((stop) => stop());
+};
+
 /** Keeps the system's notifications in step with the account's reminders. */
 export const useReminderAlarms = (): void => {
   const services = useServices();
@@ -55,6 +81,7 @@ export const useReminderAlarms = (): void => {
       workspace.reminders.subscribe(align),
       workspace.preferences.subscribe(align),
       watchPermission(() => void alarms.rearm().catch(showFailure)),
+      afterEachTime(workspace, align),
       askAfterBooking(workspace),
     ];
     return () => {

@@ -8,27 +8,41 @@ import type { Reminder } from "../../validation/records/reminder";
 /** Practice is this many reminders, a week apart, so that it goes on while the app stays closed. */
 const WEEKS_AHEAD = 8;
 
-/** Whole weeks on the phone's calendar, so that the time of day survives daylight saving. */
-const firstAfter = (now: number, start: Date | number, stride: number): number => {
+type Slot = Required<Pick<Reminder, "fireAt" | "localTime">>;
+
+/** When a reminder is due on this phone: practice goes by its clock, in whatever zone that is. */
+export const dueAt = ({ fireAt, localTime }: Reminder): number =>
+  localTime ? parseISO(localTime).getTime() : fireAt;
+
+const slotAt = (day: Date | number, time: string): Slot => {
+  const localTime = `${lightFormat(day, "yyyy-MM-dd")}T${time}`;
+  return { localTime, fireAt: parseISO(localTime).getTime() };
+};
+
+const firstAfter = (now: number, day: Date, time: string, stride: number): Date => {
   let weeks = 0;
-  while (addWeeks(start, weeks).getTime() <= now) weeks += stride;
-  return addWeeks(start, weeks).getTime();
+  while (slotAt(addWeeks(day, weeks), time).fireAt <= now) weeks += stride;
+  return addWeeks(day, weeks);
 };
 
-export const practiceInstants = ({ weekday, time }: PracticeTime, now: number): number[] => {
-  const day = lightFormat(setDay(now, weekday), "yyyy-MM-dd");
-  const first = firstAfter(now, parseISO(`${day}T${time}`), 1);
-  return Array.from({ length: WEEKS_AHEAD }, (_, week) => addWeeks(first, week).getTime());
+export const practiceSlots = ({ weekday, time }: PracticeTime, now: number): Slot[] => {
+  const first = firstAfter(now, setDay(now, weekday), time, 1);
+  return Array.from({ length: WEEKS_AHEAD }, (_, week) => slotAt(addWeeks(first, week), time));
 };
 
-/** A sent one goes to the back of the row under its own id, so two phones make no twins. */
-export const renewPractice = (reminder: Reminder, now: number): Reminder => ({
-  ...reminder,
-  fireAt: firstAfter(now, addWeeks(reminder.fireAt, WEEKS_AHEAD), WEEKS_AHEAD),
-  sent: false,
+export const practiceTimeOf = (reminder: Reminder): PracticeTime => ({
+  weekday: new Date(dueAt(reminder)).getDay() as PracticeTime["weekday"],
+  time: reminder.localTime?.slice(-5) ?? lightFormat(reminder.fireAt, "HH:mm"),
 });
 
-export const practiceTimeOf = ({ fireAt }: Reminder): PracticeTime => ({
-  weekday: new Date(fireAt).getDay() as PracticeTime["weekday"],
-  time: lightFormat(fireAt, "HH:mm"),
-});
+/**
+ * A sent one goes to the back of the row under its own id, so two phones make no twins. One that
+ * has only an instant takes the time that this phone's clock shows for it.
+ */
+export const renewPractice = (reminder: Reminder, now: number): Reminder => {
+  const { time } = practiceTimeOf(reminder);
+  const day = reminder.sent
+    ? firstAfter(now, addWeeks(dueAt(reminder), WEEKS_AHEAD), time, WEEKS_AHEAD)
+    : dueAt(reminder);
+  return { ...reminder, ...slotAt(day, time), sent: false };
+};

@@ -1,4 +1,5 @@
 import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
 import { i18n } from "../../i18n";
 import type { Notifier } from "../reminders/notifier";
 
@@ -22,6 +23,13 @@ export const notifier: Notifier = {
   },
   waiting: async () =>
     (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
+  // At boot, Android drops what fell due while it was off. Only the tray or a tap proves otherwise.
+  mayHaveDropped: async (id) =>
+    Platform.OS === "android" &&
+    ![
+      Notifications.getLastNotificationResponse()?.notification,
+      ...(await Notifications.getPresentedNotificationsAsync()),
+    ].some((shown) => shown?.request.identifier === id),
   schedule: async ({ id, ...words }, date) => {
     await makeChannel();
     await Notifications.scheduleNotificationAsync({

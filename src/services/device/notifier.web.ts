@@ -39,6 +39,7 @@ export const notifier: Notifier = {
   permission: async () => PERMISSIONS[window.Notification?.permission ?? "denied"],
   ask: async () => void (await Notification.requestPermission()),
   waiting: async () => listed.keys(),
+  mayHaveDropped: async () => false,
   schedule: async (note, at) => {
     await cancel(note.id);
     if (at === null) return show(note);

@@ -5,6 +5,7 @@ import { openRecords } from "../store/records";
 import { openSettings } from "../store/settings";
 import { openStore } from "../store/store";
 import { openAlarms } from "./alarms";
+import { openMissed } from "./missed";
 import { setPractice } from "./setPractice";
 
 const HOUR = 3_600_000;
@@ -26,6 +27,7 @@ const createPhone = () => {
   const notifier: any = {
     permission: async () => phone.permission,
     waiting: async () => [...phone.waiting.keys()],
+    mayHaveDropped: async () => false,
     cancel: async (id) => void phone.waiting.delete(id),
     schedule: async ({ id }, at) =>
       at === null ? phone.shown.push(id) : phone.waiting.set(id, at),
@@ -50,7 +52,11 @@ const createPhone = () => {
       reminders.put({ ...record, kind: "booking" }, { mark: "synced", editedAt: now() });
       return id;
     };
-    return { ...workspace, open, pull, launch: () => open().align() };
+    const missed = () =>
+      openMissed(store)
+        .all()
+        .map(({ id }) => id);
+    return { ...workspace, open, pull, missed, launch: () => open().align() };
   };
   return { phone, notifier, addAccount, ...addAccount() };
 };
@@ -104,6 +110,8 @@ test("a cancelled one never fires, and a moved one fires at its new time", async
 
 test("one that is cancelled while another is being shown stays cancelled", async () => {
   const { phone, notifier, reminders, pull, launch } = createPhone();
+  await launch();
+  phone.pass(3 * HOUR);
   const [first, second] = [pull(-2 * HOUR), pull(-HOUR)];
   notifier.schedule = async ({ id }) => {
     phone.shown.push(id);
@@ -113,17 +121,40 @@ test("one that is cancelled while another is being shown stays cancelled", async
   expect([phone.shown, reminders.get(second)]).toEqual([[first], undefined]);
 });
 
-test("after signing out they wait for their own account", async () => {
+test("signing out takes them back, and signing in again sets only those still ahead", async () => {
   const { phone, addAccount, pull, open, launch } = createPhone();
-  const id = pull(HOUR);
+  const [, later] = [pull(HOUR), pull(5 * HOUR)];
   const alarms = open();
   await alarms.align();
   await alarms.release();
   phone.pass(2 * HOUR);
   await addAccount().launch();
-  expect(phone.shown).toEqual([]);
+  expect(phone.waiting.size).toBe(0);
   await launch();
-  expect(phone.shown).toEqual([id]);
+  expect([phone.shown, [...phone.waiting.keys()]]).toEqual([[], [later]]);
+});
+
+test("a newly signed-in phone does not repeat what was due before", async () => {
+  const { phone, pull, launch, missed } = createPhone();
+  await launch();
+  pull(-HOUR);
+  await launch();
+  expect([phone.shown, missed()]).toEqual([[], []]);
+});
+
+test("one that the system may have dropped shows in the app, unless the app was there", async () => {
+  const { phone, notifier, pull, open, launch, missed } = createPhone();
+  notifier.mayHaveDropped = async () => true;
+  const [witnessed, dropped] = [pull(HOUR), pull(3 * HOUR)];
+  const alarms = open();
+  await alarms.align();
+  phone.pass(2 * HOUR);
+  await alarms.rearm();
+  phone.waiting.clear();
+  phone.pass(2 * HOUR);
+  await launch();
+  await launch();
+  expect([phone.shown, missed()]).toEqual([[witnessed], [dropped]]);
 });
 
 test("what another account left with the system is cancelled", async () => {
@@ -141,21 +172,34 @@ test("switched off, nothing fires, then or later", async () => {
   preferences.update({ remindersOn: false });
   await launch();
   phone.pass(2 * HOUR);
-  await launch();
   preferences.update({ remindersOn: true });
   await launch();
   expect(phone.shown).toEqual([]);
 });
 
-test("without the permission a missed one waits for it", async () => {
-  const { phone, pull, launch } = createPhone();
+test("without the permission a due one shows in the app, and never fires late", async () => {
+  const { phone, pull, launch, missed } = createPhone();
   phone.permission = "unasked";
-  const id = pull(-HOUR);
+  const id = pull(HOUR);
   await launch();
-  expect(phone.shown).toEqual([]);
+  phone.pass(2 * HOUR);
+  await launch();
   phone.permission = "granted";
   await launch();
-  expect(phone.shown).toEqual([id]);
+  expect([phone.shown, missed()]).toEqual([[], [id]]);
+});
+
+test("practice that was set in another time zone keeps its time on the clock", async () => {
+  const { phone, reminders, userId, launch } = createPhone();
+  const here = new Date(2027, 4, 3, 18).getTime();
+  const abroad = { fireAt: here - 9 * HOUR, localTime: "2027-05-03T18:00", sent: false };
+  const practice = { id: randomUUID(), userId, kind: "practice", ...abroad } as const;
+  reminders.put(practice, { mark: "synced", editedAt: 1 });
+  await launch();
+  expect([[...phone.waiting.values()], reminders.unsynced()]).toEqual([[here], []]);
+  phone.pass(7 * HOUR);
+  await launch();
+  expect([phone.shown.length, reminders.all()[0].localTime]).toEqual([1, "2027-06-28T18:00"]);
 });
 
 test("the system gets the soonest 60, and the rest as those pass", async () => {
@@ -171,6 +215,7 @@ test("the system gets the soonest 60, and the rest as those pass", async () => {
 test("weekly practice goes on, catches up once after weeks away, and can be ended", async () => {
   const { phone, launch, ...workspace } = createPhone();
   setPractice(workspace, { weekday: 3, time: "18:30" });
+  await launch();
   phone.time += 3 * WEEK;
   await launch();
   await launch();

@@ -1,9 +1,11 @@
 import { z } from "zod";
 import { planReminders } from "../../rules/reminders/plan";
-import { renewPractice } from "../../rules/reminders/practice";
+import { dueAt, renewPractice } from "../../rules/reminders/practice";
 import type { Reminder } from "../../validation/records/reminder";
+import { amend } from "../store/amend";
 import { openSlot } from "../store/slot";
 import type { Workspace } from "../workspace";
+import { openMissed } from "./missed";
 import type { Note, Notifier } from "./notifier";
 
 export type Alarms = {
@@ -21,7 +23,7 @@ type Needs = {
   word(reminder: Reminder): Note;
 };
 
-/** The time for which each reminder was handed to the system. */
+/** The `fireAt` with which each reminder was handed to the system. */
 const handedSchema = z.record(z.string(), z.number());
 
 type Handed = z.infer<typeof handedSchema>;
@@ -38,6 +40,9 @@ const inTurn = (work: () => Promise<void>): Promise<void> => {
 export const openAlarms = ({ workspace, notifier, word }: Needs): Alarms => {
   const { store, reminders, preferences, now } = workspace;
   const slot = openSlot(store, "handedReminders", handedSchema);
+  // Since when reminders have been on, with this account signed in.
+  const onSince = openSlot(store, "remindingSince", z.number());
+  const missed = openMissed(store);
   // Kept for one launch only, since a force-stop clears Android's alarms and leaves them listed.
   const armed = new Map<string, string>();
   let released = false;
@@ -58,12 +63,6 @@ export const openAlarms = ({ workspace, notifier, word }: Needs): Alarms => {
   // Sync may move or cancel a reminder while the system is being asked.
   const stands = ({ id, fireAt }: Reminder): boolean =>
     !released && reminders.get(id)?.fireAt === fireAt;
-  // Dated just after the version that it builds on, so that it loses to the user's edit elsewhere.
-  const advance = (reminder: Reminder): void =>
-    reminders.put(reminder, {
-      mark: "pending",
-      editedAt: (reminders.row(reminder.id)?.editedAt ?? 0) + 1,
-    });
 
   const hand = async (reminder: Reminder, at: number | null): Promise<void> => {
     const note = word(reminder);
@@ -74,33 +73,42 @@ export const openAlarms = ({ workspace, notifier, word }: Needs): Alarms => {
     slot.set({ ...handed(), [note.id]: reminder.fireAt });
   };
 
+  /** Fires one that the system never showed. Where it cannot, or cannot tell, the app shows it. */
+  const catchUp = async (reminder: Reminder, gone: boolean, mayShow: boolean): Promise<void> => {
+    if (mayShow && !gone) return hand(reminder, null);
+    // One that this launch handed over fell due with the phone switched on.
+    const shown =
+      mayShow && (armed.has(reminder.id) || !(await notifier.mayHaveDropped(reminder.id)));
+    if (!shown && stands(reminder)) missed.add(reminder);
+  };
+
   const align = async (): Promise<void> => {
     next = undefined;
     const [permission, waiting] = await Promise.all([notifier.permission(), notifier.waiting()]);
     if (released) return;
     const { remindersOn } = preferences.get();
+    if (remindersOn && onSince.get() === undefined) onSince.set(now());
+    if (!remindersOn && onSince.get() !== undefined) onSince.clear();
     const mayShow = remindersOn && permission === "granted";
-    const { ahead, due, missed } = planReminders(
-      reminders.all(),
-      now(),
-      ({ id, fireAt }) => handed()[id] === fireAt && !waiting.includes(id),
-    );
+    const { ahead, due, latest } = planReminders(reminders.all(), now());
+    const handedBefore = handed();
     const wanted = mayShow ? ahead : [];
     await takeBack(waiting.filter((id) => !wanted.some((reminder) => reminder.id === id)));
 
     for (const reminder of due) {
-      if (remindersOn && missed.includes(reminder)) {
-        // Without the permission it stays unsent, to catch up once that is given.
-        if (!mayShow) continue;
-        await hand(reminder, null);
-      }
-      if (stands(reminder)) advance({ ...reminder, sent: true });
+      const wasHanded = handedBefore[reminder.id] === reminder.fireAt;
+      const owed = remindersOn && (wasHanded || dueAt(reminder) >= (onSince.get() ?? Infinity));
+      if (owed && latest.includes(reminder))
+        await catchUp(reminder, wasHanded && !waiting.includes(reminder.id), mayShow);
+      if (stands(reminder)) amend(reminders, { ...reminder, sent: true });
     }
     if (released) return;
     for (const id of Object.keys(handed())) if (reminders.get(id)?.sent !== false) unhand(id);
-    for (const reminder of reminders.all())
-      if (reminder.kind === "practice" && reminder.sent) advance(renewPractice(reminder, now()));
-    for (const reminder of wanted) await hand(reminder, reminder.fireAt);
+    for (const reminder of reminders.all()) {
+      if (reminder.kind === "practice" && (reminder.sent || !reminder.localTime))
+        amend(reminders, renewPractice(reminder, now()));
+    }
+    for (const reminder of wanted) await hand(reminder, dueAt(reminder));
   };
 
   return {
@@ -109,12 +117,15 @@ export const openAlarms = ({ workspace, notifier, word }: Needs): Alarms => {
     rearm: () =>
       inTurn(() => {
         for (const reminder of reminders.all())
-          if (reminder.fireAt > now()) armed.delete(reminder.id);
+          if (dueAt(reminder) > now()) armed.delete(reminder.id);
         return align();
       }),
     release: () => {
       released = true;
-      return inTurn(async () => takeBack(await notifier.waiting()));
+      return inTurn(async () => {
+        await takeBack(await notifier.waiting());
+        if (onSince.get() !== undefined) onSince.clear();
+      });
     },
   };
 };

@@ -8,6 +8,8 @@ export type Notifier = {
   ask(): Promise<void>;
   /** The ids that are scheduled and have not been shown. */
   waiting(): Promise<string[]>;
+  /** Whether one that is no longer waiting may have gone without being shown. */
+  mayHaveDropped(id: string): Promise<boolean>;
   /** Replaces a waiting one of the same id. Null shows it at once. */
   schedule(note: Note, at: number | null): Promise<void>;
   cancel(id: string): Promise<void>;

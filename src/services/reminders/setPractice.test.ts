@@ -28,6 +28,9 @@ test("a practice moved on one phone survives the renewals of another that was aw
   await away.sync.run();
   await mine.sync.run();
 
+  expect(away.reminders.all().map(({ localTime }) => localTime?.slice(11))).toEqual(
+    Array(8).fill("07:15"),
+  );
   for (const { reminders } of [mine, away])
     expect(reminders.all().map(practiceTimeOf)).toEqual(
       Array(8).fill({ weekday: 4, time: "07:15" }),

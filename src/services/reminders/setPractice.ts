@@ -1,4 +1,4 @@
-import { practiceInstants } from "../../rules/reminders/practice";
+import { practiceSlots } from "../../rules/reminders/practice";
 import type { PracticeTime } from "../../validation/forms/practiceTime";
 import type { Workspace } from "../workspace";
 
@@ -8,7 +8,7 @@ export const setPractice = (
   when: PracticeTime | null,
 ): void => {
   const ids = reminders.all().flatMap(({ id, kind }) => (kind === "practice" ? id : []));
-  for (const fireAt of when ? practiceInstants(when, now()) : [])
-    reminders.save({ id: ids.shift() ?? newId(), userId, fireAt, kind: "practice", sent: false });
+  for (const slot of when ? practiceSlots(when, now()) : [])
+    reminders.save({ id: ids.shift() ?? newId(), userId, ...slot, kind: "practice", sent: false });
   for (const id of ids) reminders.delete(id);
 };

@@ -24,6 +24,9 @@ export const requestPermissionsAsync = async () => {
   return (system.permission = { granted: system.allows, canAskAgain: false });
 };
 export const getAllScheduledNotificationsAsync = async () => [...system.waiting.values()];
+export const getPresentedNotificationsAsync = async () =>
+  system.shown.map((request) => ({ request }));
+export const getLastNotificationResponse = () => null;
 export const cancelScheduledNotificationAsync = async (id) => void system.waiting.delete(id);
 export const scheduleNotificationAsync = async (request) => {
   if (request.trigger?.date) system.waiting.set(request.identifier, request);

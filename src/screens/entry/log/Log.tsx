@@ -20,6 +20,7 @@ import {
 } from "../../../hooks";
 import { useLogged } from "../hooks/useLogged";
 import { summaryOf } from "../../../rules/shots/scoring";
+import { MissedReminders } from "./MissedReminders";
 
 export const Log = (): ReactElement => {
   const { t } = useTranslation();
@@ -54,6 +55,7 @@ export const Log = (): ReactElement => {
         />
       )}
       {logbook.runningIsUnreadable() && <Notice tone="caution" message={t("log.unreadable")} />}
+      <MissedReminders />
       {running && (
         <Section title={t("log.running")}>
           <SessionCard session={summaryOf(running)} onPress={resume} />

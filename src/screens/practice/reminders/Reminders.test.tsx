@@ -1,11 +1,16 @@
 import { randomUUID } from "node:crypto";
 import { act, render, screen, waitFor } from "@testing-library/react-native";
 import { system } from "expo-notifications";
+import { Platform } from "react-native";
 import { prepareApp, press, settle } from "../../../../testing/drivers/renderApp";
 import { ServicesContext, SignedInContext } from "../../../hooks";
+import { formatFor } from "../../../i18n/format";
 import { useReminderAlarms } from "../../../app/jobs/useReminderAlarms";
 
 const HOUR = 3_600_000;
+
+const tomorrowAt = (hour: number) => new Date(Date.now() + 24 * HOUR).setHours(hour, 0, 0, 0);
+const TOMORROW = formatFor("en").day(tomorrowAt(12));
 
 const pull = (workspace, kind: string, fireAt: number) =>
   workspace.reminders.put(
@@ -50,13 +55,36 @@ test("a refusal says where to change it", async () => {
 
 test("a missed one fires at the next launch, and not at the one after", async () => {
   system.permission.granted = true;
-  const { workspace, open } = await prepareApp();
-  pull(workspace, "booking", new Date(2026, 0, 5, 17).getTime());
+  const { backend, workspace, open } = await prepareApp();
+  await open();
+  backend.clock.offset += 48 * HOUR;
+  pull(workspace, "booking", tomorrowAt(17));
   await open();
   await open();
   expect(system.shown.map(({ content }) => content.body)).toEqual([
-    "Your lane is booked for 5 Jan 2026 18:00.",
+    `Your lane is booked for ${TOMORROW} 18:00.`,
   ]);
+});
+
+test("on Android, one that left no trace shows on the Log tab until it is closed", async () => {
+  const android = jest.replaceProperty(Platform, "OS", "android");
+  system.permission.granted = true;
+  const { backend, phone, workspace, open } = await prepareApp();
+  phone.network.fault = "offline";
+  pull(workspace, "fee", tomorrowAt(9));
+  pull(workspace, "booking", tomorrowAt(17));
+  await open();
+  // The fee is in the tray. The phone was off when the booking fell due.
+  system.shown.push([...system.waiting.values()][0]);
+  system.waiting.clear();
+  backend.clock.offset += 48 * HOUR;
+  await open();
+  await open();
+  const notice = `You may have missed: Lane booking · ${TOMORROW} 18:00`;
+  expect(screen.getByText(notice)).toBeOnTheScreen();
+  await press("Close");
+  expect(screen.queryByText(notice)).toBeNull();
+  android.restore();
 });
 
 test("a new booking asks, but not at launch or over a session; signing out cancels", async () => {

@@ -4,7 +4,7 @@ import { EmptyLine, Fact, flash, Screen, Section, TreeMenu } from "../../../comp
 import { usePreferences, useRecords, useWorkspace } from "../../../hooks";
 import { useFormat } from "../../../i18n/format";
 import { unsentOf } from "../../../rules/reminders/plan";
-import { practiceTimeOf } from "../../../rules/reminders/practice";
+import { dueAt, practiceTimeOf } from "../../../rules/reminders/practice";
 import { openExactAlarmSettings } from "../../../services/device/openExactAlarmSettings";
 import { askToNotify } from "../../../services/reminders/permission";
 import { PermissionNotice } from "./PermissionNotice";
@@ -21,7 +21,7 @@ export const Reminders = (): ReactElement => {
   const unsent = unsentOf(useRecords(reminders));
   const somePractice = unsent.find(({ kind }) => kind === "practice");
   const practice = somePractice && practiceTimeOf(somePractice);
-  const ahead = unsent.filter(({ fireAt }) => fireAt > now());
+  const ahead = unsent.filter((reminder) => dueAt(reminder) > now());
   const nextPractice = ahead.find(({ kind }) => kind === "practice");
   const listed = ahead
     .filter((reminder) => reminder.kind !== "practice" || reminder === nextPractice)
@@ -62,8 +62,12 @@ export const Reminders = (): ReactElement => {
       />
       {remindersOn && (
         <Section title={t("reminders.upcoming")}>
-          {listed.map(({ id, kind, fireAt }) => (
-            <Fact key={id} label={t(`reminders.kinds.${kind}`)} value={format.dayAndTime(fireAt)} />
+          {listed.map((reminder) => (
+            <Fact
+              key={reminder.id}
+              label={t(`reminders.kinds.${reminder.kind}`)}
+              value={format.dayAndTime(dueAt(reminder))}
+            />
           ))}
           {listed.length === 0 && <EmptyLine message={t("reminders.empty")} />}
         </Section>

@@ -1,0 +1,5 @@
+import type { Migration } from "kysely";
+
+export const practice: Migration = {
+  up: ({ schema }) => schema.alterTable("reminders").addColumn("localTime", "text").execute(),
+};
