@@ -59,15 +59,57 @@ test("the fifth try can still be right", async () => {
 });
 
 test("an email gets five codes in ten minutes, also when they are asked for at once", async () => {
-  const { post, clock } = await start();
+  const { post, clock, mailer } = await start();
+  const mails = jest.spyOn(mailer, "sendCode");
   const request = () => post("/auth/code", { email });
-  let sent = accepted(await times(20, request));
-  while ((await request()).statusCode === 200) sent++;
-  expect(sent).toBe(5);
-  const refused = await request();
-  expect([refused.statusCode, refused.json().code]).toEqual([429, "tooManyCodes"]);
+  await times(20, request);
+  for (let more = 0; more < 6; more++) await request();
+  expect(mails).toHaveBeenCalledTimes(5);
   clock.offset = 10 * 60_000;
-  expect((await request()).statusCode).toBe(200);
+  expect((await request()).json()).toEqual({ delivery: "mail" });
+  expect(mails).toHaveBeenCalledTimes(6);
+});
+
+test("after a stranger's five requests, the email's owner signs in with any of the codes", async () => {
+  const { post, ask, verify } = await start();
+  const inbox = [];
+  while (inbox.length < 5) inbox.push(await ask());
+  expect((await post("/auth/code", { email })).json()).toEqual({ delivery: "mail", earlier: true });
+  for (const code of inbox) expect((await verify(code)).statusCode).toBe(200);
+});
+
+test("five codes still allow only 25 comparisons, and then no more codes come", async () => {
+  const { post, ask, verify, db } = await start();
+  const inbox = [];
+  while (inbox.length < 5) inbox.push(await ask());
+  const guesses = await times(60, (at) => other("0", at));
+  await Promise.all(guesses.filter((guess) => !inbox.includes(guess)).map(verify));
+  expect(await db.selectFrom("codes").select("tries").execute()).toEqual(
+    Array(5).fill({ tries: 5 }),
+  );
+  expect(accepted(await Promise.all(inbox.map(verify)))).toBe(0);
+  const refused = await post("/auth/code", { email });
+  expect([refused.statusCode, refused.json().code]).toEqual([429, "tooManyCodes"]);
+});
+
+test("a token expires after 180 days unused, and lasts while it is used", async () => {
+  const { ask, verify, me, clock } = await start();
+  const inUse = (await verify(await ask())).json().token;
+  const lost = (await verify(await ask())).json().token;
+  clock.offset = 179 * 86_400_000;
+  expect((await me(inUse)).statusCode).toBe(200);
+  clock.offset = 181 * 86_400_000;
+  expect([(await me(inUse)).statusCode, (await me(lost)).json().code]).toEqual([200, "signedOut"]);
+});
+
+test("signing out the other phones leaves this one, and other users, signed in", async () => {
+  const { ask, verify, post, me, addUser } = await start();
+  const phone = (await verify(await ask())).json().token;
+  const lost = (await verify(await ask())).json().token;
+  const { token: strangers } = await addUser();
+  await post("/auth/sign-out-others", {}, { authorization: `Bearer ${phone}` });
+  const replies = await Promise.all([phone, lost, strangers].map(me));
+  expect(replies.map((reply) => reply.statusCode)).toEqual([200, 401, 200]);
 });
 
 test.each([

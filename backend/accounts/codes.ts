@@ -1,10 +1,9 @@
 import { randomBytes, randomInt, randomUUID, scrypt } from "node:crypto";
-import { minutesToMilliseconds } from "date-fns/minutesToMilliseconds";
 import type { Language } from "../../src/validation/basics";
+import { CODE_LIFETIME_MS, type CodeSent } from "../../src/validation/contract/accounts";
 import type { Backend } from "../backend";
 import { Refusal } from "../http/refusal";
 
-const LIFETIME = minutesToMilliseconds(10);
 const TRIES = 5;
 /** Within one code's lifetime. A whole club may share an address. */
 const REQUESTS_ALLOWED = { email: 5, address: 200 };
@@ -20,11 +19,11 @@ const hashOf = (code: string, salt: string): Promise<string> =>
 type Asker = { email: string; address: string };
 
 /** Enters the request first and counts second, so that requests made at once cannot all pass. */
-const countRequest = async ({ db, now }: Backend, asker: Asker): Promise<void> => {
+const admitRequest = async ({ db, now }: Backend, asker: Asker): Promise<boolean> => {
   const id = randomUUID();
   await db
     .deleteFrom("codeRequests")
-    .where("at", "<=", now() - LIFETIME)
+    .where("at", "<=", now() - CODE_LIFETIME_MS)
     .execute();
   await db
     .insertInto("codeRequests")
@@ -38,51 +37,76 @@ const countRequest = async ({ db, now }: Backend, asker: Asker): Promise<void> =
       .execute();
     if (requests.length > REQUESTS_ALLOWED[by]) {
       await db.deleteFrom("codeRequests").where("id", "=", id).execute();
-      throw new Refusal("tooManyCodes");
+      if (by === "address") throw new Refusal("tooManyCodes");
+      return false;
     }
   }
+  return true;
 };
 
+const workingCodes = ({ db, now }: Backend, email: string): Promise<{ salt: string }[]> =>
+  db
+    .selectFrom("codes")
+    .select("salt")
+    .where("email", "=", email)
+    .where("tries", "<", TRIES)
+    .where("expiresAt", ">", now())
+    .execute();
+
+/**
+ * A new code leaves the earlier ones working. Whoever uses up an email's requests has therefore
+ * only filled its inbox with codes that its owner can sign in with.
+ */
 export const sendCode = async (
   backend: Backend,
   asker: Asker,
   language: Language,
-): Promise<void> => {
+): Promise<CodeSent> => {
   const { db, mailer, now } = backend;
-  await countRequest(backend, asker);
+  const { email } = asker;
+  const { delivery } = mailer;
+  if (!(await admitRequest(backend, asker))) {
+    if ((await workingCodes(backend, email)).length === 0) throw new Refusal("tooManyCodes");
+    return { delivery, earlier: true };
+  }
   const code = String(randomInt(1_000_000)).padStart(6, "0");
   const salt = randomBytes(16).toString("hex");
-  const fresh = { salt, hash: await hashOf(code, salt), tries: 0, expiresAt: now() + LIFETIME };
+  const hash = await hashOf(code, salt);
   await db.deleteFrom("codes").where("expiresAt", "<=", now()).execute();
   await db
     .insertInto("codes")
-    .values({ email: asker.email, ...fresh })
-    .onConflict((conflict) => conflict.column("email").doUpdateSet(fresh))
+    .values({ email, salt, hash, tries: 0, expiresAt: now() + CODE_LIFETIME_MS })
     .execute();
-  await mailer.sendCode(asker.email, code, language);
+  await mailer.sendCode(email, code, language).catch(async (error: unknown) => {
+    await db.deleteFrom("codes").where("salt", "=", salt).execute();
+    throw error;
+  });
+  return { delivery };
 };
 
-/** Uses a code up, or refuses. The try is counted in the statement that allows it. */
-export const redeemCode = async (
-  { db, now }: Backend,
-  email: string,
-  code: string,
-): Promise<void> => {
+/** The try is counted in the statement that allows it. */
+const tryCode = async ({ db }: Backend, salt: string, code: string): Promise<boolean> => {
   const allowed = await db
     .updateTable("codes")
     .set((row) => ({ tries: row("tries", "+", 1) }))
-    .where("email", "=", email)
+    .where("salt", "=", salt)
     .where("tries", "<", TRIES)
-    .where("expiresAt", ">", now())
     .returning("salt")
     .executeTakeFirst();
   const redeemed =
     allowed &&
     (await db
       .deleteFrom("codes")
-      .where("email", "=", email)
-      .where("hash", "=", await hashOf(code, allowed.salt))
-      .returning("email")
+      .where("salt", "=", salt)
+      .where("hash", "=", await hashOf(code, salt))
+      .returning("salt")
       .executeTakeFirst());
-  if (!redeemed) throw new Refusal("wrongCode");
+  return redeemed !== undefined;
+};
+
+/** Uses a code up, or refuses. A guess costs a try of every code that it is held against. */
+export const redeemCode = async (backend: Backend, email: string, code: string): Promise<void> => {
+  const working = await workingCodes(backend, email);
+  const outcomes = await Promise.all(working.map(({ salt }) => tryCode(backend, salt, code)));
+  if (!outcomes.includes(true)) throw new Refusal("wrongCode");
 };

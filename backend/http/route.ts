@@ -31,7 +31,7 @@ export type Resource = (backend: Backend & { route: Route; server: FastifyInstan
 
 /** Serves calls of the contract, checking access before the body is even read. */
 export const routeOn =
-  (server: FastifyInstance, { db }: Backend): Route =>
+  (server: FastifyInstance, backend: Backend): Route =>
   (call, handler) => {
     const callers = new WeakMap<FastifyRequest, User | null>();
     server.route({
@@ -45,7 +45,7 @@ export const routeOn =
         response: { 200: call.response },
       },
       onRequest: async (request) => {
-        callers.set(request, await authorise(db, request.headers.authorization, call.access));
+        callers.set(request, await authorise(backend, request.headers.authorization, call.access));
       },
       handler: (request) => {
         const { params, query, body } = request;

@@ -3,7 +3,6 @@ import { SYNCED_KINDS, UPLOADED_KINDS } from "../../src/validation/contract/sync
 import { callName } from "../../src/validation/contract/uploadCalls";
 import type { Resource } from "../http/route";
 import { sessions } from "../sessions";
-import { deleteAccount } from "./deleteAccount";
 import { pullChanges } from "./pullChanges";
 import { receive } from "./receive";
 
@@ -26,9 +25,4 @@ export const sync: Resource = (backend) => {
     ...(await pullChanges(db, caller.userId, query)),
     serverTime: now(),
   }));
-
-  route(calls.deleteAccount, async ({ caller, body }) => {
-    await deleteAccount(backend, caller.userId, body.code);
-    return {};
-  });
 };

@@ -17,8 +17,8 @@ afterEach(async () => {
 });
 
 /** The real backend, in process, on an empty database. It closes when the test ends. */
-export const startBackend = async (environment = {}) => {
-  const { db, drop } = await openTestDatabase();
+export const startBackend = async (environment = {}, address?: { file: string }) => {
+  const { db, drop } = await openTestDatabase(address);
   const codes = new Map<string, string>();
   const clock = { offset: 0, set: (instant: number) => (clock.offset = instant - Date.now()) };
   const now = () => Date.now() + clock.offset;
@@ -39,7 +39,8 @@ export const startBackend = async (environment = {}) => {
   const addUser = async (name = "Shooter", email = `${randomUUID()}@example.org`) => {
     const id = await ensureUser(db, email, now());
     await db.updateTable("users").set({ name }).where("id", "=", id).execute();
-    const token = await issueToken(db, id, now());
+    // Tests move the clock on by years, and this token must not expire from it.
+    const token = await issueToken(db, id, Date.UTC(9999, 0));
     const api = createApi({
       serverUrl: SERVER_URL,
       token: async () => token,

@@ -20,9 +20,9 @@ export const createPostgresDatabase = async () => {
   return { url: url.href, drop: () => administer(`drop database ${name} with (force)`) };
 };
 
-/** A migrated, empty database: on PostgreSQL when there is one, and otherwise in memory. */
-export const openTestDatabase = async () => {
-  const postgres = POSTGRES_URL ? await createPostgresDatabase() : undefined;
-  const db = await openDatabase(postgres ?? { file: ":memory:" });
+/** A migrated, empty database: in a given file, on PostgreSQL when there is one, or in memory. */
+export const openTestDatabase = async (address?: { file: string }) => {
+  const postgres = POSTGRES_URL && !address ? await createPostgresDatabase() : undefined;
+  const db = await openDatabase(address ?? postgres ?? { file: ":memory:" });
   return { db, drop: () => db.destroy().then(postgres?.drop) };
 };

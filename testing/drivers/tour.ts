@@ -213,6 +213,8 @@ export const startTour = async () => {
     ["deleteSession", athlete, { ...session, ...later }],
     ["removeMember", admin, user(coach)],
     ["leaveClub", athlete],
+    ["signOutOthers", athlete],
+    ["requestDeletionCode", athlete],
     ["deleteAccount", athlete, () => freshCode(athlete)],
     ["signOut", coach],
   ];

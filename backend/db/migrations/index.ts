@@ -4,6 +4,7 @@ import { records } from "./002-records";
 import { clubs } from "./003-clubs";
 import { range } from "./004-range";
 import { shots } from "./005-shots";
+import { signIn } from "./006-sign-in";
 import { practice } from "./008-practice";
 
 /** The database's format version is the last of these. A released one never changes. */
@@ -13,5 +14,6 @@ export const migrations: Record<string, Migration> = {
   "003-clubs": clubs,
   "004-range": range,
   "005-shots": shots,
+  "006-sign-in": signIn,
   "008-practice": practice,
 };

@@ -16,5 +16,7 @@ export type AccountTables = {
   };
   codes: { email: string; salt: string; hash: string; tries: number; expiresAt: number };
   codeRequests: { id: string; email: string; address: string; at: number };
-  tokens: { hash: string; userId: string; createdAt: number };
+  tokens: { hash: string; userId: string; createdAt: number; usedAt: number };
+  /** All that is kept of deleted accounts, so that their phones can be told. */
+  deletedTokens: { hash: string; scrubbed: number };
 };

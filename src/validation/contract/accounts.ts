@@ -66,6 +66,13 @@ export const accountCalls = {
     access: "user",
     response: emptyReply,
   },
+  signOutOthers: {
+    method: "POST",
+    path: "/auth/sign-out-others",
+    summary: "Revoke every token but this device's, and end visits to the billing page",
+    access: "user",
+    response: emptyReply,
+  },
   getProfile: {
     method: "GET",
     path: "/me",
@@ -80,6 +87,21 @@ export const accountCalls = {
     access: "user",
     body: profileChangesSchema,
     response: profileSchema,
+  },
+  requestDeletionCode: {
+    method: "POST",
+    path: "/me/deletion/code",
+    summary: "Send a code for deleting the account, unless it cannot be deleted yet",
+    access: "user",
+    response: codeSentSchema,
+  },
+  deleteAccount: {
+    method: "POST",
+    path: "/me/deletion",
+    summary: "Delete the account and all its records, confirmed by a fresh code",
+    access: "user",
+    body: z.object({ code: codeSchema }),
+    response: emptyReply,
   },
 } as const satisfies Record<string, RestCall>;
 

@@ -1,10 +1,9 @@
 import { z } from "zod";
-import { codeSchema } from "../forms/accountInput";
 import { idSchema } from "../basics";
 import type { RestCall } from "./restCall";
 import { RECORD_KINDS, type RecordKind, type RecordOf, SYNCED_KINDS } from "./syncedKinds";
 import { uploadCalls } from "./uploadCalls";
-import { emptyReply, idParams, pageOf, pageQuery, wireInstant } from "./wire";
+import { idParams, pageOf, pageQuery, wireInstant } from "./wire";
 import { wireSessionSummary, wireSessionWithRead } from "./wireRecords";
 
 /** A null record is a deletion. */
@@ -69,14 +68,6 @@ export const syncCalls = {
     access: "user",
     query: pullQuerySchema,
     response: changePageSchema,
-  },
-  deleteAccount: {
-    method: "POST",
-    path: "/me/deletion",
-    summary: "Delete the account and all its records, confirmed by a fresh code",
-    access: "user",
-    body: z.object({ code: codeSchema }),
-    response: emptyReply,
   },
 } as const satisfies Record<string, RestCall>;
 
