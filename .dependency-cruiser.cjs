@@ -28,7 +28,7 @@ module.exports = {
     forbid(
       "shared-code-is-pure",
       { path: shared },
-      { pathNot: `${shared}|^node_modules/(zod|date-fns|@date-fns)/` },
+      { pathNot: `${shared}|^node_modules/(zod|date-fns|@date-fns|punycode\\.js)/` },
     ),
     forbid(
       "validation-knows-no-rules",

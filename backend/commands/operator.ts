@@ -1,5 +1,6 @@
 import { existsSync } from "node:fs";
 import { millisecondsInDay } from "date-fns/constants";
+import { oneLine } from "../../src/utils/typedText";
 import { emailSchema } from "../../src/validation/forms/accountInput";
 import { daySchema } from "../../src/validation/basics";
 import { listOpenInvoices, markInvoicePaid } from "../billing/invoices";
@@ -39,7 +40,7 @@ export const listInvoices = async (db: Db): Promise<string> => {
       `${(invoice.amountCents / 100).toFixed(2)} EUR`,
       invoice.ownerEmail ?? "no owner",
       // A club names itself, and must not be able to steer the terminal.
-      invoice.clubName.replace(/\p{Cc}/gu, " "),
+      oneLine(invoice.clubName),
     ].join("\t"),
   );
   return lines.join("\n") || "No invoice is open.";

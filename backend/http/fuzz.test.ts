@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { LIMITS } from "../../src/validation/basics";
 import { calls } from "../../src/validation/contract";
 import { startTour } from "../../testing/drivers/tour";
 
@@ -89,4 +90,27 @@ test("bad or oversized input never gives a 500, and its refusal says why", async
     await stop.close();
   }
   expect(faults).toEqual([]);
+}, 300_000);
+
+test("every text field refuses a text that fills the request, having checked only its length", async () => {
+  const { stops } = await startTour();
+  const normalize = jest.spyOn(String.prototype, "normalize");
+  const answers = [];
+  for (const [place, { name }] of stops.entries()) {
+    if (!calls[name].body) continue;
+    const stop = await tourUpTo(place);
+    const good = await stop.input();
+    for (const [path, value] of fieldsOf(good)) {
+      const known = path[0] === "body" && path[1] in calls[name].body.shape;
+      if (!known || typeof value !== "string") continue;
+      for (const filler of ["@", " ", "1"]) {
+        const { statusCode } = await stop.send(withValue(good, path, filler.repeat(250_000)));
+        answers.push([name, path.join("/"), statusCode]);
+      }
+    }
+    await stop.close();
+  }
+  expect(answers).toContainEqual(["requestCode", "body/email", 400]);
+  expect(answers.filter(([, , status]) => status !== 400)).toEqual([]);
+  expect(normalize.mock.contexts.filter((text) => text.length > LIMITS.textLength)).toEqual([]);
 }, 300_000);

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { isBlank, oneLine } from "../utils/typedText";
 
 export const LANGUAGES = [
   "en",
@@ -22,6 +23,8 @@ export const LIMITS = {
   requestBytes: 256 * 1024,
   textLength: 4000,
   nameLength: 100,
+  /** Any one-line field, before it is tidied. */
+  fieldLength: 500,
   minPlannedShots: 10,
   maxPlannedShots: 60,
   sighters: 200,
@@ -44,21 +47,30 @@ export const instantSchema = z.int().min(0).max(Date.UTC(9999, 0));
 /** A calendar day, `YYYY-MM-DD`. */
 export const daySchema = z.iso.date("date");
 
+/**
+ * Where every schema of typed text starts. Its length is checked first and alone, so that no later
+ * step works on an oversized text. A message is a code, which the app words from `invalid`.
+ */
+export const typedText = (tooLong: string, longest: number = LIMITS.fieldLength): z.ZodString =>
+  z.string().max(longest, { error: tooLong, abort: true });
+
 // PostgreSQL cannot store a NUL, and SQLite gives half an emoji back as three characters, which can
 // take a text past its limit. Both are mended where text comes in.
-const plainText = z
-  .string()
-  .overwrite((text) =>
-    text
-      .replaceAll("\0", "")
-      .replace(/[\ud800-\udbff][\udc00-\udfff]?|[\udc00-\udfff]/g, (found) =>
-        found.length === 2 ? found : "\ufffd",
-      ),
-  );
+const storable = (text: string): string =>
+  text
+    .replaceAll("\0", "")
+    .replace(/[\ud800-\udbff][\udc00-\udfff]?|[\udc00-\udfff]/g, (found) =>
+      found.length === 2 ? found : "\ufffd",
+    );
 
-// A schema's messages are codes, which the app words from `invalid` in the locale files.
-export const nameSchema = plainText.trim().min(1, "required").max(LIMITS.nameLength, "nameTooLong");
-export const longTextSchema = plainText.max(LIMITS.textLength, "textTooLong");
+const showsSomething = (text: string): boolean => !isBlank(text);
+
+export const nameSchema = typedText("nameTooLong")
+  .overwrite((text) => oneLine(storable(text)).trim())
+  .max(LIMITS.nameLength, "nameTooLong")
+  .refine(showsSomething, "required");
+export const longTextSchema = typedText("textTooLong", LIMITS.textLength).overwrite(storable);
+export const requiredTextSchema = longTextSchema.trim().refine(showsSomething, "required");
 
 export type Language = z.infer<typeof languageSchema>;
 export type Discipline = z.infer<typeof disciplineSchema>;

@@ -14,6 +14,7 @@ export const competitionInputSchema = z.object({
 
 const competitionSchema = competitionInputSchema.extend({
   id: idSchema,
+  name: z.string(),
   clubId: idSchema,
   status: z.enum(["draft", "seeded", "live", "closed"]),
   entrants: z.int(),

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { disciplineSchema, idSchema, longTextSchema, nameSchema } from "../basics";
+import { disciplineSchema, idSchema, nameSchema, requiredTextSchema } from "../basics";
 import { clubDateSchema, memberNameSchema } from "../rangeBasics";
 import type { RestCall } from "./restCall";
 import { emptyReply, idParams, pageOf, pageQuery } from "./wire";
@@ -11,16 +11,22 @@ export const gunInputSchema = z.object({
   status: z.enum(["ok", "service", "retired"]),
 });
 
-export const gunSchema = gunInputSchema.extend({ id: idSchema, clubId: idSchema });
+export const gunSchema = gunInputSchema.extend({
+  id: idSchema,
+  clubId: idSchema,
+  label: z.string(),
+  serial: z.string(),
+});
 
 export const maintenanceInputSchema = z.object({
   date: clubDateSchema,
-  work: longTextSchema.trim().min(1, "required"),
+  work: requiredTextSchema,
 });
 
 const maintenanceSchema = maintenanceInputSchema.extend({
   id: idSchema,
   gunId: idSchema,
+  work: z.string(),
   byUserId: idSchema.nullable(),
   byName: memberNameSchema,
 });

@@ -1,19 +1,32 @@
+import { toASCII, toUnicode } from "punycode.js";
 import { z } from "zod";
 import { toAsciiDigits } from "../../utils/typedNumbers";
-import { disciplineSchema, handSchema, languageSchema, nameSchema } from "../basics";
+import { withoutInvisibles } from "../../utils/typedText";
+import { disciplineSchema, handSchema, languageSchema, nameSchema, typedText } from "../basics";
 
-export const emailSchema = z
-  .string()
+/** A domain in another script is held in its ASCII form, so that both spellings are one account. */
+const plainEmail = (typed: string): string =>
+  toASCII(
+    withoutInvisibles(typed)
+      .trim()
+      // A Turkish keyboard capitalises i as İ.
+      .replaceAll("İ", "i")
+      .toLowerCase(),
+  );
+
+export const emailSchema = typedText("email")
   .normalize("NFKC")
-  .trim()
-  .toLowerCase()
+  .regex(/^[^@]*@[^@]*$/, { error: "email", abort: true })
+  .overwrite(plainEmail)
   .max(254, "email")
   .regex(z.regexes.html5Email, "email")
   .regex(/@.+\./, "email");
 
-export const codeSchema = z
-  .string()
-  .overwrite((text) => toAsciiDigits(text).replace(/[\s\u200b-]/g, ""))
+/** An address as its owner writes it. */
+export const shownEmail = (email: string): string => toUnicode(email);
+
+export const codeSchema = typedText("code")
+  .overwrite((text) => toAsciiDigits(withoutInvisibles(text)).replace(/[\s-]/g, ""))
   .regex(/^\d{6}$/, "code");
 
 export const profileInputSchema = z.object({

@@ -1,17 +1,17 @@
 import { z } from "zod";
-import { LIMITS, nameSchema } from "../basics";
+import { withoutInvisibles } from "../../utils/typedText";
+import { LIMITS, nameSchema, typedText } from "../basics";
 
 /** Crockford's base 32, which has no two characters that look alike. */
 export const INVITE_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ";
 export const INVITE_LENGTH = 8;
 
-export const inviteCodeSchema = z
-  .string()
+export const inviteCodeSchema = typedText("inviteCode")
   .normalize("NFKC")
   .toUpperCase()
   .overwrite((text) =>
-    text
-      .replace(/[\s\u200b\u2010-\u2015-]/g, "")
+    withoutInvisibles(text)
+      .replace(/[\s\u2010-\u2015-]/g, "")
       .replaceAll("O", "0")
       .replace(/[IL]/g, "1"),
   )
@@ -27,9 +27,7 @@ const knownZone = (timeZone: string): string | undefined => {
 };
 
 /** A named zone such as Europe/Berlin. A bare offset would not follow daylight saving. */
-export const timezoneSchema = z
-  .string()
-  .max(64, { error: "timezone", abort: true })
+export const timezoneSchema = typedText("timezone", 64)
   .trim()
   .overwrite((typed) => {
     const text = typed.replace(/\s*\/\s*/g, "/").replace(/\s+/g, "_");

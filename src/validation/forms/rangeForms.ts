@@ -10,6 +10,7 @@ export const feeFormSchema = z.object({
     min: 1,
     max: RANGE_LIMITS.feeCents,
     outOfRange: "feeAmount",
+    euros: true,
   }),
   dueDate: clubDateSchema,
 });

@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { readTypedNumber } from "../../utils/typedNumbers";
+import { readTypedNumber, withoutEuros } from "../../utils/typedNumbers";
+import { typedText } from "../basics";
 
 type Range = {
   places: number;
@@ -8,6 +9,8 @@ type Range = {
   max: number;
   /** The code of the message that states the bounds. */
   outOfRange: string;
+  /** An amount of money, which may be typed with its sign. */
+  euros?: boolean;
 };
 
 /** A form's text field that gives an exact count of the number's smallest unit. */
@@ -16,9 +19,10 @@ export const typedNumberSchema = ({
   min,
   max,
   outOfRange,
+  euros,
 }: Range): z.ZodType<number, string> =>
-  z.string().transform((typed, context) => {
-    const value = readTypedNumber(typed, places);
+  typedText("number").transform((typed, context) => {
+    const value = readTypedNumber(euros ? withoutEuros(typed) : typed, places);
     if (typeof value === "number" && value >= min && value <= max) return value;
     context.addIssue(typeof value === "number" ? outOfRange : value);
     return z.NEVER;
