@@ -10,7 +10,7 @@ import {
   startSession,
   tap,
 } from "./support/steps";
-import { storageKey, storeSessions } from "./support/storeSessions";
+import { readStorage, storageKey, storeSessions, writeStorage } from "./support/storeSessions";
 import { expect, signedInTest as test } from "./support/test";
 
 const CARD = /^(Rifle|Pistol) (training|match), /;
@@ -40,10 +40,8 @@ test("a corrupt session leaves the others readable, and is kept", async ({ page,
   const sessions = buildHistory(3, user.id);
   await storeSessions(page, user.id, sessions);
   const key = storageKey(page, user.id, `session/${sessions[1].id}`);
-  const torn = await page.evaluate(
-    (name) => (localStorage[name] = localStorage[name].slice(0, 500)),
-    key,
-  );
+  const torn = (await readStorage(page))[key].slice(0, 500);
+  await writeStorage(page, { [key]: torn });
   await page.reload();
 
   await startSession(page);
@@ -56,7 +54,7 @@ test("a corrupt session leaves the others readable, and is kept", async ({ page,
   await snap(page, "history-unreadable");
   await button(page, CARD).last().tap();
   await expect(page.getByRole("heading", { name: "Held" })).toBeVisible();
-  expect(await page.evaluate(() => Object.values(localStorage))).toContain(torn);
+  expect(Object.values(await readStorage(page))).toContain(torn);
 });
 
 test("filters narrow the cards, and the list ends with what a free user keeps", async ({

@@ -10,6 +10,7 @@ import {
   startSession,
   tap,
 } from "./support/steps";
+import { readStorage } from "./support/storeSessions";
 import { expect, signedInTest as test } from "./support/test";
 
 const total = (page) => page.getByTestId("total");
@@ -91,7 +92,7 @@ test("presses inside one frame all count, and Start and Finish act once", async 
   await tap(page, "Back");
   await expect(button(page, "New session")).toBeVisible();
   expect(
-    await page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes("/session/"))),
+    Object.keys(await readStorage(page)).filter((key) => key.includes("/session/")),
   ).toHaveLength(1);
 });
 
@@ -148,14 +149,15 @@ test("two tabs add to one session without overwriting each other", async ({ page
 test("a write that fails is shown, and the shot is not", async ({ page }) => {
   await startSession(page, "Pistol");
   await keyShots(page, ["9"]);
+  await readStorage(page);
+  // As on a full disk, which fails a transaction after its writes were accepted.
   await page.evaluate(() => {
-    for (let size = 2 ** 22; size >= 1; size /= 2) {
-      try {
-        localStorage.setItem(`filler${size}`, "x".repeat(size));
-      } catch {
-        // Too large for what is left, so the next is half the size.
-      }
-    }
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (value) {
+      const request = put.call(this, value);
+      request.addEventListener("success", () => this.transaction.abort());
+      return request;
+    };
   });
   await keyShots(page, ["8"]);
   await expect(shown(page, /Not saved: storage is full/)).toBeVisible();

@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import { panelRows } from "../testing/builders/panels";
 import { photographPanel, showToCamera } from "./support/panelPhoto";
 import { button, openTab, shown, snap, startSession, tap } from "./support/steps";
+import { readStorage } from "./support/storeSessions";
 import { expect, signedInTest as test } from "./support/test";
 
 const SERIES = [104, 98, 86, 109, 100, 93, 101, 89, 105, 99];
@@ -42,8 +43,8 @@ test("acceptance 3", async ({ page }) => {
   await expect(page.getByTestId("total")).toHaveText("0.0");
 
   const { text, ...stores } = await storageOf(page);
-  expect(stores).toEqual({ databases: [], caches: [], files: [] });
-  expect(text).not.toMatch(/data:image|[\w+/]{200}/);
+  expect(stores).toEqual({ databases: [{ name: "shot-log", version: 1 }], caches: [], files: [] });
+  expect(text + JSON.stringify(await readStorage(page))).not.toMatch(/data:image|[\w+/]{200}/);
   expect(Math.max(...uploads)).toBeLessThan(2000);
   await expect.poll(() => page.workers()).toEqual([]);
 });

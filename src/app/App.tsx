@@ -12,6 +12,7 @@ import type { Platform } from "../services/platform";
 import { createServices } from "../services/services";
 import { AccountGate } from "./AccountGate";
 import { CrashNotice } from "./CrashNotice";
+import { DiskGate } from "./DiskGate";
 import { phonePlatform } from "./phonePlatform";
 import { Words } from "./Words";
 
@@ -43,7 +44,7 @@ export const App = ({ platform }: Props): ReactElement => {
         >
           <View className="w-full max-w-[480px] flex-1 overflow-hidden">
             <CrashNotice>
-              {(fontsLoaded || fontError) && <Started platform={platform} />}
+              <DiskGate>{(fontsLoaded || fontError) && <Started platform={platform} />}</DiskGate>
             </CrashNotice>
             <Flash />
           </View>

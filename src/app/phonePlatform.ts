@@ -1,12 +1,14 @@
 import { Platform as Device } from "react-native";
 import { deviceLanguage } from "../services/device/deviceLanguage";
 import { newId } from "../services/device/newId";
-import { openDisk } from "../services/device/openDisk";
+import { diskNames, openDisk, wipeDisk } from "../services/device/openDisk";
 import { vault } from "../services/device/vault";
 import type { Platform } from "../services/platform";
 
 export const phonePlatform = (): Platform => ({
   openDisk,
+  diskNames,
+  wipeDisk,
   vault,
   now: () => Date.now(),
   newId,

@@ -4,7 +4,8 @@ import { StoreError } from "../services/store/store";
 
 /** The sentence for anything that a service throws. */
 export const wordError = (t: TFunction, error: unknown): string => {
-  if (error instanceof StoreError) return t(`failures.${error.reason}`);
+  if (error instanceof StoreError)
+    return t(error.reason === "otherTab" ? "sync.otherTab" : `failures.${error.reason}`);
   if (!(error instanceof ApiError)) return t("failures.unexpected");
   const { failure } = error;
   return failure.kind === "refused"

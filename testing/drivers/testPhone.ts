@@ -13,6 +13,8 @@ export const createPhone = (backend: TestBackend) => {
   const platform: Platform = {
     transport,
     openDisk: (name) => disks.get(name) ?? disks.set(name, memoryDisk()).get(name)!,
+    diskNames: () => [...disks.keys()].filter((name) => disks.get(name)!.values.size > 0),
+    wipeDisk: (name) => disks.get(name)?.values.clear(),
     vault: {
       get: async (key) => secrets.get(key) ?? null,
       set: async (key, secret) => void secrets.set(key, secret),

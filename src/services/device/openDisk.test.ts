@@ -1,5 +1,6 @@
+import * as fileSystem from "expo-file-system";
 import { createMMKV } from "react-native-mmkv";
-import { openDisk } from "./openDisk";
+import { diskNames, openDisk, wipeDisk } from "./openDisk";
 
 jest.mock("react-native-mmkv", () => ({
   createMMKV: jest.fn(jest.requireActual("react-native-mmkv").createMMKV),
@@ -31,4 +32,14 @@ test("the file is cut back once its last key is gone", () => {
   expect([disk.get("b"), clearAll.mock.calls.length]).toEqual(["2", 0]);
   disk.remove("b");
   expect(clearAll).toHaveBeenCalledTimes(1);
+});
+
+test("the stores that hold anything are listed, until they are wiped", () => {
+  const { mmkv } = open();
+  jest.mocked(createMMKV).mockReturnValue(mmkv);
+  for (const name of ["a%40b", "a%40b.crc"])
+    (fileSystem as any).files.add(`${fileSystem.Paths.document}/mmkv/${name}`);
+  expect(diskNames()).toEqual(["a@b"]);
+  wipeDisk("a@b");
+  expect([diskNames(), mmkv.getAllKeys()]).toEqual([[], []]);
 });

@@ -1,9 +1,15 @@
-import { createMMKV } from "react-native-mmkv";
-import type { Disk } from "../store/disk";
+import { Directory, Paths } from "expo-file-system";
+import { createMMKV, type MMKV } from "react-native-mmkv";
+import type { Disk, WriteBehind } from "../store/disk";
+
+/** No phone has larger memory pages. */
+const PAGE_BYTES = 16_384;
+
+// By default MMKV answers one bad checksum by discarding the whole file.
+const openFile = (id: string): MMKV => createMMKV({ id, recoveryStrategy: "recover-on-error" });
 
 export const openDisk = (name: string): Disk => {
-  // By default MMKV answers one bad checksum by discarding the whole file.
-  const mmkv = createMMKV({ id: name, recoveryStrategy: "recover-on-error" });
+  const mmkv = openFile(name);
   return {
     get: (key) => mmkv.getString(key),
     set: (key, value) => mmkv.set(key, value),
@@ -16,3 +22,22 @@ export const openDisk = (name: string): Disk => {
     keys: () => mmkv.getAllKeys(),
   };
 };
+
+/** MMKV cannot list its stores, but keeps each as a file of that name, beside a checksum file. */
+export const diskNames = (): string[] => {
+  const folder = new Directory(Paths.document, "mmkv");
+  return (folder.exists ? folder.list() : [])
+    .map((file) => decodeURIComponent(file.name))
+    .filter((name) => !name.endsWith(".crc") && openFile(name).length > 0);
+};
+
+/** Deleting the file would pull it from under a disk that is still open. */
+export const wipeDisk = (name: string): void => {
+  const mmkv = openFile(name);
+  mmkv.clearAll();
+  // Clearing cuts the file back to its first page, and leaves that page's bytes as they were.
+  mmkv.set("blank", " ".repeat(PAGE_BYTES));
+  mmkv.clearAll();
+};
+
+export const writeBehind: WriteBehind | undefined = undefined;

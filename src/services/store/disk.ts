@@ -1,12 +1,17 @@
-/** All that the app needs from key-value storage. Every call is synchronous. */
+/** All that the app needs from key-value storage. Reads and writes are synchronous. */
 export type Disk = {
   get(key: string): string | undefined;
-  /** Returns once the value is stored, and throws where it could not be. */
+  /** Returns once `get` gives the value, and throws where it could not be stored. */
   set(key: string, value: string): void;
   remove(key: string): void;
   keys(): string[];
-  /** Reports what another browser tab writes. */
+  /** Reports what another browser tab writes, and a write that was taken back. */
   onOutsideChange?(listener: (key: string) => void): void;
+  /**
+   * On a disk that writes behind, as a browser's does, resolves once the writes just made are safe.
+   * Where they fail they are taken back, and the caller hears of it in place of the user.
+   */
+  durable?(): Promise<void>;
 };
 
 /** Storage for secrets. */
@@ -14,4 +19,12 @@ export type Vault = {
   get(key: string): Promise<string | null>;
   set(key: string, secret: string): Promise<void>;
   remove(key: string): Promise<void>;
+};
+
+/** What has to happen around a disk that writes behind. */
+export type WriteBehind = {
+  /** No disk is opened before this has resolved. After a failure, it tries again. */
+  load(): Promise<void>;
+  /** Reports each write that was taken back while nobody waited for it. */
+  onLostWrite(listener: (error: unknown) => void): () => void;
 };

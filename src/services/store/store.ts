@@ -6,14 +6,19 @@ const RESERVE_KEY = "reserve";
 
 export class StoreError extends Error {
   constructor(
-    readonly reason: "writeFailed" | "newerFormat",
+    readonly reason: "writeFailed" | "otherTab" | "newerFormat",
     cause?: unknown,
   ) {
     super(reason, { cause });
   }
 }
 
-export type Store = Omit<Disk, "onOutsideChange"> & {
+export const isOtherTab = (error: unknown): boolean =>
+  error instanceof StoreError && error.reason === "otherTab";
+
+export type Store = Omit<Disk, "onOutsideChange" | "durable"> & {
+  /** Call it straight after writing. It resolves once those writes are safe, or says why not. */
+  durable(): Promise<void>;
   /** Calls back after each change, with its key. */
   watch(listener: (key: string) => void): () => void;
   /** Calls `emit` at once, or holds it back during `quietly`. */
@@ -53,6 +58,7 @@ export const openStore = (disk: Disk): Store => {
     keys: () => disk.keys(),
     set: (key, value) => write(key, () => disk.set(key, value)),
     remove: (key) => write(key, () => disk.remove(key)),
+    durable: async () => disk.durable?.(),
     watch,
     notify: (emit) => void (quiet ? heldBack.add(emit) : emit()),
     quietly: (work) => {

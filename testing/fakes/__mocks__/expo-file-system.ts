@@ -3,7 +3,7 @@ export const files = new Set<string>();
 
 beforeEach(() => files.clear());
 
-export const Paths = { cache: "file:///cache" };
+export const Paths = { cache: "file:///cache", document: "file:///document" };
 
 export class Directory {
   uri: string;
@@ -12,6 +12,10 @@ export class Directory {
   }
   get exists() {
     return [...files].some((file) => file.startsWith(this.uri));
+  }
+  list() {
+    const inside = [...files].filter((file) => file.startsWith(this.uri));
+    return inside.map((file) => ({ name: file.slice(this.uri.length) }));
   }
   delete() {
     if (!this.exists) throw new Error("No such folder");
