@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { SessionPlan } from "../validation/records/session";
 import type { GuideTopic } from "./guide";
 
 export type TabName = "Log" | "History" | "Stats" | "Today" | "Book" | "Club" | "Settings";
@@ -11,7 +12,11 @@ export type Routes = GateRoutes & {
   SignInAgain: undefined;
   Home: NavigatorScreenParams<Record<TabName, undefined>> | undefined;
   Profile: undefined;
-  SessionSetup: undefined;
+  /** A plan fills the form in, and is not remembered as the usual one. */
+  SessionSetup: { plan?: Partial<SessionPlan> } | undefined;
+  SessionMenu: { sessionId: string };
+  EditSession: { sessionId: string };
+  SessionNote: undefined;
   ShotEntry: undefined;
   Corrections: { sessionId: string };
   Debrief: undefined;

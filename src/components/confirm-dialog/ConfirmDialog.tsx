@@ -5,7 +5,14 @@ import { AppText } from "../app-text/AppText";
 import { Button } from "../button/Button";
 import { Overlay } from "../overlay/Overlay";
 
-type Props = { question: string; confirmLabel: string; onConfirm(): void; onCancel(): void };
+type Props = {
+  question: string;
+  confirmLabel: string;
+  onConfirm(): void;
+  onCancel(): void;
+  /** A second answer, which takes the place of Cancel. Back still cancels. */
+  other?: { label: string; onPress(): void };
+};
 
 /** Shows while it is mounted. In very large text the question scrolls, and the answers stay. */
 export const ConfirmDialog = ({
@@ -13,6 +20,7 @@ export const ConfirmDialog = ({
   confirmLabel,
   onConfirm,
   onCancel,
+  other,
 }: Props): ReactElement => {
   const { t } = useTranslation();
   return (
@@ -25,7 +33,7 @@ export const ConfirmDialog = ({
             </AppText>
           </ScrollView>
           <View className="flex-row gap-2">
-            <Button label={t("common.cancel")} onPress={onCancel} className="flex-1" />
+            <Button label={t("common.cancel")} onPress={onCancel} {...other} className="flex-1" />
             <Button label={confirmLabel} onPress={onConfirm} className="flex-1" />
           </View>
         </View>

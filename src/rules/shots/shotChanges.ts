@@ -9,13 +9,21 @@ export type ShotInput = { source: Shot["source"] } & (
   { position: Position } | { tenths: number; innerTen?: boolean; bearing?: number }
 );
 
-export type ShotChange = { list: ShotList; index: number; remove: number; insert: ShotInput[] };
+export type ShotChange = ShotPlace & { remove: number; insert: ShotInput[] };
 
 export type ChangeFault = ScoreFault | "sessionFull" | "tooManySighters" | "noSuchShot";
 
-export type Changed = { session: Session; undo: Splice };
+export type ShotPlace = { list: ShotList; index: number };
 
-export const applySplice = (session: Session, { list, index, remove, insert }: Splice): Changed => {
+export const placeOf = (session: Session, shotId: number): ShotPlace | undefined =>
+  (["shots", "sighters"] as const)
+    .map((list) => ({ list, index: session[list].findIndex(({ id }) => id === shotId) }))
+    .find(({ index }) => index >= 0);
+
+export const applySplice = (
+  session: Session,
+  { list, index, remove, insert }: Splice,
+): { session: Session; undo: Splice } => {
   const shots = [...session[list]];
   const removed = shots.splice(index, remove, ...insert);
   return {
@@ -43,12 +51,16 @@ const hitOf = (scoring: Scoring, input: ShotInput, corrected?: Shot): Hit | Scor
   return position ? { ...score, position, estimated: true } : { ...score, position: null };
 };
 
-/** Adds, corrects or deletes shots, all of them or none. Every entry mode ends here. */
+/**
+ * Adds, corrects or deletes shots, all of them or none. Every entry mode ends here. New shots take
+ * the free ids from `firstId` up; a random one keeps two phones' additions apart.
+ */
 export const changeShots = (
   session: Session,
   change: ShotChange,
   at: number,
-): Changed | ChangeFault => {
+  firstId = 1,
+): { session: Session; splice: Splice } | ChangeFault => {
   const { list, index, remove } = change;
   const before = session[list];
   if (index < 0 || index + remove > before.length) return "noSuchShot";
@@ -57,19 +69,24 @@ export const changeShots = (
   if (list === "shots" && count > session.plannedShots) return "sessionFull";
   if (list === "sighters" && count > LIMITS.sighters) return "tooManySighters";
 
-  let nextId = 1 + Math.max(0, ...[...session.shots, ...session.sighters].map((shot) => shot.id));
+  let nextId = firstId;
+  const freeId = (): number => {
+    while (placeOf(session, nextId)) nextId += 1;
+    return nextId++;
+  };
   const insert: Shot[] = [];
   for (const input of change.insert) {
     const corrected = insert.length < remove ? before[index + insert.length] : undefined;
     const hit = hitOf(session, input, corrected);
     if (typeof hit === "string") return hit;
     insert.push({
-      id: corrected?.id ?? nextId++,
+      id: corrected?.id ?? freeId(),
       ...hit,
       ...(corrected?.sightsMoved && { sightsMoved: true }),
       source: input.source,
       at: corrected?.at ?? at,
     });
   }
-  return applySplice(session, { list, index, remove, insert });
+  const splice = { list, index, remove, insert };
+  return { session: applySplice(session, splice).session, splice };
 };

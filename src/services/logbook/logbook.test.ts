@@ -50,8 +50,8 @@ test("several shots go in together or not at all", () => {
   expect(scores()).toHaveLength(9);
 });
 
-test("sighters are kept, count in nothing, and end with the first counted shot", () => {
-  const { logbook, sessions, add } = started();
+test("sighters are kept, count in nothing, and in a match end with the first counted shot", () => {
+  const { logbook, sessions, add } = started({ type: "match" });
   logbook.setStage("sighting");
   add(...Array(200).fill(5));
   expect(add(5)).toEqual({ fault: "tooManySighters" });

@@ -1,27 +1,36 @@
+import { editRunning, editSession, type SessionEdit } from "../../rules/session/editSession";
+import { nextUndo, stepMove, type Undone } from "../../rules/session/moves";
 import {
-  applySplice,
-  type ChangeFault,
-  changeShots,
-  type ShotChange,
-  type ShotInput,
-} from "../../rules/shots/shotChanges";
+  atStage,
+  begun,
+  finishedEarly,
+  goneOn,
+  isLeftOpen,
+  moreShots,
+  openListOf,
+  reopened,
+  shotTime,
+} from "../../rules/session/running";
+import {
+  applySplices,
+  countStartStep,
+  shotsStep,
+  sightsStep,
+  type StepFault,
+} from "../../rules/session/steps";
+import type { ShotChange, ShotInput, ShotPlace } from "../../rules/shots/shotChanges";
 import type { Hand } from "../../validation/basics";
-import {
-  type RunningSession,
-  runningSessionSchema,
-  type ShotList,
-} from "../../validation/records/runningSession";
+import type { Move, RunningSession, Stage, Step } from "../../validation/records/runningSession";
 import type { Session, SessionPlan } from "../../validation/records/session";
 import type { Records } from "../store/records";
-import { openSlot } from "../store/slot";
-import { type Store, StoreError } from "../store/store";
+import type { Store } from "../store/store";
+import { isFiled, toFile } from "./filing";
+import { attempt, type LogFault, type Logged } from "./logged";
+import { openRunningStore } from "./runningStore";
 
-export type LogFault =
-  ChangeFault | "noSession" | "nothingToUndo" | "needsAShot" | "sightersOver" | "writeFailed";
+export type { Logged };
 
-/** Either the change is on disk, or nothing has changed. */
-export type Logged = { session: Session; fault?: undefined } | { fault: LogFault };
-
+/** A call that takes a session's id works on the running session and on a finished one alike. */
 export type Logbook = {
   running(): RunningSession | undefined;
   runningIsUnreadable(): boolean;
@@ -30,12 +39,23 @@ export type Logbook = {
   start(plan: SessionPlan & { hand: Hand; shotAt?: number }): Logged;
   /** Appends to the running session, as sighters while it is in that stage. */
   add(shots: ShotInput[]): Logged;
-  /** Corrects, inserts or deletes shots of the running session or a finished one. */
-  change(sessionId: string, change: ShotChange): Logged;
-  undo(): Logged;
-  setStage(stage: RunningSession["stage"]): Logged;
-  debrief(answers: Partial<Pick<Session, "feeling" | "note">>): Logged;
+  /** Corrects, inserts or deletes shots. Several changes are made in turn, as one undo step. */
+  change(sessionId: string, change: ShotChange | ShotChange[]): Logged;
+  /** Marks the sights as moved now, or after a given shot; `moved` false takes the mark away. */
+  markSights(sessionId: string, moved?: boolean, after?: ShotPlace): Logged;
+  /** Counts a sighter and those after it, or makes sighters of a shot and those before it. */
+  moveCountStart(sessionId: string, across: ShotPlace): Logged;
+  /** Without `cross`, it refuses to go back over the start or the end of sighting. */
+  undo(answer?: { cross: boolean }): Logged<{ undone: Undone }>;
+  edit(sessionId: string, edit: SessionEdit): Logged;
+  debrief(answers: Pick<SessionEdit, "feeling" | "note">): Logged;
+  setStage(stage: Stage): Logged;
+  addMoreShots(): Logged;
+  /** Takes up a session that was left open. */
+  goOn(): Logged;
   finish(): Logged;
+  /** Runs a session that was finished early again. Its finished copy stays until the next Finish. */
+  reopen(sessionId: string): Logged;
   discard(): Logged;
 };
 
@@ -47,135 +67,142 @@ type Needs = {
   newId(): string;
 };
 
-const UNDO_DEPTH = 300;
-
-export const openListOf = ({ stage }: RunningSession): ShotList =>
-  stage === "sighting" ? "sighters" : "shots";
-
-const attempt = (change: () => Session | LogFault): Logged => {
-  try {
-    const outcome = change();
-    return typeof outcome === "string" ? { fault: outcome } : { session: outcome };
-  } catch (error) {
-    if (error instanceof StoreError) return { fault: "writeFailed" };
-    throw error;
-  }
-};
+type Outcome = Session | LogFault;
+type MakeStep = (session: Session, at: number) => Step | StepFault;
 
 export const openLogbook = ({ store, sessions, userId, now, newId }: Needs): Logbook => {
-  const slot = openSlot(store, "running", runningSessionSchema);
+  const stored = openRunningStore(store);
+  // A UUID's first eleven digits are 44 random bits.
+  const drawId = (): number => parseInt(newId().replace("-", "").slice(0, 11), 16);
 
-  // Finish stores the session and then empties the slot. A kill between the two leaves both.
   const running = (): RunningSession | undefined => {
-    const found = slot.get();
-    return found && !sessions.row(found.session.id) ? found : undefined;
+    const found = stored.get();
+    return found && !isFiled(sessions, found) ? found : undefined;
   };
-  const whileRunning = (change: (current: RunningSession) => Session | LogFault): Logged =>
-    attempt(() => {
-      const current = running();
-      return current ? change(current) : "noSession";
-    });
-  const keep = (next: RunningSession): Session => {
-    slot.set(next);
+  const keep = (next: RunningSession | LogFault): Outcome => {
+    if (typeof next === "string") return next;
+    stored.set(next);
     return next.session;
   };
-  const changeRunning = (current: RunningSession, change: ShotChange): Session | LogFault => {
-    const changed = changeShots(
-      current.session,
-      change,
-      current.backdated ? current.session.startedAt : now(),
-    );
-    if (typeof changed === "string") return changed;
-    return keep({
-      ...current,
-      session: changed.session,
-      undo: [...current.undo, changed.undo].slice(-UNDO_DEPTH),
-    });
+  const play = (move: Move): Outcome => {
+    stored.append(move);
+    return stored.get()?.session ?? "noSession";
   };
-  const saveFinished = (session: Session): Session | LogFault => {
+  const save = (session: Outcome): Outcome => {
+    if (typeof session === "string") return session;
     if (session.shots.length === 0) return "needsAShot";
     sessions.save(session);
     return session;
   };
-  const changeFinished = (id: string, change: ShotChange): Session | LogFault => {
-    const session = sessions.get(id);
-    if (!session) return "noSession";
-    const changed = changeShots(session, change, session.finishedAt ?? session.startedAt);
-    return typeof changed === "string" ? changed : saveFinished(changed.session);
+
+  const whileRunning = (change: (current: RunningSession) => Outcome): Logged =>
+    attempt(() => {
+      const current = running();
+      return current ? change(current) : "noSession";
+    });
+  const onEither = (
+    id: string,
+    ifRunning: (current: RunningSession) => Outcome,
+    ifFinished: (session: Session) => Outcome,
+  ): Logged =>
+    attempt(() => {
+      const current = running();
+      if (current?.session.id === id) return ifRunning(current);
+      const session = sessions.get(id);
+      return session ? ifFinished(session) : "noSession";
+    });
+  const stepRunning = (current: RunningSession, make: MakeStep): Outcome => {
+    const step = make(current.session, shotTime(current, now()));
+    if (typeof step === "string") return step;
+    return step.splices.length > 0 ? play(stepMove(current, step, now())) : current.session;
   };
+  const takeStep = (id: string, make: MakeStep): Logged =>
+    onEither(
+      id,
+      (current) => stepRunning(current, make),
+      (session) => {
+        const step = make(session, session.finishedAt ?? session.startedAt);
+        return typeof step === "string" ? step : save(applySplices(session, step.splices).session);
+      },
+    );
 
   return {
     running,
-    runningIsUnreadable: slot.isUnreadable,
-    subscribe: slot.subscribe,
+    runningIsUnreadable: stored.isUnreadable,
+    subscribe: stored.subscribe,
     start: ({ shotAt, ...plan }) =>
-      attempt(
-        () =>
-          running()?.session ??
-          keep({
-            stage: "shooting",
-            backdated: shotAt !== undefined,
-            undo: [],
-            session: {
-              ...plan,
-              id: newId(),
-              userId,
-              status: "active",
-              startedAt: shotAt ?? now(),
-              finishedAt: null,
-              feeling: null,
-              note: "",
-              shots: [],
-              sighters: [],
-            },
-          }),
-      ),
+      attempt(() => {
+        const session: Session = {
+          ...plan,
+          id: newId(),
+          userId,
+          status: "active",
+          startedAt: shotAt ?? now(),
+          finishedAt: null,
+          feeling: null,
+          note: "",
+          shots: [],
+          sighters: [],
+        };
+        return running()?.session ?? keep(begun(session, shotAt !== undefined, now()));
+      }),
     add: (insert) =>
       whileRunning((current) => {
+        if (isLeftOpen(current, now())) return "leftOpen";
         const list = openListOf(current);
-        return changeRunning(current, {
-          list,
-          index: current.session[list].length,
-          remove: 0,
-          insert,
-        });
+        const change = { list, index: current.session[list].length, remove: 0, insert };
+        return stepRunning(current, (session, at) => shotsStep(session, [change], at, drawId));
       }),
-    change: (sessionId, change) =>
-      attempt(() => {
-        const current = running();
-        return current?.session.id === sessionId
-          ? changeRunning(current, change)
-          : changeFinished(sessionId, change);
-      }),
-    undo: () =>
-      whileRunning((current) => {
-        const last = current.undo.at(-1);
-        if (!last) return "nothingToUndo";
-        const { session } = applySplice(current.session, last);
-        // Show the list that changed, as far as sighting is still allowed.
-        const stage =
-          last.list === "sighters" && session.shots.length === 0 ? "sighting" : "shooting";
-        return keep({ ...current, session, stage, undo: current.undo.slice(0, -1) });
-      }),
+    change: (id, change) =>
+      takeStep(id, (session, at) => shotsStep(session, [change].flat(), at, drawId)),
+    markSights: (id, moved = true, after) =>
+      takeStep(id, (session) => sightsStep(session, moved, after)),
+    moveCountStart: (id, across) => takeStep(id, (session) => countStartStep(session, across)),
+    undo: (answer) => {
+      const current = running();
+      const next = current && nextUndo(current, now());
+      if (!next) return { fault: current ? "nothingToUndo" : "noSession" };
+      if (next.crosses && !answer?.cross) return { fault: "crossesSighters" };
+      const logged = attempt(() => play(next.move));
+      return logged.fault === undefined ? { ...logged, undone: next.undone } : logged;
+    },
+    edit: (id, edit) =>
+      onEither(
+        id,
+        (current) => keep(editRunning(current, edit)),
+        (session) => save(editSession(session, edit)),
+      ),
+    debrief: (answers) => whileRunning((current) => keep(editRunning(current, answers))),
     setStage: (stage) =>
+      whileRunning((current) =>
+        stage === current.stage ? current.session : keep(atStage(current, stage, now())),
+      ),
+    addMoreShots: () =>
       whileRunning((current) => {
-        const begun = current.session.shots.length > 0;
-        if (stage === "sighting" && begun) return "sightersOver";
-        if (stage === "debrief" && !begun) return "needsAShot";
-        return keep({ ...current, stage });
+        const more = moreShots(current.session);
+        const plannedShots = current.session.plannedShots + more;
+        return more > 0 ? keep(editRunning(current, { plannedShots })) : "planAtLimit";
       }),
-    debrief: (answers) =>
-      whileRunning((current) => keep({ ...current, session: { ...current.session, ...answers } })),
+    goOn: () => whileRunning((current) => keep(goneOn(current, now()))),
     finish: () =>
-      whileRunning(({ session, backdated }) => {
-        const finishedAt = backdated ? session.startedAt : Math.max(now(), session.startedAt);
-        const outcome = saveFinished({ ...session, status: "finished", finishedAt });
-        if (typeof outcome !== "string") slot.clear();
+      whileRunning((current) => {
+        const outcome = save(toFile(sessions, current));
+        if (typeof outcome !== "string") stored.clear();
         return outcome;
       }),
+    reopen: (id) =>
+      onEither(
+        id,
+        (current) => current.session,
+        (session) => {
+          if (running()) return "anotherRunning";
+          if (!finishedEarly(session)) return "notFinishedEarly";
+          return keep(reopened(session, newId(), now()));
+        },
+      ),
     discard: () =>
       whileRunning(({ session }) => {
-        slot.clear();
+        stored.clear();
         return session;
       }),
   };

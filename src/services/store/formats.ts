@@ -1,3 +1,5 @@
+import { runningInFormat2 } from "./runningUpgrade";
+
 /** One area's share of an upgrade. */
 export type UpgradePart = {
   /** The keys that it converts, in the device's store and in every account's. */
@@ -19,7 +21,9 @@ const pullEverythingAgain: UpgradePart = {
 /** Badges and goals are worked out from the sessions alone. */
 const dropAwardEvidence: UpgradePart = { keys: /^evidence$/, convert: () => undefined };
 
+const journalTheRunningSession: UpgradePart = { keys: /^running$/, convert: runningInFormat2 };
+
 /** What leads to format 2, to format 3, and so on. A released format's parts never change. */
 export const UPGRADES: readonly (readonly UpgradePart[])[] = [
-  [pullEverythingAgain, dropAwardEvidence],
+  [pullEverythingAgain, journalTheRunningSession, dropAwardEvidence],
 ];

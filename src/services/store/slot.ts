@@ -1,7 +1,7 @@
 import { z } from "zod";
 import type { Store } from "./store";
 
-const SET_ASIDE_PREFIX = "unreadable/";
+export const SET_ASIDE_PREFIX = "unreadable/";
 
 /** One validated record under one key. */
 export type Slot<T> = {

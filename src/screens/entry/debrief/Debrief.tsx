@@ -1,14 +1,13 @@
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText, Choice, EmptyLine, MainButton, Screen, TextField } from "../../../components";
+import { AppText, EmptyLine, MainButton, Screen, TextField } from "../../../components";
 import { useLogged } from "../hooks/useLogged";
 import { useRunningSession, useWorkspace } from "../../../hooks";
 import { useFormat } from "../../../i18n/format";
 import { summaryOf } from "../../../rules/shots/scoring";
 import type { ScreenProps } from "../../../types/routes";
-import { longTextSchema } from "../../../validation/basics";
-
-const FEELINGS = [1, 2, 3, 4, 5].map((value) => ({ value, label: String(value) }));
+import { useNoteDraft } from "../hooks/useNoteDraft";
+import { FeelingChoice } from "./FeelingChoice";
 
 export const Debrief = ({ navigation }: ScreenProps<"Debrief">): ReactElement => {
   const { t } = useTranslation();
@@ -16,23 +15,15 @@ export const Debrief = ({ navigation }: ScreenProps<"Debrief">): ReactElement =>
   const { logbook } = useWorkspace();
   const session = useRunningSession()?.session;
   const unwrap = useLogged();
-  // The field keeps what was typed even where it is too long to store.
-  const [note, setNote] = useState(session?.note ?? "");
-  const checked = longTextSchema.safeParse(note);
+  const note = useNoteDraft();
 
   useEffect(
     () => navigation.addListener("beforeRemove", () => void logbook.setStage("shooting")),
     [logbook, navigation],
   );
 
-  const typeNote = (text: string): void => {
-    setNote(text);
-    const storable = longTextSchema.safeParse(text).data;
-    if (storable !== undefined) unwrap(logbook.debrief({ note: storable }));
-  };
   const finish = (): void => {
-    if (!checked.success || !logbook.running()) return;
-    const finished = unwrap(logbook.debrief({ note: checked.data })) && unwrap(logbook.finish());
+    const finished = logbook.running() && note.store() && unwrap(logbook.finish());
     if (!finished) return;
     navigation.reset({
       index: 1,
@@ -53,7 +44,7 @@ export const Debrief = ({ navigation }: ScreenProps<"Debrief">): ReactElement =>
   return (
     <Screen
       title={t("debrief.title")}
-      foot={<MainButton label={t("debrief.save")} disabled={!checked.success} onPress={finish} />}
+      foot={<MainButton label={t("debrief.save")} disabled={!note.storable} onPress={finish} />}
     >
       <AppText size="figure" className="text-center">
         {format.result(summaryOf(session))}
@@ -64,21 +55,11 @@ export const Debrief = ({ navigation }: ScreenProps<"Debrief">): ReactElement =>
       >
         {t("entry.progress", { shot: session.shots.length, planned: session.plannedShots })}
       </AppText>
-      <Choice<number | null>
-        label={t("debrief.feeling")}
+      <FeelingChoice
         value={session.feeling}
-        options={FEELINGS}
-        onChange={(feeling) =>
-          unwrap(logbook.debrief({ feeling: feeling === session.feeling ? null : feeling }))
-        }
+        onChange={(feeling) => unwrap(logbook.debrief({ feeling }))}
       />
-      <TextField
-        multiline
-        label={t("debrief.note")}
-        value={note}
-        onChange={typeNote}
-        error={checked.success ? undefined : t("invalid.textTooLong")}
-      />
+      <TextField multiline {...note.field} />
     </Screen>
   );
 };

@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { lightFormat } from "date-fns/lightFormat";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -7,33 +6,31 @@ import { Choice, DateTimeField, MainButton, Screen, TextField } from "../../../c
 import { useField, useOptions, usePreferences, useProfile, useWorkspace } from "../../../hooks";
 import { useLogged } from "../hooks/useLogged";
 import type { ScreenProps } from "../../../types/routes";
-import { sessionPlanSchema } from "../../../validation/records/session";
-import { setupFormSchema } from "./setupForm";
+import { type SessionPlan, sessionPlanSchema } from "../../../validation/records/session";
+import { planFields, setupFormSchema } from "./setupForm";
 
 const PRESETS = ["10", "20", "30", "40", "60"];
 
-export const SessionSetup = ({ navigation }: ScreenProps<"SessionSetup">): ReactElement => {
+export const SessionSetup = ({ navigation, route }: ScreenProps<"SessionSetup">): ReactElement => {
   const { t } = useTranslation();
   const { discipline: usual, hand } = useProfile();
   const { logbook, now } = useWorkspace();
   const [{ lastPlan }, update] = usePreferences();
   const { disciplines, sessionTypes, scorings } = useOptions();
   const unwrap = useLogged();
-  const plan = lastPlan ?? {
-    discipline: usual,
-    type: "training",
-    plannedShots: 60,
-    decimal: usual === "rifle",
+  const given = route.params?.plan;
+  const plan: SessionPlan = {
+    ...(lastPlan ?? {
+      discipline: usual,
+      type: "training",
+      plannedShots: 60,
+      decimal: usual === "rifle",
+    }),
+    ...given,
   };
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(setupFormSchema),
-    defaultValues: {
-      ...plan,
-      plannedShots: String(plan.plannedShots),
-      earlier: false,
-      day: lightFormat(now(), "yyyy-MM-dd"),
-      time: lightFormat(now(), "HH:mm"),
-    },
+    defaultValues: { ...planFields(plan, now()), earlier: false },
   });
   const discipline = useField(control, "discipline");
   const planned = useField(control, "plannedShots");
@@ -43,7 +40,7 @@ export const SessionSetup = ({ navigation }: ScreenProps<"SessionSetup">): React
 
   const start = handleSubmit((chosen) => {
     if (!unwrap(logbook.start({ ...chosen, hand }))) return;
-    update({ lastPlan: sessionPlanSchema.parse(chosen) });
+    if (!given) update({ lastPlan: sessionPlanSchema.parse(chosen) });
     if (navigation.isFocused()) navigation.replace("ShotEntry");
   });
 

@@ -9,7 +9,7 @@ import { usePreferences, useRunningSession } from "../../../hooks";
 import { useRejection } from "../hooks/useRejection";
 import type { ShotInput } from "../../../rules/shots/shotChanges";
 import { holdAwake } from "../../../services/device/holdAwake";
-import { openListOf } from "../../../services/logbook/logbook";
+import { openListOf } from "../../../rules/session/running";
 import type { ScreenProps } from "../../../types/routes";
 import type { RunningSession } from "../../../validation/records/runningSession";
 import { FinishButton } from "./FinishButton";

@@ -7,7 +7,8 @@ import { useFormat } from "../../../i18n/format";
 import { summaryOf } from "../../../rules/shots/scoring";
 import { announce } from "../../../services/device/announce";
 import { buzz } from "../../../services/device/buzz";
-import { type Logged, openListOf } from "../../../services/logbook/logbook";
+import { openListOf } from "../../../rules/session/running";
+import type { Logged } from "../../../services/logbook/logbook";
 import type { EntryActions } from "./pane";
 
 export const useEntry = (sessionId: string, reject: (message: string) => void): EntryActions => {

@@ -1,0 +1,92 @@
+import { LIMITS } from "../../validation/basics";
+import type { RunningSession, ShotList, Stage } from "../../validation/records/runningSession";
+import type { Session } from "../../validation/records/session";
+import { SERIES_LENGTH } from "../shots/scoring";
+
+export const LEFT_OPEN_MS = 6 * 3_600_000;
+
+/** The list that new shots go to. */
+export const openListOf = ({ stage }: RunningSession): ShotList =>
+  stage === "sighting" ? "sighters" : "shots";
+
+/** A match has its sighters before the first counted shot, and training at any time. */
+export const maySight = ({ session }: Pick<RunningSession, "session">): boolean =>
+  session.type === "training" || session.shots.length === 0;
+
+/** How many shots a full session is offered: a series, or what is left up to the limit. */
+export const moreShots = ({ shots, plannedShots }: Session): number =>
+  shots.length < plannedShots ? 0 : Math.min(SERIES_LENGTH, LIMITS.maxPlannedShots - plannedShots);
+
+/** What the clock counts from, by the phone's time; nothing until counting has begun. */
+export const countingSince = (running: RunningSession): number | undefined =>
+  running.backdated || (running.stage === "sighting" && running.session.shots.length === 0)
+    ? undefined
+    : running.countingFrom;
+
+/** The time of the latest shot or sighter, or else of the start. */
+export const lastShotAt = ({ startedAt, shots, sighters }: Session): number =>
+  Math.max(startedAt, ...[...shots, ...sighters].map(({ at }) => at));
+
+export const isLeftOpen = ({ activeAt }: RunningSession, now: number): boolean =>
+  now - activeAt > LEFT_OPEN_MS;
+
+/** The time that a shot logged now gets. */
+export const shotTime = ({ session, backdated, shift }: RunningSession, now: number): number =>
+  backdated ? session.startedAt : Math.max(now + shift, 0);
+
+export const begun = (session: Session, backdated: boolean, now: number): RunningSession => ({
+  session,
+  stage: "shooting",
+  backdated,
+  shift: 0,
+  activeAt: now,
+  countingFrom: now,
+  undo: [],
+});
+
+export type StageFault = "sightersOver" | "needsAShot";
+
+export const atStage = (
+  running: RunningSession,
+  stage: Stage,
+  now: number,
+): RunningSession | StageFault => {
+  const counting = running.session.shots.length > 0;
+  if (stage === "sighting" && !maySight(running)) return "sightersOver";
+  if (stage === "debrief" && !counting) return "needsAShot";
+  return { ...running, stage, countingFrom: counting ? running.countingFrom : now };
+};
+
+/** A session left open, taken up again. With nothing counted yet, it is today's. */
+export const goneOn = (running: RunningSession, now: number): RunningSession => {
+  const { session, countingFrom, activeAt } = running;
+  return session.shots.length > 0
+    ? { ...running, activeAt: now, countingFrom: countingFrom + now - activeAt }
+    : {
+        ...running,
+        session: { ...session, startedAt: shotTime(running, now) },
+        activeAt: now,
+        countingFrom: now,
+      };
+};
+
+export const finishedEarly = ({ shots, plannedShots }: Session): boolean =>
+  shots.length < plannedShots;
+
+export const reopened = (base: Session, spareId: string, now: number): RunningSession => {
+  const times = base.shots.map(({ at }) => at);
+  // Only a session that was logged afterwards takes no time.
+  const backdated = base.finishedAt === base.startedAt;
+  return {
+    ...begun({ ...base, status: "active", finishedAt: null }, backdated, now),
+    countingFrom: now - (Math.max(...times) - Math.min(...times)),
+    reopened: { base, spareId },
+  };
+};
+
+/** It ends with its last shot, however long Finish was in coming. */
+export const finished = (session: Session): Session => ({
+  ...session,
+  status: "finished",
+  finishedAt: lastShotAt(session),
+});

@@ -1,0 +1,130 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useEffect, useState } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import {
+  Choice,
+  ConfirmDialog,
+  DateTimeField,
+  FieldPair,
+  FormScreen,
+  TextField,
+} from "../../../components";
+import { useField, useOptions, useWorkspace } from "../../../hooks";
+import { useFormat } from "../../../i18n/format";
+import {
+  dropsTenths,
+  editFault,
+  editSession,
+  type SessionEdit,
+} from "../../../rules/session/editSession";
+import { summaryOf } from "../../../rules/shots/scoring";
+import type { ScreenProps } from "../../../types/routes";
+import type { Session } from "../../../validation/records/session";
+import { FeelingChoice } from "../debrief/FeelingChoice";
+import { useLogged } from "../hooks/useLogged";
+import { useSession } from "../hooks/useSession";
+import { NoSession } from "../session-menu/NoSession";
+import { editFields, editFormSchema } from "./editForm";
+
+const EditForm = ({ session }: { session: Session }): ReactElement => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { logbook } = useWorkspace();
+  const { disciplines, sessionTypes, scorings } = useOptions();
+  const [opened] = useState(session);
+  const [error, setError] = useState<string>();
+  const [asked, ask] = useState<{ edit: SessionEdit; result: Session }>();
+  const [done, setDone] = useState(false);
+  const unwrap = useLogged(setError);
+  const { control, handleSubmit, formState, subscribe } = useForm({
+    resolver: zodResolver(editFormSchema(opened)),
+    defaultValues: editFields(opened),
+  });
+  const discipline = useField(control, "discipline");
+  const decimal = useField(control, "decimal");
+
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: () => setError(undefined) }),
+    [subscribe],
+  );
+  // Leaves only once the guard has seen that nothing is unsaved.
+  useEffect(() => {
+    if (done) navigation.goBack();
+  }, [done, navigation]);
+
+  const refusal = (edit: SessionEdit): string | undefined => {
+    const fault = editFault(session, edit);
+    return fault && t(`entry.faults.${fault}`);
+  };
+  const store = (edit: SessionEdit): void => {
+    ask(undefined);
+    setDone(Object.keys(edit).length === 0 || Boolean(unwrap(logbook.edit(session.id, edit))));
+  };
+  const save = handleSubmit(
+    (edit) => {
+      const result = editSession(session, edit);
+      if (typeof result !== "string" && dropsTenths(session, edit)) ask({ edit, result });
+      else store(edit);
+    },
+    () => setError(t("editSession.checkFields")),
+  );
+
+  return (
+    <FormScreen
+      title={t("editSession.title")}
+      submit={() => void save()}
+      error={error}
+      unsaved={formState.isDirty && !done}
+    >
+      <Choice
+        label={t("common.discipline")}
+        {...discipline}
+        options={disciplines}
+        error={refusal({ discipline: discipline.value })}
+      />
+      <Choice
+        label={t("common.sessionType")}
+        {...useField(control, "type")}
+        options={sessionTypes}
+      />
+      <Choice
+        label={t("common.scoring")}
+        {...decimal}
+        options={scorings}
+        error={refusal({ decimal: decimal.value })}
+      />
+      <FieldPair>
+        <DateTimeField mode="date" label={t("common.date")} {...useField(control, "day")} />
+        <DateTimeField mode="time" label={t("common.time")} {...useField(control, "time")} />
+      </FieldPair>
+      <TextField
+        label={t("setup.planned")}
+        {...useField(control, "plannedShots")}
+        inputMode="numeric"
+        selectTextOnFocus
+      />
+      <FeelingChoice {...useField(control, "feeling")} />
+      <TextField multiline label={t("debrief.note")} {...useField(control, "note")} />
+      {asked && (
+        <ConfirmDialog
+          question={t("editSession.dropTenths", {
+            before: format.result(summaryOf(session)),
+            after: format.result(summaryOf(asked.result)),
+          })}
+          confirmLabel={t("common.confirm")}
+          onConfirm={() => store(asked.edit)}
+          onCancel={() => ask(undefined)}
+        />
+      )}
+    </FormScreen>
+  );
+};
+
+export const EditSession = ({ route }: ScreenProps<"EditSession">): ReactElement => {
+  const { t } = useTranslation();
+  const { session } = useSession(route.params.sessionId);
+  return session ? <EditForm session={session} /> : <NoSession title={t("editSession.title")} />;
+};

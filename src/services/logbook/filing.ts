@@ -1,0 +1,23 @@
+import { finished } from "../../rules/session/running";
+import type { RunningSession } from "../../validation/records/runningSession";
+import type { Session } from "../../validation/records/session";
+import type { Records } from "../store/records";
+
+type Sessions = Records["sessions"];
+
+/** Finish stores the session and then ends the running one. A kill between the two leaves both. */
+export const isFiled = (sessions: Sessions, { session, reopened }: RunningSession): boolean =>
+  sessions.row(reopened?.spareId ?? session.id) !== undefined;
+
+/**
+ * The session as Finish stores it. Sync may have changed or deleted a reopened one's finished
+ * copy meanwhile; where the two cannot be one, this one is kept beside it under a new id.
+ */
+export const toFile = (sessions: Sessions, { session, reopened }: RunningSession): Session => {
+  const mine = finished(session);
+  if (!reopened || !sessions.row(mine.id)) return mine;
+  const theirs = sessions.get(mine.id);
+  return JSON.stringify(theirs) === JSON.stringify(reopened.base)
+    ? mine
+    : { ...mine, id: reopened.spareId };
+};
