@@ -89,6 +89,7 @@ test("whatever the logbook takes, the server accepts, and a second phone gets th
       logbook.setStage("sighting");
       logbook.add(given.sighters.filter(storable));
       clockError = given.clockChange * 3_600_000;
+      logbook.goOn();
       logbook.setStage("shooting");
       logbook.add(given.shots.filter(storable));
       logbook.debrief({ feeling, note: longTextSchema.parse(note) });
