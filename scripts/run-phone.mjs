@@ -3,7 +3,18 @@ import { join } from "node:path";
 import "./install-missing.mjs";
 import { ROOT, runNode } from "./root.mjs";
 
-const [platform, ...options] = process.argv.slice(2);
+/** The app for the range carries its code, and goes on a phone, not on a simulator. */
+const STANDALONE = {
+  android: ["--variant", "release", "--no-bundler"],
+  ios: ["--configuration", "Release", "--no-bundler"],
+};
+
+const [platform, ...words] = process.argv.slice(2);
+const options = words.filter((word) => word !== "--dev");
+const picksDevice = options.some((word) => /^(-d|--device)(=|$)/.test(word));
+const defaults = words.includes("--dev")
+  ? []
+  : [...STANDALONE[platform], ...(picksDevice ? [] : ["--device"])];
 const manifest = join(ROOT, "package.json");
 const original = readFileSync(manifest);
 
@@ -17,4 +28,4 @@ runNode("scripts/expo.mjs", "prebuild", "--platform", platform, "--no-install", 
 process.off("exit", restore);
 restore();
 
-runNode("scripts/expo.mjs", `run:${platform}`, ...options);
+runNode("scripts/expo.mjs", `run:${platform}`, ...defaults, ...options);
