@@ -5,6 +5,23 @@ const reactHooks = require("eslint-plugin-react-hooks");
 const globals = require("globals");
 const typescript = require("typescript-eslint");
 
+// Hermes, the phones' engine, has none of these.
+const NOT_ON_PHONES = [
+  ...["toSorted", "isWellFormed", "toWellFormed"].map((property) => ({ property })),
+  { object: "Object", property: "groupBy" },
+  { object: "Map", property: "groupBy" },
+  { object: "Array", property: "fromAsync" },
+  ...[
+    "RelativeTimeFormat",
+    "ListFormat",
+    "DisplayNames",
+    "DurationFormat",
+    "Segmenter",
+    "Locale",
+    "supportedValuesOf",
+  ].map((property) => ({ object: "Intl", property })),
+];
+
 const tests = ["**/*.test.{ts,tsx}", "testing/**"];
 
 module.exports = [
@@ -33,6 +50,7 @@ module.exports = [
       "react/jsx-key": "error",
       // Words belong in the locale files.
       "react/jsx-no-literals": "error",
+      "no-restricted-properties": ["error", ...NOT_ON_PHONES],
       "no-restricted-imports": [
         "error",
         {
