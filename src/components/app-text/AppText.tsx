@@ -29,7 +29,13 @@ const TONES = {
 
 export type Tone = keyof typeof TONES;
 
-type Props = Omit<TextProps, "style"> & { size?: TextSize; tone?: Tone; upper?: boolean };
+type Props = Omit<TextProps, "style"> & {
+  size?: TextSize;
+  /** For figures that are fitted to their room: an exact size, whatever the phone's text size. */
+  points?: number;
+  tone?: Tone;
+  upper?: boolean;
+};
 
 const SYSTEM_FONT = Platform.select({ ios: "System", default: "sans-serif" });
 
@@ -55,6 +61,7 @@ const inScripts = (text: string, size: TextSize): ReactNode => {
 
 const Words = ({
   size = "body",
+  points,
   tone = "normal",
   upper = false,
   className = "",
@@ -66,8 +73,9 @@ const Words = ({
     upper && Platform.OS !== "web" && i18n.language === "tr" ? words.replaceAll("i", "İ") : words;
   return (
     <Text
-      className={`font-console ${SIZES[size]} ${TONES[tone]} ${upper ? "uppercase" : ""} ${className}`}
+      className={`font-console ${points ? "" : SIZES[size]} ${TONES[tone]} ${upper ? "uppercase" : ""} ${className}`}
       lineBreakStrategyIOS="hangul-word"
+      {...(points && { allowFontScaling: false, style: { fontSize: points, lineHeight: points } })}
       {...text}
     >
       {Children.map(children, (child) =>

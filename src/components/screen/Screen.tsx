@@ -2,8 +2,7 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useNavigation, useNavigationState, useRoute } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useContext, useRef } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Scanlines } from "../scanlines/Scanlines";
+import { Backdrop } from "./Backdrop";
 import { TitleBar } from "./TitleBar";
 
 type Props = {
@@ -37,15 +36,10 @@ export const Screen = ({
   const navigation = useNavigation();
   const scroller = useRef<ScrollView>(null);
   const { key } = useRoute();
-  const { top, bottom } = useSafeAreaInsets();
   const inTab = useContext(BottomTabBarHeightContext) !== undefined;
   const first = useNavigationState((state) => state.routes[0]?.key === key);
   return (
-    <View
-      className="flex-1 bg-ground"
-      style={{ paddingTop: top, paddingBottom: inTab ? 0 : bottom }}
-    >
-      <Scanlines />
+    <Backdrop aboveTabs={inTab}>
       <KeyboardAvoidingView behavior="padding" className="flex-1">
         <TitleBar
           title={title}
@@ -70,6 +64,6 @@ export const Screen = ({
         )}
         {foot ? <View className="flex-row gap-2 px-4 pb-4 pt-2">{foot}</View> : null}
       </KeyboardAvoidingView>
-    </View>
+    </Backdrop>
   );
 };

@@ -30,7 +30,7 @@ const Back = ({ onPress }: { onPress(): void }): ReactElement => {
   );
 };
 
-const BackButton = memo(Back);
+export const BackButton = memo(Back);
 
 export const TitleBar = ({ title, verbatim = false, onBack, action }: Props): ReactElement => (
   <View className="min-h-14 flex-row items-center px-1">

@@ -22,16 +22,16 @@ export const bearingOfHour = (hour: number): number => (hour % 12) * DEGREES_PER
 export const hourOf = (bearing: number): number =>
   Math.round(bearing / DEGREES_PER_HOUR) % 12 || 12;
 
-/**
- * The middle of the band that gives this score and inner ten, on a bearing. No place on the face
- * scores 0.1 to 0.9, and a miss could be anywhere, so a score under 1.0 has none.
- */
+/** No place on the face scores 0.1 to 0.9, and a miss could be anywhere. */
+export const canBePlaced = ({ tenths }: Pick<Score, "tenths">): boolean => tenths >= 10;
+
+/** The middle of the band that gives this score and inner ten, on a bearing. */
 export const placed = (
   { discipline, decimal }: Scoring,
   { tenths, innerTen }: Score,
   bearing: number,
 ): Position | undefined => {
-  if (tenths < 10) return undefined;
+  if (!canBePlaced({ tenths })) return undefined;
   const { innerTenReach } = TARGETS[discipline];
   const near = reachOf(discipline, tenths + (decimal ? 1 : 10));
   const far = reachOf(discipline, tenths);

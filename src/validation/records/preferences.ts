@@ -1,11 +1,17 @@
 import { z } from "zod";
-import { languageSchema } from "../basics";
+import { idSchema, languageSchema } from "../basics";
 import { sessionPlanSchema } from "./session";
+
+export const PLOT_VIEWS = ["whole", "seven", "nine", "close"] as const;
 
 export const preferencesSchema = z.object({
   lastPlan: sessionPlanSchema.nullable().default(null),
   entryMode: z.enum(["keypad", "voice", "plot", "scan"]).default("keypad"),
-  plotView: z.enum(["whole", "seven", "nine"]).default("seven"),
+  /** A view of the face holds for the session in which it was chosen. */
+  chosenView: z
+    .object({ sessionId: idSchema, view: z.enum(PLOT_VIEWS) })
+    .nullable()
+    .default(null),
   leftThumb: z.boolean().default(false),
   scanEnabled: z.boolean().default(false),
   /** Null follows the app's language. */

@@ -5,7 +5,7 @@ import Animated from "react-native-reanimated";
 import { AppText, Button, ConfirmButton, flash } from "../../../components";
 import { Keypad } from "../keypad/Keypad";
 import { KeypadPrompt } from "../keypad/KeypadPrompt";
-import { useKeypad, usePending } from "../hooks/useKeypad";
+import { useKeypad } from "../hooks/useKeypad";
 import { useLogged } from "../hooks/useLogged";
 import { usePreferences, useWorkspace } from "../../../hooks";
 import { useRejection } from "../hooks/useRejection";
@@ -85,11 +85,11 @@ export const ShotEditor = ({ session, list, index, onDone }: Props): ReactElemen
           )}
         </View>
         <View className="h-14 flex-row items-center gap-2">
-          <KeypadPrompt decimal={decimal} pending={usePending(keys)} />
+          <KeypadPrompt decimal={decimal} keys={keys} />
           <Button label={t("common.cancel")} onPress={() => keys.press("undo")} />
         </View>
         <View className="h-[226px]">
-          <Keypad decimal={decimal} leftThumb={leftThumb} onKey={keys.press} />
+          <Keypad decimal={decimal} leftThumb={leftThumb} keys={keys} />
         </View>
       </View>
     </Animated.View>

@@ -1,11 +1,12 @@
-import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { canBePlaced, hourOf } from "../../../rules/shots/bearing";
 import { DIGIT_KEYS, type Key, type Pending, pressKey } from "../../../rules/shots/keypad";
 import type { ShotInput } from "../../../rules/shots/shotChanges";
 import { buzz } from "../../../services/device/buzz";
 import { onHardwareKey } from "../../../services/device/hardwareKeys";
-import { createSignal } from "../../../services/store/signal";
 import { toAsciiDigits } from "../../../utils/typedNumbers";
+import { type Cell, createCell } from "./cell";
 
 type Wiring = {
   decimal: boolean;
@@ -16,30 +17,25 @@ type Wiring = {
   onReject(message: string): void;
 };
 
-/** Kept outside React's state: two presses can come before one render, and few parts show it. */
-type PendingCell = {
-  get(): Pending;
-  set(next: Pending): void;
-  subscribe(listener: () => void): () => void;
+/** The shot that lifting the finger would log. */
+type Slide = { tenths: number; innerTen: boolean; hour: number };
+
+type Cells = {
+  pending: Cell<Pending>;
+  slide: Cell<Slide | null>;
+  /** A spoken score, as shown, that waits for a yes. Finish asks about it, as about a ring. */
+  asked: Cell<string | null>;
 };
 
-export type KeypadState = { pending: PendingCell; press(key: Key): void; clear(): void };
-
-const createPendingCell = (): PendingCell => {
-  const { emit, subscribe } = createSignal();
-  let value: Pending = null;
-  return {
-    subscribe,
-    get: () => value,
-    set: (next) => {
-      value = next;
-      emit();
-    },
-  };
+export type KeypadState = Cells & {
+  /** The bearing counts only on a key that completes a shot. */
+  press(key: Key, bearing?: number): void;
+  /** Shows where a finger that is still down has slid; no bearing ends that. */
+  aim(key: Key, bearing: number | undefined): void;
+  clear(): void;
+  /** Lets the handler take Undo first, which it does by returning true. */
+  beforeUndo(handler: () => boolean): () => void;
 };
-
-export const usePending = ({ pending }: KeypadState): Pending =>
-  useSyncExternalStore(pending.subscribe, pending.get);
 
 const HARDWARE_KEYS: Record<string, Key> = {
   ...Object.fromEntries(DIGIT_KEYS.map((digit) => [digit, digit])),
@@ -60,20 +56,44 @@ export const useKeypad = ({
   onReject,
 }: Wiring): KeypadState => {
   const { t } = useTranslation();
-  const [pending] = useState(createPendingCell);
-  const clear = useCallback(() => pending.set(null), [pending]);
-
-  const press = useCallback(
-    (key: Key) => {
-      const { pending: next, shot, fault, undo } = pressKey(decimal, pending.get(), key);
-      pending.set(next);
-      if (shot) onShot({ ...shot, source: "keypad" });
-      if (undo) onUndo();
-      if (fault) onReject(t(`entry.faults.${fault}`));
-      if (!shot && !undo && !fault) buzz("pending");
+  const [{ cells, undoTakers }] = useState(() => ({
+    cells: {
+      pending: createCell<Pending>(null),
+      slide: createCell<Slide | null>(null),
+      asked: createCell<string | null>(null),
     },
-    [decimal, pending, onShot, onUndo, onReject, t],
-  );
+    undoTakers: new Set<() => boolean>(),
+  }));
+
+  const keys = useMemo((): KeypadState => {
+    const { pending, slide } = cells;
+    return {
+      ...cells,
+      press: (key, bearing) => {
+        if (key === "undo" && [...undoTakers].some((take) => take())) return;
+        const { pending: next, shot, fault, undo } = pressKey(decimal, pending.get(), key);
+        pending.set(next);
+        if (shot) onShot({ ...shot, bearing, source: "keypad" });
+        if (undo) onUndo();
+        if (fault) onReject(t(`entry.faults.${fault}`));
+        if (!shot && !undo && !fault) buzz("pending");
+      },
+      aim: (key, bearing) => {
+        const { shot } = pressKey(decimal, pending.get(), key);
+        if (bearing === undefined || !shot || !canBePlaced(shot)) return slide.set(null);
+        const hour = hourOf(bearing);
+        if (hour === slide.get()?.hour) return;
+        buzz("tick");
+        slide.set({ innerTen: false, ...shot, hour });
+      },
+      clear: () => pending.set(null),
+      beforeUndo: (handler) => {
+        undoTakers.add(handler);
+        return () => void undoTakers.delete(handler);
+      },
+    };
+  }, [cells, decimal, onShot, onUndo, onReject, t, undoTakers]);
+  const { pending, press } = keys;
 
   useEffect(() => {
     if (!listening) return undefined;
@@ -91,5 +111,5 @@ export const useKeypad = ({
     });
   }, [decimal, listening, pending, press]);
 
-  return useMemo(() => ({ pending, press, clear }), [clear, pending, press]);
+  return keys;
 };

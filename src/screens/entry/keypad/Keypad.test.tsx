@@ -7,7 +7,7 @@ test.each([
   [false, false, ["Inner ten", "0", "10"]],
   [true, true, ["10", "0", "Decimal point"]],
 ])("decimal %s and left thumb %s give the bottom row %j", (decimal, leftThumb, row) => {
-  renderPart(<Keypad decimal={decimal} leftThumb={leftThumb} onKey={() => {}} />);
+  renderPart(<Keypad decimal={decimal} leftThumb={leftThumb} keys={{ press() {}, aim() {} }} />);
   expect(
     screen
       .getAllByRole("button")

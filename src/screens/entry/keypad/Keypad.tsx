@@ -1,16 +1,30 @@
-import { memo, type ReactElement, useId } from "react";
+import { memo, type ReactElement, useId, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useFormat } from "../../../i18n/format";
 import type { Key } from "../../../rules/shots/keypad";
-import { Button } from "../../../components";
+import type { KeypadState } from "../hooks/useKeypad";
+import { ScoreKey } from "./ScoreKey";
 
-type Props = { decimal: boolean; leftThumb: boolean; onKey(key: Key): void };
+type Props = {
+  decimal: boolean;
+  leftThumb: boolean;
+  /** Draws the keys in the sighters' colour. */
+  sighting?: boolean;
+  keys: Pick<KeypadState, "press" | "aim">;
+};
 
-const Keys = ({ decimal, leftThumb, onKey }: Props): ReactElement => {
+const SMALLEST_DIGIT = 40;
+const LARGEST_DIGIT = 80;
+/** A digit's size, as a share of the whole keypad's height. */
+const DIGIT_SHARE = 0.185;
+
+const Keys = ({ decimal, leftThumb, sighting = false, keys }: Props): ReactElement => {
   const { t } = useTranslation();
   const { decimalMark } = useFormat();
   const group = useId();
+  const [height, setHeight] = useState(0);
+  const points = Math.round(Math.min(LARGEST_DIGIT, Math.max(SMALLEST_DIGIT, height * DIGIT_SHARE)));
   const bottom: Key[] = [decimal ? "." : "X", "0", "10"];
   const rows: Key[][] = [
     ["1", "2", "3"],
@@ -20,18 +34,22 @@ const Keys = ({ decimal, leftThumb, onKey }: Props): ReactElement => {
   ];
   const labels: Partial<Record<Key, string>> = { ".": t("keypad.point"), X: t("keypad.innerTen") };
   return (
-    <View className="flex-1 gap-1.5">
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      className="min-h-[204px] flex-1 gap-1"
+    >
       {rows.map((row, index) => (
-        <View key={index} className="flex-1 flex-row gap-1.5">
+        <View key={index} className="flex-1 flex-row gap-1">
           {row.map((key) => (
-            <Button
+            <ScoreKey
               key={key}
               label={labels[key] ?? key}
               caption={key === "." ? decimalMark : key}
-              size="title"
+              points={points}
+              sighting={sighting}
               group={group}
-              onPress={() => onKey(key)}
-              className="flex-1"
+              onPress={(bearing) => keys.press(key, bearing)}
+              onSlide={(bearing) => keys.aim(key, bearing)}
             />
           ))}
         </View>

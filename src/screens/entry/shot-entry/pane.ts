@@ -1,12 +1,15 @@
 import type { ShotChange, ShotInput } from "../../../rules/shots/shotChanges";
 import type { ShotList } from "../../../validation/records/runningSession";
-import type { Session } from "../../../validation/records/session";
+import type { Session, Shot } from "../../../validation/records/session";
 
 /** Each call stores first, then buzzes and announces, or shakes and says why. They never change identity. */
 export type EntryActions = {
   /** All of the shots or none; true once they are on disk. */
   add(shots: ShotInput[]): boolean;
-  change(change: ShotChange): boolean;
+  /** Several changes are one step for Undo. */
+  change(change: ShotChange | ShotChange[]): boolean;
+  /** Corrects the last shot as it is stored, which may be newer than the one on screen. */
+  amendLast(amend: (last: Shot) => ShotInput): void;
   undo(): void;
   reject(message: string): void;
 };

@@ -1,44 +1,109 @@
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { clearFlash } from "../../../components";
-import { useLogged } from "../hooks/useLogged";
 import { useWorkspace } from "../../../hooks";
 import { useFormat } from "../../../i18n/format";
-import { summaryOf } from "../../../rules/shots/scoring";
+import { openListOf } from "../../../rules/session/running";
+import { clockOf } from "../../../rules/shots/group";
+import { totalOf } from "../../../rules/shots/scoring";
 import { announce } from "../../../services/device/announce";
 import { buzz } from "../../../services/device/buzz";
-import { openListOf } from "../../../rules/session/running";
 import type { Logged } from "../../../services/logbook/logbook";
+import type { Session } from "../../../validation/records/session";
+import { type Cell, createCell } from "../hooks/cell";
+import { useLogged } from "../hooks/useLogged";
+import { useUndoWords } from "../hooks/useUndoWords";
 import type { EntryActions } from "./pane";
 
-export const useEntry = (sessionId: string, reject: (message: string) => void): EntryActions => {
+/** What the screen shows besides the session, and only until the next change. */
+export type Passing = {
+  /** What Undo has just done. */
+  note: Cell<string | undefined>;
+  /** The series that shows alone. */
+  picked: Cell<number | undefined>;
+  forget(): void;
+};
+
+export type Entry = Passing & {
+  entry: EntryActions;
+  /** Asks whether Undo may cross between the sighters and the counted shots. */
+  crossing: Cell<string | undefined>;
+  undoAcross(): void;
+};
+
+const createPassing = (): Passing => {
+  const note = createCell<string | undefined>(undefined);
+  const picked = createCell<number | undefined>(undefined);
+  const forget = (): void => {
+    note.set(undefined);
+    picked.set(undefined);
+  };
+  return { note, picked, forget };
+};
+
+export const useEntry = (sessionId: string, reject: (message: string) => void): Entry => {
   const { t } = useTranslation();
   const format = useFormat();
   const { logbook } = useWorkspace();
   const unwrap = useLogged(reject);
+  const undoWords = useUndoWords();
+  const [passing] = useState(createPassing);
+  const [crossing] = useState(() => createCell<string | undefined>(undefined));
 
   return useMemo(() => {
-    const confirm = (logged: Logged, undone = false): boolean => {
+    const totalIn = ({ shots, decimal }: Session): string => format.score(totalOf(shots), decimal);
+
+    const confirm = (logged: Logged): boolean => {
       const session = unwrap(logged);
       const running = logbook.running();
       if (!session || !running) return false;
       const list = openListOf(running);
       const last = session[list].at(-1);
-      const facts = {
-        number: session[list].length,
-        score: last ? format.score(last.tenths, session.decimal) : "",
-        total: format.score(summaryOf(session).totalTenths, session.decimal),
-      };
+      const score = [
+        last && format.score(last.tenths, session.decimal),
+        last?.position && last.estimated && t("plot.clock", { clock: clockOf(last.position) }),
+      ];
       clearFlash();
-      buzz(undone ? "pending" : "accept");
-      announce(t(`entry.announce.${undone ? "undone" : list}`, facts));
+      passing.forget();
+      buzz("accept");
+      announce(
+        t(`entry.announce.${list}`, {
+          number: session[list].length,
+          score: score.filter(Boolean).join(", "),
+          total: totalIn(session),
+        }),
+      );
       return true;
     };
-    return {
+
+    const undo = (cross: boolean): void => {
+      const running = logbook.running();
+      const logged = logbook.undo({ cross });
+      if (running && logged.fault === "crossesSighters")
+        return crossing.set(undoWords.question(running));
+      if (logged.fault !== undefined) return void unwrap(logged);
+      const said = undoWords.said(logged.undone, logged.session.decimal);
+      clearFlash();
+      passing.forget();
+      passing.note.set(said);
+      buzz("pending");
+      announce(`${t("entry.announce.undone", { total: totalIn(logged.session) })} ${said}`);
+    };
+
+    const entry: EntryActions = {
       add: (shots) => confirm(logbook.add(shots)),
       change: (change) => confirm(logbook.change(sessionId, change)),
-      undo: () => void confirm(logbook.undo(), true),
+      amendLast: (amend) => {
+        const running = logbook.running();
+        if (!running) return;
+        const list = openListOf(running);
+        const index = running.session[list].length - 1;
+        const last = running.session[list][index];
+        if (last) entry.change({ list, index, remove: 1, insert: [amend(last)] });
+      },
+      undo: () => undo(false),
       reject,
     };
-  }, [format, logbook, reject, sessionId, t, unwrap]);
+    return { ...passing, entry, crossing, undoAcross: () => undo(true) };
+  }, [crossing, format, logbook, passing, reject, sessionId, t, undoWords, unwrap]);
 };

@@ -1,16 +1,16 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Sheet } from "../../../../components";
-import { Dial } from "../../dial/Dial";
 import { useFormat } from "../../../../i18n/format";
-import { dialled } from "../../../../rules/shots/plot";
-import type { Discipline } from "../../../../validation/basics";
-import type { Position } from "../../../../validation/records/session";
+import { bearingOfHour } from "../../../../rules/shots/bearing";
+import { type Scoring, TARGETS, wholeRings } from "../../../../rules/shots/scoring";
+import type { ShotInput } from "../../../../rules/shots/shotChanges";
+import { Dial } from "../../dial/Dial";
 
-type Props = { discipline: Discipline; onPlot(position: Position): void; onClose(): void };
+type Props = Scoring & { onAdd(shot: ShotInput): void; onClose(): void };
 
 /** Plots a shot by its numbers, for those who cannot see or touch the face. */
-export const DialSheet = ({ discipline, onPlot, onClose }: Props): ReactElement => {
+export const DialSheet = ({ discipline, decimal, onAdd, onClose }: Props): ReactElement => {
   const { t } = useTranslation();
   const format = useFormat();
   const [ring, setRing] = useState(10);
@@ -19,7 +19,12 @@ export const DialSheet = ({ discipline, onPlot, onClose }: Props): ReactElement 
   const tenths = ring * 10 + tenth;
   const add = (): void => {
     onClose();
-    onPlot(dialled(discipline, tenths, clock));
+    onAdd({
+      source: "plot",
+      tenths: decimal ? tenths : wholeRings(tenths),
+      innerTen: tenths >= TARGETS[discipline].innerTenTenths,
+      bearing: bearingOfHour(clock),
+    });
   };
   return (
     <Sheet title={t("plot.byNumbers")} onClose={onClose}>

@@ -2,18 +2,18 @@ import { type ReactElement, type Ref, useImperativeHandle, useState } from "reac
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
-import { AppText, TargetFace } from "../../../../components";
-import { useFormat } from "../../../../i18n/format";
-import { clockOf } from "../../../../rules/shots/group";
-import { PELLET_RADIUS, scoreAt, type Scoring, TARGETS } from "../../../../rules/shots/scoring";
-import { colors } from "../../../../theme";
-import type { Position } from "../../../../validation/records/session";
+import { AppText, TargetFace } from "../../../components";
+import { useFormat } from "../../../i18n/format";
+import { clockOf } from "../../../rules/shots/group";
+import { PELLET_RADIUS, scoreAt, type Scoring, TARGETS } from "../../../rules/shots/scoring";
+import { colors } from "../../../theme";
+import type { Position } from "../../../validation/records/session";
 
 export type LoupeHandle = { show(position: Position | undefined): void };
 
 type Props = Scoring & { ref: Ref<LoupeHandle> };
 
-const SIZE = 180;
+const SIZE = 160;
 const TENTHS_TO_THE_EDGE = 11;
 
 /**
@@ -33,7 +33,7 @@ export const Loupe = ({ ref, ...scoring }: Props): ReactElement | null => {
     <View
       aria-hidden
       testID="loupe"
-      className="pointer-events-none absolute -inset-x-2 bottom-full h-[200px] flex-row items-center gap-2 border-2 border-caution bg-ground p-2"
+      className="pointer-events-none absolute inset-x-0 bottom-full h-[180px] flex-row items-center gap-2 border-2 border-caution bg-ground p-2"
     >
       <View className="overflow-hidden">
         <TargetFace discipline={scoring.discipline} size={SIZE} span={span} centre={position} />

@@ -4,18 +4,13 @@ import {
   Gesture,
   type GestureTouchEvent,
 } from "react-native-gesture-handler";
-import { BETWEEN_SHOTS_MS, tapCounts } from "../../../../components";
-import {
-  type Aim,
-  aimAtLift,
-  dragged,
-  type Point,
-  positionUnder,
-} from "../../../../rules/shots/plot";
-import { tenthsAt } from "../../../../rules/shots/scoring";
-import { buzz } from "../../../../services/device/buzz";
-import type { Discipline } from "../../../../validation/basics";
-import type { Position } from "../../../../validation/records/session";
+import { BETWEEN_SHOTS_MS, tapCounts } from "../../../components";
+import type { Point } from "../../../rules/shots/bearing";
+import { type Aim, aimAt, steered } from "../../../rules/shots/plot";
+import { tenthsAt } from "../../../rules/shots/scoring";
+import { buzz } from "../../../services/device/buzz";
+import type { Discipline } from "../../../validation/basics";
+import type { Position } from "../../../validation/records/session";
 import type { LoupeHandle } from "./Loupe";
 
 type Face = { discipline: Discipline; size: number; span: number };
@@ -39,32 +34,29 @@ const followTouch = (
   loupe: RefObject<LoupeHandle | null>,
   onPlot: (position: Position) => void,
 ): Touch => {
-  let origin: Point = { x: 0, y: 0 };
-  let trail: Aim[] = [];
+  let aim: Aim | undefined;
   let holding: ReturnType<typeof setTimeout> | undefined;
 
   const begin = ({ x, y }: Point): void => {
-    const position = positionUnder({ x, y }, size, span);
-    origin = { x, y };
-    trail = [{ at: performance.now(), position }];
-    holding = setTimeout(() => loupe.current?.show(trail.at(-1)?.position), HOLD_MS);
+    aim = aimAt({ x, y }, size, span);
+    holding = setTimeout(() => loupe.current?.show(aim?.position), HOLD_MS);
   };
   const move = ({ x, y }: Point): void => {
-    const [first, last] = [trail[0], trail.at(-1)];
-    if (!first || !last) return;
-    const position = dragged(discipline, first.position, { x: x - origin.x, y: y - origin.y });
-    trail.push({ at: performance.now(), position });
-    if (tenthsAt(discipline, position) !== tenthsAt(discipline, last.position)) buzz("tick");
-    loupe.current?.show(position);
+    if (!aim) return;
+    const before = aim.position;
+    aim = steered(discipline, aim, { x, y }, performance.now());
+    if (aim.position === before) return;
+    if (tenthsAt(discipline, aim.position) !== tenthsAt(discipline, before)) buzz("tick");
+    loupe.current?.show(aim.position);
   };
   const end = (_: unknown, lifted: boolean): void => {
-    const position = aimAtLift(trail, performance.now());
-    trail = [];
+    const position = aim?.position;
+    aim = undefined;
     if (lifted && position && tapCounts("face", BETWEEN_SHOTS_MS)) onPlot(position);
   };
   // A pinch or a palm is no shot.
   const countFingers = ({ allTouches }: GestureTouchEvent): void => {
-    if (allTouches.length > 1) trail = [];
+    if (allTouches.length > 1) aim = undefined;
   };
   const putLoupeAway = (): void => {
     clearTimeout(holding);
@@ -74,7 +66,7 @@ const followTouch = (
   return { begin, move, end, countFingers, putLoupeAway };
 };
 
-/** A tap, a hold or a geared drag on the face. Only lifting the finger commits. */
+/** A tap, a hold or a geared drag on the face. Lifting the finger commits what the loupe shows. */
 export const useAiming = (
   { discipline, size, span }: Face,
   loupe: RefObject<LoupeHandle | null>,

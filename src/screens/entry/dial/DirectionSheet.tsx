@@ -1,0 +1,51 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText, Button, Sheet } from "../../../components";
+import { bearingOfHour } from "../../../rules/shots/bearing";
+
+type Props = {
+  /** Names the shot, as "Shot 3: 10.4" does. */
+  shot: string;
+  onChoose(bearing: number): void;
+  onClose(): void;
+};
+
+const HOURS = Array.from({ length: 12 }, (_, index) => index + 1);
+const RADIUS = 112;
+const BUTTON = 48;
+const SIDE = 2 * RADIUS + BUTTON;
+
+/** The twelve hours, as on a clock. It gives a shot its direction without a slide. */
+export const DirectionSheet = ({ shot, onChoose, onClose }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const choose = (hour: number): void => {
+    onClose();
+    onChoose(bearingOfHour(hour));
+  };
+  return (
+    <Sheet title={t("keypad.direction")} onClose={onClose}>
+      <View className="items-center justify-center self-center" style={{ width: SIDE, height: SIDE }}>
+        <AppText size="large" maxFontSizeMultiplier={1.2} className="w-36 text-center">
+          {shot}
+        </AppText>
+        {HOURS.map((hour) => (
+          <View
+            key={hour}
+            className="absolute"
+            style={{
+              left: RADIUS * (1 + Math.sin((hour * Math.PI) / 6)),
+              top: RADIUS * (1 - Math.cos((hour * Math.PI) / 6)),
+            }}
+          >
+            <Button
+              label={t("plot.clock", { clock: hour })}
+              caption={String(hour)}
+              onPress={() => choose(hour)}
+            />
+          </View>
+        ))}
+      </View>
+    </Sheet>
+  );
+};

@@ -1,0 +1,78 @@
+import { type ReactElement, useRef, useState } from "react";
+import { type GestureResponderEvent, View } from "react-native";
+import { AppText, tapCounts } from "../../../components";
+import { bearingOfSlide } from "../../../rules/shots/bearing";
+
+type Props = {
+  label: string;
+  caption: string;
+  points: number;
+  sighting: boolean;
+  /** The keys of one keypad share it, so that quick taps on them all count. */
+  group: string;
+  onPress(bearing?: number): void;
+  onSlide(bearing: number | undefined): void;
+};
+
+const LOOKS = {
+  counting: { up: "border-phosphor", down: "border-phosphor bg-phosphor", tone: "normal" },
+  sighting: { up: "border-caution", down: "border-caution bg-caution", tone: "caution" },
+} as const;
+
+const always = (): boolean => true;
+const never = (): boolean => false;
+
+/** A key that holds the touch wherever it slides, and acts as the finger lifts. */
+export const ScoreKey = ({ label, caption, points, sighting, group, onPress, onSlide }: Props): ReactElement => {
+  const [down, setDown] = useState(false);
+  const from = useRef({ x: 0, y: 0 });
+  const justLifted = useRef(false);
+  const look = LOOKS[sighting ? "sighting" : "counting"];
+
+  const bearingAt = ({ nativeEvent }: GestureResponderEvent): number | undefined =>
+    bearingOfSlide({ x: nativeEvent.pageX - from.current.x, y: nativeEvent.pageY - from.current.y });
+  const grant = ({ nativeEvent }: GestureResponderEvent): void => {
+    from.current = { x: nativeEvent.pageX, y: nativeEvent.pageY };
+    setDown(true);
+  };
+  const letGo = (): void => {
+    setDown(false);
+    onSlide(undefined);
+  };
+  const release = (event: GestureResponderEvent): void => {
+    // A browser then makes no click of a touch, and moves no focus. A mouse's click still follows.
+    event.preventDefault();
+    justLifted.current = true;
+    setTimeout(() => (justLifted.current = false));
+    letGo();
+    if (tapCounts(group)) onPress(bearingAt(event));
+  };
+  // TalkBack, a browser's screen reader and a keyboard's Enter click without touching.
+  const clicks = {
+    onClick: ({ nativeEvent }: GestureResponderEvent): void => {
+      if (!justLifted.current && !Object.hasOwn(nativeEvent, "pointerType")) onPress();
+    },
+  };
+
+  return (
+    <View
+      accessible
+      focusable
+      role="button"
+      aria-label={label}
+      onStartShouldSetResponder={always}
+      onResponderTerminationRequest={never}
+      onResponderGrant={grant}
+      onResponderMove={(event) => onSlide(bearingAt(event))}
+      onResponderRelease={release}
+      onResponderTerminate={letGo}
+      {...clicks}
+      className={`min-h-12 flex-1 cursor-pointer touch-none select-none items-center justify-center border-2 ${down ? look.down : look.up}`}
+    >
+      <AppText points={points} tone={down ? "inverse" : look.tone}>
+        {caption}
+      </AppText>
+    </View>
+  );
+};
+

@@ -1,0 +1,86 @@
+import { useIsFocused } from "@react-navigation/native";
+import { memo, type ReactElement, useCallback, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Animated from "react-native-reanimated";
+import { Backdrop, FlashSpot } from "../../../components";
+import { usePreferences } from "../../../hooks";
+import type { ShotInput } from "../../../rules/shots/shotChanges";
+import { holdAwake } from "../../../services/device/holdAwake";
+import { useKeypad } from "../hooks/useKeypad";
+import { useRejection } from "../hooks/useRejection";
+import { Keypad } from "../keypad/Keypad";
+import { KeypadPrompt } from "../keypad/KeypadPrompt";
+import { EntryBar } from "./EntryBar";
+import { FullRow } from "./FullRow";
+import { GroupLine } from "./GroupLine";
+import { ModePane } from "./ModePane";
+import { modeOf, ModeTabs } from "./ModeTabs";
+import { Scoreboard } from "./Scoreboard";
+import { SeriesStrip } from "./SeriesStrip";
+import { UndoButton } from "./UndoButton";
+import { useEntry } from "./useEntry";
+import { useFigureSizes } from "./useFigureSizes";
+
+type Props = { sessionId: string; decimal: boolean; sighting: boolean; full: boolean };
+
+const styles = StyleSheet.create({ fill: { flex: 1, paddingHorizontal: 8, paddingBottom: 6 } });
+
+const Frame = ({ sessionId, decimal, sighting, full }: Props): ReactElement => {
+  useEffect(holdAwake, []);
+  const { t } = useTranslation();
+  const [preferences] = usePreferences();
+  const focused = useIsFocused();
+  const sizes = useFigureSizes();
+  const mode = modeOf(preferences);
+  const hasKeys = mode === "keypad" || mode === "voice";
+
+  const { reject, shake } = useRejection();
+  const { entry, note, picked, forget, crossing, undoAcross } = useEntry(sessionId, reject);
+  const keys = useKeypad({
+    decimal,
+    listening: focused && hasKeys,
+    onShot: useCallback((shot: ShotInput) => entry.add([shot]), [entry]),
+    onUndo: entry.undo,
+    onReject: reject,
+  });
+  useEffect(() => keys.pending.subscribe(forget), [forget, keys]);
+  useEffect(forget, [focused, forget, sighting]);
+  // A ring left pending behind a shot from another mode would spoil the next one keyed.
+  useEffect(() => (hasKeys ? undefined : keys.clear()), [hasKeys, keys]);
+
+  const keypad = (
+    <Keypad decimal={decimal} leftThumb={preferences.leftThumb} sighting={sighting} keys={keys} />
+  );
+  const hints = { keypad: t("keypad.hints.slide"), voice: "", plot: t("plot.howTo"), scan: "" };
+
+  return (
+    <Backdrop>
+      <EntryBar sessionId={sessionId} full={full} keys={keys} points={sizes.counter} />
+      <Animated.View style={[styles.fill, shake]}>
+        <Scoreboard points={sizes.score} />
+        <View className="z-10" style={{ height: sizes.subtotal + 2 * sizes.shot }}>
+          <SeriesStrip sizes={sizes} picked={picked} />
+          {focused && <FlashSpot />}
+        </View>
+        {full ? <FullRow keys={keys} /> : <ModeTabs />}
+        <View className="flex-row items-center gap-1 py-1 pl-1">
+          <KeypadPrompt decimal={decimal} keys={keys}>
+            <GroupLine hint={hints[mode]} directs={hasKeys} note={note} picked={picked} entry={entry} />
+          </KeypadPrompt>
+          <UndoButton keys={keys} crossing={crossing} undoAcross={undoAcross} />
+        </View>
+        <View className="z-20 flex-1">
+          {mode === "keypad" ? (
+            keypad
+          ) : (
+            <ModePane mode={mode} entry={entry} picked={picked} keys={keys} keypad={keypad} />
+          )}
+        </View>
+      </Animated.View>
+    </Backdrop>
+  );
+};
+
+/** The screen's frame. A shot does not draw it again: its parts read the session themselves. */
+export const AtTheLine = memo(Frame);

@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "../../../components";
+import { useWorkspace } from "../../../hooks";
+import { moreShots } from "../../../rules/session/running";
+import type { KeypadState } from "../hooks/useKeypad";
+import { useLogged } from "../hooks/useLogged";
+import { FinishButton } from "./FinishButton";
+import { useLive } from "./live";
+
+/** Takes the mode tabs' place at the planned count. */
+export const FullRow = ({ keys }: { keys: KeypadState }): ReactElement => {
+  const { t } = useTranslation();
+  const { logbook } = useWorkspace();
+  const unwrap = useLogged();
+  const count = moreShots(useLive().session);
+  return (
+    <View className="h-[50px] flex-row gap-1">
+      {count > 0 && (
+        <Button
+          label={t("entry.moreShots", { count })}
+          size="small"
+          onPress={() => unwrap(logbook.addMoreShots())}
+          className="grow"
+        />
+      )}
+      <FinishButton full keys={keys} />
+    </View>
+  );
+};

@@ -1,0 +1,89 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText, TapArea, wordCentre } from "../../../components";
+import { useFormat } from "../../../i18n/format";
+import { canBePlaced } from "../../../rules/shots/bearing";
+import { groupOf } from "../../../rules/shots/group";
+import { hitsInView } from "../../../rules/shots/hitsInView";
+import { DirectionSheet } from "../dial/DirectionSheet";
+import { type Cell, useCell } from "../hooks/cell";
+import { useLive } from "./live";
+import type { EntryActions } from "./pane";
+
+type Props = {
+  /** What to say until there is a group. */
+  hint: string;
+  /** Makes the line a button that gives the last shot a direction. */
+  directs: boolean;
+  note: Cell<string | undefined>;
+  picked: Cell<number | undefined>;
+  entry: EntryActions;
+};
+
+const LINE = { size: "small", maxFontSizeMultiplier: 1 } as const;
+
+/** What Undo has just done, or where the group lies, or else a hint. */
+export const GroupLine = ({ hint, directs, note, picked, entry }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { session, list } = useLive();
+  const undone = useCell(note);
+  const pick = useCell(picked);
+  const [directing, setDirecting] = useState(false);
+  const shots = session[list];
+  const last = shots.at(-1);
+  const group = groupOf(hitsInView(shots, pick).centredOn);
+
+  const lines = (): [loud: string | undefined, quiet: string | undefined] => {
+    if (undone) return [undone, undefined];
+    if (!group) return [undefined, last?.sightsMoved ? t("plot.group.restarted") : hint];
+    return [
+      wordCentre(t, format, group.centre),
+      group.measured > 1
+        ? t("plot.group.spread", { spread: format.number(group.spread / 100, 1) })
+        : t("plot.group.centre"),
+    ];
+  };
+  const [loud, quiet] = lines();
+  const words = (
+    <View testID="status" className="flex-1 justify-center">
+      {loud !== undefined && (
+        <AppText {...LINE} size="body" numberOfLines={quiet ? 1 : 2}>
+          {loud}
+        </AppText>
+      )}
+      {quiet !== undefined && (
+        <AppText {...LINE} tone="muted" numberOfLines={loud ? 1 : 2}>
+          {quiet}
+        </AppText>
+      )}
+    </View>
+  );
+  if (!directs || !last || !canBePlaced(last)) return words;
+
+  return (
+    <>
+      <TapArea
+        role="button"
+        aria-label={[t("keypad.giveDirection"), loud, loud && quiet].filter(Boolean).join(". ")}
+        onPress={() => setDirecting(true)}
+        className="flex-1 select-none active:bg-faint"
+      >
+        {words}
+      </TapArea>
+      {directing && (
+        <DirectionSheet
+          shot={t(`corrections.name.${list}`, {
+            number: shots.length,
+            score: format.shot(last, session.decimal),
+          })}
+          onChoose={(bearing) =>
+            entry.amendLast(({ tenths, innerTen, source }) => ({ tenths, innerTen, source, bearing }))
+          }
+          onClose={() => setDirecting(false)}
+        />
+      )}
+    </>
+  );
+};

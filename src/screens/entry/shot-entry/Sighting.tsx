@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText, TapArea } from "../../../components";
+import { useWorkspace } from "../../../hooks";
+import { useLogged } from "../hooks/useLogged";
+import { ScoreCells } from "./ScoreCells";
+
+type Props = { on: boolean; scores: string[]; points: number };
+
+const SHOWN = 6;
+const LINE = { upper: true, numberOfLines: 1, maxFontSizeMultiplier: 1 } as const;
+
+/** The latest sighters, and the switch between them and the counted shots. */
+export const Sighting = ({ on, scores, points }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { logbook } = useWorkspace();
+  const unwrap = useLogged();
+  return (
+    <View className="flex-1 justify-end">
+      {on && <ScoreCells scores={scores.slice(-SHOWN)} count={SHOWN} points={points} tone="caution" />}
+      <TapArea
+        role="switch"
+        aria-label={t("entry.sighters")}
+        aria-checked={on}
+        onPress={() => unwrap(logbook.setStage(on ? "shooting" : "sighting"))}
+        className={`min-h-12 select-none items-center justify-center border-2 ${on ? "grow border-caution bg-caution active:opacity-60" : "border-faint active:bg-faint"}`}
+      >
+        {on && (
+          <AppText {...LINE} size="small" tone="inverse" className="-mb-1">
+            {t("entry.notCounted")}
+          </AppText>
+        )}
+        <AppText {...LINE} size={on ? "large" : "body"} tone={on ? "inverse" : "normal"} className={on ? "-mb-0.5" : ""}>
+          {t(on ? "entry.endSighters" : "entry.beginSighters")}
+        </AppText>
+      </TapArea>
+    </View>
+  );
+};
