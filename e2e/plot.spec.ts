@@ -1,9 +1,12 @@
 import { realSession } from "./support/checkData";
 import { fingerOnFace } from "./support/face";
-import { button, finishSession, openTab, shown, snap, startSession, tap } from "./support/steps";
+import { button, choose, finishSession, openTab, shown, snap, startSession, tap } from "./support/steps";
 import { expect, signedInTest as test } from "./support/test";
 
-const showView = (page, name) => page.getByRole("switch", { name }).tap();
+const showView = async (page, name) => {
+  await tap(page, /^Zoom/);
+  await choose(page, name);
+};
 
 test("a real pistol match goes in by plot and reads 564-17x with the snatch flag", async ({
   page,
@@ -14,7 +17,7 @@ test("a real pistol match goes in by plot and reads 564-17x with the snatch flag
   const finger = await fingerOnFace(page, "pistol", "seven");
   for (const [index, { x_mm, y_mm }] of realSession("pistol-564").entries()) {
     await finger.tap(Number(x_mm), Number(y_mm));
-    await expect(shown(page, `Shot ${Math.min(index + 2, 60)}/60`)).toBeVisible();
+    await expect(page.getByTestId("counter")).toHaveText(`${index + 1}/60`);
   }
   await expect(page.getByTestId("total")).toHaveText("564-17x");
   await snap(page, "plot-pistol");
@@ -39,7 +42,9 @@ test("holding shows the loupe, dragging is geared, and a cancelled touch or a pi
   await expect(loupe).toContainText("10.1");
   if (process.env.SCREENSHOTS)
     await page.screenshot({ path: `${process.env.SCREENSHOTS}/loupe-360.png` });
+  // The slip of a lifting finger would cross into 10.0.
   await page.waitForTimeout(150);
+  await finger.drag(6.5, 0);
   await finger.lift();
   await expect(page.getByTestId("last")).toHaveText("10.1");
   await expect(loupe).toBeHidden();
@@ -60,8 +65,14 @@ test("holding shows the loupe, dragging is geared, and a cancelled touch or a pi
   await expect(loupe).toContainText("9.7");
   await finger.lift();
   await expect(page.getByTestId("total")).toHaveText("19.8");
-  await tap(page, "Move the last shot one score higher");
-  await expect(page.getByTestId("total")).toHaveText("19.9");
+  await choose(page, "Make it 9.9");
+  await expect(page.getByTestId("total")).toHaveText("20.0");
+
+  // A lift straight after crossing a line stores what the loupe then shows.
+  await finger.down(-1.37, 0);
+  await finger.drag(-12, 0);
+  await finger.lift();
+  await expect(page.getByTestId("last")).toHaveText("10.3*");
   await snap(page, "plot-rifle");
 });
 
@@ -70,16 +81,16 @@ test("nine tens and a miss are ten shots and 90, and the miss leaves the group a
 }) => {
   await startSession(page, "Pistol", "10");
   await openTab(page, "Plot");
-  await showView(page, "Show 9 and better");
+  await showView(page, "9 and better");
   const finger = await fingerOnFace(page, "pistol", "nine");
   for (let shot = 0; shot < 9; shot++) await finger.tap(6, 0);
   await expect(page.getByTestId("total")).toHaveText("90-0x");
-  const group = await page.getByTestId("group").textContent();
-  expect(group).toContain("x +6.0 y 0.0 spread 0.0 mm");
+  const group = await page.getByTestId("status").textContent();
+  expect(group).toBe("6.0 rightCentre, mm. Spread 0.0");
   await tap(page, "Miss");
   await expect(page.getByTestId("last")).toHaveText("0");
-  await expect(page.getByTestId("group")).toHaveText(group!);
-  await expect(button(page, "Move the last shot one score higher")).toBeDisabled();
+  await expect(page.getByTestId("status")).toHaveText(group!);
+  await expect(page.getByRole("radio")).toHaveCount(0);
   await finishSession(page);
   await tap(page, "Back");
   await expect(button(page, /^Pistol training, 90-0x, .*10 shots/)).toBeVisible();
@@ -88,7 +99,7 @@ test("nine tens and a miss are ten shots and 90, and the miss leaves the group a
 test("a shot can be plotted by numbers alone, and the view is remembered", async ({ page }) => {
   await startSession(page);
   await openTab(page, "Plot");
-  await showView(page, "Show the whole face");
+  await showView(page, "Whole face");
   await tap(page, "Plot by numbers");
   await page.getByRole("slider", { name: "Ring" }).press("ArrowDown");
   await tap(page, "Increase: Tenth");
@@ -99,20 +110,20 @@ test("a shot can be plotted by numbers alone, and the view is remembered", async
   await expect(
     page.getByRole("img", { name: "Target face. Last shot 9.1 at 11 o'clock." }),
   ).toBeVisible();
-  await expect(page.getByRole("switch", { name: "Show the whole face" })).toBeChecked();
+  await expect(button(page, "Zoom: Whole face")).toBeVisible();
   await snap(page, "plot-whole");
 });
 
-test("a nudge moves the stored last shot, also before the face is drawn again", async ({
+test("the exact score goes to the stored last shot, also before the face is drawn again", async ({
   page,
 }) => {
   await startSession(page);
   await openTab(page, "Plot");
   await (await fingerOnFace(page, "rifle", "seven")).tap(0, -3.1);
   await expect(page.getByTestId("total")).toHaveText("9.7");
-  await button(page, "Move the last shot one score higher").evaluate((higher: HTMLElement) => {
-    higher.click();
-    higher.click();
+  await page.evaluate(() => {
+    for (const name of ["Miss", "Make it 9.9"])
+      document.querySelector<HTMLElement>(`[aria-label="${name}"]`)!.click();
   });
-  await expect(page.getByTestId("total")).toHaveText("9.9", { timeout: 5000 });
+  await expect(page.getByTestId("total")).toHaveText("19.6");
 });

@@ -1,11 +1,10 @@
 import fc from "fast-check";
-import { clockOf } from "./group";
-import { aimAtLift, dialled, dragged, nudged, positionUnder, spanOf } from "./plot";
-import { scoreAt, tenthsAt } from "./scoring";
+import { buildSession } from "../../../testing/builders/sessionBuilders";
+import { placed } from "./bearing";
+import { aimAt, positionUnder, scoresAround, spanOf, steered, suitedView } from "./plot";
+import { scoreAt, summaryOf, tenthsAt } from "./scoring";
 
 const discipline = fc.constantFrom("rifle", "pistol" as const);
-const tenths = fc.integer({ min: 10, max: 109 });
-const clock = fc.integer({ min: 1, max: 12 });
 
 test("the face's middle is the centre, with x to the right and y up", () => {
   const span = spanOf("rifle", "nine");
@@ -13,60 +12,76 @@ test("the face's middle is the centre, with x to the right and y up", () => {
   expect(positionUnder({ x: 300, y: 0 }, 300, span)).toEqual({ x: 520, y: 520 });
 });
 
-test("a dialled shot has its score and its hour", () => {
+/** The scores shown as a finger comes down on a 10.4 at 3 o'clock, and is then at each [ms, points to the right]. */
+const scoresAlong = (kind, ...moves: number[][]) => {
+  const { x } = placed({ discipline: kind, decimal: true }, { tenths: 104, innerTen: true }, 90)!;
+  let aim = aimAt({ x: 1000 + x, y: 1000 }, 2000, 1000);
+  return moves.map(([at, by]) => {
+    aim = steered(kind, aim, { x: 1000 + x + by, y: 1000 }, at);
+    return tenthsAt(kind, aim.position);
+  });
+};
+
+test.each(["rifle", "pistol"])("twelve points of drag are one %s tenth", (kind) => {
+  expect(scoresAlong(kind, [0, 12], [16, -24])).toEqual([103, 106]);
+});
+
+test("a finger in motion moves the aim at once, and the slip of one at rest does not", () => {
+  expect(scoresAlong("rifle", [0, 6.5])).toEqual([104]);
+  expect(scoresAlong("rifle", [0, 16], [16, 20])).toEqual([103, 102]);
+  expect(scoresAlong("rifle", [0, 16], [90, 16.5], [180, 20], [196, 22])).toEqual([103, 103, 103, 103]);
+  expect(scoresAlong("rifle", [0, 16], [500, 24])).toEqual([103, 102]);
+});
+
+test("the scores around a hit hold its own, and each can be placed", () => {
+  const coordinate = fc.integer({ min: -3000, max: 3000 });
   fc.assert(
-    fc.property(discipline, tenths, clock, (kind, score, hour) => {
-      const position = dialled(kind, score, hour);
-      expect([tenthsAt(kind, position), clockOf(position)]).toEqual([score, hour]);
+    fc.property(discipline, fc.boolean(), coordinate, coordinate, (discipline, decimal, x, y) => {
+      const scoring = { discipline, decimal };
+      const scores = scoresAround(scoring, scoreAt(scoring, { x, y }), 7);
+      expect(scores).toHaveLength(7);
+      expect(scores.map(({ tenths }) => tenths)).toContain(scoreAt(scoring, { x, y }).tenths);
+      const hits = scores.filter(({ tenths }) => tenths > 0);
+      expect(hits.map((score) => scoreAt(scoring, placed(scoring, score, x)!))).toEqual(hits);
     }),
+    { seed: 1 },
   );
 });
 
-test("twelve points of drag are one tenth in both disciplines", () => {
-  for (const kind of ["rifle", "pistol"] as const) {
-    expect(tenthsAt(kind, dragged(kind, dialled(kind, 104, 12), { x: 0, y: -12 }))).toBe(103);
-    expect(tenthsAt(kind, dragged(kind, dialled(kind, 104, 3), { x: -24, y: 0 }))).toBe(106);
-  }
-});
-
-test("a nudge moves one tenth along the bearing", () => {
-  fc.assert(
-    fc.property(
-      discipline,
-      fc.integer({ min: 11, max: 108 }),
-      clock,
-      fc.constantFrom(1, -1 as const),
-      (kind, score, hour, by) => {
-        const position = nudged(
-          { discipline: kind, decimal: true },
-          dialled(kind, score, hour),
-          by,
-        )!;
-        expect([tenthsAt(kind, position), clockOf(position)]).toEqual([score + by, hour]);
-      },
+test.each([
+  [true, 104, [10.2, 10.3, 10.4, 10.5, 10.6]],
+  [true, 109, [10.5, 10.6, 10.7, 10.8, 10.9]],
+  [true, 10, [0, 1, 1.1, 1.2, 1.3]],
+  [false, 90, [7, 8, 9, 10, "X"]],
+])("with decimal %s, the row around %i tenths is %j", (decimal, tenths, row) => {
+  expect(
+    scoresAround({ discipline: "pistol", decimal }, { tenths, innerTen: false }, 5).map((score) =>
+      !decimal && score.innerTen ? "X" : score.tenths / 10,
     ),
-  );
+  ).toEqual(row);
 });
 
-test.each(["rifle", "pistol"] as const)(
-  "in %s whole rings, nudges pass every score from X to a miss and back",
-  (kind) => {
-    const scoring = { discipline: kind, decimal: false };
-    const walk = (from, by) => {
-      const next = nudged(scoring, from, by);
-      return next ? [from, ...walk(next, by)] : [from];
-    };
-    const label = (position) =>
-      scoreAt(scoring, position).innerTen ? "X" : scoreAt(scoring, position).tenths / 10;
-    const down = walk({ x: 0, y: 0 }, -1);
-    expect(down.map(label)).toEqual(["X", 10, 9, 8, 7, 6, 5, 4, 3, 2, 1, 0]);
-    expect(walk(down.at(-1), 1).map(label)).toEqual(down.map(label).reverse());
-  },
-);
+describe("the view that a session opens on", () => {
+  const match = { discipline: "rifle", type: "match" } as const;
+  const shot = (score: number, fields = {}) =>
+    summaryOf(buildSession([score], { ...match, startedAt: 1000, ...fields }));
 
-test("lifting commits the aim from 100 ms before, and a quick tap where it began", () => {
-  const trail = [0, 400, 950].map((at) => ({ at, position: { x: at, y: 0 } }));
-  expect(aimAtLift(trail, 1000)).toEqual({ x: 400, y: 0 });
-  expect(aimAtLift(trail, 1100)).toEqual({ x: 950, y: 0 });
-  expect(aimAtLift(trail.slice(1), 450)).toEqual({ x: 400, y: 0 });
+  test.each([
+    [10.3, true, "close"],
+    [10.1, true, "nine"],
+    [9.4, true, "seven"],
+    [9, false, "seven"],
+    [8, false, "whole"],
+    [0, false, "whole"],
+  ])("after an average of %d, with decimal %s, is %s", (score, decimal, view) => {
+    expect(suitedView(match, [shot(score, { decimal })])).toBe(view);
+  });
+
+  test("follows the latest session of the discipline, and of the type where there is one", () => {
+    const training = shot(5, { type: "training", startedAt: 3000 });
+    const pistol = shot(5, { discipline: "pistol", startedAt: 4000 });
+    expect(suitedView(match, [shot(10.1), training, shot(10.5, { startedAt: 2000 }), shot(9)])).toBe("close");
+    expect(suitedView(match, [training, pistol])).toBe("whole");
+    expect(suitedView(match, [pistol])).toBe("seven");
+  });
 });

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { press } from "../../../../testing/drivers/renderApp";
 import * as Haptics from "expo-haptics";
 import { AccessibilityInfo } from "react-native";
@@ -38,4 +38,105 @@ test("a shot from another mode drops the pending ring", async () => {
   await press("Keypad", "tab");
   await key("8", "4");
   expect(scores()).toEqual([0, 8.4]);
+});
+
+const status = () => screen.getByTestId("status");
+const textOf = (testID: string) => screen.getByTestId(testID);
+const touchAt = (pageX: number, pageY: number) => ({
+  nativeEvent: { pageX, pageY },
+  preventDefault: () => {},
+});
+const touchKey = (name: string, step: string, x = 0, y = 0) =>
+  act(async () => screen.getByRole("button", { name }).props[`onResponder${step}`](touchAt(x, y)));
+
+test("a slide off the last key shows its hour, and logs the key first pressed on that bearing", async () => {
+  const { stored } = await atTheLine([]);
+  expect(status()).toHaveTextContent("Slide off the last key, towards the hit.");
+  await touchKey("10", "Grant");
+  await touchKey("10", "Release", -60, 0);
+  await touchKey("4", "Grant");
+  await touchKey("4", "Move", 90, 0);
+  expect(textOf("pending")).toHaveTextContent("10.4");
+  expect(textOf("prompt")).toHaveTextContent("3 o'clock");
+  await touchKey("4", "Release", 90, 0);
+  await key("9");
+  await touchKey("9", "Grant");
+  await touchKey("9", "Release", 15, 15);
+  expect(stored().logbook.running()!.session.shots).toMatchObject([
+    { tenths: 104, position: { x: 138, y: 0 }, estimated: true },
+    { tenths: 99, position: null },
+  ]);
+  expect(status()).toHaveTextContent("1.4 rightGroup centre, mm");
+});
+
+test("a touch that the system takes away logs nothing, and a screen reader's click counts", async () => {
+  const { scores } = await atTheLine([], { decimal: false });
+  await touchKey("9", "Grant");
+  await touchKey("9", "Move", 40, 0);
+  await touchKey("9", "Terminate");
+  expect(screen.queryByTestId("pending")).toBeNull();
+  fireEvent(screen.getByRole("button", { name: "8" }), "click", { nativeEvent: {} });
+  expect(scores()).toEqual([8]);
+});
+
+test("the last shot can be given a direction without a slide", async () => {
+  const { stored } = await atTheLine([9.5]);
+  await press(/^Give the last shot a direction/);
+  await key("6 o'clock");
+  expect(stored().logbook.running()!.session.shots).toMatchObject([
+    { tenths: 95, position: { x: 0, y: -363 }, estimated: true },
+  ]);
+});
+
+test("in Plot, one tap makes the score exact, the hit stays measured, and Undo says what it undid", async () => {
+  const { stored } = await atTheLine([[0, 1.6]]);
+  await press("Plot", "tab");
+  await press("Make it 10.1", "radio");
+  const [shot] = stored().logbook.running()!.session.shots;
+  expect([shot.tenths, shot.position, shot.estimated]).toEqual([101, { x: 0, y: 213 }, undefined]);
+  await key("Undo");
+  expect(status()).toHaveTextContent("Shot 1 back to 10.3");
+});
+
+test("a subtotal picks its series, until the next shot", async () => {
+  await atTheLine([...Array(10).fill([2, 0]), [-9, 0]], { plannedShots: 20 });
+  expect(status()).toHaveTextContent(/^1\.0 right/);
+  await press(/^Series 1 alone/, "switch");
+  expect(status()).toHaveTextContent("2.0 rightCentre, mm. Spread 0.0");
+  await key("9", "9");
+  expect(screen.getByRole("switch", { name: /^Series 1 alone/ })).not.toBeChecked();
+});
+
+test("the counter counts logged shots, and ten more are offered at the planned count", async () => {
+  const { scores } = await atTheLine(Array(9).fill(10));
+  expect(textOf("counter")).toHaveTextContent("9/10");
+  expect(textOf("lastLabel")).toHaveTextContent("Shot 9");
+  await key("9", "5");
+  expect(textOf("average")).toHaveTextContent("Avg 9.95");
+  expect(screen.getByRole("button", { name: "Undo" })).toBeOnTheScreen();
+  await key("10 more shots", "8", "0");
+  expect(textOf("counter")).toHaveTextContent("11/20");
+  expect(scores()).toHaveLength(11);
+});
+
+test("Undo asks before it crosses into the sighters", async () => {
+  const { scores } = await atTheLine([]);
+  await press("Sighters", "switch");
+  await key("9", "1", "9", "2");
+  expect(screen.getByText("Sighters: not counted")).toBeOnTheScreen();
+  await press("Sighters", "switch");
+  await key("8", "8", "Undo", "Undo", "Cancel", "7", "7");
+  expect(scores()).toEqual([7.7]);
+
+  await key("Undo", "Undo");
+  await act(async () => fireEvent.press(screen.getAllByRole("button", { name: "Undo" }).at(-1)!));
+  expect(textOf("lastLabel")).toHaveTextContent("Sighter 1");
+});
+
+test("a message does not follow the shooter to the next screen", async () => {
+  await atTheLine([9.5]);
+  await key("Decimal point");
+  expect(screen.getByText("Key the ring first, then the tenth.")).toBeOnTheScreen();
+  await key("Finish");
+  expect(screen.queryByText("Key the ring first, then the tenth.", { hidden: true })).toBeNull();
 });
