@@ -1,13 +1,4 @@
-import {
-  button,
-  choose,
-  field,
-  keyShots,
-  shown,
-  snap,
-  startSession,
-  tap,
-} from "./support/steps";
+import { button, choose, field, keyShots, shown, snap, startSession, tap } from "./support/steps";
 import { readStorage } from "./support/storeSessions";
 import { expect, signedInTest as test } from "./support/test";
 

@@ -1,6 +1,15 @@
 import { realSession } from "./support/checkData";
 import { fingerOnFace } from "./support/face";
-import { button, choose, finishSession, openTab, shown, snap, startSession, tap } from "./support/steps";
+import {
+  button,
+  choose,
+  finishSession,
+  openTab,
+  shown,
+  snap,
+  startSession,
+  tap,
+} from "./support/steps";
 import { expect, signedInTest as test } from "./support/test";
 
 const showView = async (page, name) => {

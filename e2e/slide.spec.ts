@@ -1,6 +1,15 @@
 import { realSession } from "./support/checkData";
 import { fingerOn } from "./support/finger";
-import { button, finishSession, keyShots, openTab, shown, snap, startSession, tap } from "./support/steps";
+import {
+  button,
+  finishSession,
+  keyShots,
+  openTab,
+  shown,
+  snap,
+  startSession,
+  tap,
+} from "./support/steps";
 import { unhurried } from "./support/taps";
 import { expect, signedInTest as test } from "./support/test";
 
@@ -90,7 +99,10 @@ test("on the smallest phone every control has 48 pt, and Undo stays put", async 
   for (const mode of ["Keypad", "Plot", "Voice"]) {
     await openTab(page, mode);
     await expect.poll(() => button(page, "Undo").boundingBox()).toEqual(undo);
-    for (const control of await page.locator("button, [role=tab], [role=switch]").filter({ visible: true }).all()) {
+    for (const control of await page
+      .locator("button, [role=tab], [role=switch]")
+      .filter({ visible: true })
+      .all()) {
       const { x, y, width, height } = (await control.boundingBox())!;
       expect(
         Math.min(width, height) >= 48 && x >= 0 && x + width <= 320 && y + height <= 568,

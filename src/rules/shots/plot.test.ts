@@ -29,7 +29,9 @@ test.each(["rifle", "pistol"])("twelve points of drag are one %s tenth", (kind) 
 test("a finger in motion moves the aim at once, and the slip of one at rest does not", () => {
   expect(scoresAlong("rifle", [0, 6.5])).toEqual([104]);
   expect(scoresAlong("rifle", [0, 16], [16, 20])).toEqual([103, 102]);
-  expect(scoresAlong("rifle", [0, 16], [90, 16.5], [180, 20], [196, 22])).toEqual([103, 103, 103, 103]);
+  expect(scoresAlong("rifle", [0, 16], [90, 16.5], [180, 20], [196, 22])).toEqual([
+    103, 103, 103, 103,
+  ]);
   expect(scoresAlong("rifle", [0, 16], [500, 24])).toEqual([103, 102]);
 });
 
@@ -80,7 +82,9 @@ describe("the view that a session opens on", () => {
   test("follows the latest session of the discipline, and of the type where there is one", () => {
     const training = shot(5, { type: "training", startedAt: 3000 });
     const pistol = shot(5, { discipline: "pistol", startedAt: 4000 });
-    expect(suitedView(match, [shot(10.1), training, shot(10.5, { startedAt: 2000 }), shot(9)])).toBe("close");
+    expect(
+      suitedView(match, [shot(10.1), training, shot(10.5, { startedAt: 2000 }), shot(9)]),
+    ).toBe("close");
     expect(suitedView(match, [training, pistol])).toBe("whole");
     expect(suitedView(match, [pistol])).toBe("seven");
   });

@@ -25,7 +25,10 @@ export const DirectionSheet = ({ shot, onChoose, onClose }: Props): ReactElement
   };
   return (
     <Sheet title={t("keypad.direction")} onClose={onClose}>
-      <View className="items-center justify-center self-center" style={{ width: SIDE, height: SIDE }}>
+      <View
+        className="items-center justify-center self-center"
+        style={{ width: SIDE, height: SIDE }}
+      >
         <AppText size="large" maxFontSizeMultiplier={1.2} className="w-36 text-center">
           {shot}
         </AppText>

@@ -42,9 +42,7 @@ export const PlotFace = ({
         className={`absolute inset-0 items-center gap-1 ${stacked ? "justify-around" : `justify-between ${toolsOnTheRight ? "flex-row-reverse" : "flex-row"}`}`}
       >
         {tools && (
-          <View
-            className={`gap-1 self-stretch ${stacked ? "h-12 flex-row" : "max-w-28 flex-1"}`}
-          >
+          <View className={`gap-1 self-stretch ${stacked ? "h-12 flex-row" : "max-w-28 flex-1"}`}>
             {tools}
           </View>
         )}

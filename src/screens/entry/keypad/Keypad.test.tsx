@@ -12,6 +12,6 @@ test.each([
     screen
       .getAllByRole("button")
       .slice(9)
-      .map((key) => key.props.accessibilityLabel),
+      .map((key) => key.props["aria-label"]),
   ).toEqual(row);
 });

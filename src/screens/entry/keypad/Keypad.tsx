@@ -24,7 +24,9 @@ const Keys = ({ decimal, leftThumb, sighting = false, keys }: Props): ReactEleme
   const { decimalMark } = useFormat();
   const group = useId();
   const [height, setHeight] = useState(0);
-  const points = Math.round(Math.min(LARGEST_DIGIT, Math.max(SMALLEST_DIGIT, height * DIGIT_SHARE)));
+  const points = Math.round(
+    Math.min(LARGEST_DIGIT, Math.max(SMALLEST_DIGIT, height * DIGIT_SHARE)),
+  );
   const bottom: Key[] = [decimal ? "." : "X", "0", "10"];
   const rows: Key[][] = [
     ["1", "2", "3"],

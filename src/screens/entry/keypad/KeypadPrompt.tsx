@@ -28,7 +28,8 @@ export const KeypadPrompt = ({ decimal, keys, children }: Props): ReactElement =
   const words = (): [keyed: string, hint: string] => {
     if (slide) return [format.shot(slide, decimal), t("plot.clock", { clock: slide.hour })];
     if (pending === null) return [">_", t("keypad.hints.ring")];
-    if (pending === "one") return ["1_", t(`keypad.hints.${decimal ? "afterOne" : "afterTypedOne"}`)];
+    if (pending === "one")
+      return ["1_", t(`keypad.hints.${decimal ? "afterOne" : "afterTypedOne"}`)];
     return [`${pending}${format.decimalMark}_`, t(`keypad.hints.${tooHigh ? "tooHigh" : "tenth"}`)];
   };
   const [keyed, hint] = words();

@@ -23,14 +23,25 @@ const always = (): boolean => true;
 const never = (): boolean => false;
 
 /** A key that holds the touch wherever it slides, and acts as the finger lifts. */
-export const ScoreKey = ({ label, caption, points, sighting, group, onPress, onSlide }: Props): ReactElement => {
+export const ScoreKey = ({
+  label,
+  caption,
+  points,
+  sighting,
+  group,
+  onPress,
+  onSlide,
+}: Props): ReactElement => {
   const [down, setDown] = useState(false);
   const from = useRef({ x: 0, y: 0 });
   const justLifted = useRef(false);
   const look = LOOKS[sighting ? "sighting" : "counting"];
 
   const bearingAt = ({ nativeEvent }: GestureResponderEvent): number | undefined =>
-    bearingOfSlide({ x: nativeEvent.pageX - from.current.x, y: nativeEvent.pageY - from.current.y });
+    bearingOfSlide({
+      x: nativeEvent.pageX - from.current.x,
+      y: nativeEvent.pageY - from.current.y,
+    });
   const grant = ({ nativeEvent }: GestureResponderEvent): void => {
     from.current = { x: nativeEvent.pageX, y: nativeEvent.pageY };
     setDown(true);
@@ -75,4 +86,3 @@ export const ScoreKey = ({ label, caption, points, sighting, group, onPress, onS
     </View>
   );
 };
-

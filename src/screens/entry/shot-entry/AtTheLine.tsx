@@ -11,6 +11,7 @@ import { useKeypad } from "../hooks/useKeypad";
 import { useRejection } from "../hooks/useRejection";
 import { Keypad } from "../keypad/Keypad";
 import { KeypadPrompt } from "../keypad/KeypadPrompt";
+import { LeftOpenQuestion } from "../left-open/LeftOpenQuestion";
 import { EntryBar } from "./EntryBar";
 import { FullRow } from "./FullRow";
 import { GroupLine } from "./GroupLine";
@@ -66,7 +67,13 @@ const Frame = ({ sessionId, decimal, sighting, full }: Props): ReactElement => {
         {full ? <FullRow keys={keys} /> : <ModeTabs />}
         <View className="flex-row items-center gap-1 py-1 pl-1">
           <KeypadPrompt decimal={decimal} keys={keys}>
-            <GroupLine hint={hints[mode]} directs={hasKeys} note={note} picked={picked} entry={entry} />
+            <GroupLine
+              hint={hints[mode]}
+              directs={hasKeys}
+              note={note}
+              picked={picked}
+              entry={entry}
+            />
           </KeypadPrompt>
           <UndoButton keys={keys} crossing={crossing} undoAcross={undoAcross} />
         </View>
@@ -78,6 +85,7 @@ const Frame = ({ sessionId, decimal, sighting, full }: Props): ReactElement => {
           )}
         </View>
       </Animated.View>
+      <LeftOpenQuestion />
     </Backdrop>
   );
 };

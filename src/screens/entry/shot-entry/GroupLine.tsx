@@ -79,7 +79,12 @@ export const GroupLine = ({ hint, directs, note, picked, entry }: Props): ReactE
             score: format.shot(last, session.decimal),
           })}
           onChoose={(bearing) =>
-            entry.amendLast(({ tenths, innerTen, source }) => ({ tenths, innerTen, source, bearing }))
+            entry.amendLast(({ tenths, innerTen, source }) => ({
+              tenths,
+              innerTen,
+              source,
+              bearing,
+            }))
           }
           onClose={() => setDirecting(false)}
         />

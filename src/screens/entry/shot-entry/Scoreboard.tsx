@@ -32,7 +32,9 @@ export const Scoreboard = ({ points }: { points: number }): ReactElement => {
       <View accessible style={{ minWidth: session.decimal ? 2 * points : 112 }}>
         <View className="flex-row items-center gap-1">
           <AppText {...LABEL} testID="lastLabel" tone={lastTone}>
-            {last ? t(`entry.last.${list}`, { number: session[list].length }) : t("entry.last.none")}
+            {last
+              ? t(`entry.last.${list}`, { number: session[list].length })
+              : t("entry.last.none")}
           </AppText>
           {last?.position && (
             <Arrow

@@ -29,7 +29,9 @@ export const SeriesStrip = ({ sizes, picked }: Props): ReactElement => {
     some.map((shot) => (decimal ? format.score(shot.tenths, true) : format.shot(shot, false)));
 
   if (list === "sighters" || shots.length === 0)
-    return <Sighting on={list === "sighters"} scores={scoresOf(sighters)} points={sizes.subtotal} />;
+    return (
+      <Sighting on={list === "sighters"} scores={scoresOf(sighters)} points={sizes.subtotal} />
+    );
 
   const series = seriesOf(shots);
   const shown = Math.min(pick ?? Infinity, series.length - 1);

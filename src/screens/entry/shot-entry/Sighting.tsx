@@ -18,7 +18,9 @@ export const Sighting = ({ on, scores, points }: Props): ReactElement => {
   const unwrap = useLogged();
   return (
     <View className="flex-1 justify-end">
-      {on && <ScoreCells scores={scores.slice(-SHOWN)} count={SHOWN} points={points} tone="caution" />}
+      {on && (
+        <ScoreCells scores={scores.slice(-SHOWN)} count={SHOWN} points={points} tone="caution" />
+      )}
       <TapArea
         role="switch"
         aria-label={t("entry.sighters")}
@@ -31,7 +33,12 @@ export const Sighting = ({ on, scores, points }: Props): ReactElement => {
             {t("entry.notCounted")}
           </AppText>
         )}
-        <AppText {...LINE} size={on ? "large" : "body"} tone={on ? "inverse" : "normal"} className={on ? "-mb-0.5" : ""}>
+        <AppText
+          {...LINE}
+          size={on ? "large" : "body"}
+          tone={on ? "inverse" : "normal"}
+          className={on ? "-mb-0.5" : ""}
+        >
           {t(on ? "entry.endSighters" : "entry.beginSighters")}
         </AppText>
       </TapArea>

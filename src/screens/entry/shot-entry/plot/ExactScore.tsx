@@ -19,12 +19,23 @@ type OptionProps = Scoring & Score & { current: boolean; entry: EntryActions };
 const ROOM_FOR_SEVEN = 7 * 48 + 16;
 
 /** A plotted hit stays a measured one: its bearing was plotted, and its distance is now exact. */
-const rescored = (scoring: Scoring, score: Score, { position, estimated, source }: Shot): ShotInput => {
+const rescored = (
+  scoring: Scoring,
+  score: Score,
+  { position, estimated, source }: Shot,
+): ShotInput => {
   const moved = position && !estimated && placed(scoring, score, bearingOf(position));
   return moved ? { source, position: moved } : { source, ...score };
 };
 
-const Choice = ({ discipline, decimal, tenths, innerTen, current, entry }: OptionProps): ReactElement => {
+const Choice = ({
+  discipline,
+  decimal,
+  tenths,
+  innerTen,
+  current,
+  entry,
+}: OptionProps): ReactElement => {
   const { t } = useTranslation();
   const format = useFormat();
   const score = { tenths, innerTen };
@@ -34,7 +45,9 @@ const Choice = ({ discipline, decimal, tenths, innerTen, current, entry }: Optio
       role="radio"
       aria-label={t("plot.makeIt", { score: shown })}
       aria-checked={current}
-      onPress={() => current || entry.amendLast((last) => rescored({ discipline, decimal }, score, last))}
+      onPress={() =>
+        current || entry.amendLast((last) => rescored({ discipline, decimal }, score, last))
+      }
       className={`flex-1 select-none items-center justify-center ${current ? "bg-phosphor" : "active:bg-faint"}`}
     >
       <AppText points={decimal ? 26 : 36} tone={current ? "inverse" : "normal"}>
@@ -65,7 +78,13 @@ export const ExactScore = ({ last, entry, ...scoring }: Props): ReactElement => 
       className="h-[52px] flex-row border-y-2 border-phosphor"
     >
       {scoresAround(scoring, last, count).map((score, index) => (
-        <Option key={index} {...scoring} {...score} current={sameScore(scoring, score, last)} entry={entry} />
+        <Option
+          key={index}
+          {...scoring}
+          {...score}
+          current={sameScore(scoring, score, last)}
+          entry={entry}
+        />
       ))}
     </View>
   );

@@ -1,6 +1,13 @@
 import { memo, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText, BETWEEN_SHOTS_MS, Choice, Sheet, TapArea, type TapRules } from "../../../../components";
+import {
+  AppText,
+  BETWEEN_SHOTS_MS,
+  Choice,
+  Sheet,
+  TapArea,
+  type TapRules,
+} from "../../../../components";
 import type { PlotView } from "../../../../rules/shots/plot";
 import { PLOT_VIEWS } from "../../../../validation/records/preferences";
 import type { Session } from "../../../../validation/records/session";
@@ -42,7 +49,11 @@ const Tools = ({ entry, decimal, ...session }: Props): ReactElement => {
         caption={t("plot.zoom")}
         onPress={() => setOpen("views")}
       />
-      <Tool label={t("plot.byNumbers")} caption={t("plot.numbers")} onPress={() => setOpen("dial")} />
+      <Tool
+        label={t("plot.byNumbers")}
+        caption={t("plot.numbers")}
+        onPress={() => setOpen("dial")}
+      />
       <Tool
         label={t("plot.miss")}
         restMs={BETWEEN_SHOTS_MS}
