@@ -1,3 +1,4 @@
+import { z } from "zod";
 import { cancelling, subscribing, trialEndFrom, trialRefusal } from "../../src/rules/club/clubPlan";
 import type { Backend } from "../backend";
 import { lockClub } from "../clubs/lockClub";
@@ -6,25 +7,28 @@ import type { Db } from "../db/tables";
 import type { ClubRow } from "../db/tables/clubs";
 import { Refusal } from "../http/refusal";
 import { settleClub, unpaidSince } from "./invoices";
-import { withTrialUsed } from "./trial";
+
+export const planChangeSchema = z.enum(["trial", "subscribe", "cancel"]);
+
+export type PlanChange = z.infer<typeof planChangeSchema>;
 
 type Change = (transaction: Db, club: ClubRow, now: number) => Promise<Partial<ClubRow>>;
 
-const CHANGES = {
-  trial: async (transaction, club, now) => {
-    const refusal = trialRefusal(await withTrialUsed(transaction, club), now);
+const CHANGES: Record<PlanChange, Change> = {
+  trial: async (_, club, now) => {
+    const refusal = trialRefusal(club, now);
     if (refusal) throw new Refusal(refusal);
     return { trialEndsAt: trialEndFrom(now) };
   },
   subscribe: async (transaction, club, now) =>
     subscribing(club, await unpaidSince(transaction, club), now),
   cancel: async (_, club, now) => cancelling(club, now),
-} satisfies Record<string, Change>;
+};
 
 export const changePlan = (
   { db, now }: Backend,
   clubId: string,
-  change: keyof typeof CHANGES,
+  change: PlanChange,
 ): Promise<ClubRow> =>
   db.transaction().execute(async (transaction) => {
     const locked = await lockClub(transaction, clubId);

@@ -1,27 +1,34 @@
 import { randomUUID } from "node:crypto";
-import type { ExpressionBuilder, Expression, SqlBool } from "kysely";
 import { coveredUntil, periodsBegun, PLAN_CENTS_PER_MONTH } from "../../src/rules/club/clubPlan";
 import { lockClub } from "../clubs/lockClub";
 import { updateClub } from "../clubs/updateClub";
-import type { Db, Tables } from "../db/tables";
+import type { Db } from "../db/tables";
 import type { ClubRow, InvoiceRow } from "../db/tables/clubs";
-
-/** The club's own invoices, and those that its owner left open in another club. */
-export const owedFor =
-  ({ id, ownerId }: ClubRow) =>
-  (row: ExpressionBuilder<Tables, "invoices">): Expression<SqlBool> =>
-    row.or([row("clubId", "=", id), row("billedTo", "=", ownerId).and("paidAt", "is", null)]);
 
 /** The start of the oldest period that is owed, or Infinity. */
 export const unpaidSince = async (db: Db, club: ClubRow): Promise<number> => {
   const oldest = await db
     .selectFrom("invoices")
     .select("periodStart")
-    .where(owedFor(club))
+    .where("clubId", "=", club.id)
     .where("paidAt", "is", null)
     .orderBy("periodStart")
     .executeTakeFirst();
   return oldest?.periodStart ?? Infinity;
+};
+
+/** Counts a period that has begun even before its invoice is written, so it needs no lock. */
+export const hasOpenInvoice = async (db: Db, club: ClubRow, now: number): Promise<boolean> => {
+  const invoices = await db
+    .selectFrom("invoices")
+    .select(["periodStart", "paidAt"])
+    .where("clubId", "=", club.id)
+    .execute();
+  const written = new Set(invoices.map(({ periodStart }) => periodStart));
+  return (
+    invoices.some(({ paidAt }) => paidAt === null) ||
+    periodsBegun(club, now).some(({ periodStart }) => !written.has(periodStart))
+  );
 };
 
 const issueInvoices = async (transaction: Db, club: ClubRow, now: number): Promise<void> => {
@@ -59,7 +66,7 @@ export const billClub = (db: Db, clubId: string, now: number): Promise<ClubRow> 
       settleClub(transaction, await lockClub(transaction, clubId), now),
     );
 
-type OpenInvoice = InvoiceRow & { clubName: string; ownerEmail: string | null };
+type OpenInvoice = InvoiceRow & { clubName: string; billedEmail: string | null };
 
 /** Every club's unpaid invoices, the oldest first. */
 export const listOpenInvoices = async (db: Db, now: number): Promise<OpenInvoice[]> => {
@@ -72,9 +79,9 @@ export const listOpenInvoices = async (db: Db, now: number): Promise<OpenInvoice
   return db
     .selectFrom("invoices")
     .innerJoin("clubs", "clubs.id", "invoices.clubId")
-    .leftJoin("users", "users.id", "clubs.ownerId")
+    .leftJoin("users", "users.id", "invoices.billedTo")
     .selectAll("invoices")
-    .select(["clubs.name as clubName", "users.email as ownerEmail"])
+    .select(["clubs.name as clubName", "users.email as billedEmail"])
     .where("paidAt", "is", null)
     .orderBy("periodStart")
     .execute();
@@ -86,14 +93,9 @@ export const markInvoicePaid = async (db: Db, id: string, now: number): Promise<
     .updateTable("invoices")
     .set(({ fn, val }) => ({ paidAt: fn.coalesce("paidAt", val(now)) }))
     .where("id", "=", id)
-    .returning(["clubId", "billedTo"])
+    .returning("clubId")
     .executeTakeFirst();
   if (!invoice) return false;
-  const waiting = await db
-    .selectFrom("clubs")
-    .select("id")
-    .where((row) => row("id", "=", invoice.clubId).or("ownerId", "=", invoice.billedTo))
-    .execute();
-  for (const club of waiting) await billClub(db, club.id, now);
+  await billClub(db, invoice.clubId, now);
   return true;
 };

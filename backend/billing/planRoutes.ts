@@ -1,15 +1,18 @@
 import type { FastifyInstance, FastifyReply } from "fastify";
+import { z } from "zod";
 import type { TrialFault } from "../../src/rules/club/clubPlan";
 import { REFUSALS } from "../../src/validation/contract";
 import type { Backend } from "../backend";
 import { Refusal } from "../http/refusal";
-import { changePlan } from "./changePlan";
-import { billClub, owedFor } from "./invoices";
-import { planView } from "./page/planView";
+import { changePlan, planChangeSchema } from "./changePlan";
+import { billClub } from "./invoices";
+import { planView, questionView } from "./page/planView";
 import { show } from "./page/show";
 import { emailView } from "./page/signInViews";
-import { withTrialUsed } from "./trial";
+import { signInView } from "./signInRoutes";
 import { type Owner, ownerOfVisit, VISIT_COOKIE } from "./visits";
+
+const askingSchema = z.object({ ask: planChangeSchema });
 
 export const servePlan = (scope: FastifyInstance, backend: Backend): void => {
   const { db, now } = backend;
@@ -19,11 +22,11 @@ export const servePlan = (scope: FastifyInstance, backend: Backend): void => {
     { clubId, language }: Owner,
     fault?: TrialFault,
   ): Promise<FastifyReply> => {
-    const club = await withTrialUsed(db, await billClub(db, clubId, now()));
+    const club = await billClub(db, clubId, now());
     const invoices = await db
       .selectFrom("invoices")
       .selectAll()
-      .where(owedFor(club))
+      .where("clubId", "=", clubId)
       .orderBy("periodStart", "desc")
       .execute();
     return show(reply, planView({ club, invoices, now: now(), fault }), language);
@@ -31,10 +34,12 @@ export const servePlan = (scope: FastifyInstance, backend: Backend): void => {
 
   scope.get("/", async (request, reply) => {
     const owner = await ownerOfVisit(backend, request.cookies[VISIT_COOKIE]);
-    return owner ? showPlan(reply, owner) : show(reply, emailView());
+    if (!owner) return show(reply, signInView(request, backend));
+    const change = askingSchema.safeParse(request.query).data?.ask;
+    return change ? show(reply, questionView(change), owner.language) : showPlan(reply, owner);
   });
 
-  for (const change of ["trial", "subscribe", "cancel"] as const) {
+  for (const change of planChangeSchema.options) {
     scope.post(`/${change}`, async (request, reply) => {
       const owner = await ownerOfVisit(backend, request.cookies[VISIT_COOKIE]);
       if (!owner) return show(reply.status(401), emailView("", "expired"));

@@ -1,30 +1,52 @@
-import type { FastifyInstance } from "fastify";
+import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
 import { codeSchema, emailSchema } from "../../src/validation/forms/accountInput";
 import { REFUSALS } from "../../src/validation/contract";
+import { CODE_LIFETIME_MS } from "../../src/validation/contract/accounts";
 import { redeemCode, sendCode } from "../accounts/codes";
 import type { Backend } from "../backend";
+import { Outage } from "../http/outage";
 import { Refusal } from "../http/refusal";
+import type { View } from "./page/frame";
 import { browserLanguage, show } from "./page/show";
 import { codeView, emailView } from "./page/signInViews";
 import { beginVisit, endVisit, VISIT_COOKIE, VISIT_SECONDS } from "./visits";
 
 const typedSchema = z.object({ email: z.string().catch(""), code: z.string().catch("") });
 
-export const serveSignIn = (scope: FastifyInstance, backend: Backend): void => {
-  const { delivery } = backend.mailer;
+/** Holds the email that a code went to, for as long as the code lasts. */
+const EMAIL_COOKIE = "billingEmail";
 
+const awaitCode = (reply: FastifyReply, email: string): FastifyReply =>
+  reply.setCookie(EMAIL_COOKIE, email, { maxAge: CODE_LIFETIME_MS / 1000 });
+
+const stepSchema = z.object({ step: z.enum(["email", "earlier", "wrongCode"]) });
+
+/** The forms redirect here, so that a reload neither asks for a code nor uses up a try. */
+export const signInView = ({ cookies, query }: FastifyRequest, { mailer }: Backend): View => {
+  const email = emailSchema.safeParse(cookies[EMAIL_COOKIE]).data;
+  const step = stepSchema.safeParse(query).data?.step;
+  return email && step !== "email" ? codeView(email, mailer.delivery, step) : emailView();
+};
+
+export const serveSignIn = (scope: FastifyInstance, backend: Backend): void => {
   scope.post("/code", async (request, reply) => {
     const typed = typedSchema.parse(request.body);
     const email = emailSchema.safeParse(typed.email).data;
     if (!email) return show(reply.status(400), emailView(typed.email, "email"));
     try {
-      await sendCode(backend, { email, address: request.ip }, browserLanguage(reply));
+      const { earlier } = await sendCode(
+        backend,
+        { email, address: request.ip },
+        browserLanguage(reply),
+      );
+      return awaitCode(reply, email).redirect(earlier ? "/billing?step=earlier" : "/billing", 303);
     } catch (error) {
-      if (!(error instanceof Refusal && error.code === "tooManyCodes")) throw error;
-      return show(reply.status(REFUSALS.tooManyCodes), emailView(email, error.code));
+      const code = (error instanceof Refusal || error instanceof Outage) && error.code;
+      if (code !== "tooManyCodes" && code !== "mailFailed") throw error;
+      if (code === "mailFailed") request.log.error({ err: error }, "Request failed");
+      return show(reply.status(REFUSALS[code]), emailView(email, code));
     }
-    return show(reply, codeView(email, delivery));
   });
 
   scope.post("/sign-in", async (request, reply) => {
@@ -35,8 +57,9 @@ export const serveSignIn = (scope: FastifyInstance, backend: Backend): void => {
       await redeemCode(backend, email, codeSchema.catch("").parse(typed.code));
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      return show(reply.status(REFUSALS.wrongCode), codeView(email, delivery, "wrongCode"));
+      return awaitCode(reply, email).redirect("/billing?step=wrongCode", 303);
     }
+    reply.clearCookie(EMAIL_COOKIE, { path: "/billing" });
     const secret = await beginVisit(backend, email);
     if (!secret) return show(reply.status(403), emailView(email, "notOwner"));
     return reply

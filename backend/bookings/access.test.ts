@@ -3,6 +3,7 @@ import { rangeCalls } from "../../src/validation/contract/range";
 import { accessTable, startClub } from "../../testing/drivers/accessTable";
 import {
   bookLane,
+  logMaintenance,
   MONDAY,
   saveCompetition,
   saveFee,
@@ -24,6 +25,11 @@ const THIS_CLUB = {
 const nothing = async () => ({});
 const gun = ({ admin }) => saveGun(admin.api);
 const fee = ({ admin, athlete }) => saveFee(admin.api, { userId: athlete.id });
+const charge = async ({ athlete }) => ({
+  amountCents: 100,
+  dueDate: MONDAY,
+  fees: [{ id: randomUUID(), userId: athlete.id }],
+});
 const booking = async ({ athlete }) => (await bookLane(athlete.api)).bookings[0];
 const draft = async ({ admin, athlete }) => ({
   ...(await saveCompetition(admin.api, { entrants: [athlete.id] })),
@@ -52,12 +58,17 @@ const TABLE: Record<keyof typeof rangeCalls, [number[], (club) => Promise<any>, 
   getGun: [THIS_CLUB.coach, gun],
   saveGun: [THIS_CLUB.admin, gun],
   listMaintenance: [THIS_CLUB.coach, gun],
-  logMaintenance: [THIS_CLUB.coach, gun, { id: randomUUID(), date: MONDAY, work: "Cleaned" }],
+  logMaintenance: [THIS_CLUB.coach, gun, { id: randomUUID(), date: "2020-01-02", work: "Cleaned" }],
+  deleteMaintenance: [
+    THIS_CLUB.coach,
+    async (club) => logMaintenance(club.coach.api, await gun(club)),
+  ],
   listFees: [OWN_CLUB.member, nothing],
   listClubFees: [OWN_CLUB.admin, nothing],
   getFeeInstructions: [OWN_CLUB.member, nothing],
   saveFeeInstructions: [OWN_CLUB.admin, nothing, { text: "Cash" }],
   getFee: [[200, 404, 200, 404, 403], fee],
+  chargeMembers: [[403, 403, 200, 409, 403], charge],
   saveFee: [[403, 403, 200, 409, 403], fee],
   deleteFee: [THIS_CLUB.admin, fee],
   reportFeePaid: [[200, 404, 404, 404, 403], fee],
@@ -69,6 +80,7 @@ const TABLE: Record<keyof typeof rangeCalls, [number[], (club) => Promise<any>, 
   listCandidates: [THIS_CLUB.admin, draft],
   registerEntrant: [THIS_CLUB.admin, draft, { registered: true }],
   seedCompetition: [THIS_CLUB.admin, draft],
+  unseedCompetition: [THIS_CLUB.admin, seeded],
   listEntries: [THIS_CLUB.member, seeded, { order: "rank" }],
   saveEntryTotal: [THIS_CLUB.coach, seeded, { total: 6000 }],
   closeCompetition: [THIS_CLUB.admin, seeded],

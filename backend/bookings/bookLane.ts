@@ -1,18 +1,19 @@
 import { randomUUID } from "node:crypto";
-import { bookingFault, bookingReminderAt, weeklySlots } from "../../src/rules/range/booking";
-import type { Span } from "../../src/rules/range/clubTime";
-import type { Booking, BookingRequest } from "../../src/validation/contract/bookings";
+import { bookingFault, weeklySlots } from "../../src/rules/range/booking";
+import { type Span, spanOver } from "../../src/rules/range/clubTime";
+import type { BookingRequest } from "../../src/validation/contract/bookings";
+import { relayLanesDuring } from "../competitions/queries";
 import type { Db } from "../db/tables";
 import type { ClubRow } from "../db/tables/clubs";
 import { findGun } from "../guns/findGun";
 import { Refusal } from "../http/refusal";
-import { putReminder } from "../sync/reminders";
-import { bookingsOf, heldDuring } from "./queries";
+import { type BookingRow, bookingsOf, heldDuring } from "./queries";
+import { remindOf } from "./remindOf";
 import { loadTimetable } from "./timetable";
 
 type Order = { club: ClubRow; userId: string; request: BookingRequest; now: number };
 
-const madeBy = (db: Db, { club, userId, request }: Order): Promise<Booking[]> =>
+const madeBy = (db: Db, { club, userId, request }: Order): Promise<BookingRow[]> =>
   bookingsOf(db, club.id)
     .where("userId", "=", userId)
     .where((row) => row.or({ id: request.id, recurrenceId: request.id }))
@@ -29,22 +30,22 @@ const refuseFaults = async (
   if (gunId !== null && (await findGun(transaction, club.id, gunId)).status !== "ok")
     throw new Refusal("gunUnavailable");
 
-  const start = Math.min(...slots.map((slot) => slot.start));
-  const end = Math.max(...slots.map((slot) => slot.end));
-  const held = await transaction
+  const span = spanOver(slots);
+  const booked = await transaction
     .selectFrom("bookings")
     .select(["lane", "gunId", "start", "end"])
     .where("clubId", "=", club.id)
-    .where(heldDuring({ start, end }))
+    .where(heldDuring(span))
     .where((row) => row.or(gunId === null ? { lane } : { lane, gunId }))
     .execute();
+  const held = [...booked, ...(await relayLanesDuring(transaction, club.id, span, now))];
   const timetable = await loadTimetable(transaction, club.id);
   const fault = bookingFault(request, { zone: club.timezone, timetable, held, now });
   if (fault) throw new Refusal(fault.code, { dates: fault.dates });
 };
 
 /** Books the whole series or none of it. A repeated request gets what the first one made. */
-export const bookLane = async (transaction: Db, order: Order): Promise<Booking[]> => {
+export const bookLane = async (transaction: Db, order: Order): Promise<BookingRow[]> => {
   const earlier = await madeBy(transaction, order);
   if (earlier.length > 0) return earlier;
 
@@ -71,10 +72,6 @@ export const bookLane = async (transaction: Db, order: Order): Promise<Booking[]
     .execute();
   if (inserted.length < rows.length) throw new Refusal("invalid", {}, "This id is in use");
 
-  for (const { id, start } of rows) {
-    const fireAt = bookingReminderAt(start, now);
-    if (fireAt !== undefined)
-      await putReminder(transaction, { id, userId, fireAt, kind: "booking", sent: false }, now);
-  }
+  await remindOf(transaction, rows, now);
   return madeBy(transaction, order);
 };

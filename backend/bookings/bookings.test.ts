@@ -169,7 +169,7 @@ test("bookings keep to the club's timetable and lanes", async () => {
   const saved = await admin.api.saveTimetable({
     body: { hours: [hours, hours], closedDates: ["2060-03-08", "2060-03-08"] },
   });
-  expect(saved).toEqual({ hours: [hours], closedDates: ["2060-03-08"] });
+  expect(saved).toEqual({ hours: [hours], closedDates: ["2060-03-08"], clashes: [] });
   expect(await refusalOf(bookLane(athlete.api, { weeks: 3 }))).toMatchObject({
     code: "rangeClosed",
     details: { dates: ["2060-03-08"] },
@@ -192,6 +192,32 @@ test("the board's day is the club's, and shows a booking on both days that it to
     ["2060-02-29", MONDAY, "2060-03-02"].map((date) => board(athlete, date)),
   );
   expect(days.map((day) => day.length)).toEqual([0, 2, 1]);
+});
+
+test("asked for a phone's day, the board has the bookings that the phone lists under it", async () => {
+  const { athlete } = await startClub({ timezone: "Pacific/Auckland" });
+  await bookLane(athlete.api, { time: "09:00" });
+  const inLondon = async (date) =>
+    starts(
+      (await athlete.api.getDayBoard({ query: { date, timezone: "Europe/London" } })).bookings,
+    );
+  expect([await inLondon("2060-02-29"), await inLondon(MONDAY)]).toEqual([
+    ["2060-02-29T20:00"],
+    [],
+  ]);
+});
+
+test("a member sees what an admin cancelled, but not what they cancelled themselves", async () => {
+  const { athlete, admin } = await startClub();
+  const { bookings } = await bookLane(athlete.api, { weeks: 4 });
+  await cancel(athlete, bookings[2]);
+  await cancel(admin, bookings[1], true);
+  expect(await listed(athlete)).toMatchObject([
+    { id: bookings[0].id, status: "booked" },
+    { id: bookings[1].id, status: "cancelled" },
+    { id: bookings[3].id, status: "cancelled" },
+  ]);
+  expect(await board(admin, "2060-03-08")).toEqual([]);
 });
 
 test("leaving frees future bookings and draft places, and a deleted account leaves no name", async () => {

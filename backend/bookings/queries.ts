@@ -4,11 +4,13 @@ import type { Booking } from "../../src/validation/contract/bookings";
 import { RANGE_LIMITS } from "../../src/validation/rangeBasics";
 import type { Db, Tables } from "../db/tables";
 
+export type BookingRow = Omit<Booking, "clash">;
+
 /** A club's bookings, with the names of their member and gun. */
 export const bookingsOf = (
   db: Db,
   clubId: string,
-): SelectQueryBuilder<Tables, "bookings", Booking> =>
+): SelectQueryBuilder<Tables, "bookings", BookingRow> =>
   db
     .selectFrom("bookings")
     .selectAll()
@@ -33,3 +35,7 @@ export const heldDuring =
       row("start", "<", end),
       row("end", ">", start),
     ]);
+
+/** The bookings that touch a span, soonest first. */
+export const bookingsDuring = (db: Db, clubId: string, span: Span): Promise<BookingRow[]> =>
+  bookingsOf(db, clubId).where(heldDuring(span)).orderBy("start").orderBy("lane").execute();

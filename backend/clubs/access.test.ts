@@ -31,14 +31,18 @@ const TABLE = {
     OWN_COACHES,
     ({ session }) => ({ body: { id: randomUUID(), sessionId: session.id, text: "Good" } }),
   ],
+  withdrawVerdict: [[403, 200, 404, 404, 403], ({ verdict }) => ({ params: verdict })],
 } as const;
 
 test.each(Object.keys(clubCalls))("who may call %s", async (name) => {
   const [statuses, inputFor] = TABLE[name];
-  const table = await accessTable(async ({ backend, athlete, admin }) => {
+  const table = await accessTable(async ({ backend, athlete, coach, admin }) => {
     const session = await storeSession(backend, athlete);
+    const verdict = await coach.api.saveVerdict({
+      body: { id: randomUUID(), sessionId: session.id, text: "Good" },
+    });
     const code = (await admin.api.getClub()).inviteCode;
-    return (caller) => caller.api[name](inputFor({ athlete, session, code }));
+    return (caller) => caller.api[name](inputFor({ athlete, session, verdict, code }));
   });
   expect(table).toEqual(statuses);
 });

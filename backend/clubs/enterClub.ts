@@ -42,7 +42,6 @@ export const createClub = (
         id: randomUUID(),
         inviteCode: newInviteCode(),
         ownerId: userId,
-        founderId: userId,
         createdAt: now(),
       })
       .returningAll()

@@ -3,7 +3,7 @@ import type { Role } from "../../src/validation/basics";
 import { calls } from "../../src/validation/contract";
 import type { ClubRecord } from "../../src/validation/contract/clubs";
 import { changePlan } from "../billing/changePlan";
-import { withTrialUsed } from "../billing/trial";
+import { hasOpenInvoice } from "../billing/invoices";
 import type { ClubRow } from "../db/tables/clubs";
 import type { Resource } from "../http/route";
 import { createClub, joinClub, newInviteCode } from "./enterClub";
@@ -18,7 +18,9 @@ export const clubs: Resource = (backend) => {
   const { route, db, now } = backend;
 
   const shownTo = async (role: Role, club: ClubRow): Promise<ClubRecord> => ({
-    ...(await withTrialUsed(db, club)),
+    ...club,
+    trialUsed: club.trialEndsAt !== null,
+    invoiceOpen: role === "admin" ? await hasOpenInvoice(db, club, now()) : null,
     inviteCode: role === "athlete" ? null : club.inviteCode,
     planStatus: planStatusAt(club, now()),
   });

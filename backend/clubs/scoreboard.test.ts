@@ -14,6 +14,7 @@ test("each current member's best full match of 90 days counts, and equal totals 
     { score: 9 },
     { score: 10.1, daysAgo: 89 },
     { score: 10.9, daysAgo: 91 },
+    { score: 10.9, daysAgo: -365 },
     { score: 10.9, shots: 59 },
     { score: 10.9, type: "training" },
     { score: 10.9, discipline: "pistol" },

@@ -3,6 +3,7 @@ import { LIMITS } from "../../src/validation/basics";
 import { calls } from "../../src/validation/contract";
 import { fetchPage } from "../db/fetchPage";
 import type { Resource } from "../http/route";
+import { isTelling } from "../sessions/isTelling";
 import { currentMembers } from "./currentMembers";
 
 const DAYS_COUNTED = 90;
@@ -28,6 +29,7 @@ export const scoreboard: Resource = ({ route, db, now }) => {
       .where("decimal", "=", Number(decimal))
       .where("type", "=", "match")
       .where("status", "=", "finished")
+      .where(isTelling(now()))
       .where("shotCount", "=", LIMITS.maxPlannedShots)
       .where("startedAt", ">=", subDays(now(), DAYS_COUNTED).getTime());
 

@@ -1,5 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { startClub, statusOf } from "../../testing/drivers/accessTable";
+import { createPhone } from "../../testing/drivers/testPhone";
+import { buildSession } from "../../testing/builders/sessionBuilders";
+import { saveSession } from "../sessions/saveSession";
 import { storeSession } from "../../testing/builders/storeSession";
 
 const TODAY = { query: { timezone: "Europe/Berlin" } };
@@ -22,7 +25,7 @@ test("Today compares like with like, and puts first sessions and the inactive la
   for (const [daysAgo, score] of [9.5, 10, 10, 10, 10, 10, 2, 2].entries())
     await storeSession(backend, athlete, { score, daysAgo });
   await storeSession(backend, athlete, { score: 3, daysAgo: 0.5, discipline: "pistol" });
-  await storeSession(backend, athlete, { score: 3, daysAgo: 1.5, decimal: false });
+  await storeSession(backend, athlete, { score: 3, daysAgo: 6.5, decimal: false });
   await storeSession(backend, riser, { score: 9.8, shots: 20 });
   await storeSession(backend, riser, { score: 9, daysAgo: 40 });
   await storeSession(backend, novice, { discipline: "pistol" });
@@ -31,11 +34,71 @@ test("Today compares like with like, and puts first sessions and the inactive la
 
   expect((await coach.api.listToday(TODAY)).items).toMatchObject([
     { name: "Riser", reason: { code: "up", change: 0.8, comparedWith: 1 } },
-    { name: "Athlete", reason: { code: "down", change: -0.5, comparedWith: 5 } },
+    { name: "Athlete", reason: { code: "down", change: -0.5, comparedWith: 5, mixed: false } },
     { name: "Novice", reason: { code: "first", discipline: "pistol" } },
     { name: "Absent", reason: { code: "inactive", lastSessionAt: last.startedAt } },
     { name: "Unseen", reason: { code: "inactive", lastSessionAt: null } },
   ]);
+});
+
+test("Today compares mixed scoring modes in whole rings", async () => {
+  const club = await startClub();
+  const { backend, athlete, coach } = club;
+  for (let daysAgo = 1; daysAgo <= 6; daysAgo++) {
+    const startedAt = backend.now() - daysAgo * 86_400_000;
+    const fields = { userId: athlete.id, decimal: false, startedAt };
+    await saveSession(backend.db, buildSession([9, ...Array(9).fill(8)], fields));
+  }
+  await storeSession(backend, athlete, { score: 5 });
+  const steady = await joiner(club, "Steady");
+  const sighters = buildSession([10.9]).shots.map((shot) => ({ ...shot, id: 99 }));
+  await storeSession(backend, steady, { score: 9.9, daysAgo: 1, sighters });
+  await storeSession(backend, steady, { score: 9, decimal: false });
+
+  expect((await coach.api.listToday(TODAY)).items).toMatchObject([
+    { name: "Athlete", reason: { code: "down", change: -3.1, comparedWith: 5, mixed: true } },
+    { name: "Steady", reason: { code: "level", change: 0, mixed: true } },
+  ]);
+});
+
+test("a session of under ten shots, or one dated next year, does not count on Today", async () => {
+  const { backend, athlete, coach } = await startClub();
+  for (const fields of [
+    { score: 2, daysAgo: -365 },
+    { score: 2, shots: 1 },
+    { score: 9.5, daysAgo: 1 },
+    { score: 2, daysAgo: 2, shots: 9 },
+    { score: 9, daysAgo: 3 },
+  ])
+    await storeSession(backend, athlete, fields);
+  expect((await coach.api.listToday(TODAY)).items).toMatchObject([
+    { reason: { code: "up", change: 0.5, comparedWith: 1 } },
+  ]);
+});
+
+test("an athlete's results cover all 130 of their sessions", async () => {
+  const { backend, athlete, coach } = await startClub();
+  for (let daysAgo = 0; daysAgo < 130; daysAgo++)
+    await storeSession(backend, athlete, { daysAgo, score: daysAgo === 129 ? 10.7 : 9 });
+  const { results } = await coach.api.getAthlete({ params: athlete });
+  expect([results.length, results.at(-1).total]).toEqual([130, 1070]);
+});
+
+test("a verdict marks its session, and once withdrawn leaves the athlete's phone", async () => {
+  const { backend, athlete, coach } = await startClub();
+  const { sync, verdicts } = (await createPhone(backend).signIn(athlete.email)).workspace()!;
+  const { id: sessionId } = await storeSession(backend, athlete);
+  const params = await coach.api.saveVerdict({
+    body: { id: randomUUID(), sessionId, text: "Good" },
+  });
+  const seen = async () => {
+    await sync.run();
+    const { sessionsWithVerdict } = await coach.api.getAthlete({ params: athlete });
+    return [sessionsWithVerdict, verdicts.all().map(({ text }) => text)];
+  };
+  expect(await seen()).toEqual([[sessionId], ["Good"]]);
+  await coach.api.withdrawVerdict({ params });
+  expect(await seen()).toEqual([[], []]);
 });
 
 test("Today comes in pages", async () => {

@@ -8,19 +8,24 @@ import { loadSessions, summaryOfRow } from "../sessions/loadSessions";
 import { withRead } from "../sessions/withRead";
 import { loadVerdicts } from "../sync/verdicts";
 import { findAthlete, findShooterOf } from "./findAthlete";
+import { loadRecord } from "./loadRecord";
 import { loadWatched } from "./loadWatched";
 import { saveVerdict } from "./saveVerdict";
+import { withdrawVerdict } from "./withdrawVerdict";
 
 export const coaching: Resource = (backend) => {
   const { route, db, now } = backend;
 
   route(calls.listToday, async ({ caller, query: { timezone, offset = 0 } }) => {
-    const ranked = triage(await loadWatched(db, caller.clubId), now(), timezone);
+    const ranked = triage(await loadWatched(db, caller.clubId, now()), now(), timezone);
     const end = offset + PAGE_SIZE;
     return { items: ranked.slice(offset, end), next: end < ranked.length ? end : null };
   });
 
-  route(calls.getAthlete, ({ caller, params }) => findAthlete(db, caller.clubId, params.id));
+  route(calls.getAthlete, async ({ caller, params }) => {
+    const athlete = await findAthlete(db, caller.clubId, params.id);
+    return { ...athlete, ...(await loadRecord(db, athlete.userId)) };
+  });
 
   route(calls.listAthleteSessions, async ({ caller, params, query }) => {
     const { userId } = await findAthlete(db, caller.clubId, params.id);
@@ -46,4 +51,9 @@ export const coaching: Resource = (backend) => {
   });
 
   route(calls.saveVerdict, ({ caller, body }) => saveVerdict(backend, caller, body));
+
+  route(calls.withdrawVerdict, async ({ caller, params }) => {
+    await withdrawVerdict(backend, caller, params.id);
+    return {};
+  });
 };

@@ -1,12 +1,14 @@
+import { sql } from "kysely";
 import { EARLIER_SESSIONS, type Watched } from "../../src/rules/club/triage";
 import { currentMembers } from "../clubs/currentMembers";
 import type { Db } from "../db/tables";
+import { isTelling } from "../sessions/isTelling";
 
 /**
  * The club's athletes by name, each with the sessions that Today compares. It is one query, which
  * walks each athlete's index back from the newest session and so never reads a whole history.
  */
-export const loadWatched = async (db: Db, clubId: string): Promise<Watched[]> => {
+export const loadWatched = async (db: Db, clubId: string, now: number): Promise<Watched[]> => {
   const rows = await db
     .with(
       (cte) => cte("athletes").materialized(),
@@ -18,7 +20,7 @@ export const loadWatched = async (db: Db, clubId: string): Promise<Watched[]> =>
             selectFrom("sessions")
               .select("sessions.id")
               .whereRef("sessions.userId", "=", "memberships.userId")
-              .where("shotCount", ">", 0)
+              .where(isTelling(now))
               .orderBy("startedAt", "desc")
               .limit(1)
               .as("lastId"),
@@ -30,7 +32,7 @@ export const loadWatched = async (db: Db, clubId: string): Promise<Watched[]> =>
         query
           .selectFrom("athletes")
           .leftJoin("sessions as last", "last.id", "athletes.lastId")
-          .select(["athletes.userId", "name", "last.discipline", "last.decimal"])
+          .select(["athletes.userId", "name", "last.discipline"])
           .select(({ selectFrom, fn, lit }) =>
             fn
               .coalesce(
@@ -38,8 +40,7 @@ export const loadWatched = async (db: Db, clubId: string): Promise<Watched[]> =>
                   .select("sessions.startedAt")
                   .whereRef("sessions.userId", "=", "last.userId")
                   .whereRef("sessions.discipline", "=", "last.discipline")
-                  .whereRef("sessions.decimal", "=", "last.decimal")
-                  .where("sessions.shotCount", ">", 0)
+                  .where(isTelling(now))
                   .orderBy("sessions.startedAt", "desc")
                   .limit(1)
                   .offset(EARLIER_SESSIONS),
@@ -54,21 +55,42 @@ export const loadWatched = async (db: Db, clubId: string): Promise<Watched[]> =>
         .onRef("sessions.userId", "=", "spans.userId")
         .onRef("sessions.startedAt", ">=", "spans.since")
         .onRef("sessions.discipline", "=", "spans.discipline")
-        .onRef("sessions.decimal", "=", "spans.decimal")
-        .on("shotCount", ">", 0),
+        .on(isTelling(now)),
     )
-    .select(["spans.userId", "name", "spans.discipline", "startedAt", "shotCount", "totalTenths"])
+    .select(["spans.userId", "name", "spans.discipline", "decimal", "startedAt", "shotCount"])
+    .select((row) => {
+      const leastDecimal = row.fn.min("decimal").over((over) => over.partitionBy("spans.userId"));
+      const inWholeRings = row
+        .selectFrom("shots")
+        .whereRef("shots.sessionId", "=", "sessions.id")
+        .where("sighter", "=", 0)
+        .select(row.fn.sum<number>(sql`tenths - tenths % 10`).as("rings"));
+      // Only a decimal session among whole-ring ones has its shots read.
+      return row
+        .case()
+        .when("decimal", ">", leastDecimal)
+        .then(inWholeRings)
+        .else(row.ref("totalTenths"))
+        .end()
+        .as("totalTenths");
+    })
     .orderBy(({ fn }) => fn("lower", ["name"]))
     .orderBy("spans.userId")
     .orderBy("startedAt", "desc")
     .execute();
 
   const athletes = new Map<string, Watched>();
-  for (const { userId, name, discipline, startedAt, shotCount, totalTenths } of rows) {
+  for (const { userId, name, discipline, decimal, startedAt, shotCount, totalTenths } of rows) {
     const athlete = athletes.get(userId) ?? { userId, name, sessions: [] };
     athletes.set(userId, athlete);
     if (discipline && startedAt !== null && shotCount !== null && totalTenths !== null)
-      athlete.sessions.push({ discipline, startedAt, shotCount, totalTenths });
+      athlete.sessions.push({
+        discipline,
+        decimal: decimal === 1,
+        startedAt,
+        shotCount,
+        totalTenths,
+      });
   }
   return [...athletes.values()];
 };

@@ -38,7 +38,7 @@ export const listInvoices = async (db: Db): Promise<string> => {
       invoice.id,
       dayOf(invoice.periodStart),
       `${(invoice.amountCents / 100).toFixed(2)} EUR`,
-      invoice.ownerEmail ?? "no owner",
+      oneLine(invoice.billedEmail ?? "deleted account"),
       // A club names itself, and must not be able to steer the terminal.
       oneLine(invoice.clubName),
     ].join("\t"),

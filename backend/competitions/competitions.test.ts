@@ -1,7 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { startClub } from "../../testing/drivers/accessTable";
 import { buildSession } from "../../testing/builders/sessionBuilders";
-import { MONDAY, refusalOf, saveCompetition } from "../../testing/builders/rangeBuilders";
+import {
+  MONDAY,
+  refusalOf,
+  saveCompetition,
+  seedCompetition,
+} from "../../testing/builders/rangeBuilders";
+import { saveSession } from "../sessions/saveSession";
 import { storeSession } from "../../testing/builders/storeSession";
 
 const entriesOf = async ({ api }, params, order = "relay") =>
@@ -54,32 +60,86 @@ test("12 entrants in relays of 6 get two relays, 75 minutes apart, and only once
   expect((await club.admin.api.getCompetition({ params })).name).toBe("Spring cup");
 });
 
-test("seeding compares whole rings of the last five sessions in the competition's discipline", async () => {
+const seeding = async ({ admin }, entrants) =>
+  (await entriesOf(admin, await seedCompetition(admin.api, { entrants }))).map(
+    ({ userName, average }) => `${userName} ${average}`,
+  );
+
+test("628.2 is seeded above 605.6, though it has fewer whole rings", async () => {
   const club = await startClub();
-  const names = [
-    "Inner tens",
-    "Tens",
-    "A whole nine",
-    "Nine point nine",
-    "Once good",
-    "Pistol only",
-  ];
   const ids = [];
-  for (const name of names) ids.push(await join(club, name));
-  await shoot(club, ids[0], 10.5);
-  await shoot(club, ids[1], 10.1);
+  for (const [name, nines, score] of [
+    ["Many tens", 2, 10.1],
+    ["Deep tens", 3, 10.5],
+  ] as const) {
+    const userId = await join(club, name);
+    const shots = Array(60).fill(score).fill(9.9, 0, nines);
+    await saveSession(club.backend.db, buildSession(shots, { userId }));
+    ids.push(userId);
+  }
+  expect(await seeding(club, ids)).toEqual(["Deep tens 1047", "Many tens 1009"]);
+});
+
+test("seeding takes the last five sessions of the discipline, and adds 0.45 to whole rings among decimals", async () => {
+  const club = await startClub();
+  const ids = [];
+  for (const name of ["Mixed", "Decimal 9.5", "Whole 9", "Decimal 9.4", "Once good", "Unranked"])
+    ids.push(await join(club, name));
+  await shoot(club, ids[0], 10.1, { shots: 30 });
+  await shoot(club, ids[0], 9, { decimal: false });
+  await shoot(club, ids[1], 9.5);
   await shoot(club, ids[1], 2, { discipline: "pistol" });
   await shoot(club, ids[2], 9, { decimal: false });
-  await shoot(club, ids[3], 9.9);
+  await shoot(club, ids[3], 9.4);
   for (let day = 0; day < 11; day++)
     await shoot(club, ids[4], day < 6 ? 10.9 : 8.9, { daysAgo: 20 - day });
-  await shoot(club, ids[5], 10.9, { discipline: "pistol" });
-  const params = await saveCompetition(club.admin.api, {
-    entrants: [...ids].reverse(),
-    relaySize: 4,
+  for (const fields of [{ discipline: "pistol" }, { shots: 9 }, { daysAgo: -365 }])
+    await shoot(club, ids[5], 10.9, fields);
+  expect(await seeding(club, ids.reverse())).toEqual([
+    "Mixed 994",
+    "Decimal 9.5 950",
+    "Whole 9 945",
+    "Decimal 9.4 940",
+    "Once good 890",
+    "Unranked null",
+  ]);
+});
+
+test("a field in whole rings keeps its own averages, and an athlete sees only theirs", async () => {
+  const club = await startClub();
+  const { admin, coach, athlete } = club;
+  await shoot(club, coach.id, 10, { decimal: false });
+  await shoot(club, athlete.id, 9, { decimal: false });
+  const params = await seedCompetition(admin.api, { entrants: [coach.id, athlete.id] });
+  expect(await entriesOf(coach, params)).toMatchObject([{ average: 1000 }, { average: 900 }]);
+  expect(await entriesOf(athlete, params)).toMatchObject([{ average: null }, { average: 900 }]);
+});
+
+test("without totals it returns to draft, less those who have left, and takes a late entry", async () => {
+  const { admin, coach, athlete } = await startClub();
+  const params = await seedCompetition(admin.api, { entrants: [admin.id, athlete.id] });
+  const [{ id: entryId }] = await entriesOf(admin, params);
+  const score = (total) =>
+    admin.api.saveEntryTotal({ params: { ...params, entryId }, body: { total } });
+  await score(6000);
+  expect(await admin.api.getCompetition({ params })).toMatchObject({ entrants: 2, totals: 1 });
+  expect(await refusalOf(admin.api.unseedCompetition({ params }))).toMatchObject({
+    code: "hasResults",
   });
-  await club.admin.api.seedCompetition({ params });
-  expect((await entriesOf(club.admin, params)).map(({ userName }) => userName)).toEqual(names);
+  await score(null);
+  await athlete.api.leaveClub();
+  expect(await admin.api.unseedCompetition({ params })).toMatchObject({
+    status: "draft",
+    entrants: 1,
+  });
+  expect(await entriesOf(admin, params)).toMatchObject([
+    { relay: null, lane: null, startTime: null },
+  ]);
+  await seedCompetition(admin.api, { id: params.id, entrants: [coach.id] });
+  expect(await entriesOf(admin, params)).toMatchObject([
+    { lane: 1 },
+    { userName: "Coach", lane: 2 },
+  ]);
 });
 
 test("the first total makes it live, equal totals share a rank, and closing makes it final", async () => {
@@ -117,8 +177,7 @@ test("the first total makes it live, equal totals share a rank, and closing make
 
 test("a draft needs lanes for its relay, members as entrants, and a time that exists", async () => {
   const { admin, athlete, outsider } = await startClub();
-  const seed = async (fields) =>
-    admin.api.seedCompetition({ params: await saveCompetition(admin.api, fields) });
+  const seed = (fields) => seedCompetition(admin.api, fields);
   expect(await refusalOf(seed({ relaySize: 11 }))).toMatchObject({
     code: "relayTooLarge",
     details: { lanes: 10 },

@@ -1,21 +1,24 @@
 import { calls } from "../../src/validation/contract";
-import type { Competition } from "../../src/validation/contract/competitions";
+import type {
+  Competition,
+  CompetitionWithClashes,
+} from "../../src/validation/contract/competitions";
 import type { Member } from "../accounts/tokens";
+import { clashesWithCompetition } from "../bookings/clashes";
 import { takeTurn } from "../clubs/takeTurn";
 import { currentMembers } from "../clubs/currentMembers";
 import { fetchPage } from "../db/fetchPage";
 import type { Db } from "../db/tables";
 import type { ClubRow } from "../db/tables/clubs";
-import { Refusal } from "../http/refusal";
 import type { Resource } from "../http/route";
 import { register, requireDraft, saveDraft, withdraw } from "./draft";
 import { competitionsOf, findCompetition } from "./queries";
-import { close, listEntries, saveTotal } from "./results";
-import { seed } from "./seed";
+import { close, listEntries, requireNoResults, saveTotal } from "./results";
+import { seed, unseed } from "./seed";
 
 type Addressed = { caller: Member; params: { id: string } };
 
-export const competitions: Resource = ({ route, db }) => {
+export const competitions: Resource = ({ route, db, now }) => {
   const read = ({ caller, params }: Addressed): Promise<Competition> =>
     findCompetition(db, caller.clubId, params.id);
 
@@ -27,6 +30,11 @@ export const competitions: Resource = ({ route, db }) => {
       change(transaction, await findCompetition(transaction, club.id, params.id), club),
     );
 
+  const withClashes = async (competition: Competition): Promise<CompetitionWithClashes> => ({
+    ...competition,
+    clashes: await clashesWithCompetition(db, competition, now()),
+  });
+
   route(calls.listCompetitions, ({ caller, query }) =>
     fetchPage(
       competitionsOf(db, caller.clubId).orderBy("date", "desc").orderBy("name").orderBy("id"),
@@ -34,16 +42,16 @@ export const competitions: Resource = ({ route, db }) => {
     ),
   );
 
-  route(calls.getCompetition, read);
+  route(calls.getCompetition, (call) => read(call).then(withClashes));
 
   route(calls.saveCompetition, ({ caller, params, body }) =>
     takeTurn(db, caller, (transaction, club) => saveDraft(transaction, club, params.id, body)),
   );
 
   route(calls.deleteCompetition, (call) =>
-    write(call, async (transaction, { id, status }) => {
-      if (status === "live" || status === "closed") throw new Refusal("hasResults");
-      await transaction.deleteFrom("competitions").where("id", "=", id).execute();
+    write(call, async (transaction, competition) => {
+      requireNoResults(competition);
+      await transaction.deleteFrom("competitions").where("id", "=", competition.id).execute();
       return {};
     }),
   );
@@ -75,9 +83,15 @@ export const competitions: Resource = ({ route, db }) => {
     }),
   );
 
-  route(calls.seedCompetition, (call) => write(call, seed));
+  route(calls.seedCompetition, (call) =>
+    write(call, (...held) => seed(...held, now())).then(withClashes),
+  );
 
-  route(calls.listEntries, async (call) => listEntries(db, await read(call), call.query));
+  route(calls.unseedCompetition, (call) => write(call, unseed));
+
+  route(calls.listEntries, async (call) =>
+    listEntries(db, call.caller, await read(call), call.query),
+  );
 
   route(calls.saveEntryTotal, (call) =>
     write(call, async (transaction, competition) => {

@@ -4,14 +4,23 @@ import type {
   EntryOrder,
 } from "../../src/validation/contract/competitions";
 import type { Page } from "../../src/validation/contract/wire";
+import type { Member } from "../accounts/tokens";
 import { fetchPage } from "../db/fetchPage";
 import type { Db } from "../db/tables";
 import { found, Refusal } from "../http/refusal";
-import { moveTo } from "./queries";
+import { findCompetition, moveTo } from "./queries";
 
-/** Equal totals share a rank, and an entrant with no total has none. */
+export const requireNoResults = ({ status, totals }: Competition): void => {
+  if (status === "closed" || totals > 0) throw new Refusal("hasResults");
+};
+
+/**
+ * Equal totals share a rank, and an entrant with no total has none. An average comes from private
+ * sessions, so an athlete sees only their own.
+ */
 export const listEntries = async (
   db: Db,
+  { userId, role }: Member,
   { id }: Competition,
   { order, offset }: { order: EntryOrder; offset?: number },
 ): Promise<Page<CompetitionEntry>> => {
@@ -36,7 +45,11 @@ export const listEntries = async (
     offset,
   );
   return {
-    items: items.map((entry) => (entry.total === null ? { ...entry, rank: null } : entry)),
+    items: items.map((entry) => ({
+      ...entry,
+      rank: entry.total === null ? null : entry.rank,
+      average: role === "athlete" && entry.userId !== userId ? null : entry.average,
+    })),
     next,
   };
 };
@@ -56,7 +69,8 @@ export const saveTotal = async (
       .returning("id")
       .executeTakeFirst(),
   );
-  if (total !== null) await moveTo(transaction, competition, "live");
+  const { totals } = await findCompetition(transaction, competition.clubId, competition.id);
+  await moveTo(transaction, competition, totals > 0 ? "live" : "seeded");
 };
 
 export const close = (transaction: Db, competition: Competition): Promise<Competition> => {

@@ -1,69 +1,22 @@
-import { sql } from "kysely";
-import { instantAt, isSkipped } from "../../src/rules/range/clubTime";
-import { type Form, SEEDING_SESSIONS, seedRelays } from "../../src/rules/range/seeding";
+import { laneClash } from "../../src/rules/range/booking";
+import { instantAt, isSkipped, spanOver } from "../../src/rules/range/clubTime";
+import { RELAY_MS, seedRelays } from "../../src/rules/range/seeding";
 import type { Competition } from "../../src/validation/contract/competitions";
+import { currentMembers } from "../clubs/currentMembers";
 import type { Db } from "../db/tables";
 import type { ClubRow } from "../db/tables/clubs";
 import { Refusal } from "../http/refusal";
 import { requireDraft, requireLanes } from "./draft";
-import { moveTo } from "./queries";
+import { loadEntrants } from "./loadEntrants";
+import { moveTo, relayLanesDuring } from "./queries";
+import { requireNoResults } from "./results";
 
-/** Every entry in order of name, with its sums over the entrant's latest sessions. */
-const entriesWithForm = (
-  db: Db,
-  { id, discipline }: Competition,
-): Promise<(Form & { id: string })[]> =>
-  db
-    .with("history", (query) =>
-      query
-        .selectFrom("entries")
-        .innerJoin("sessions", "sessions.userId", "entries.userId")
-        .where((row) => row.and({ competitionId: id, discipline, status: "finished" }))
-        .where("shotCount", ">", 0)
-        .select(({ fn }) => [
-          "entries.id as entryId",
-          "sessions.id as sessionId",
-          fn
-            .agg<number>("row_number")
-            .over((over) =>
-              over.partitionBy("entries.id").orderBy("startedAt", "desc").orderBy("sessions.id"),
-            )
-            .as("recency"),
-        ]),
-    )
-    .with("form", (query) =>
-      query
-        .selectFrom("history")
-        .innerJoin("shots", "shots.sessionId", "history.sessionId")
-        .where("recency", "<=", SEEDING_SESSIONS)
-        .where("sighter", "=", 0)
-        .groupBy("entryId")
-        .select(({ fn }) => [
-          "entryId",
-          fn.countAll<number>().as("shots"),
-          // Both databases truncate when they divide integers.
-          fn.sum<number>(sql`tenths / 10`).as("rings"),
-          fn.sum<number>("innerTen").as("innerTens"),
-        ]),
-    )
-    .selectFrom("entries")
-    .leftJoin("form", "form.entryId", "entries.id")
-    .leftJoin("users", "users.id", "entries.userId")
-    .where("competitionId", "=", id)
-    .select(({ fn, lit }) => [
-      "entries.id",
-      fn.coalesce("form.shots", lit(0)).as("shots"),
-      fn.coalesce("form.rings", lit(0)).as("rings"),
-      fn.coalesce("form.innerTens", lit(0)).as("innerTens"),
-    ])
-    .orderBy("users.name")
-    .orderBy("entries.id")
-    .execute();
-
+/** Bookings give way to a competition, and are flagged. Another competition does not. */
 export const seed = async (
   transaction: Db,
   competition: Competition,
   club: ClubRow,
+  now: number,
 ): Promise<Competition> => {
   requireDraft(competition);
   requireLanes(club, competition.relaySize);
@@ -72,29 +25,50 @@ export const seed = async (
   if (isSkipped(club.timezone, first)) throw new Refusal("timeSkipped", { dates: [first.date] });
 
   const places = seedRelays(
-    await entriesWithForm(transaction, competition),
+    await loadEntrants(transaction, competition, now),
     competition.relaySize,
     instantAt(club.timezone, first),
   );
+  const wanted = places.map(({ lane, startTime: start }) => ({
+    lane,
+    start,
+    end: start + RELAY_MS,
+  }));
+  const taken = await relayLanesDuring(transaction, club.id, spanOver(wanted), now);
+  const rival = taken.find((held) => wanted.some((place) => laneClash(place, held)));
+  if (rival) throw new Refusal("relaysClash", { name: rival.competitionName });
+
   // Every row exists, so this is one statement that updates each with its own values.
   await transaction
     .insertInto("entries")
-    .values(
-      places.map(({ id, relay, lane, startTime }) => ({
-        id,
-        competitionId: competition.id,
-        relay,
-        lane,
-        startTime,
-      })),
-    )
+    .values(places.map((place) => ({ ...place, competitionId: competition.id })))
     .onConflict((conflict) =>
       conflict.column("id").doUpdateSet(({ ref }) => ({
         relay: ref("excluded.relay"),
         lane: ref("excluded.lane"),
         startTime: ref("excluded.startTime"),
+        average: ref("excluded.average"),
       })),
     )
     .execute();
   return moveTo(transaction, competition, "seeded");
+};
+
+/** A draft holds only current members, so whoever has left since the seeding is dropped. */
+export const unseed = async (transaction: Db, competition: Competition): Promise<Competition> => {
+  requireNoResults(competition);
+  const members = currentMembers(transaction, competition.clubId).select("userId");
+  const dropped = await transaction
+    .deleteFrom("entries")
+    .where("competitionId", "=", competition.id)
+    .where((row) => row("userId", "is", null).or("userId", "not in", members))
+    .returning("id")
+    .execute();
+  await transaction
+    .updateTable("entries")
+    .set({ relay: null, lane: null, startTime: null, average: null })
+    .where("competitionId", "=", competition.id)
+    .execute();
+  const entrants = competition.entrants - dropped.length;
+  return moveTo(transaction, { ...competition, entrants }, "draft");
 };

@@ -14,6 +14,8 @@ test("each printed email signs in to its role, and Today has every kind of reaso
     { name: "Demo Admin", role: "admin" },
   ]);
 
+  expect((await apis[0].getClub()).planStatus).toBe("trial");
+
   const { items } = await apis[1].listToday({ query: { timezone: "UTC" } });
   expect(Object.fromEntries(items.map(({ name, reason }) => [name, reason.code]))).toMatchObject({
     "Demo Athlete": "down",

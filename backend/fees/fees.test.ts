@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { startClub } from "../../testing/drivers/accessTable";
 import { MONDAY, refusalOf, remindersIn, saveFee } from "../../testing/builders/rangeBuilders";
 
@@ -61,6 +62,58 @@ test("saving again adds no second fee, and the reminder moves with the date and 
   expect(await remindersIn(backend.db)).toMatchObject([
     { userId: coach.id, fireAt: Date.parse("2060-07-01T07:00Z") },
   ]);
+});
+
+test("a new amount clears the member's report and brings the reminder back; a new date does not", async () => {
+  const { backend, admin, athlete } = await startClub();
+  const params = await saveFee(admin.api, { userId: athlete.id, amountCents: 12_050 });
+  const report = {
+    method: "POST",
+    url: `/fees/${params.id}/report`,
+    headers: athlete.headers,
+  } as const;
+  expect((await backend.server.inject(report)).statusCode).toBe(200);
+  expect(await saveFee(admin.api, { ...params, dueDate: "2060-07-01" })).toMatchObject({
+    reportedAt: expect.any(Number),
+  });
+  expect(
+    await saveFee(admin.api, { ...params, dueDate: "2060-07-01", amountCents: 20_000 }),
+  ).toMatchObject({
+    amountCents: 20_000,
+    reportedAt: null,
+    paymentRef: null,
+  });
+  expect(await remindersIn(backend.db)).toMatchObject([{ id: params.id }]);
+});
+
+test("a screen that still shows the old amount can neither report nor confirm the new one", async () => {
+  const { admin, athlete } = await startClub();
+  const params = await saveFee(admin.api, { userId: athlete.id, amountCents: 20_000 });
+  const body = { paid: true, amountCents: 12_050 };
+  for (const call of [athlete.api.reportFeePaid, admin.api.markFee])
+    expect(await refusalOf(call({ params, body }))).toMatchObject({ code: "feeChanged" });
+  expect(await admin.api.getFee({ params })).toEqual(params);
+});
+
+test("one charge reaches all the chosen members or none, and only once", async () => {
+  const { backend, admin, athlete, coach, leaver } = await startClub();
+  const fees = [athlete, coach, leaver].map(({ id: userId }) => ({ id: randomUUID(), userId }));
+  const charge = (fees, amountCents = 5000) =>
+    admin.api.chargeMembers({
+      body: { description: "Season 2060", amountCents, dueDate: MONDAY, fees },
+    });
+  const listed = async () => (await admin.api.listClubFees({ query: {} })).items;
+  expect(await refusalOf(charge(fees))).toMatchObject({ code: "notInClub" });
+  expect(await listed()).toEqual([]);
+
+  await charge(fees.slice(0, 2));
+  await charge(fees.slice(0, 2), 6000);
+  await saveFee(admin.api, { ...fees[1], amountCents: 3000 });
+  expect(await listed()).toMatchObject([
+    { userName: "Athlete", description: "Season 2060", amountCents: 6000 },
+    { userName: "Coach", description: "Season 2060", amountCents: 3000 },
+  ]);
+  expect(await remindersIn(backend.db)).toHaveLength(2);
 });
 
 test("only a member can be charged", async () => {

@@ -1,10 +1,16 @@
 import { awaitsPayment } from "../../src/rules/range/fees";
 import { calls } from "../../src/validation/contract";
+import type { Fee } from "../../src/validation/contract/fees";
 import type { Member } from "../accounts/tokens";
 import { loadClubRow } from "../clubs/loadClubRow";
 import { takeTurn } from "../clubs/takeTurn";
+import { Refusal } from "../http/refusal";
 import type { Resource } from "../http/route";
 import { type Ledger, openLedger } from "./ledger";
+
+const requireAmount = ({ amountCents }: Fee, seen = amountCents): void => {
+  if (seen !== amountCents) throw new Refusal("feeChanged");
+};
 
 export const fees: Resource = ({ route, db, now }) => {
   const read = async ({ clubId }: Member): Promise<Ledger> =>
@@ -23,6 +29,11 @@ export const fees: Resource = ({ route, db, now }) => {
     (await read(caller)).find(params.id, caller.role === "admin" ? undefined : caller.userId),
   );
 
+  route(calls.chargeMembers, async ({ caller, body }) => {
+    await write(caller, (ledger) => ledger.charge(body));
+    return {};
+  });
+
   route(calls.saveFee, ({ caller, params, body }) =>
     write(caller, (ledger) => ledger.save(params.id, body)),
   );
@@ -32,9 +43,10 @@ export const fees: Resource = ({ route, db, now }) => {
     return {};
   });
 
-  route(calls.reportFeePaid, ({ caller, params }) =>
+  route(calls.reportFeePaid, ({ caller, params, body }) =>
     write(caller, async (ledger) => {
       const fee = await ledger.find(params.id, caller.userId);
+      requireAmount(fee, body?.amountCents);
       if (!awaitsPayment(fee)) return fee;
       return ledger.recordPayment(fee.id, { reportedAt: now(), paymentRef: fee.reference });
     }),
@@ -42,7 +54,9 @@ export const fees: Resource = ({ route, db, now }) => {
 
   route(calls.markFee, ({ caller, params, body }) =>
     write(caller, async (ledger) => {
-      const { id, paidAt, paymentRef, reference } = await ledger.find(params.id);
+      const fee = await ledger.find(params.id);
+      requireAmount(fee, body.amountCents);
+      const { id, paidAt, paymentRef, reference } = fee;
       return ledger.recordPayment(
         id,
         body.paid

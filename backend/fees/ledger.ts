@@ -1,8 +1,9 @@
 import type { SelectQueryBuilder } from "kysely";
 import { wallTimeAt } from "../../src/rules/range/clubTime";
 import { awaitsPayment, feeReference, feeReminderAt, feeStatus } from "../../src/rules/range/fees";
-import type { Fee, FeeInput } from "../../src/validation/contract/fees";
+import type { Charge, Fee, FeeInput } from "../../src/validation/contract/fees";
 import type { Page } from "../../src/validation/contract/wire";
+import { currentMembers } from "../clubs/currentMembers";
 import { isInClub } from "../clubs/takeTurn";
 import { fetchPage } from "../db/fetchPage";
 import type { Db, Tables } from "../db/tables";
@@ -18,6 +19,7 @@ export type Ledger = {
   list(offset: number | undefined, userId?: string): Promise<Page<Fee>>;
   find(id: string, userId?: string): Promise<Fee>;
   save(id: string, input: FeeInput): Promise<Fee>;
+  charge(charge: Charge): Promise<void>;
   recordPayment(id: string, payment: Payment): Promise<Fee>;
   remove(id: string): Promise<void>;
 };
@@ -44,20 +46,42 @@ export const openLedger = (db: Db, club: ClubRow, now: number): Ledger => {
   const find: Ledger["find"] = async (id, userId) =>
     feeOf(found(await rowsOf(userId).where("id", "=", id).executeTakeFirst()));
 
+  const remind = (id: string, userId: string, dueDate: string): Promise<void> => {
+    const fireAt = feeReminderAt(club.timezone, dueDate);
+    return putReminder(db, { id, userId, fireAt, kind: "fee", sent: false }, now);
+  };
+
   /** A fee has a reminder for as long as a current member has yet to pay it. */
   const withReminder = async (id: string): Promise<Fee> => {
     const fee = await find(id);
     const { userId, dueDate } = fee;
     await dropReminders(db, [id], now);
-    if (userId && awaitsPayment(fee) && (await isInClub(db, club.id, userId))) {
-      const fireAt = feeReminderAt(club.timezone, dueDate);
-      await putReminder(db, { id, userId, fireAt, kind: "fee", sent: false }, now);
-    }
+    if (userId && awaitsPayment(fee) && (await isInClub(db, club.id, userId)))
+      await remind(id, userId, dueDate);
     return fee;
+  };
+
+  const save: Ledger["save"] = async (id, input) => {
+    const held = await rowsOf().where("id", "=", id).executeTakeFirst();
+    if (held?.paidAt) throw new Refusal("feePaid");
+    const sameMember = held?.userId === input.userId;
+    if (!sameMember && !(await isInClub(db, club.id, input.userId))) throw new Refusal("notInClub");
+    // A member's report is of the amount that they were asked for.
+    const sameDebt = sameMember && held.amountCents === input.amountCents;
+    const change = sameDebt ? input : { ...input, reportedAt: null, paymentRef: null };
+    await db
+      .insertInto("fees")
+      .values({ ...input, id, clubId: club.id })
+      .onConflict((conflict) =>
+        conflict.column("id").doUpdateSet(change).where("fees.clubId", "=", club.id),
+      )
+      .execute();
+    return sameDebt && held.dueDate === input.dueDate ? find(id) : withReminder(id);
   };
 
   return {
     find,
+    save,
 
     list: async (offset, userId) => {
       const { items, next } = await fetchPage(
@@ -72,21 +96,22 @@ export const openLedger = (db: Db, club: ClubRow, now: number): Ledger => {
       return { items: items.map(feeOf), next };
     },
 
-    save: async (id, input) => {
-      const held = await rowsOf().where("id", "=", id).executeTakeFirst();
-      if (held?.paidAt) throw new Refusal("feePaid");
-      const sameMember = held?.userId === input.userId;
-      if (!sameMember && !(await isInClub(db, club.id, input.userId)))
-        throw new Refusal("notInClub");
-      const change = sameMember ? input : { ...input, reportedAt: null, paymentRef: null };
-      await db
+    charge: async ({ fees, ...terms }) => {
+      const members = await currentMembers(db, club.id).select("userId").execute();
+      const inClub = new Set(members.map(({ userId }) => userId));
+      if (fees.some(({ userId }) => !inClub.has(userId))) throw new Refusal("notInClub");
+      const added = await db
         .insertInto("fees")
-        .values({ ...input, id, clubId: club.id })
-        .onConflict((conflict) =>
-          conflict.column("id").doUpdateSet(change).where("fees.clubId", "=", club.id),
-        )
+        .values(fees.map((fee) => ({ ...terms, ...fee, clubId: club.id })))
+        .onConflict((conflict) => conflict.column("id").doNothing())
+        .returning("id")
         .execute();
-      return sameMember && held.dueDate === input.dueDate ? find(id) : withReminder(id);
+      const fresh = new Set(added.map(({ id }) => id));
+      // The others are from an earlier try, whose reply was lost.
+      for (const { id, userId } of fees)
+        await (fresh.delete(id)
+          ? remind(id, userId, terms.dueDate)
+          : save(id, { ...terms, userId }));
     },
 
     recordPayment: async (id, payment) => {

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { startClub } from "../../testing/drivers/accessTable";
-import { saveGun } from "../../testing/builders/rangeBuilders";
+import { logMaintenance, MONDAY, refusalOf, saveGun } from "../../testing/builders/rangeBuilders";
 
 test("retired guns come last, and athletes see only what they can book, without serials", async () => {
   const { admin, coach, athlete } = await startClub();
@@ -27,16 +27,41 @@ test("another club's admin cannot overwrite a gun by its id", async () => {
 test("the maintenance log is newest first, takes a retry once, and outlives its author", async () => {
   const { backend, admin, coach } = await startClub();
   const params = await saveGun(admin.api);
-  const seal = { id: randomUUID(), date: "2027-01-02", work: "New seal" };
+  const seal = { id: randomUUID(), date: "2020-01-02", work: "New seal" };
   await coach.api.logMaintenance({ params, body: seal });
   await coach.api.logMaintenance({ params, body: seal });
   await admin.api.logMaintenance({
     params,
-    body: { id: randomUUID(), date: "2027-01-05", work: "Cleaned" },
+    body: { id: randomUUID(), date: "2020-01-05", work: "Cleaned" },
   });
   await backend.db.deleteFrom("users").where("id", "=", coach.id).execute();
   expect((await admin.api.listMaintenance({ params, query: {} })).items).toMatchObject([
     { work: "Cleaned", gunId: params.id, byUserId: admin.id, byName: "Admin" },
     { ...seal, byUserId: null, byName: null },
+  ]);
+});
+
+test("maintenance cannot be dated after the club's day", async () => {
+  const { backend, admin } = await startClub();
+  const gun = await saveGun(admin.api);
+  backend.clock.set(Date.parse("2060-02-29T23:30Z"));
+  await logMaintenance(admin.api, gun, { date: MONDAY });
+  for (const date of ["2060-03-02", "2072-01-01"])
+    expect(await refusalOf(logMaintenance(admin.api, gun, { date }))).toMatchObject({
+      code: "futureDate",
+    });
+});
+
+test("a coach removes their own maintenance entries, and an admin anyone's", async () => {
+  const { admin, coach } = await startClub();
+  const gun = await saveGun(admin.api);
+  const admins = await logMaintenance(admin.api, gun);
+  expect(await refusalOf(coach.api.deleteMaintenance({ params: admins }))).toMatchObject({
+    code: "forbidden",
+  });
+  for (const { api } of [coach, admin])
+    await api.deleteMaintenance({ params: await logMaintenance(coach.api, gun) });
+  expect((await coach.api.listMaintenance({ params: gun, query: {} })).items).toMatchObject([
+    { id: admins.entryId },
   ]);
 });

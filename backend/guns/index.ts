@@ -1,8 +1,11 @@
 import type { SelectQueryBuilder } from "kysely";
+import { wallTimeAt } from "../../src/rules/range/clubTime";
 import { calls } from "../../src/validation/contract";
+import { loadClubRow } from "../clubs/loadClubRow";
 import { takeTurn } from "../clubs/takeTurn";
 import { fetchPage } from "../db/fetchPage";
 import type { Tables } from "../db/tables";
+import { found, Refusal } from "../http/refusal";
 import type { Resource } from "../http/route";
 import { findGun } from "./findGun";
 
@@ -55,6 +58,8 @@ export const guns: Resource = ({ route, db, now }) => {
 
   route(calls.logMaintenance, async ({ caller, params, body }) => {
     const gun = await findGun(db, caller.clubId, params.id);
+    const { timezone } = await loadClubRow(db, caller.clubId);
+    if (body.date > wallTimeAt(timezone, now()).date) throw new Refusal("futureDate");
     await db
       .insertInto("maintenanceLogs")
       .values({ ...body, gunId: gun.id, byUserId: caller.userId, createdAt: now() })
@@ -65,6 +70,20 @@ export const guns: Resource = ({ route, db, now }) => {
           .where("maintenanceLogs.byUserId", "=", caller.userId),
       )
       .execute();
+    return {};
+  });
+
+  route(calls.deleteMaintenance, async ({ caller, params }) => {
+    const gun = await findGun(db, caller.clubId, params.id);
+    const { id, byUserId } = found(
+      await db
+        .selectFrom("maintenanceLogs")
+        .select(["id", "byUserId"])
+        .where((row) => row.and({ id: params.entryId, gunId: gun.id }))
+        .executeTakeFirst(),
+    );
+    if (byUserId !== caller.userId && caller.role !== "admin") throw new Refusal("forbidden");
+    await db.deleteFrom("maintenanceLogs").where("id", "=", id).execute();
     return {};
   });
 };

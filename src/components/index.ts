@@ -3,6 +3,7 @@ export * from "./button/AddButton";
 export * from "./button/Button";
 export * from "./button/MainButton";
 export * from "./card/Card";
+export * from "./check-row/CheckRow";
 export * from "./choice/Choice";
 export * from "./confirm-button/ConfirmButton";
 export * from "./confirm-dialog/ConfirmDialog";

@@ -8,6 +8,8 @@ type Setup<Input, Output, Reply> = {
   schema: z.ZodType<Output, Input>;
   /** What the fields start with. A later change reaches only those that the user has not edited. */
   values: NoInfer<Input>;
+  /** The record as the server has it now. Only the fields that the user edited replace its own. */
+  latest?: () => Promise<Partial<NoInfer<Output>>>;
   send(output: Output): Promise<Reply>;
   onSaved?(reply: Reply): void;
 };
@@ -19,9 +21,10 @@ type ServerForm<Input extends FieldValues, Output> = {
 };
 
 /** A form that is saved on the server. A refusal or a lost connection keeps what was typed. */
-export const useServerForm = <Input extends FieldValues, Output, Reply>({
+export const useServerForm = <Input extends FieldValues, Output extends object, Reply>({
   schema,
   values,
+  latest,
   send,
   onSaved,
 }: Setup<Input, Output, Reply>): ServerForm<Input, Output> => {
@@ -30,8 +33,16 @@ export const useServerForm = <Input extends FieldValues, Output, Reply>({
     values,
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
-  const { run, busy, error, failure } = useAction(send, onSaved);
-  const edited = Object.keys(formState.dirtyFields).length > 0;
+  const edited = Object.keys(formState.dirtyFields);
+  const save = async (output: Output): Promise<Reply> => {
+    const edits = Object.entries(output).filter(([name]) => edited.includes(name));
+    return send({ ...output, ...(await latest?.()), ...Object.fromEntries(edits) });
+  };
+  const { run, busy, error, failure } = useAction(save, onSaved);
   const submit = (): void => void handleSubmit((output) => run(output))();
-  return { control, failure, submission: { submit, busy, error, unsaved: edited && !busy } };
+  return {
+    control,
+    failure,
+    submission: { submit, busy, error, unsaved: edited.length > 0 && !busy },
+  };
 };

@@ -7,6 +7,7 @@ export const RANGE_LIMITS = {
   openingTimes: 70,
   closedDates: 366,
   feeCents: 10_000_000,
+  feesAtOnce: 1000,
   totalTenths: 6540,
 } as const;
 

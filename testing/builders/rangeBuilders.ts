@@ -25,6 +25,12 @@ export const saveGun = (api: Api, { id = randomUUID(), ...fields }: any = {}) =>
     body: { label: "Walther 1", kind: "rifle", serial: "KBA1234", status: "ok", ...fields },
   });
 
+export const logMaintenance = async (api: Api, gun: { id: string }, fields = {}) => {
+  const body = { id: randomUUID(), date: "2020-01-02", work: "New seal", ...fields };
+  await api.logMaintenance({ params: { id: gun.id }, body });
+  return { id: gun.id, entryId: body.id };
+};
+
 export const saveFee = (api: Api, { id = randomUUID(), ...fields }: any) =>
   api.saveFee({ params: { id }, body: { amountCents: 1250, dueDate: MONDAY, ...fields } });
 
@@ -48,6 +54,9 @@ export const saveCompetition = async (
     await api.registerEntrant({ params: { id, userId }, body: { registered: true } });
   return competition;
 };
+
+export const seedCompetition = async (api: Api, fields: object) =>
+  api.seedCompetition({ params: await saveCompetition(api, fields) });
 
 /** The failure of a call that must be refused. */
 export const refusalOf = (call: Promise<unknown>) =>

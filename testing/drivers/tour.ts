@@ -37,10 +37,8 @@ export const startTour = async () => {
   const athlete = await person("athlete");
 
   const byId = () => ({ params: { id: randomUUID() } });
-  const [session, goal, reminder, gun, booking, fee, competition, draft] = Array.from(
-    { length: 8 },
-    byId,
-  );
+  const [session, goal, reminder, gun, booking, fee, competition, draft, verdict, repair] =
+    Array.from({ length: 10 }, byId);
   const badge = { params: { code: "firstSession" } };
   const user = ({ id }) => ({ params: { id } });
   const upload = (target, fields) => ({
@@ -112,7 +110,7 @@ export const startTour = async () => {
     ["joinClub", coach, invitation],
     ["joinClub", athlete, invitation],
     ["setMemberRole", admin, { ...user(coach), body: { role: "coach" } }],
-    ["saveVerdict", coach, { body: { id: randomUUID(), sessionId: logged.id, text: PRIVATE } }],
+    ["saveVerdict", coach, { body: { ...verdict.params, sessionId: logged.id, text: PRIVATE } }],
     [
       "saveTimetable",
       admin,
@@ -131,7 +129,7 @@ export const startTour = async () => {
     [
       "logMaintenance",
       coach,
-      { ...gun, body: { id: randomUUID(), date: "2030-01-04", work: PRIVATE } },
+      { ...gun, body: { ...repair.params, date: "2030-01-04", work: PRIVATE } },
     ],
     [
       "bookLane",
@@ -150,7 +148,7 @@ export const startTour = async () => {
     ],
     ["saveFeeInstructions", admin, { body: { text: PRIVATE } }],
     ["saveFee", admin, { ...fee, body: { userId: athlete.id, amountCents: 2500, dueDate: DAY } }],
-    ["reportFeePaid", athlete, fee],
+    ["reportFeePaid", athlete, { ...fee, body: { amountCents: 2500 } }],
     ["saveCompetition", admin, { ...competition, body: match }],
     ["saveCompetition", admin, { ...draft, body: match }],
     [
@@ -158,6 +156,8 @@ export const startTour = async () => {
       admin,
       { params: { ...competition.params, userId: athlete.id }, body: { registered: true } },
     ],
+    ["seedCompetition", admin, competition],
+    ["unseedCompetition", admin, competition],
     ["seedCompetition", admin, competition],
     [
       "saveEntryTotal",
@@ -206,6 +206,20 @@ export const startTour = async () => {
     ["deleteCompetition", admin, draft],
     ["markFee", admin, { ...fee, body: { paid: false, paymentRef: PRIVATE } }],
     ["deleteFee", admin, fee],
+    [
+      "chargeMembers",
+      admin,
+      {
+        body: {
+          description: PRIVATE,
+          amountCents: 2500,
+          dueDate: DAY,
+          fees: [{ id: randomUUID(), userId: athlete.id }],
+        },
+      },
+    ],
+    ["deleteMaintenance", coach, { params: { ...gun.params, entryId: repair.params.id } }],
+    ["withdrawVerdict", coach, verdict],
     ["cancelBooking", athlete, { ...booking, body: { following: true } }],
     ["deleteReminder", athlete, { ...reminder, ...later }],
     ["deleteBadge", athlete, { ...badge, ...later }],

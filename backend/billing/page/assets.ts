@@ -36,6 +36,9 @@ button, li, [role="alert"] { display: block; border: 2px solid; padding: 10px; }
 button { cursor: pointer; }
 button:active, button:focus-visible { background: ${colors.phosphor}; color: ${colors.ground}; }
 [role="alert"] { color: ${colors.alarm}; }
+/* For half a second a new page takes no taps, so that the second half of a double tap is lost. */
+body::after { content: ""; position: fixed; inset: 0; visibility: hidden; animation: shield 500ms; }
+@keyframes shield { from { visibility: visible; } }
 `;
 
 /** The page takes nothing from another host. */

@@ -3,11 +3,11 @@ import type { Wording } from "../../wording";
 import { html, type Markup } from "./html";
 
 /** What every view needs of the request that it answers. */
-type Viewer = { language: Language; t: Wording; csrfToken: string };
+export type Viewer = { language: Language; t: Wording; csrfToken: string };
 
 export type View = (viewer: Viewer) => Markup;
 
-/** Every form posts, carries the CSRF token and has one button. */
+/** A form that changes something posts, carries the CSRF token and has one button. */
 export const form = (
   { csrfToken }: Viewer,
   action: string,

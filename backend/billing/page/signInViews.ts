@@ -1,9 +1,13 @@
+import { shownEmail } from "../../../src/validation/forms/accountInput";
 import type { Mailer } from "../../mail/mailer";
 import { alert, form, type View } from "./frame";
 import { html } from "./html";
 
 export const emailView =
-  (email = "", fault?: "email" | "tooManyCodes" | "notOwner" | "expired" | "failed"): View =>
+  (
+    email = "",
+    fault?: "email" | "tooManyCodes" | "mailFailed" | "notOwner" | "expired" | "failed",
+  ): View =>
   (viewer) => {
     const { t } = viewer;
     const field = html`<label for="email">${t("billing.email")}</label>
@@ -23,7 +27,7 @@ export const emailView =
   };
 
 export const codeView =
-  (email: string, delivery: Mailer["delivery"], fault?: "wrongCode"): View =>
+  (email: string, delivery: Mailer["delivery"], fault?: "earlier" | "wrongCode"): View =>
   (viewer) => {
     const { t } = viewer;
     const address = html`<input type="hidden" name="email" value="${email}" />`;
@@ -32,8 +36,8 @@ export const codeView =
         <input id="code" name="code" inputmode="numeric" autocomplete="one-time-code" required />
       </div>
       ${alert(fault && t(`billing.faults.${fault}`))}`;
-    return html`<p>${t(`billing.sent.${delivery}`, { email })}</p>
+    return html`<p>${t(`billing.sent.${delivery}`, { email: shownEmail(email) })}</p>
       ${form(viewer, "sign-in", t("billing.signIn"), field)}
       ${form(viewer, "code", t("billing.newCode"), address)}
-      <a href="/billing">${t("billing.otherEmail")}</a>`;
+      <a href="/billing?step=email">${t("billing.otherEmail")}</a>`;
   };

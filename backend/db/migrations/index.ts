@@ -5,6 +5,7 @@ import { clubs } from "./003-clubs";
 import { range } from "./004-range";
 import { shots } from "./005-shots";
 import { signIn } from "./006-sign-in";
+import { clubRecords } from "./007-club-records";
 import { practice } from "./008-practice";
 
 /** The database's format version is the last of these. A released one never changes. */
@@ -15,5 +16,6 @@ export const migrations: Record<string, Migration> = {
   "004-range": range,
   "005-shots": shots,
   "006-sign-in": signIn,
+  "007-club-records": clubRecords,
   "008-practice": practice,
 };

@@ -11,8 +11,6 @@ export type ClubTables = {
     /** Null once the last member has left, which closes the club. */
     ownerId: string | null;
     createdAt: number;
-    /** Whoever created the club. Their clubs share one trial. */
-    founderId: string | null;
   };
   memberships: {
     id: string;
@@ -31,7 +29,7 @@ export type ClubTables = {
     periodEnd: number;
     amountCents: number;
     paidAt: number | null;
-    /** Who owned the club then. While it is open, it counts against any club that they own. */
+    /** Who owned the club then. */
     billedTo: string | null;
   };
   /** Sign-ins on the billing page. Unlike a phone's token, one expires and opens nothing else. */

@@ -31,11 +31,14 @@ export type RangeTables = {
     /** The id of the first booking of a weekly series. */
     recurrenceId: string | null;
     status: "booked" | "cancelled";
+    /** Set where an admin cancelled another member's booking, which that member has yet to learn. */
+    cancelledByClubAt: number | null;
   };
   fees: {
     id: string;
     clubId: string;
     userId: string | null;
+    description: string | null;
     amountCents: number;
     dueDate: string;
     paymentRef: string | null;
@@ -62,6 +65,8 @@ export type RangeTables = {
     relay: number | null;
     lane: number | null;
     startTime: number | null;
+    /** What the entrant was seeded by, in hundredths of a point a shot. */
+    average: number | null;
     /** In tenths. */
     total: number | null;
   };

@@ -30,18 +30,18 @@ export const Card = ({
   const content = (
     <>
       <View className="flex-row items-center gap-2">
-        <AppText upper={!verbatim} size="large" tone={tone} className="flex-1">
+        <AppText upper={!verbatim} size="large" tone={tone} className="min-w-0 flex-1">
           {title}
         </AppText>
         {figure ? (
-          <AppText size="large" tone={tone} className="max-w-[50%] text-right">
+          <AppText size="large" tone={tone} className="max-w-[50%] shrink-0 text-right">
             {figure}
           </AppText>
         ) : null}
       </View>
       {detail || onPress ? (
         <View className="flex-row items-end gap-2">
-          <AppText tone={tone} className="flex-1">
+          <AppText tone={tone} className="min-w-0 flex-1">
             {detail}
           </AppText>
           {onPress && <AppText tone={tone}>{OPENS}</AppText>}

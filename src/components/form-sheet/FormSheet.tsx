@@ -35,7 +35,7 @@ export const FormSheet = ({
       onCancel={() => setAsking(false)}
     />
   ) : (
-    <Sheet title={title} onClose={unsaved ? () => setAsking(true) : onClose}>
+    <Sheet title={title} busy={busy} onClose={unsaved ? () => setAsking(true) : onClose}>
       {children}
       <Notice message={error} />
       <Button label={submitLabel ?? t("common.save")} busy={busy} onPress={submit} />

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { AlertText } from "../alert-text/AlertText";
 import { Button } from "../button/Button";
+import { useRepeated } from "./useRepeated";
 
 type Props = {
   /** Nothing shows without one. */
@@ -10,13 +11,20 @@ type Props = {
   action?: { label: string; onPress(): void };
 };
 
-/** A red error or a yellow warning, with the way out beside it. */
-export const Notice = ({ message, tone = "alarm", action }: Props): ReactElement | null =>
-  message ? (
+const Box = ({
+  message,
+  tone = "alarm",
+  action,
+}: Props & { message: string }): ReactElement | null =>
+  useRepeated(message, action !== undefined) ? null : (
     <View
       className={`flex-row items-center gap-2 border-2 p-2 ${tone === "alarm" ? "border-alarm" : "border-caution"}`}
     >
-      <AlertText message={message} tone={tone} className="flex-1" />
+      <AlertText message={message} tone={tone} className="min-w-0 flex-1" />
       {action && <Button {...action} className="max-w-[40%]" />}
     </View>
-  ) : null;
+  );
+
+/** A red error or a yellow warning, with the way out beside it. A screen shows each message once. */
+export const Notice = ({ message, ...notice }: Props): ReactElement | null =>
+  message ? <Box message={message} {...notice} /> : null;

@@ -15,13 +15,13 @@ type Props = { label: string; onClose(): void; children: ReactNode };
 const HANDOVER_MS = 120;
 
 /** How many overlays a component lies within. */
-const Depth = createContext(0);
+export const OverlayDepth = createContext(0);
 
 let mounted = 0;
 
 /** Covers the app while it is mounted. Back, Escape and VoiceOver's scrub all close it. */
 export const Overlay = ({ label, onClose, children }: Props): ReactElement => {
-  const depth = useContext(Depth);
+  const depth = useContext(OverlayDepth);
   // One that is mounted and not around this one is about to make way for it.
   const [waiting, setWaiting] = useState(Platform.OS === "ios" && mounted > depth);
 
@@ -45,7 +45,7 @@ export const Overlay = ({ label, onClose, children }: Props): ReactElement => {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <Depth value={depth + 1}>
+      <OverlayDepth value={depth + 1}>
         <View
           collapsable={false}
           onAccessibilityEscape={onClose}
@@ -54,7 +54,7 @@ export const Overlay = ({ label, onClose, children }: Props): ReactElement => {
         >
           {children}
         </View>
-      </Depth>
+      </OverlayDepth>
     </Modal>
   );
 };

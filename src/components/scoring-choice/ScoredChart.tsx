@@ -2,20 +2,24 @@ import { type ComponentType, type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import type { Scoring } from "../../rules/shots/scoring";
 import { scoredAlike, scoringsIn } from "../../rules/stats/scorings";
-import type { SessionSummary } from "../../validation/records/session";
 import { EmptyLine } from "../empty-line/EmptyLine";
 import { ScoringChoice } from "./ScoringChoice";
 
-type Props = {
+type Props<S> = {
   /** Newest first. */
-  all: readonly SessionSummary[];
-  Chart: ComponentType<{ sessions: readonly SessionSummary[] }>;
+  all: readonly S[];
+  Chart: ComponentType<{ sessions: readonly S[] }>;
   chosen: Scoring | undefined;
   onChoose(scoring: Scoring): void;
 };
 
 /** A chart of one discipline and scoring mode: the latest session's, until another is chosen. */
-export const ScoredChart = ({ all, Chart, chosen, onChoose }: Props): ReactElement => {
+export const ScoredChart = <S extends Scoring>({
+  all,
+  Chart,
+  chosen,
+  onChoose,
+}: Props<S>): ReactElement => {
   const { t } = useTranslation();
   const scorings = scoringsIn(all);
   const [wanted] = [chosen, all[0]].flatMap((like) =>

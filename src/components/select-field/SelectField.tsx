@@ -1,5 +1,6 @@
 import { Picker } from "@react-native-picker/picker";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
 import { colors, fonts, textSizes } from "../../theme";
 import type { FieldProps, Option } from "../../types/field";
@@ -25,39 +26,45 @@ const styles = StyleSheet.create({
   item: { ...text, backgroundColor: colors.ground },
 });
 
-/** One of many, on the platform's picker. */
+/** One of many, on the platform's picker. A value that is no longer on offer shows as Choose. */
 export const SelectField = <T,>({
   label,
   value,
   onChange,
   error,
-  options,
-}: Props<T>): ReactElement => (
-  <FieldFrame label={label} error={error}>
-    <View className="border-2 border-phosphor">
-      <Picker
-        accessibilityLabel={label}
-        mode="dropdown"
-        // The picker hands values back as text in the browser, so it is given positions.
-        selectedValue={String(options.findIndex((option) => option.value === value))}
-        onValueChange={(position) => {
-          const option = options[Number(position)];
-          if (option) onChange(option.value);
-        }}
-        dropdownIconColor={colors.phosphor}
-        style={styles.picker}
-        itemStyle={styles.wheel}
-      >
-        {options.map((option, position) => (
-          <Picker.Item
-            key={position}
-            value={String(position)}
-            label={option.label}
-            color={colors.phosphor}
-            style={styles.item}
-          />
-        ))}
-      </Picker>
-    </View>
-  </FieldFrame>
-);
+  options: offered,
+}: Props<T>): ReactElement => {
+  const { t } = useTranslation();
+  const options = offered.some((option) => option.value === value)
+    ? offered
+    : [{ value, label: t("common.choose") }, ...offered];
+  return (
+    <FieldFrame label={label} error={error}>
+      <View className="border-2 border-phosphor">
+        <Picker
+          accessibilityLabel={label}
+          mode="dropdown"
+          // The picker hands values back as text in the browser, so it is given positions.
+          selectedValue={String(options.findIndex((option) => option.value === value))}
+          onValueChange={(position) => {
+            const option = options[Number(position)];
+            if (option) onChange(option.value);
+          }}
+          dropdownIconColor={colors.phosphor}
+          style={styles.picker}
+          itemStyle={styles.wheel}
+        >
+          {options.map((option, position) => (
+            <Picker.Item
+              key={position}
+              value={String(position)}
+              label={option.label}
+              color={colors.phosphor}
+              style={styles.item}
+            />
+          ))}
+        </Picker>
+      </View>
+    </FieldFrame>
+  );
+};

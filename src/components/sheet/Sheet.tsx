@@ -10,7 +10,13 @@ import { Button } from "../button/Button";
 import { Overlay } from "../overlay/Overlay";
 import { TapArea } from "../tap-area/TapArea";
 
-type Props = { title: string; onClose(): void; children: ReactNode };
+type Props = {
+  title: string;
+  /** While it saves, the sheet stays open, so that a failure is seen and loses nothing. */
+  busy?: boolean;
+  onClose(): void;
+  children: ReactNode;
+};
 
 // These libraries take styles, not classes.
 const styles = StyleSheet.create({
@@ -19,16 +25,17 @@ const styles = StyleSheet.create({
 });
 
 /** A bottom sheet, open while it is mounted. It covers flash messages, so show errors inside it. */
-export const Sheet = ({ title, onClose, children }: Props): ReactElement => {
+export const Sheet = ({ title, busy = false, onClose, children }: Props): ReactElement => {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const close = (): void => (busy ? undefined : onClose());
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Overlay label={title} onClose={close}>
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-ground/80">
         <GestureHandlerRootView style={styles.root}>
-          <TapArea aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
+          <TapArea aria-hidden tabIndex={-1} onPress={close} className="absolute inset-0" />
           <BottomSheet
-            enablePanDownToClose
+            enablePanDownToClose={!busy}
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
@@ -44,7 +51,7 @@ export const Sheet = ({ title, onClose, children }: Props): ReactElement => {
                   <AppText role="heading" upper size="heading" className="flex-1">
                     {title}
                   </AppText>
-                  <Button label={t("common.close")} onPress={onClose} />
+                  <Button label={t("common.close")} disabled={busy} onPress={onClose} />
                 </View>
                 {children}
               </View>

@@ -64,7 +64,7 @@ test("whatever an owner does, no time is billed twice, and access needs a trial 
         if (action === "pay") paid.add(unpaidSince());
         if (action === "subscribe") settle(subscribing(plan, unpaidSince(), now));
         if (action === "cancel") settle(cancelling(plan, now));
-        if (action === "trial" && !trialRefusal({ ...plan, trialUsed: !!plan.trialEndsAt }, now))
+        if (action === "trial" && !trialRefusal(plan, now))
           settle({ trialEndsAt: trialEndFrom(now) });
         settle();
 

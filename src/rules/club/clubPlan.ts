@@ -47,11 +47,8 @@ export const renews = (plan: ClubPlan, now: number): boolean =>
 
 export type TrialFault = "trialUsed" | "planActive";
 
-export const trialRefusal = (
-  plan: PlanDates & { trialUsed: boolean },
-  now: number,
-): TrialFault | undefined => {
-  if (plan.trialUsed) return "trialUsed";
+export const trialRefusal = (plan: PlanDates, now: number): TrialFault | undefined => {
+  if (plan.trialEndsAt !== null) return "trialUsed";
   return runsUntil(plan, now) === undefined ? undefined : "planActive";
 };
 

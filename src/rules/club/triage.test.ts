@@ -7,6 +7,7 @@ const athlete = (name: string, totals: number[], startedAt = NOW) => ({
   name,
   sessions: totals.map((totalTenths) => ({
     discipline: "rifle" as const,
+    decimal: true,
     startedAt,
     shotCount: 10,
     totalTenths,
@@ -15,7 +16,18 @@ const athlete = (name: string, totals: number[], startedAt = NOW) => ({
 
 test("the last session is held against at most five earlier ones", () => {
   const [{ reason }] = triage([athlete("A", [950, 1000, 1010, 990, 1020, 980, 100])], NOW, "UTC");
-  expect(reason).toEqual({ code: "down", discipline: "rifle", change: -0.5, comparedWith: 5 });
+  expect(reason).toEqual({
+    code: "down",
+    discipline: "rifle",
+    change: -0.5,
+    comparedWith: 5,
+    mixed: false,
+  });
+});
+
+test("a change of exactly 0.005 a shot is rounded away from zero", () => {
+  const [{ reason }] = triage([athlete("A", [1001, 1000, 1001])], NOW, "UTC");
+  expect(reason).toMatchObject({ code: "up", change: 0.01 });
 });
 
 test.each([

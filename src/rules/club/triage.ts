@@ -1,19 +1,26 @@
 import { tz } from "@date-fns/tz";
 import { startOfDay } from "date-fns/startOfDay";
 import { subDays } from "date-fns/subDays";
-import { mean } from "../../utils/numbers";
+import { sum } from "../../utils/numbers";
 import type { Discipline } from "../../validation/basics";
 import type { SessionSummary } from "../../validation/records/session";
+import { averageOf } from "../stats/average";
 
 export const EARLIER_SESSIONS = 5;
 const INACTIVE_DAYS = 14;
 
-type Result = Pick<SessionSummary, "discipline" | "startedAt" | "shotCount" | "totalTenths">;
+type Result = Pick<
+  SessionSummary,
+  "discipline" | "decimal" | "startedAt" | "shotCount" | "totalTenths"
+>;
 
 export type Watched = {
   userId: string;
   name: string;
-  /** The last session, then earlier ones in its discipline and scoring mode, newest first. */
+  /**
+   * The last session, then earlier ones in its discipline, newest first. Where their scoring modes
+   * differ, every total is in whole rings.
+   */
   sessions: Result[];
 };
 
@@ -24,13 +31,24 @@ export type Reason =
       /** In points per shot, to two decimals. */
       change: number;
       comparedWith: number;
+      /** The scoring modes differ, so the change is in whole rings. */
+      mixed: boolean;
     }
   | { code: "first"; discipline: Discipline }
   | { code: "inactive"; lastSessionAt: number | null };
 
 type Triaged = { userId: string; name: string; reason: Reason };
 
-const perShot = ({ totalTenths, shotCount }: Result): number => totalTenths / shotCount;
+/** In points a shot. The averages are put over one denominator, so that only the result is rounded. */
+const changeOf = (last: Result, earlier: readonly Result[]): number => {
+  const counts = new Set([last, ...earlier].map(({ shotCount }) => shotCount));
+  const shots = [...counts].reduce((product, count) => product * count);
+  const scaled = ({ totalTenths, shotCount }: Result): number => totalTenths * (shots / shotCount);
+  return averageOf(
+    scaled(last) * earlier.length - sum(earlier.map(scaled)),
+    shots * earlier.length,
+  );
+};
 
 const reasonFor = ([last, ...before]: Result[], activeSince: number): Reason => {
   if (!last || last.startedAt < activeSince)
@@ -38,10 +56,14 @@ const reasonFor = ([last, ...before]: Result[], activeSince: number): Reason => 
   const { discipline } = last;
   const earlier = before.slice(0, EARLIER_SESSIONS);
   if (earlier.length === 0) return { code: "first", discipline };
-  const tenths = perShot(last) - mean(earlier.map(perShot));
-  const size = Math.round(Math.abs(tenths) * 10) / 100;
-  const code = size === 0 ? "level" : tenths > 0 ? "up" : "down";
-  return { code, discipline, change: code === "down" ? -size : size, comparedWith: earlier.length };
+  const change = changeOf(last, earlier);
+  return {
+    code: change === 0 ? "level" : change > 0 ? "up" : "down",
+    discipline,
+    change,
+    comparedWith: earlier.length,
+    mixed: earlier.some(({ decimal }) => decimal !== last.decimal),
+  };
 };
 
 const urgencyOf = (reason: Reason): number =>

@@ -64,10 +64,15 @@ test("a closed date holds without open hours, also for a booking that runs into 
   expect(faultOf({ time: "23:30" }, { closedDates })?.code).toBe("rangeClosed");
 });
 
-test("the board keeps a booking on a lane that the club has since given up", () => {
-  expect(byLane(2, [{ lane: 2 }, { lane: 5 }])).toEqual([
-    { lane: 1, bookings: [] },
-    { lane: 2, bookings: [{ lane: 2 }] },
-    { lane: 5, bookings: [{ lane: 5 }] },
+test("the board orders each lane by the clock, and keeps a lane that the club has since given up", () => {
+  const [late, beyond, early] = [
+    { lane: 2, start: 9 },
+    { lane: 5, start: 0 },
+    { lane: 2, start: 1 },
+  ];
+  expect(byLane(2, [late, beyond, early])).toEqual([
+    { lane: 1, uses: [] },
+    { lane: 2, uses: [early, late] },
+    { lane: 5, uses: [beyond] },
   ]);
 });

@@ -1,10 +1,12 @@
 import { BOOKING_LEAD_MS } from "../reminders/plan";
 import type { BookingRequest } from "../../validation/contract/bookings";
 import type { Timetable } from "../../validation/contract/timetable";
-import { daysAfter, instantAt, isSkipped, MINUTE, type Span, spanOn, weekdayOf } from "./clubTime";
+import { daysAfter, instantAt, isSkipped, MINUTE, type Span } from "./clubTime";
+import { openingTimes } from "./openingTimes";
 
 type Slot = Span & { date: string };
-type Held = Span & { lane: number; gunId: string | null };
+type OnLane = Span & { lane: number };
+type Held = OnLane & { gunId?: string | null };
 type Wish = Omit<BookingRequest, "id">;
 
 type BookingFault = {
@@ -20,23 +22,9 @@ export const weeklySlots = (zone: string, { date, time, minutes, weeks }: Wish):
     return { date: day, start, end: start + minutes * MINUTE };
   });
 
-const openSpans = (zone: string, { hours, closedDates }: Timetable, date: string): Span[] => {
-  if (closedDates.includes(date)) return [];
-  if (hours.length === 0) return [spanOn(zone, date)];
-  return hours
-    .filter(({ weekday }) => weekday === weekdayOf(date))
-    .map(({ opens, closes }) => spanOn(zone, date, opens, closes));
-};
+const overlap = (a: Span, b: Span): boolean => a.start < b.end && b.start < a.end;
 
-/** Opening times that touch count as one, also across midnight. */
-const isOpen = (zone: string, timetable: Timetable, slot: Slot): boolean =>
-  [slot.date, daysAfter(slot.date, 1)]
-    .flatMap((date) => openSpans(zone, timetable, date))
-    .sort((a, b) => a.start - b.start)
-    .reduce(
-      (until, open) => (open.start <= until ? Math.max(until, open.end) : until),
-      slot.start,
-    ) >= slot.end;
+export const laneClash = (a: OnLane, b: OnLane): boolean => a.lane === b.lane && overlap(a, b);
 
 type Range = { zone: string; timetable: Timetable; held: readonly Held[]; now: number };
 
@@ -45,12 +33,12 @@ export const bookingFault = (
   wish: Wish,
   { zone, timetable, held, now }: Range,
 ): BookingFault | undefined => {
-  const during = (slot: Slot): Held[] =>
-    held.filter(({ start, end }) => start < slot.end && slot.start < end);
+  const { covers } = openingTimes(zone, timetable);
+  const during = (slot: Slot): Held[] => held.filter((other) => overlap(slot, other));
   const checks: [BookingFault["code"], (slot: Slot) => boolean][] = [
     ["bookingOver", ({ end }) => end <= now],
     ["timeSkipped", ({ date }) => isSkipped(zone, { date, time: wish.time })],
-    ["rangeClosed", (slot) => !isOpen(zone, timetable, slot)],
+    ["rangeClosed", (slot) => !covers(slot)],
     ["laneTaken", (slot) => during(slot).some(({ lane }) => lane === wish.lane)],
     ["gunTaken", (slot) => during(slot).some(({ gunId }) => gunId && gunId === wish.gunId)],
   ];

@@ -64,3 +64,11 @@ export const spanOn = (zone: string, date: string, opens = MIDNIGHT, closes = MI
   start: instantAt(zone, { date, time: opens }),
   end: instantAt(zone, { date: closes === MIDNIGHT ? daysAfter(date, 1) : date, time: closes }),
 });
+
+/** From the first start to the last end. There must be at least one span. */
+export const spanOver = (spans: readonly Span[]): Span => ({
+  start: spans.reduce((first, { start }) => Math.min(first, start), Infinity),
+  end: spans.reduce((last, { end }) => Math.max(last, end), 0),
+});
+
+export const spanFrom = (start: number): Span => ({ start, end: Number.MAX_SAFE_INTEGER });

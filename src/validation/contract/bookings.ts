@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { idSchema, LIMITS } from "../basics";
+import { daySchema, idSchema, LIMITS } from "../basics";
 import {
   clubDateSchema,
   clubTimeSchema,
@@ -7,6 +7,7 @@ import {
   memberNameSchema,
   RANGE_LIMITS,
 } from "../rangeBasics";
+import { timezoneSchema } from "../forms/clubInput";
 import type { RestCall } from "./restCall";
 import { gunSchema } from "./guns";
 import { emptyReply, idParams, pageOf, pageQuery, wireInstant } from "./wire";
@@ -40,16 +41,32 @@ const bookingSchema = z.object({
   gunStatus: gunSchema.shape.status.nullable(),
   recurrenceId: idSchema.nullable(),
   status: z.enum(["booked", "cancelled"]),
+  /** What has come in its way since it was made: the timetable, or a competition on its lane. */
+  clash: z.enum(["closed", "competition"]).nullable(),
+});
+
+/** The soonest hundred at most. */
+export const clashesSchema = z.array(bookingSchema);
+
+const relayLaneSchema = z.object({
+  competitionId: idSchema,
+  competitionName: z.string(),
+  relay: z.int(),
+  lane: z.int(),
+  start: wireInstant,
+  end: wireInstant,
 });
 
 export type BookingRequest = z.output<typeof bookingRequestSchema>;
+export type RelayLane = z.output<typeof relayLaneSchema>;
 export type Booking = z.output<typeof bookingSchema>;
 
 export const bookingCalls = {
   listBookings: {
     method: "GET",
     path: "/bookings",
-    summary: "List one's own bookings: upcoming ones soonest first, or past ones latest first",
+    summary:
+      "List one's own bookings, with any that an admin cancelled: upcoming soonest first, or past latest first",
     access: "member",
     query: pageQuery.extend({ when: z.enum(["upcoming", "past"]).default("upcoming") }),
     response: pageOf(bookingSchema),
@@ -74,10 +91,16 @@ export const bookingCalls = {
   getDayBoard: {
     method: "GET",
     path: "/board",
-    summary: "List every booking that touches one of the club's days, by lane and time",
+    summary:
+      "List the bookings, competition lanes and closed dates that touch a day, in the club's time zone or another",
     access: "member",
-    query: z.object({ date: clubDateSchema }),
-    response: z.object({ lanes: z.int(), bookings: z.array(bookingSchema) }),
+    query: z.object({ date: clubDateSchema, timezone: timezoneSchema.optional() }),
+    response: z.object({
+      lanes: z.int(),
+      bookings: z.array(bookingSchema),
+      relayLanes: z.array(relayLaneSchema),
+      closedDates: z.array(daySchema),
+    }),
   },
 } as const satisfies Record<string, RestCall>;
 

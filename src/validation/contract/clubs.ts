@@ -14,6 +14,8 @@ const clubSchema = z.object({
   /** Null for an athlete. */
   inviteCode: z.string().nullable(),
   planStatus: planStatusSchema,
+  /** Null for all but admins. */
+  invoiceOpen: z.boolean().nullable(),
   trialUsed: z.boolean(),
   trialEndsAt: wireInstant.nullable(),
   subscribedFrom: wireInstant.nullable(),

@@ -1,12 +1,19 @@
 import { z } from "zod";
-import { disciplineSchema, idSchema } from "../basics";
+import { disciplineSchema, idSchema, requiredTextSchema } from "../basics";
 import { timezoneSchema } from "../forms/clubInput";
-import { verdictSchema } from "../records/verdict";
 import type { RestCall } from "./restCall";
-import { idParams, pageOf, pageQuery, wireInstant } from "./wire";
+import { emptyReply, idParams, pageOf, pageQuery, wireInstant, wireTenths } from "./wire";
 import { wireSessionSummary, wireSessionWithRead, wireVerdict } from "./wireRecords";
 
 const athleteSchema = z.object({ userId: idSchema, name: z.string() });
+
+const resultSchema = z.object({
+  discipline: disciplineSchema,
+  decimal: z.boolean(),
+  startedAt: wireInstant,
+  shotCount: z.int(),
+  total: wireTenths,
+});
 
 const reasonSchema = z.discriminatedUnion("code", [
   z.object({
@@ -14,6 +21,7 @@ const reasonSchema = z.discriminatedUnion("code", [
     discipline: disciplineSchema,
     change: z.number(),
     comparedWith: z.int(),
+    mixed: z.boolean(),
   }),
   z.object({ code: z.literal("first"), discipline: disciplineSchema }),
   z.object({ code: z.literal("inactive"), lastSessionAt: wireInstant.nullable() }),
@@ -31,10 +39,14 @@ export const coachingCalls = {
   getAthlete: {
     method: "GET",
     path: "/athletes/:id",
-    summary: "Read a current member's name",
+    summary:
+      "Read a current member's name, every result for their trend, and which sessions have a verdict",
     access: "coach",
     params: idParams,
-    response: athleteSchema,
+    response: athleteSchema.extend({
+      results: z.array(resultSchema),
+      sessionsWithVerdict: z.array(idSchema),
+    }),
   },
   listAthleteSessions: {
     method: "GET",
@@ -58,7 +70,15 @@ export const coachingCalls = {
     path: "/verdicts",
     summary: "Write a verdict on a current member's session, or reword one's own",
     access: "coach",
-    body: verdictSchema.pick({ id: true, sessionId: true, text: true }),
+    body: z.object({ id: idSchema, sessionId: idSchema, text: requiredTextSchema }),
     response: wireVerdict,
+  },
+  withdrawVerdict: {
+    method: "DELETE",
+    path: "/verdicts/:id",
+    summary: "Withdraw one's own verdict on a current member's session",
+    access: "coach",
+    params: idParams,
+    response: emptyReply,
   },
 } as const satisfies Record<string, RestCall>;

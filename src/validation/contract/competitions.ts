@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { disciplineSchema, idSchema, nameSchema } from "../basics";
 import { clubDateSchema, clubTimeSchema, laneSchema, memberNameSchema } from "../rangeBasics";
+import { clashesSchema } from "./bookings";
 import type { RestCall } from "./restCall";
 import { emptyReply, idParams, pageOf, pageQuery, wireInstant, wireTenths } from "./wire";
 
@@ -18,6 +19,16 @@ const competitionSchema = competitionInputSchema.extend({
   clubId: idSchema,
   status: z.enum(["draft", "seeded", "live", "closed"]),
   entrants: z.int(),
+  /** How many of them have a total. */
+  totals: z.int(),
+});
+
+const withClashesSchema = competitionSchema.extend({ clashes: clashesSchema });
+
+/** A decimal such as 10.47 on the wire, and a count of hundredths in code. */
+const wireHundredths = z.codec(z.number(), z.int(), {
+  decode: (value) => Math.round(value * 100),
+  encode: (hundredths) => hundredths / 100,
 });
 
 const entrySchema = z.object({
@@ -28,6 +39,8 @@ const entrySchema = z.object({
   relay: z.int().nullable(),
   lane: z.int().nullable(),
   startTime: wireInstant.nullable(),
+  /** The average per shot that the entrant was seeded by. An athlete gets only their own. */
+  average: wireHundredths.nullable(),
   total: wireTenths.nullable(),
   rank: z.int().nullable(),
 });
@@ -37,6 +50,7 @@ const entrantParams = idParams.extend({ userId: idSchema });
 
 export type CompetitionInput = z.output<typeof competitionInputSchema>;
 export type Competition = z.output<typeof competitionSchema>;
+export type CompetitionWithClashes = z.output<typeof withClashesSchema>;
 export type CompetitionEntry = z.output<typeof entrySchema>;
 export type EntryOrder = z.output<typeof entryOrderSchema>;
 
@@ -52,10 +66,10 @@ export const competitionCalls = {
   getCompetition: {
     method: "GET",
     path: "/competitions/:id",
-    summary: "Read a competition",
+    summary: "Read a competition, with the coming bookings that its relays clash with",
     access: "member",
     params: idParams,
-    response: competitionSchema,
+    response: withClashesSchema,
   },
   saveCompetition: {
     method: "PUT",
@@ -98,6 +112,14 @@ export const competitionCalls = {
     summary: "Give every entrant of a draft a relay, a lane and a start time",
     access: "admin",
     params: idParams,
+    response: withClashesSchema,
+  },
+  unseedCompetition: {
+    method: "POST",
+    path: "/competitions/:id/unseed",
+    summary: "Return a competition that has no totals to draft",
+    access: "admin",
+    params: idParams,
     response: competitionSchema,
   },
   listEntries: {
@@ -136,4 +158,5 @@ export const competitionRefusals = {
   noEntrants: 409,
   tooManyEntrants: 409,
   relayTooLarge: 409,
+  relaysClash: 409,
 } as const;

@@ -4,17 +4,33 @@ import { clubDateSchema, memberNameSchema, RANGE_LIMITS } from "../rangeBasics";
 import type { RestCall } from "./restCall";
 import { emptyReply, idParams, pageOf, pageQuery, wireInstant } from "./wire";
 
+const amountSchema = z.int().min(1).max(RANGE_LIMITS.feeCents);
+
 const feeInputSchema = z.object({
   userId: idSchema,
-  amountCents: z.int().min(1).max(RANGE_LIMITS.feeCents),
+  /** What it is for. Left out, it stays as it is. */
+  description: nameSchema.nullish(),
+  amountCents: amountSchema,
   dueDate: clubDateSchema,
 });
+
+const chargeSchema = feeInputSchema.omit({ userId: true }).extend({
+  /** The id of each new fee, and whom it is for. */
+  fees: z
+    .array(z.object({ id: idSchema, userId: idSchema }))
+    .min(1)
+    .max(RANGE_LIMITS.feesAtOnce),
+});
+
+/** The amount that the caller saw. It is refused if the fee has changed since. */
+const seenSchema = z.object({ amountCents: amountSchema.optional() });
 
 const feeSchema = feeInputSchema.extend({
   id: idSchema,
   clubId: idSchema,
   userId: idSchema.nullable(),
   userName: memberNameSchema,
+  description: z.string().nullable(),
   currency: z.literal("EUR"),
   status: z.enum(["due", "paid", "overdue"]),
   /** What the member quotes with the payment. */
@@ -28,6 +44,7 @@ const feeSchema = feeInputSchema.extend({
 export const feeInstructionsSchema = z.object({ text: longTextSchema.trim() });
 
 export type FeeInput = z.output<typeof feeInputSchema>;
+export type Charge = z.output<typeof chargeSchema>;
 export type Fee = z.output<typeof feeSchema>;
 
 export const feeCalls = {
@@ -70,6 +87,14 @@ export const feeCalls = {
     params: idParams,
     response: feeSchema,
   },
+  chargeMembers: {
+    method: "POST",
+    path: "/fees",
+    summary: "Add the same fee for several members, for all of them or none",
+    access: "admin",
+    body: chargeSchema,
+    response: emptyReply,
+  },
   saveFee: {
     method: "PUT",
     path: "/fees/:id",
@@ -93,6 +118,7 @@ export const feeCalls = {
     summary: "Report one's own fee as paid, for an admin to confirm",
     access: "member",
     params: idParams,
+    body: seenSchema.nullish(),
     response: feeSchema,
   },
   markFee: {
@@ -101,9 +127,9 @@ export const feeCalls = {
     summary: "Mark a fee paid or unpaid",
     access: "admin",
     params: idParams,
-    body: z.object({ paid: z.boolean(), paymentRef: nameSchema.optional() }),
+    body: seenSchema.extend({ paid: z.boolean(), paymentRef: nameSchema.optional() }),
     response: feeSchema,
   },
 } as const satisfies Record<string, RestCall>;
 
-export const feeRefusals = { feePaid: 409, notInClub: 409 } as const;
+export const feeRefusals = { feePaid: 409, feeChanged: 409, notInClub: 409 } as const;

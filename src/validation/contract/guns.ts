@@ -31,6 +31,7 @@ const maintenanceSchema = maintenanceInputSchema.extend({
   byName: memberNameSchema,
 });
 
+export type Maintenance = z.output<typeof maintenanceSchema>;
 export type GunInput = z.output<typeof gunInputSchema>;
 
 export const gunCalls = {
@@ -85,4 +86,14 @@ export const gunCalls = {
     body: maintenanceInputSchema.extend({ id: idSchema }),
     response: emptyReply,
   },
+  deleteMaintenance: {
+    method: "DELETE",
+    path: "/guns/:id/maintenance/:entryId",
+    summary: "Remove one's own maintenance entry; an admin can remove anyone's",
+    access: "coach",
+    params: idParams.extend({ entryId: idSchema }),
+    response: emptyReply,
+  },
 } as const satisfies Record<string, RestCall>;
+
+export const gunRefusals = { futureDate: 409 } as const;

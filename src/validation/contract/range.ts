@@ -1,7 +1,7 @@
 import { bookingCalls, bookingRefusals } from "./bookings";
 import { competitionCalls, competitionRefusals } from "./competitions";
 import { feeCalls, feeRefusals } from "./fees";
-import { gunCalls } from "./guns";
+import { gunCalls, gunRefusals } from "./guns";
 import { timetableCalls } from "./timetable";
 
 export const rangeCalls = {
@@ -12,4 +12,9 @@ export const rangeCalls = {
   ...competitionCalls,
 };
 
-export const rangeRefusals = { ...bookingRefusals, ...feeRefusals, ...competitionRefusals };
+export const rangeRefusals = {
+  ...bookingRefusals,
+  ...gunRefusals,
+  ...feeRefusals,
+  ...competitionRefusals,
+};

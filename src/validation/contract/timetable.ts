@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { clubDateSchema, clubTimeSchema, RANGE_LIMITS } from "../rangeBasics";
+import { clashesSchema } from "./bookings";
 import type { RestCall } from "./restCall";
 
 /** `weekday` is 1 for Monday to 7 for Sunday. Closing at 00:00 is closing at the end of the day. */
@@ -15,6 +16,9 @@ const timetableSchema = z.object({
   closedDates: z.array(clubDateSchema).max(RANGE_LIMITS.closedDates),
 });
 
+/** `clashes` are the coming bookings that it leaves outside the open hours. Only admins get them. */
+const withClashesSchema = timetableSchema.extend({ clashes: clashesSchema });
+
 export type Opening = z.output<typeof openingSchema>;
 export type Timetable = z.output<typeof timetableSchema>;
 
@@ -24,7 +28,7 @@ export const timetableCalls = {
     path: "/timetable",
     summary: "Read the weekly open hours and the closed dates",
     access: "member",
-    response: timetableSchema,
+    response: withClashesSchema,
   },
   saveTimetable: {
     method: "PUT",
@@ -32,6 +36,6 @@ export const timetableCalls = {
     summary: "Replace the weekly open hours and the closed dates",
     access: "admin",
     body: timetableSchema,
-    response: timetableSchema,
+    response: withClashesSchema,
   },
 } as const satisfies Record<string, RestCall>;

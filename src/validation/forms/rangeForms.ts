@@ -1,10 +1,11 @@
 import { z } from "zod";
-import { nameSchema } from "../basics";
+import { idSchema, nameSchema } from "../basics";
 import { clubDateSchema, RANGE_LIMITS } from "../rangeBasics";
 import { typedNumberSchema } from "./typedNumber";
 
 export const feeFormSchema = z.object({
-  userId: z.uuid("feeMember"),
+  userIds: z.array(idSchema).min(1, "feeMember").max(RANGE_LIMITS.feesAtOnce, "feeTooMany"),
+  description: nameSchema,
   amountCents: typedNumberSchema({
     places: 2,
     min: 1,

@@ -1,8 +1,8 @@
 import { lightFormat } from "date-fns/lightFormat";
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { openClubApp } from "../../../../testing/drivers/openClubApp";
 import { bookLane, saveGun } from "../../../../testing/builders/rangeBuilders";
-import { select } from "../../../../testing/drivers/rangeSteps";
+import { holdCalls, reconnect, select } from "../../../../testing/drivers/rangeSteps";
 import { prepareApp, press, settle } from "../../../../testing/drivers/renderApp";
 
 /** Far from any test machine's clock, where the form's next hour must still be in the future. */
@@ -70,10 +70,13 @@ test("a refusal shows its reason and dates, and closing the sheet asks first", a
 });
 
 test("past bookings are folded, and a gun that went into service is flagged", async () => {
-  const { backend, user, open } = await openClubApp("admin", "Book");
+  const { backend, user, open } = await openClubApp("admin", "Book", async ({ clock }) =>
+    clock.set(Date.parse("2060-02-28")),
+  );
   const { id: gunId } = await saveGun(user.api);
   await bookLane(user.api, { gunId, weeks: 2 });
   await saveGun(user.api, { id: gunId, status: "service" });
+  await backend.db.deleteFrom("reminders").execute();
   backend.clock.set(Date.parse("2060-03-04"));
   await open();
   await press("Book", "tab");
@@ -81,4 +84,67 @@ test("past bookings are folded, and a gun that went into service is flagged", as
   expect(screen.queryByText("1 Mar 2060")).toBeNull();
   await press("Past bookings", "switch");
   expect(await screen.findByText("1 Mar 2060")).toBeOnTheScreen();
+});
+
+test("a booking that an admin cancelled says so, and cannot be opened", async () => {
+  const { backend, user, phone } = await openBook();
+  await bookLane(user.api);
+  await backend.db
+    .updateTable("bookings")
+    .set({ status: "cancelled", cancelledByClubAt: 1 })
+    .execute();
+  await reconnect(phone);
+  expect(await screen.findByText("An admin cancelled this booking.")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /2060/ })).toBeNull();
+});
+
+test("a chosen gun that goes into service shows as Choose, and None then sends none", async () => {
+  const { backend, user, phone } = await openClubApp("admin", "Book");
+  const gun = await saveGun(user.api);
+  const shownGun = () => {
+    const { items, selectedIndex } = screen.getByLabelText("Club gun").props;
+    return items[selectedIndex].label;
+  };
+  await press("Book a lane");
+  await settle();
+  await select("Club gun", 1);
+  expect(shownGun()).toBe("Walther 1 (Rifle)");
+  await saveGun(user.api, { ...gun, status: "service" });
+  await reconnect(phone);
+  await waitFor(() => expect(shownGun()).toBe("Choose"));
+  await select("Club gun", 1);
+  expect(shownGun()).toBe("None");
+  await submit();
+  expect(await backend.db.selectFrom("bookings").select("gunId").execute()).toEqual([
+    { gunId: null },
+  ]);
+});
+
+test("Needs connection shows once, and goes by itself when the server answers again", async () => {
+  const { phone } = await openBook();
+  phone.network.fault = "offline";
+  await press("Past bookings", "switch");
+  await press("Book a lane");
+  await submit();
+  await settle();
+  expect(screen.getAllByText("Needs connection", { includeHiddenElements: true })).toHaveLength(1);
+  phone.network.fault = undefined;
+  await screen.findByText("The connection is back. Try again.");
+  await waitFor(() => expect(screen.queryByText("Needs connection")).toBeNull());
+  await settle();
+  expect(screen.getAllByText("No bookings", { includeHiddenElements: true })).toHaveLength(2);
+});
+
+test("a sheet stays open while it saves, so its failure is seen", async () => {
+  const { phone } = await openBook();
+  await press("Book a lane");
+  const release = holdCalls(phone);
+  await submit();
+  await press("Close");
+  phone.network.fault = (call) =>
+    call === "POST /bookings" ? { status: 409, code: "laneTaken" } : undefined;
+  await release();
+  expect(await screen.findByText("That lane is already booked at that time.")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Repeat")).toBeOnTheScreen();
+  await settle();
 });

@@ -3,8 +3,8 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AddButton, Button, EmptyLine, Screen, Section } from "../../../components";
 import { CancelSheet } from "../cancel-sheet/CancelSheet";
-import { useCancellation } from "../hooks/useCancellation";
 import { useProfile } from "../../../hooks";
+import type { Booking } from "../../../validation/contract/bookings";
 import { BookingForm } from "./BookingForm";
 import { BookingList } from "./BookingList";
 
@@ -13,7 +13,7 @@ const MemberBook = (): ReactElement => {
   const navigation = useNavigation();
   const [booking, setBooking] = useState(false);
   const [showPast, setShowPast] = useState(false);
-  const [cancellation, offerToCancel] = useCancellation();
+  const [chosen, setChosen] = useState<Booking>();
   const foot = (
     <>
       <Button
@@ -27,12 +27,12 @@ const MemberBook = (): ReactElement => {
   return (
     <Screen title={t("tabs.Book.name")} foot={foot}>
       <Section title={t("bookings.upcoming")}>
-        <BookingList when="upcoming" onOpen={offerToCancel} />
+        <BookingList when="upcoming" onOpen={setChosen} />
       </Section>
       <Button label={t("bookings.past")} on={showPast} onPress={() => setShowPast(!showPast)} />
       {showPast && <BookingList when="past" />}
       {booking && <BookingForm onClose={() => setBooking(false)} />}
-      {cancellation && <CancelSheet {...cancellation} />}
+      {chosen && <CancelSheet booking={chosen} onClose={() => setChosen(undefined)} />}
     </Screen>
   );
 };

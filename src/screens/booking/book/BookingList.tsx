@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, RemoteList } from "../../../components";
-import { useClubWords, useProfile, useRemoteList } from "../../../hooks";
+import { useClubWords, useRemoteList } from "../../../hooks";
 import { useFormat } from "../../../i18n/format";
 import type { Booking } from "../../../validation/contract/bookings";
 
@@ -10,8 +10,8 @@ type Props = { when: "upcoming" | "past"; onOpen?: (booking: Booking) => void };
 export const BookingList = ({ when, onOpen }: Props): ReactElement => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { times, gunNeeded, gunFlag } = useClubWords();
-  const bookings = useRemoteList(["bookings", useProfile().clubId, when], (api, offset) =>
+  const { times, gunNeeded, bookingFlag } = useClubWords();
+  const bookings = useRemoteList(["bookings", when], (api, offset) =>
     api.listBookings({ query: { when, offset } }),
   );
   return (
@@ -19,7 +19,11 @@ export const BookingList = ({ when, onOpen }: Props): ReactElement => {
       {(booking) => (
         <Card
           title={format.day(booking.start)}
-          figure={t("range.laneNumber", { lane: booking.lane })}
+          figure={
+            booking.status === "cancelled"
+              ? t("bookings.cancelled")
+              : t("range.laneNumber", { lane: booking.lane })
+          }
           detail={[
             times(booking.start, booking.end),
             booking.recurrenceId && t("bookings.weekly"),
@@ -27,8 +31,8 @@ export const BookingList = ({ when, onOpen }: Props): ReactElement => {
           ]
             .filter(Boolean)
             .join("\n")}
-          warning={gunFlag(booking)}
-          onPress={onOpen && (() => onOpen(booking))}
+          warning={bookingFlag(booking)}
+          onPress={onOpen && booking.status === "booked" ? () => onOpen(booking) : undefined}
         />
       )}
     </RemoteList>

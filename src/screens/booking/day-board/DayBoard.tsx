@@ -1,14 +1,16 @@
+import { lightFormat } from "date-fns/lightFormat";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { DateTimeField, Screen } from "../../../components";
-import { useClubWords } from "../../../hooks";
+import { useWorkspace } from "../../../hooks";
 import { clubDateSchema } from "../../../validation/rangeBasics";
 import { LaneGrid } from "./LaneGrid";
 
+/** Like the list of bookings, it goes by the phone's day. */
 export const DayBoard = (): ReactElement => {
   const { t } = useTranslation();
-  const { today } = useClubWords();
-  const [date, setDate] = useState(today);
+  const { now } = useWorkspace();
+  const [date, setDate] = useState(() => lightFormat(now(), "yyyy-MM-dd"));
   const valid = clubDateSchema.safeParse(date).success;
   return (
     <Screen title={t("dayBoard.title")}>

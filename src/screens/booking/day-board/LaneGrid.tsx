@@ -1,64 +1,92 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText, Card, Loaded } from "../../../components";
-import { CancelSheet } from "../cancel-sheet/CancelSheet";
-import { useCancellation } from "../hooks/useCancellation";
+import { AppText, Card, Loaded, Notice } from "../../../components";
 import { useClubWords, useProfile, useRemote, useWorkspace } from "../../../hooks";
+import { useFormat } from "../../../i18n/format";
 import { byLane } from "../../../rules/range/board";
-import type { Booking } from "../../../validation/contract/bookings";
+import { deviceZone } from "../../../utils/deviceZone";
+import type { Booking, RelayLane } from "../../../validation/contract/bookings";
+import { CancelSheet } from "../cancel-sheet/CancelSheet";
 
 type Props = { date: string };
 
 export const LaneGrid = ({ date }: Props): ReactElement => {
   const { t } = useTranslation();
+  const format = useFormat();
   const { id, role } = useProfile();
   const { now } = useWorkspace();
-  const { times, memberName, gunNeeded, gunFlag } = useClubWords();
-  const [cancellation, offerToCancel] = useCancellation();
-  const board = useRemote(["dayBoard", date], (api) => api.getDayBoard({ query: { date } }), {
-    refreshEveryMs: 30_000,
-  });
+  const { times, memberName, gunNeeded, bookingFlag } = useClubWords();
+  const [chosen, setChosen] = useState<Booking>();
+  const board = useRemote(
+    ["dayBoard", date],
+    (api) => api.getDayBoard({ query: { date, timezone: deviceZone() } }),
+    { refreshEveryMs: 30_000 },
+  );
   const canCancel = ({ userId, end }: Booking): boolean =>
     end > now() && (userId === id || role === "admin");
+
+  const card = (use: Booking | RelayLane): ReactElement =>
+    "relay" in use ? (
+      <Card
+        key={`${use.competitionId} ${use.relay}`}
+        verbatim
+        title={use.competitionName}
+        detail={`${times(use.start, use.end)}\n${t("competitions.relay", { relay: use.relay })}`}
+      />
+    ) : (
+      <Card
+        key={use.id}
+        verbatim
+        title={memberName(use.userName)}
+        detail={[times(use.start, use.end), gunNeeded(use)].filter(Boolean).join("\n")}
+        warning={bookingFlag(use)}
+        onPress={canCancel(use) ? () => setChosen(use) : undefined}
+      />
+    );
 
   return (
     <>
       <Loaded remote={board}>
-        {(day) => (
-          <View className="border-t-2 border-faint">
-            {byLane(day.lanes, day.bookings).map(({ lane, bookings }) => (
-              <View key={lane} className="flex-row items-center gap-2 border-b-2 border-faint py-1">
-                <AppText
-                  role="heading"
-                  aria-level={2}
-                  aria-label={t("range.laneNumber", { lane })}
-                  size="heading"
-                  className="min-w-10 text-center"
-                >
-                  {lane}
-                </AppText>
-                <View className="flex-1 gap-1">
-                  {bookings.length === 0 && <AppText tone="muted">{t("dayBoard.free")}</AppText>}
-                  {bookings.map((booking) => (
-                    <Card
-                      key={booking.id}
-                      verbatim
-                      title={memberName(booking.userName)}
-                      detail={[times(booking.start, booking.end), gunNeeded(booking)]
-                        .filter(Boolean)
-                        .join("\n")}
-                      warning={gunFlag(booking)}
-                      onPress={canCancel(booking) ? () => offerToCancel(booking) : undefined}
-                    />
-                  ))}
-                </View>
-              </View>
+        {({ lanes, bookings, relayLanes, closedDates }) => (
+          <>
+            {closedDates.map((day) => (
+              <Notice
+                key={day}
+                tone="caution"
+                message={t("dayBoard.closedOn", { day: format.day(day) })}
+              />
             ))}
-          </View>
+            <View className="border-t-2 border-faint">
+              {byLane(lanes, [...bookings, ...relayLanes]).map(({ lane, uses }) => (
+                <View
+                  key={lane}
+                  className="flex-row items-center gap-2 border-b-2 border-faint py-1"
+                >
+                  <AppText
+                    role="heading"
+                    aria-level={2}
+                    aria-label={t("range.laneNumber", { lane })}
+                    size="heading"
+                    className="min-w-10 text-center"
+                  >
+                    {lane}
+                  </AppText>
+                  <View className="flex-1 gap-1">
+                    {uses.length === 0 && (
+                      <AppText tone="muted">
+                        {t(closedDates.includes(date) ? "timetable.closed" : "dayBoard.free")}
+                      </AppText>
+                    )}
+                    {uses.map(card)}
+                  </View>
+                </View>
+              ))}
+            </View>
+          </>
         )}
       </Loaded>
-      {cancellation && <CancelSheet {...cancellation} />}
+      {chosen && <CancelSheet booking={chosen} onClose={() => setChosen(undefined)} />}
     </>
   );
 };

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { openClubApp } from "../../../../testing/drivers/openClubApp";
-import { MONDAY } from "../../../../testing/builders/rangeBuilders";
+import { bookLane, MONDAY } from "../../../../testing/builders/rangeBuilders";
 import { select } from "../../../../testing/drivers/rangeSteps";
 import { press } from "../../../../testing/drivers/renderApp";
 
@@ -15,5 +15,16 @@ test("adding and deleting hours keeps a change that was made elsewhere", async (
   expect(await screen.findAllByText("Closed")).toHaveLength(6);
   await press("Delete Wednesday 17:00–21:00");
   await screen.findByText(/always open/);
-  expect(await user.api.getTimetable()).toEqual({ hours: [], closedDates: [MONDAY] });
+  expect(await user.api.getTimetable()).toEqual({ hours: [], closedDates: [MONDAY], clashes: [] });
+});
+
+test("the admin is told which bookings the new hours shut out", async () => {
+  const { athlete } = await openClubApp("admin", "Club");
+  await bookLane(athlete.api, { time: "12:00" });
+  await press("Timetable");
+  await press("Open hours");
+  await press("Save");
+  expect(
+    await screen.findByText(/at closed times.*O'Neil<\/b> · Lane 3 · 1 Mar 2060/s),
+  ).toBeOnTheScreen();
 });

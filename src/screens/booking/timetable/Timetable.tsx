@@ -15,6 +15,7 @@ export const Timetable = (): ReactElement => {
   const { t } = useTranslation();
   const format = useFormat();
   const { api } = useWorkspace();
+  const { zoneNote, clashNote } = useClubWords();
   const weekdays = useWeekdays();
   const admin = useProfile().role === "admin";
   const [adding, setAdding] = useState<"hours" | "closedDate">();
@@ -56,8 +57,9 @@ export const Timetable = (): ReactElement => {
 
   return (
     <Screen title={t("timetable.title")} foot={foot}>
-      <Notice tone="caution" message={useClubWords().zoneNote} />
+      <Notice tone="caution" message={zoneNote} />
       <Notice message={removal.error} />
+      <Notice tone="caution" message={clashNote(t("timetable.clashes"), timetable.data?.clashes)} />
       <Loaded remote={timetable}>
         {({ hours, closedDates }) => (
           <>

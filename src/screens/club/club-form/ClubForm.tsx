@@ -26,6 +26,7 @@ export const ClubForm = ({ navigation }: ScreenProps<"ClubForm">): ReactElement 
       lanes: String(club?.lanes ?? ""),
       timezone: club?.timezone ?? deviceZone(),
     },
+    latest: club ? () => api.getClub() : undefined,
     send: (body) => save({ body }).finally(account.refreshProfile),
     onSaved: () => navigation.goBack(),
   });

@@ -58,6 +58,7 @@ export const ClubPlan = (): ReactElement => {
                   })),
                 ]}
               />
+              {club.invoiceOpen && <Notice tone="caution" message={t("clubPlan.invoiceOpen")} />}
               <AppText>{t("clubPlan.offer")}</AppText>
               <AppText>{t("clubPlan.ownerOnly")}</AppText>
               {club.ownerId === userId && (
@@ -69,7 +70,7 @@ export const ClubPlan = (): ReactElement => {
           )
         }
       </Loaded>
-      {trial.error !== remote.error && <Notice message={trial.error} />}
+      <Notice message={trial.error} />
     </Screen>
   );
 };

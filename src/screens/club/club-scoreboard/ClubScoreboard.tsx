@@ -14,9 +14,8 @@ export const ClubScoreboard = (): ReactElement => {
   const [chosenScoring, setScoring] = useState<boolean>();
   // A rifle match is scored in decimals and a pistol match in whole rings, unless chosen otherwise.
   const decimal = chosenScoring ?? discipline === "rifle";
-  const standings = useRemoteList(
-    ["clubStandings", profile.clubId, discipline, decimal],
-    (api, offset) => api.listClubStandings({ query: { discipline, decimal, offset } }),
+  const standings = useRemoteList(["clubStandings", discipline, decimal], (api, offset) =>
+    api.listClubStandings({ query: { discipline, decimal, offset } }),
   );
 
   return (
@@ -25,7 +24,10 @@ export const ClubScoreboard = (): ReactElement => {
         <TextTabs tabs={disciplines} value={discipline} onChange={setDiscipline} />
         <TextTabs tabs={scorings} value={decimal} onChange={setScoring} />
       </View>
-      <AppText>{t("clubBoard.rule")}</AppText>
+      <View className="gap-1">
+        <AppText>{t("clubBoard.rule")}</AppText>
+        <AppText>{t("clubBoard.source")}</AppText>
+      </View>
       <RemoteList remote={standings} empty={t("clubBoard.empty")}>
         {({ rank, name, total, innerTens, startedAt }) => (
           <Card

@@ -1,15 +1,9 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { openClubApp } from "../../../../testing/drivers/openClubApp";
+import { confirm } from "../../../../testing/drivers/rangeSteps";
 import { prepareApp, press, settle, type } from "../../../../testing/drivers/renderApp";
 import { storeSession } from "../../../../testing/builders/storeSession";
-
-const confirm = async (label: string) => {
-  await press(label);
-  await screen.findByRole("button", { name: "Cancel" });
-  const answer = screen.getAllByRole("button", { name: label }).at(-1)!;
-  await act(async () => fireEvent.press(answer));
-};
 
 test("a solo shooter creates a club, loses nothing offline, and gets Today", async () => {
   const { open, phone } = await prepareApp();
@@ -40,6 +34,7 @@ test("a coach leaves, is told of a wrong code, and joins again as an athlete", a
   const { inviteCode } = await user.api.getClub();
   expect(await screen.findByRole("button", { name: "Guns" })).toBeOnTheScreen();
   await confirm("Leave club");
+  await settle();
   await type("Invite code", "ZZZZ ZZZZ");
   expect(screen.getByText(/coaches and admins see all your sessions and notes/)).toBeOnTheScreen();
   await press("Join");
@@ -53,7 +48,7 @@ test("a coach leaves, is told of a wrong code, and joins again as an athlete", a
 
 test("the last admin is told why they cannot leave, and manages a member", async () => {
   const { athlete } = await openClubApp("admin", "Club");
-  await confirm("Leave club");
+  await confirm("Leave club", /^You own this club/);
   expect(await screen.findByText(/^A club needs an admin/)).toBeOnTheScreen();
   await press("Members");
   await press(/^<b>O'Neil<\/b>, Athlete/);
@@ -72,6 +67,7 @@ test("the scoreboard shows one discipline at a time", async () => {
   await press("Scoreboard");
   expect(await screen.findByText("1. <b>O'Neil</b>")).toBeOnTheScreen();
   expect(screen.getByText("618.0")).toBeOnTheScreen();
+  expect(screen.getByText(/that members log themselves/)).toBeOnTheScreen();
   await press("Pistol", "tab");
   expect(await screen.findByText(/^No such match yet/)).toBeOnTheScreen();
 });
@@ -85,8 +81,28 @@ test("a trial that was started elsewhere is refused with its reason, and billing
   await settle();
   await user.api.startTrial();
   await confirm("Start 14-day trial");
-  expect(
-    await screen.findByText("This club, or its founder, has already used the trial."),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText("This club has already used its trial.")).toBeOnTheScreen();
   expect(await screen.findByText("Status: Trial")).toBeOnTheScreen();
+});
+
+test("the owner is marked, and is told what stepping down passes on", async () => {
+  const { user, athlete } = await openClubApp("admin", "Club");
+  await user.api.setMemberRole({ params: athlete, body: { role: "admin" } });
+  await press("Members");
+  await press(/^Shooter, Owner/);
+  await press("Coach", "radio");
+  await confirm("Save", /takes over the club and its bill/);
+  expect(await screen.findByRole("button", { name: /^<b>O'Neil<\/b>, Owner/ })).toBeOnTheScreen();
+  await settle();
+});
+
+test("the Plan screen mentions an open invoice", async () => {
+  await openClubApp("admin", "Club", ({ db, now }) =>
+    db
+      .updateTable("clubs")
+      .set({ subscribedFrom: now(), subscribedUntil: now() + 86_400_000 })
+      .execute(),
+  );
+  await press("Plan: Active");
+  expect(await screen.findByText(/^An invoice is open/)).toBeOnTheScreen();
 });

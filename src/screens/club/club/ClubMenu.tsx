@@ -19,9 +19,10 @@ export const ClubMenu = ({ club, remote }: Props): ReactElement => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { role } = useProfile();
-  const { api, now } = useWorkspace();
+  const { api, now, userId } = useWorkspace();
   const leave = useClubAction(() => api.leaveClub());
   const inviteCode = remote.data?.inviteCode;
+  const leaving = t("club.leaveQuestion", { club: club.name });
 
   return (
     <Screen
@@ -68,7 +69,7 @@ export const ClubMenu = ({ club, remote }: Props): ReactElement => {
       />
       <ConfirmButton
         label={t("club.leave")}
-        question={t("club.leaveQuestion", { club: club.name })}
+        question={remote.data?.ownerId === userId ? `${t("club.handOver")}\n\n${leaving}` : leaving}
         busy={leave.busy}
         onPress={leave.run}
       />

@@ -2,12 +2,12 @@ import type { Remote } from "../../../types/remote";
 import type { ClubRecord } from "../../../validation/contract/clubs";
 import { type Action, useAction } from "../../../hooks/useAction";
 import { useRemote } from "../../../hooks/useRemote";
-import { useProfile, useServices } from "../../../hooks/useServices";
+import { useServices } from "../../../hooks/useServices";
 
 /** The user's club, or null. The profile is refreshed too, since an admin may have changed it. */
 export const useClub = (): Remote<ClubRecord | null> => {
   const { account } = useServices();
-  return useRemote(["club", useProfile().clubId], async (api) => {
+  return useRemote(["club"], async (api) => {
     await account.refreshProfile();
     return account.state.get().profile?.clubId ? api.getClub() : null;
   });

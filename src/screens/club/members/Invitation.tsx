@@ -3,14 +3,14 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText, ConfirmButton, Notice } from "../../../components";
 import { useAction, useWorkspace } from "../../../hooks";
-import { useClub } from "../hooks/useClub";
 
-export const Invitation = (): ReactElement | null => {
+type Props = { code: string };
+
+export const Invitation = ({ code }: Props): ReactElement => {
   const { t } = useTranslation();
   const { api } = useWorkspace();
-  const code = useClub().data?.inviteCode;
   const renew = useAction(() => api.renewInviteCode());
-  return code ? (
+  return (
     <View className="gap-2">
       <AppText>{t("members.invite")}</AppText>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -26,5 +26,5 @@ export const Invitation = (): ReactElement | null => {
       </View>
       <Notice message={renew.error} />
     </View>
-  ) : null;
+  );
 };

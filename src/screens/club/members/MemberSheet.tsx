@@ -7,19 +7,20 @@ import { useClubAction } from "../hooks/useClub";
 import { roleSchema } from "../../../validation/basics";
 import type { ClubMember } from "../../../validation/contract/clubs";
 
-type Props = { member: ClubMember; onSessions(): void; onClose(): void };
+type Props = { member: ClubMember; owner: boolean; onSessions(): void; onClose(): void };
 
-export const MemberSheet = ({ member, onSessions, onClose }: Props): ReactElement => {
+export const MemberSheet = ({ member, owner, onSessions, onClose }: Props): ReactElement => {
   const { t } = useTranslation();
   const { api, userId } = useWorkspace();
   const [role, setRole] = useState(member.role);
   const params = { id: member.userId };
   const save = useClubAction(() => api.setMemberRole({ params, body: { role } }), onClose);
   const remove = useAction(() => api.removeMember({ params }), onClose);
+  const handsOver = owner && member.userId === userId && role !== "admin";
   const roles = roleSchema.options.map((value) => ({ value, label: t(`role.${value}`) }));
 
   return (
-    <Sheet title={t("members.member")} onClose={onClose}>
+    <Sheet title={t("members.member")} busy={save.busy || remove.busy} onClose={onClose}>
       <AppText size="large">{member.name}</AppText>
       <View className="flex-row gap-2">
         <Button label={t("coaching.sessions")} onPress={onSessions} className="flex-1" />
@@ -35,7 +36,12 @@ export const MemberSheet = ({ member, onSessions, onClose }: Props): ReactElemen
       </View>
       <Choice label={t("members.role")} value={role} onChange={setRole} options={roles} />
       <Notice message={save.error ?? remove.error} />
-      <Button label={t("common.save")} busy={save.busy} onPress={save.run} />
+      <ConfirmButton
+        label={t("common.save")}
+        question={handsOver ? t("club.handOver") : undefined}
+        busy={save.busy}
+        onPress={save.run}
+      />
     </Sheet>
   );
 };

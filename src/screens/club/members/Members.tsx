@@ -5,14 +5,16 @@ import { useProfile, useRemoteList } from "../../../hooks";
 import { useFormat } from "../../../i18n/format";
 import type { ScreenProps } from "../../../types/routes";
 import type { ClubMember } from "../../../validation/contract/clubs";
+import { useClub } from "../hooks/useClub";
 import { Invitation } from "./Invitation";
 import { MemberSheet } from "./MemberSheet";
 
 export const Members = ({ navigation }: ScreenProps<"Members">): ReactElement => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { clubId, role } = useProfile();
-  const members = useRemoteList(["members", clubId], (api, offset) =>
+  const { role } = useProfile();
+  const club = useClub().data;
+  const members = useRemoteList(["members"], (api, offset) =>
     api.listMembers({ query: { offset } }),
   );
   const [chosen, setChosen] = useState<ClubMember>();
@@ -24,7 +26,7 @@ export const Members = ({ navigation }: ScreenProps<"Members">): ReactElement =>
 
   return (
     <Screen title={t("members.title")}>
-      {role === "admin" && <Invitation />}
+      {role === "admin" && club?.inviteCode ? <Invitation code={club.inviteCode} /> : null}
       <Loaded remote={members}>
         {(list) =>
           list.map((member) => (
@@ -32,7 +34,9 @@ export const Members = ({ navigation }: ScreenProps<"Members">): ReactElement =>
               key={member.userId}
               verbatim
               title={member.name}
-              figure={t(`role.${member.role}`)}
+              figure={
+                member.userId === club?.ownerId ? t("members.owner") : t(`role.${member.role}`)
+              }
               detail={t("members.joined", { day: format.day(member.joinedAt) })}
               onPress={open && (() => open(member))}
             />
@@ -42,6 +46,7 @@ export const Members = ({ navigation }: ScreenProps<"Members">): ReactElement =>
       {chosen && (
         <MemberSheet
           member={chosen}
+          owner={chosen.userId === club?.ownerId}
           onSessions={() => openSessions(chosen)}
           onClose={() => setChosen(undefined)}
         />

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import {
   EmptyLine,
   Loaded,
+  RemoteList,
   ScoredChart,
   Screen,
   Section,
@@ -17,28 +18,48 @@ export const Athlete = ({ navigation, route }: ScreenProps<"Athlete">): ReactEle
   const { t } = useTranslation();
   const [scoring, setScoring] = useState<Scoring>();
   const params = { id: route.params.userId };
-  const name = useRemote(["athlete", params.id], (api) => api.getAthlete({ params })).data?.name;
+  const athlete = useRemote(["athlete", params.id], async (api) => {
+    const { results, ...record } = await api.getAthlete({ params });
+    return {
+      ...record,
+      results: results.map(({ total, ...rest }) => ({ ...rest, totalTenths: total })),
+    };
+  });
+  const name = athlete.data?.name;
   const sessions = useRemoteList(["athleteSessions", params.id], (api, offset) =>
     api.listAthleteSessions({ params, query: { offset } }),
   );
 
   return (
     <Screen title={name ?? t("role.athlete")} verbatim={name !== undefined}>
-      <Loaded remote={sessions}>
-        {(list) =>
-          list.length === 0 ? (
+      <Loaded remote={athlete}>
+        {({ results, sessionsWithVerdict }) =>
+          results.length === 0 ? (
             <EmptyLine message={t("coaching.noSessions")} />
           ) : (
             <>
-              <ScoredChart all={list} Chart={TrendChart} chosen={scoring} onChoose={setScoring} />
+              <ScoredChart
+                all={results}
+                Chart={TrendChart}
+                chosen={scoring}
+                onChoose={setScoring}
+              />
               <Section title={t("coaching.sessions")}>
-                {list.map((session) => (
-                  <SessionCard
-                    key={session.id}
-                    session={session}
-                    onPress={() => navigation.navigate("AthleteSession", { sessionId: session.id })}
-                  />
-                ))}
+                <RemoteList remote={sessions} empty={t("coaching.noSessions")}>
+                  {(session) => (
+                    <SessionCard
+                      session={session}
+                      warning={
+                        sessionsWithVerdict.includes(session.id)
+                          ? t("read.verdicts.title", { count: 1 })
+                          : undefined
+                      }
+                      onPress={() =>
+                        navigation.navigate("AthleteSession", { sessionId: session.id })
+                      }
+                    />
+                  )}
+                </RemoteList>
               </Section>
             </>
           )

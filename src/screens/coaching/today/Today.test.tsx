@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { openClubApp } from "../../../../testing/drivers/openClubApp";
-import { press, type } from "../../../../testing/drivers/renderApp";
+import { confirm, reconnect } from "../../../../testing/drivers/rangeSteps";
+import { press, settle, type } from "../../../../testing/drivers/renderApp";
 import { storeSession } from "../../../../testing/builders/storeSession";
 
 const slipping = async (backend, athlete) => {
@@ -16,7 +17,7 @@ const slipping = async (backend, athlete) => {
 
 const REASON = "Rifle: down 0.60 a shot against the mean of 2 earlier sessions.";
 
-test("a coach goes from the reason to the trend, and writes and rewords one verdict", async () => {
+test("a coach goes from the reason to the trend, and writes, rewords and withdraws one verdict", async () => {
   const { phone, backend } = await openClubApp("coach", "Today", slipping);
   await press(`<b>O'Neil</b>, -0.60, ${REASON}`);
   expect(await screen.findByText("Latest: 9.50")).toBeOnTheScreen();
@@ -45,6 +46,13 @@ test("a coach goes from the reason to the trend, and writes and rewords one verd
   expect(await backend.db.selectFrom("verdicts").select("text").execute()).toEqual([
     { text: "Breathe first" },
   ]);
+
+  await press("Back");
+  await press(/^Rifle training, 95\.0.*Coach verdict/);
+  await press("Edit verdict");
+  await confirm("Withdraw");
+  await screen.findByRole("button", { name: "Write verdict" });
+  expect(screen.queryByText(/Breathe first/)).toBeNull();
 });
 
 test("offline, Today says so and can be retried", async () => {
@@ -55,6 +63,43 @@ test("offline, Today says so and can be retried", async () => {
   expect(await screen.findByText("Needs connection")).toBeOnTheScreen();
   phone.network.fault = undefined;
   await press("Retry");
-  await press("<b>O'Neil</b>, Inactive, No session logged yet.");
+  await press("<b>O'Neil</b>, Inactive, No session of 10 or more shots yet.");
   expect(await screen.findByText(/once the athlete's phone has synced/)).toBeOnTheScreen();
 });
+
+test("the trend's best and count cover more sessions than the list has loaded", async () => {
+  await openClubApp("coach", "Today", async (backend, athlete) => {
+    for (let daysAgo = 0; daysAgo < 130; daysAgo++)
+      await storeSession(backend, athlete, { daysAgo, score: daysAgo === 129 ? 10.7 : 9 });
+  });
+  await press(/^<b>O'Neil/);
+  expect(await screen.findByText("Best: 10.70")).toBeOnTheScreen();
+  expect(screen.getByText("Sessions: 130")).toBeOnTheScreen();
+  await settle();
+});
+
+test.each([
+  ["This no longer exists.", (_, athlete) => athlete.api.leaveClub()],
+  [
+    "Your role does not allow this.",
+    ({ db }) => db.updateTable("memberships").set({ role: "athlete" }).execute(),
+  ],
+])(
+  "after “%s”, nothing of the athlete is left, on this screen or behind it",
+  async (refusal, endAccess) => {
+    const { backend, phone, athlete } = await openClubApp("coach", "Today", (backend, athlete) =>
+      storeSession(backend, athlete, { note: "Slept badly" }),
+    );
+    await press(/^<b>O'Neil/);
+    await press(/^Rifle training, 100\.0/);
+    await screen.findByText(/Slept badly/);
+    await endAccess(backend, athlete);
+    await reconnect(phone);
+    await screen.findByText(refusal);
+    expect(screen.queryByText(/Slept badly/)).toBeNull();
+    phone.network.fault = "offline";
+    await press("Back");
+    await screen.findByText("Needs connection");
+    expect(screen.queryByText(/O'Neil|100\.0/, { includeHiddenElements: true })).toBeNull();
+  },
+);

@@ -2,8 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, RemoteList, Screen } from "../../../components";
-import { useProfile, useRemoteList } from "../../../hooks";
+import { useRemoteList } from "../../../hooks";
 import { useFormat } from "../../../i18n/format";
+import { scoringName } from "../../../i18n/scoringName";
 import type { Reason } from "../../../rules/club/triage";
 import { deviceZone } from "../../../utils/deviceZone";
 
@@ -11,7 +12,7 @@ export const Today = (): ReactElement => {
   const { t } = useTranslation();
   const format = useFormat();
   const { navigate } = useNavigation();
-  const athletes = useRemoteList(["today", useProfile().clubId], (api, offset) =>
+  const athletes = useRemoteList(["today"], (api, offset) =>
     api.listToday({ query: { timezone: deviceZone(), offset } }),
   );
 
@@ -21,7 +22,10 @@ export const Today = (): ReactElement => {
       const detail = at === null ? t("today.never") : t("today.since", { day: format.day(at) });
       return { figure: t("today.inactive"), detail };
     }
-    const discipline = t(`discipline.${reason.discipline}`);
+    const discipline =
+      "mixed" in reason && reason.mixed
+        ? scoringName(t, { discipline: reason.discipline, decimal: false })
+        : t(`discipline.${reason.discipline}`);
     if (reason.code === "first") return { detail: t("today.first", { discipline }) };
     const change = format.number(Math.abs(reason.change), 2);
     return {

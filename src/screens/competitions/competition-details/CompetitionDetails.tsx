@@ -31,6 +31,7 @@ export const CompetitionDetails = ({
   const entries = useEntries(params.id, "relay");
   const openScoreboard = (): void => navigation.navigate("LiveScoreboard", route.params);
   const seeding = useAction(api.seedCompetition, openScoreboard);
+  const unseeding = useAction(api.unseedCompetition);
   const removal = useAction(api.deleteCompetition, () => navigation.goBack());
   const amend = (screen: "Entrants" | "CompetitionForm"): void => {
     seeding.reset();
@@ -41,7 +42,7 @@ export const CompetitionDetails = ({
 
   const foot = status && (
     <View className="flex-1 gap-2">
-      <Notice message={seeding.error ?? removal.error} />
+      <Notice message={seeding.error ?? unseeding.error ?? removal.error} />
       {status !== "draft" && (
         <Button label={t("competitions.scoreboard")} onPress={openScoreboard} />
       )}
@@ -66,7 +67,7 @@ export const CompetitionDetails = ({
   return (
     <Screen title={t("competitions.one")} foot={foot}>
       <Loaded remote={competition}>
-        {({ name, date, firstStart, discipline, relaySize, status, entrants }) => (
+        {({ name, date, firstStart, discipline, relaySize, status, entrants, totals }) => (
           <>
             <FactList
               facts={[
@@ -80,7 +81,7 @@ export const CompetitionDetails = ({
               ]}
             />
             <Notice tone="caution" message={zoneNote} />
-            {admin && (status === "draft" || status === "seeded") && (
+            {admin && status !== "closed" && totals === 0 && (
               <View className="flex-row gap-2">
                 <ConfirmButton
                   label={t("common.delete")}
@@ -89,10 +90,18 @@ export const CompetitionDetails = ({
                   onPress={() => removal.run({ params })}
                   className="flex-1"
                 />
-                {drafting && (
+                {drafting ? (
                   <Button
                     label={t("common.edit")}
                     onPress={() => amend("CompetitionForm")}
+                    className="flex-1"
+                  />
+                ) : (
+                  <ConfirmButton
+                    label={t("competitions.unseed")}
+                    question={t("competitions.unseedQuestion")}
+                    busy={unseeding.busy}
+                    onPress={() => unseeding.run({ params })}
                     className="flex-1"
                   />
                 )}

@@ -44,6 +44,7 @@ export const CompetitionForm = ({
       discipline: "rifle",
       relaySize: lanes.length,
     },
+    latest: competitionId ? () => api.getCompetition({ params }) : undefined,
     send: (body) => api.saveCompetition({ params, body }),
     onSaved: ({ id }) =>
       competitionId

@@ -1,5 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { openClubApp } from "../../../../testing/drivers/openClubApp";
+import { bookLane, saveCompetition } from "../../../../testing/builders/rangeBuilders";
+import { storeSession } from "../../../../testing/builders/storeSession";
+import { confirm } from "../../../../testing/drivers/rangeSteps";
 import { press, type } from "../../../../testing/drivers/renderApp";
 
 test("an admin creates, fills and seeds a competition, then types and clears a total", async () => {
@@ -28,4 +31,22 @@ test("an admin creates, fills and seeds a competition, then types and clears a t
   await type("Total", " ");
   await press("Save");
   expect(await screen.findByRole("button", { name: "<b>O'Neil</b>, Lane 1" })).toBeOnTheScreen();
+});
+
+test("seeding shows the average and the clash, can be taken back, and closing counts missing totals", async () => {
+  const { user, athlete } = await openClubApp("admin", "Club", (backend, athlete) =>
+    storeSession(backend, athlete, { score: 10.3 }),
+  );
+  await saveCompetition(user.api, { entrants: [athlete.id, user.id] });
+  await bookLane(athlete.api, { lane: 2, time: "10:30" });
+  for (const name of ["Competitions", /Spring cup/, "Seed"]) await press(name);
+  expect(await screen.findByText(/clash with the relays.*O'Neil<\/b> · Lane 2/s)).toBeOnTheScreen();
+  await press("Back");
+  await confirm("Return to draft");
+  await press("Seed");
+  await press("<b>O'Neil</b>, Lane 1 · Average 10.30");
+  await type("Total", "616");
+  await press("Save");
+  await confirm("Close competition", /^Entrants without a total: 1\./);
+  expect(await screen.findByText("Status: Closed")).toBeOnTheScreen();
 });

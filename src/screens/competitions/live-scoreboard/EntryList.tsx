@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Card, Fact, Section } from "../../../components";
+import { AppText, Card, Fact, Section } from "../../../components";
 import { useClubWords } from "../../../hooks";
 import { useFormat } from "../../../i18n/format";
 import { wholeRings } from "../../../rules/shots/scoring";
@@ -21,15 +21,20 @@ export const EntryList = ({ entries, order, rifle, onOpen }: Props): ReactElemen
   const decimal = rifle || entries.some(({ total }) => total && total !== wholeRings(total));
 
   const card = (entry: CompetitionEntry): ReactElement => {
-    const { id, userName, rank, relay, lane, total } = entry;
+    const { id, userName, rank, relay, lane, total, average } = entry;
     const name = memberName(userName);
+    const seededBy =
+      order === "relay" &&
+      average !== null &&
+      t("competitions.average", { average: format.number(average / 100, 2) });
+    const place = t(order === "rank" ? "competitions.place" : "range.laneNumber", { relay, lane });
     return (
       <Card
         key={id}
         verbatim
         title={order === "rank" && rank ? t("clubBoard.place", { rank, name }) : name}
         figure={total === null ? undefined : format.score(total, decimal)}
-        detail={t(order === "rank" ? "competitions.place" : "range.laneNumber", { relay, lane })}
+        detail={seededBy ? `${place} · ${seededBy}` : place}
         onPress={onOpen && (() => onOpen(entry))}
       />
     );
@@ -51,6 +56,7 @@ export const EntryList = ({ entries, order, rifle, onOpen }: Props): ReactElemen
             </Section>
           ),
       )}
+      <AppText>{t("competitions.seedingRule")}</AppText>
     </>
   );
 };

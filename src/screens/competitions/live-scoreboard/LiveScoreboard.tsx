@@ -10,7 +10,7 @@ import {
   Screen,
   TextTabs,
 } from "../../../components";
-import { useAction, useProfile, useWorkspace } from "../../../hooks";
+import { useAction, useClubWords, useProfile, useWorkspace } from "../../../hooks";
 import { useCompetition, useEntries } from "../hooks/useCompetition";
 import type { ScreenProps } from "../../../types/routes";
 import type { CompetitionEntry, EntryOrder } from "../../../validation/contract/competitions";
@@ -19,6 +19,7 @@ import { TotalForm } from "./TotalForm";
 
 export const LiveScoreboard = ({ route }: ScreenProps<"LiveScoreboard">): ReactElement => {
   const { t } = useTranslation();
+  const { clashNote } = useClubWords();
   const { role } = useProfile();
   const { competitionId: id } = route.params;
   const competition = useCompetition(id);
@@ -29,7 +30,9 @@ export const LiveScoreboard = ({ route }: ScreenProps<"LiveScoreboard">): ReactE
   const entries = useEntries(id, order);
   const [scoring, setScoring] = useState<CompetitionEntry>();
   const closing = useAction(useWorkspace().api.closeCompetition);
-  const takesTotals = role !== "athlete" && status !== "closed";
+  const takesTotals = role !== "athlete" && (status === "seeded" || status === "live");
+  const missing = competition.data ? competition.data.entrants - competition.data.totals : 0;
+  const warning = missing > 0 ? `${t("competitions.missingTotals", { missing })}\n\n` : "";
   const tabs = [
     { value: "relay", label: t("competitions.relays") },
     { value: "rank", label: t("competitions.results") },
@@ -40,7 +43,7 @@ export const LiveScoreboard = ({ route }: ScreenProps<"LiveScoreboard">): ReactE
       <Notice message={closing.error} />
       <ConfirmButton
         label={t("competitions.close")}
-        question={t("competitions.closeQuestion")}
+        question={warning + t("competitions.closeQuestion")}
         busy={closing.busy}
         onPress={() => closing.run({ params: { id } })}
       />
@@ -60,17 +63,25 @@ export const LiveScoreboard = ({ route }: ScreenProps<"LiveScoreboard">): ReactE
           ]}
         />
       )}
+      {role === "admin" && (
+        <Notice
+          tone="caution"
+          message={clashNote(t("competitions.clashes"), competition.data?.clashes)}
+        />
+      )}
       <TextTabs tabs={tabs} value={order} onChange={setOrder} />
       {takesTotals && <AppText>{t("competitions.totalHint")}</AppText>}
       <Loaded remote={entries}>
-        {(list) => (
-          <EntryList
-            entries={list}
-            order={order}
-            rifle={competition.data?.discipline === "rifle"}
-            onOpen={takesTotals ? setScoring : undefined}
-          />
-        )}
+        {(list) =>
+          status !== "draft" && (
+            <EntryList
+              entries={list}
+              order={order}
+              rifle={competition.data?.discipline === "rifle"}
+              onOpen={takesTotals ? setScoring : undefined}
+            />
+          )
+        }
       </Loaded>
       {scoring && <TotalForm entry={scoring} onClose={() => setScoring(undefined)} />}
     </Screen>

@@ -42,11 +42,13 @@ export const AdminActions = ({ fee }: Props): ReactElement => {
               onPress={() => removal.run({ params })}
               className="flex-1"
             />
-            <Button
-              label={t("common.edit")}
-              onPress={() => navigation.navigate("FeeForm", { feeId: fee.id })}
-              className="flex-1"
-            />
+            {fee.userId !== null && (
+              <Button
+                label={t("common.edit")}
+                onPress={() => navigation.navigate("FeeForm", { feeId: fee.id })}
+                className="flex-1"
+              />
+            )}
           </View>
           <Button label={t("fees.markPaid")} onPress={() => setMarking(true)} />
         </>

@@ -33,6 +33,10 @@ export const FeeDetails = ({ route }: ScreenProps<"FeeDetails">): ReactElement =
             <FactList
               facts={[
                 { label: t("range.member"), value: memberName(fee.userName) },
+                fee.description !== null && {
+                  label: t("fees.description"),
+                  value: fee.description,
+                },
                 { label: t("fees.amount"), value: format.money(fee.amountCents) },
                 { label: t("fees.dueDate"), value: format.day(fee.dueDate) },
                 {

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FormSheet, TextField } from "../../../components";
+import { Fact, FormSheet, TextField } from "../../../components";
 import { useField, useServerForm, useWorkspace } from "../../../hooks";
+import { useFormat } from "../../../i18n/format";
 import type { Fee } from "../../../validation/contract/fees";
 import { paymentFormSchema } from "../../../validation/forms/rangeForms";
 
@@ -13,7 +14,11 @@ export const PaymentForm = ({ fee, onClose }: Props): ReactElement => {
   const { control, submission } = useServerForm({
     schema: paymentFormSchema,
     values: { paymentRef: fee.reference },
-    send: (payment) => api.markFee({ params: { id: fee.id }, body: { ...payment, paid: true } }),
+    send: (payment) =>
+      api.markFee({
+        params: { id: fee.id },
+        body: { ...payment, paid: true, amountCents: fee.amountCents },
+      }),
     onSaved: () => {
       onClose();
       void sync.run();
@@ -21,6 +26,7 @@ export const PaymentForm = ({ fee, onClose }: Props): ReactElement => {
   });
   return (
     <FormSheet {...submission} title={t("fees.markPaid")} onClose={onClose}>
+      <Fact label={t("fees.amount")} value={useFormat().money(fee.amountCents)} />
       <TextField
         label={t("fees.paymentRef")}
         {...useField(control, "paymentRef")}

@@ -19,7 +19,9 @@ export const ReportPaid = ({ fee }: Props): ReactElement => {
         label={t("fees.report")}
         question={t("fees.reportQuestion", { amount: useFormat().money(fee.amountCents) })}
         busy={report.busy}
-        onPress={() => report.run({ params: { id: fee.id } })}
+        onPress={() =>
+          report.run({ params: { id: fee.id }, body: { amountCents: fee.amountCents } })
+        }
       />
     </View>
   );

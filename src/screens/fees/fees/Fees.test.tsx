@@ -1,6 +1,5 @@
 import { screen } from "@testing-library/react-native";
 import { openClubApp } from "../../../../testing/drivers/openClubApp";
-import { select } from "../../../../testing/drivers/rangeSteps";
 import { press, settle, type } from "../../../../testing/drivers/renderApp";
 
 test("an admin adds a fee as typed, edits it in the same form, and marks it paid", async () => {
@@ -12,10 +11,11 @@ test("an admin adds a fee as typed, edits it in the same form, and marks it paid
   await press("Save");
   expect(await screen.findByText("Choose a member.")).toBeOnTheScreen();
   expect(screen.getByText(/thousands or decimals/)).toBeOnTheScreen();
-  await select("Member", 1);
+  await press("<b>O'Neil</b>", "checkbox");
+  await type("Description", "Pellets");
   await type("Amount in euros", "12,50");
   await press("Save");
-  await press(/<b>O'Neil<\/b>, €12.50/);
+  await press(/<b>O'Neil<\/b>, €12.50, Pellets/);
   expect(await fees()).toMatchObject([{ amountCents: 1250 }]);
 
   await press("Edit");
@@ -28,4 +28,21 @@ test("an admin adds a fee as typed, edits it in the same form, and marks it paid
   await screen.findByRole("button", { name: "Mark unpaid" });
   await settle();
   expect(await fees()).toMatchObject([{ amountCents: 2000, status: "paid", paymentRef: "Cash" }]);
+});
+
+test("one form charges every member, once though its reply is lost", async () => {
+  const { user, phone } = await openClubApp("admin", "Club");
+  await press("Fees");
+  await press("Add fee");
+  await type("Description", "Season");
+  await type("Amount in euros", "120");
+  await press("All members", "checkbox");
+  phone.network.fault = "lostReply";
+  await press("Save");
+  await screen.findByText("Needs connection");
+  phone.network.fault = undefined;
+  await press("Save");
+  expect(await screen.findAllByRole("button", { name: /€120.00, Season/ })).toHaveLength(2);
+  await settle();
+  expect((await user.api.listClubFees({ query: {} })).items).toHaveLength(2);
 });

@@ -36,7 +36,12 @@ export const Fees = ({ navigation }: ScreenProps<"Fees">): ReactElement => {
             verbatim
             title={memberName(fee.userName)}
             figure={format.money(fee.amountCents)}
-            detail={`${t(`fees.status.${fee.status}`)} · ${format.day(fee.paidAt ?? fee.dueDate)}`}
+            detail={[
+              fee.description,
+              `${t(`fees.status.${fee.status}`)} · ${format.day(fee.paidAt ?? fee.dueDate)}`,
+            ]
+              .filter(Boolean)
+              .join("\n")}
             warning={awaitsConfirmation(fee) ? t("fees.reported") : undefined}
             onPress={() => navigation.navigate("FeeDetails", { feeId: fee.id })}
           />

@@ -13,7 +13,9 @@ import {
 import { useClubWords, useProfile, useRemote, useRemoteList } from "../../../hooks";
 import { useFormat } from "../../../i18n/format";
 import type { ScreenProps } from "../../../types/routes";
+import type { Maintenance } from "../../../validation/contract/guns";
 import { MaintenanceForm } from "./MaintenanceForm";
+import { MaintenanceSheet } from "./MaintenanceSheet";
 
 export const GunDetails = ({ route, navigation }: ScreenProps<"GunDetails">): ReactElement => {
   const { t } = useTranslation();
@@ -22,11 +24,13 @@ export const GunDetails = ({ route, navigation }: ScreenProps<"GunDetails">): Re
   const { gunId } = route.params;
   const params = { id: gunId };
   const [logging, setLogging] = useState(false);
+  const [chosen, setChosen] = useState<Maintenance>();
   const gun = useRemote(["gun", gunId], (api) => api.getGun({ params }));
   const log = useRemoteList(["maintenance", gunId], (api, offset) =>
     api.listMaintenance({ params, query: { offset } }),
   );
-  const admin = useProfile().role === "admin";
+  const { id: myId, role } = useProfile();
+  const admin = role === "admin";
   const foot = gun.data && (
     <>
       {admin && (
@@ -54,8 +58,13 @@ export const GunDetails = ({ route, navigation }: ScreenProps<"GunDetails">): Re
             />
             <Section title={t("guns.maintenance")}>
               <RemoteList remote={log} empty={t("guns.noMaintenance")}>
-                {({ date, work, byName }) => (
-                  <Card title={format.day(date)} figure={memberName(byName)} detail={work} />
+                {(entry) => (
+                  <Card
+                    title={format.day(entry.date)}
+                    figure={memberName(entry.byName)}
+                    detail={entry.work}
+                    onPress={admin || entry.byUserId === myId ? () => setChosen(entry) : undefined}
+                  />
                 )}
               </RemoteList>
             </Section>
@@ -63,6 +72,7 @@ export const GunDetails = ({ route, navigation }: ScreenProps<"GunDetails">): Re
         )}
       </Loaded>
       {logging && <MaintenanceForm gunId={gunId} onClose={() => setLogging(false)} />}
+      {chosen && <MaintenanceSheet entry={chosen} onClose={() => setChosen(undefined)} />}
     </Screen>
   );
 };

@@ -10,9 +10,13 @@ export const MaintenanceForm = ({ gunId, onClose }: Props): ReactElement => {
   const { t } = useTranslation();
   const { api } = useWorkspace();
   const id = useRecordId();
+  const { today } = useClubWords();
   const { control, submission } = useServerForm({
-    schema: maintenanceInputSchema,
-    values: { date: useClubWords().today, work: "" },
+    schema: maintenanceInputSchema.refine(({ date }) => date <= today, {
+      path: ["date"],
+      error: "futureDate",
+    }),
+    values: { date: today, work: "" },
     send: (entry) => api.logMaintenance({ params: { id: gunId }, body: { ...entry, id } }),
     onSaved: onClose,
   });

@@ -23,6 +23,7 @@ export const GunForm = ({ route, navigation }: ScreenProps<"GunForm">): ReactEle
   const { control, submission } = useServerForm({
     schema: gunInputSchema,
     values: gun.data ?? NEW_GUN,
+    latest: gunId ? () => api.getGun({ params }) : undefined,
     send: (body) => api.saveGun({ params, body }),
     onSaved: () => navigation.goBack(),
   });

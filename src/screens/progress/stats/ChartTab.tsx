@@ -1,8 +1,9 @@
 import type { ComponentProps, ReactElement } from "react";
 import { ScoredChart } from "../../../components";
 import { useSessionSummaries } from "../../../hooks";
+import type { SessionSummary } from "../../../validation/records/session";
 
-type Props = Omit<ComponentProps<typeof ScoredChart>, "all">;
+type Props = Omit<ComponentProps<typeof ScoredChart<SessionSummary>>, "all">;
 
 /** Apart from Stats, so that only a chart in view follows the sessions. */
 export const ChartTab = (props: Props): ReactElement => (
