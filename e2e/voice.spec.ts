@@ -1,7 +1,8 @@
 import { execFileSync } from "node:child_process";
 import { writeFileSync } from "node:fs";
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 import { VOCABULARIES } from "../src/rules/spoken/vocabulary";
+import { cutOffText } from "./support/inspect";
 import { microphone, say, scriptSpeech, whenListening } from "./support/scriptedSpeech";
 import {
   addUser,
@@ -20,6 +21,8 @@ import { expect, test } from "./support/test";
 
 const WORDS = VOCABULARIES.en.numbers.map((words) => words.split("|")[0]);
 const inWords = (tenths: number) => `${WORDS[Math.floor(tenths / 10)]} point ${WORDS[tenths % 10]}`;
+
+const keysSwitch = (page: Page) => page.getByRole("switch", { name: "Keys" });
 
 const openVoice = async (page: Page, backend, browser = {}, permissions = ["microphone"]) => {
   // Whatever is not granted here is denied.
@@ -101,10 +104,10 @@ test("a 60-shot match goes in with no touch and no request", async ({ page, back
     if (index === 20) {
       await say(page, "that series was one hundred and two");
       await expect(page.getByTestId("outcome")).toHaveText("Not understood");
-      await expect(page.getByTestId("heard")).toHaveText("> …one hundred and two");
+      await expect(page.getByTestId("heard")).toHaveText("> …eries was one hundred and two");
       await snap(page, "voice-not-understood");
       await say(page, "seven point one");
-      await say(page, "undo");
+      await say(page, "take it back");
     }
     await say(page, index % 3 ? inWords(tenths) : (tenths / 10).toFixed(1), index % 20 !== 10);
     await expect(page.getByTestId("total")).toHaveText(((total += tenths) / 10).toFixed(1));
@@ -117,21 +120,63 @@ test("a 60-shot match goes in with no touch and no request", async ({ page, back
   expect(await page.evaluate("speech.starts.every((start) => start.processLocally)")).toBe(true);
 });
 
-test("every key stays on a screen that the system's bars have shortened", async ({
-  page,
-  backend,
-}) => {
+test("a pause, a question and a direction", async ({ page, backend }) => {
   await openVoice(page, backend);
-  await page.setViewportSize({ width: 360, height: 592 });
-  await expect(page.getByRole("button", { name: "10", exact: true })).toBeInViewport({ ratio: 1 });
-  await expect(microphone(page)).toBeInViewport({ ratio: 1 });
-  await expect(page.getByTestId("heard")).toBeInViewport({ ratio: 0.8 });
+  const call = page.getByTestId("call");
+  await microphone(page).tap();
+  await snap(page, "voice-waiting");
+  await say(page, "ten", false);
+  await expect(call).toHaveText("10._");
+  await say(page, "four, two o'clock");
+  await expect(page.getByTestId("outcome")).toHaveText("Logged, 2 o'clock");
+  await snap(page, "voice-direction");
+  await say(page, "nine");
+  await snap(page, "voice-pending");
+  await expect(call).toHaveText("9.0?", { timeout: 10_000 });
+  await say(page, "98");
+  await snap(page, "voice-question");
+  await keysSwitch(page).tap();
+  await snap(page, "voice-question-keys");
+  await keysSwitch(page).tap();
+  await tap(page, "Log 9.8");
+  await expect(page.getByTestId("total")).toHaveText("20.2");
+});
+
+test("the pane fits small screens, with no control under 48 points", async ({ page, backend }) => {
+  await openVoice(page, backend);
+  await microphone(page).tap();
+  await say(page, "98");
+  const expectInReach = async (...controls: Locator[]) => {
+    for (const control of [
+      microphone(page),
+      keysSwitch(page),
+      button(page, "Log 9.8"),
+      ...controls,
+    ]) {
+      await expect(control).toBeInViewport({ ratio: 1 });
+      const { width, height } = (await control.boundingBox())!;
+      expect(Math.min(width, height)).toBeGreaterThanOrEqual(48);
+    }
+    expect(await cutOffText(page)).toEqual([]);
+  };
+  // 568 is also what the system's bars leave of 640.
+  for (const width of [320, 360]) {
+    await page.setViewportSize({ width, height: 568 });
+    await expectInReach();
+    await expect(page.getByTestId("outcome")).toBeInViewport({ ratio: 1 });
+    expect((await page.getByTestId("call").boundingBox())!.height).toBeGreaterThan(100);
+    await keysSwitch(page).tap();
+    await expectInReach(button(page, "1"), button(page, "10"));
+    await keysSwitch(page).tap();
+  }
 });
 
 test("shot 60 by voice and keypad at once leaves 60 shots", async ({ page, backend }) => {
   await openVoice(page, backend);
   await microphone(page).tap();
   await say(page, Array(59).fill("10.0").join(" "));
+  await snap(page, "voice-long-breath");
+  await keysSwitch(page).tap();
   await keyShots(page, ["10"]);
   await button(page, "5").evaluate((key: HTMLElement) => {
     key.click();
@@ -140,7 +185,7 @@ test("shot 60 by voice and keypad at once leaves 60 shots", async ({ page, backe
   await expect(page.getByTestId("outcome")).toHaveText("Not logged");
   await page.reload();
   await expect(page.getByTestId("total")).toHaveText("600.5");
-  await expect(shown(page, "Shot 60/60")).toBeVisible();
+  await expect(page.getByTestId("counter")).toHaveText("60/60");
 });
 
 test("synthesised speech, transcribed offline, is logged", async ({ page, backend }, testInfo) => {
@@ -148,7 +193,7 @@ test("synthesised speech, transcribed offline, is logged", async ({ page, backen
   writeFileSync(
     grammar,
     `#JSGF V1.0; grammar calls; <digit> = ${WORDS.slice(0, 10).join(" | ")};
-     public <call> = (<digit> | ten | eleven) [point <digit>] | miss | undo;`,
+     public <call> = (<digit> | ten | eleven) [point <digit>] | miss | take it back;`,
   );
   const transcribe = (words: string) => {
     execFileSync("flite", ["-voice", "rms", "-t", words, "-o", wave]);
@@ -163,8 +208,9 @@ test("synthesised speech, transcribed offline, is logged", async ({ page, backen
     ["ten point seven", "Logged", "20.1"],
     ["eleven point two", "Not understood", "20.1"],
     ["eight point six", "Logged", "28.7"],
-    ["undo", "Undo", "20.1"],
-    ["ten", "Logged", "30.1"],
+    ["take it back", "Undo", "20.1"],
+    ["ten", "Now the tenth", "20.1"],
+    ["three", "Logged", "30.4"],
   ]) {
     await say(page, transcribe(words));
     await expect(page.getByTestId("outcome")).toHaveText(outcome);

@@ -15,9 +15,10 @@ test("each recogniser trace gives its calls through the listener", async () => {
 
   for (const file of files) {
     const trace = JSON.parse(readFileSync(join(folder, file), "utf8"));
-    const voice = await createVoicePhone(/^ios/i.test(trace.platform) ? "ios" : "android");
+    const platform = /^ios/i.test(trace.platform) ? "ios" : "android";
+    const voice = await createVoicePhone(platform, { decimal: trace.mode !== "integer" });
     voice.phone.answers = false;
-    mock.timers.enable({ apis: ["setTimeout"] });
+    mock.timers.enable({ apis: ["setTimeout", "Date"] });
     try {
       let now = 0;
       const passTo = (time: number) => {
@@ -33,7 +34,7 @@ test("each recogniser trace gives its calls through the listener", async () => {
       mock.timers.reset();
     }
     const calls = trace.expect.map((call: string) => (call === "?" ? call : Number(call)));
-    expect.soft([voice.calls, voice.doubts], file).toEqual([calls, []]);
+    expect.soft([voice.calls(), voice.doubts()], file).toEqual([calls, []]);
     // A refusal is never followed by a restart.
     if (voice.refusals.length > 0) expect.soft(voice.phone.starts, file).toHaveLength(1);
   }

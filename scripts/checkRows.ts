@@ -3,13 +3,12 @@ import { parse } from "csv-parse/sync";
 
 export type Row = Record<string, string>;
 
-const readRows = (
-  file: string | undefined,
-  columns: string[],
-): { record: Row; info: { lines: number } }[] => {
+type NumberedRow = { record: Row; info: { lines: number } };
+
+const readRows = (file: string | undefined, columns: string[]): NumberedRow[] => {
   if (file === undefined) throw new Error(`Name a CSV file with the columns ${columns.join(", ")}`);
   const text = readFileSync(file, "utf8");
-  const rows = parse<{ record: Row; info: { lines: number } }, Row>(text, {
+  const rows = parse<NumberedRow, Row>(text, {
     bom: true,
     info: true,
     trim: true,
@@ -30,21 +29,26 @@ const readRows = (
   return rows;
 };
 
-/** Checks each row of the CSV named on the command line. `disagreement` says what is wrong, if anything. */
-export const checkRows = (
-  columns: string[],
-  disagreement: (row: Row) => string | undefined,
-): void => {
+/** Runs a check on the CSV named on the command line. It exits with 1 on a miss, and 2 on a bad file. */
+export const withRows = (columns: string[], passes: (rows: NumberedRow[]) => boolean): void => {
   try {
-    const rows = readRows(process.argv[2], columns);
-    const faults = rows.flatMap(({ record, info }) => {
-      const fault = disagreement(record);
-      return fault === undefined ? [] : [`line ${info.lines}: ${fault}`];
-    });
-    console.log([...faults, `${rows.length - faults.length} of ${rows.length} agree`].join("\n"));
-    process.exitCode = faults.length === 0 ? 0 : 1;
+    process.exitCode = passes(readRows(process.argv[2], columns)) ? 0 : 1;
   } catch (error) {
     console.error((error as Error).message);
     process.exitCode = 2;
   }
 };
+
+/** Checks each row by itself. `disagreement` says what is wrong, if anything. */
+export const checkRows = (
+  columns: string[],
+  disagreement: (row: Row) => string | undefined,
+): void =>
+  withRows(columns, (rows) => {
+    const faults = rows.flatMap(({ record, info }) => {
+      const fault = disagreement(record);
+      return fault === undefined ? [] : [`line ${info.lines}: ${fault}`];
+    });
+    console.log([...faults, `${rows.length - faults.length} of ${rows.length} agree`].join("\n"));
+    return faults.length === 0;
+  });

@@ -1,27 +1,42 @@
-import { readCall } from "../../src/rules/spoken/readCall";
 import { phoneRecogniser } from "../../src/services/device/phoneRecogniser";
 import { openListener } from "../../src/services/voice/listener";
 import { createSpeechLibrary } from "../fakes/speechLibrary";
+import { talkingTo } from "./talkingTo";
 
-/** The real adapter, listener and parser over a scripted library, in English with decimal scoring. */
-export const createVoicePhone = async (OS: "ios" | "android") => {
+/** The real adapter, listener and conversation over a scripted library. */
+export const createVoicePhone = async (OS: "ios" | "android", setting = {}) => {
   const speech = createSpeechLibrary();
   const recogniser = phoneRecogniser(speech.library, { OS, Version: 34 });
   const listener = openListener(recogniser);
   const model: any = await recogniser.modelFor("en");
-  const log = { calls: [], doubts: [], hearing: [], refusals: [] } as Record<string, unknown[]>;
+  const { conversation, stored, told } = talkingTo(setting);
+  const hearing: string[] = [];
+  const refusals: string[] = [];
   const listen = () =>
     listener.listen({
+      ...conversation,
       start: () => model.start([]),
-      read: (text) => readCall(text, "en", true),
-      onWords: () => {},
-      onCall: (_, call) =>
-        log.calls.push(
-          ...(Array.isArray(call) ? call.map(({ tenths }) => tenths / 10) : [call ?? "?"]),
-        ),
-      onDoubt: (text) => log.doubts.push(text),
-      onHearing: (hearing) => log.hearing.push(hearing),
-      onRefusal: (refusal) => log.refusals.push(refusal),
+      onHearing: (now) => hearing.push(now),
+      onRefusal: (refusal) => refusals.push(refusal),
     });
-  return { ...speech, ...log, listen, rest: listener.rest } as any;
+  /** Each logged score in turn, with "?" for speech that was refused or cut off. */
+  const calls = () =>
+    told.flatMap<number | string>(({ outcome, shots }) =>
+      outcome === "notUnderstood" || outcome === "cutOff"
+        ? ["?"]
+        : (shots ?? []).map(({ tenths }) => tenths / 10),
+    );
+  const doubts = () =>
+    told.filter(({ outcome }) => outcome === "doubted").map(({ words }) => words);
+  return {
+    ...speech,
+    conversation,
+    stored,
+    calls,
+    doubts,
+    hearing,
+    refusals,
+    listen,
+    rest: listener.rest,
+  } as any;
 };

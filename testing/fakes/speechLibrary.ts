@@ -55,8 +55,10 @@ export const createSpeechLibrary = () => {
     },
   };
 
-  const hear = (transcript: string, isFinal = false) => {
-    if (phone.running) emit("result", { isFinal, results: [{ transcript }] });
+  /** `|` parts the hypotheses. */
+  const hear = (text: string, isFinal = false) => {
+    const results = text.split("|").map((transcript) => ({ transcript }));
+    if (phone.running) emit("result", { isFinal, results });
   };
 
   return {
@@ -64,8 +66,9 @@ export const createSpeechLibrary = () => {
     phone,
     emit,
     hear,
-    fail: (error: string, code?: number) => {
-      emit("error", { error, code });
+    /** Android names the cause by a code, and iOS by a message. */
+    fail: (error: string, cause?: number | string) => {
+      emit("error", { error, [typeof cause === "string" ? "message" : "code"]: cause });
       end();
     },
     reset: () => Object.assign(phone, fresh()),

@@ -1,89 +1,159 @@
 import type { Language } from "../../validation/basics";
+import { MAX_TENTHS } from "../../validation/records/session";
+import { withDirections } from "./directions";
+import { type CalledShot, type Phrase, phrasesOf } from "./phrases";
 import { plainText } from "./plainText";
+import { guessesAt } from "./guesses";
 import { type Token, tokensOf } from "./tokens";
-import { VOCABULARIES, type Vocabulary } from "./vocabulary";
+import { VOCABULARIES } from "./vocabulary";
 
-type CalledShot = { tenths: number; innerTen?: true };
+export type Scores = {
+  /** A `ring` is one shot that still lacks its tenth. */
+  kind: "shots" | "ring";
+  shots: CalledShot[];
+  /** It began with "correction". */
+  corrects?: true;
+  /** It is the word "miss", which no hesitation sounds like. */
+  miss?: true;
+  /** Why it is only likely: `98` may be a series total, a guessed word may be chatter, and a faint call has no real number in it at all. */
+  doubt?: "joined" | "guessed" | "faint";
+};
 
-/** What a shooter said: shots, "undo", or undefined for "Not understood". */
-export type SpokenCall = CalledShot[] | "undo" | undefined;
+/** What an utterance means, taken alone. `tooFine` is a decimal in whole rings. */
+export type SpokenCall =
+  | Scores
+  | { kind: "direction"; bearing: number }
+  | {
+      kind: "undo" | "yes" | "no" | "correction" | "hesitation" | "oClock" | "tooHigh" | "tooFine";
+    };
+
+export type Reading = {
+  language: Language;
+  decimal: boolean;
+  /** Reads the words as the rest of a call that began with this ring. */
+  afterRing?: number;
+  /** Takes no sound-alike and guesses no word. */
+  literal?: boolean;
+};
 
 /** Enough for sixty shots in one breath. */
 export const LONGEST_CALL = 1200;
 
-/** One score's worth of tokens. `bare` is a ring with neither a tenth nor a unit. */
-type Phrase = { shot: CalledShot; form: "decimal" | "bare" | "ring" | "miss"; head: Token };
+/** A phone writes "ten four" as a time. "9:00" is left out: that is a direction, nine o'clock. */
+const PAIR_AS_TIME = /^0?(\d|10):0([1-9])(?!\d)/;
 
-const phrasesOf = (tokens: Token[], decimal: boolean): Phrase[] | undefined => {
-  const rest = [...tokens];
-  const take = (wanted: boolean | undefined): boolean => Boolean(wanted && rest.shift());
-  const phrases: Phrase[] = [];
-  for (let head = rest.shift(); head; head = rest.shift()) {
-    const [next, after] = rest;
-    if (head.miss) {
-      phrases.push({ head, form: "miss", shot: { tenths: 0 } });
-    } else if (head.innerTen && !decimal) {
-      take(next?.unit);
-      phrases.push({ head, form: "ring", shot: { tenths: 100, innerTen: true } });
-    } else if (head.ring === undefined) {
-      return undefined;
-    } else if (head.tenth !== undefined && take(next?.tenthsUnit)) {
-      phrases.push({ head, form: "decimal", shot: { tenths: head.tenth } });
-    } else if (next?.point && after?.tenth !== undefined && after.gap !== "pause") {
-      rest.splice(0, 2);
-      take(rest[0]?.unit ?? rest[0]?.tenthsUnit);
-      phrases.push({ head, form: "decimal", shot: { tenths: head.ring * 10 + after.tenth } });
-    } else {
-      // Where the unit is also the decimal word, "nine point" may be a call that was cut short.
-      const closed = take(next?.unit && !(decimal && next.point));
-      phrases.push({ head, form: closed ? "ring" : "bare", shot: { tenths: head.ring * 10 } });
-    }
-  }
-  return phrases;
-};
+export const hasScores = (call: SpokenCall | undefined): call is Scores =>
+  call?.kind === "shots" || call?.kind === "ring";
 
-/** Whether two numbers in a row could be something else: 17, 90, "a nine" or "two tens". */
-const runTogether = (first: Token, second: Token, words: Vocabulary): boolean => {
-  if (second.gap === "pause" || second.miss) return false;
-  if (second.gap === "none" || first.article) return true;
-  if (second.ringNoun) return !first.ringNoun;
-  if (first.figures && second.figures) return false;
-  if (first.ring === 10) return (second.tenth ?? -1) >= (words.teensFrom ?? Infinity);
-  return words.eastAsian === true && first.ring !== 0 && second.ring === 10;
-};
+/** Low rings are seldom shot, while "to", "for" and "a" are often said. */
+const guessesRing = ({ head, form }: Phrase): boolean =>
+  form !== "decimal" && head.alike === true && ((head.ring ?? 0) < 5 || head.article === true);
 
-const decimalShots = (phrases: Phrase[]): SpokenCall => {
+const scores = (kind: Scores["kind"], shots: CalledShot[], guessed: boolean): Scores =>
+  guessed ? { kind, shots, doubt: "guessed" } : { kind, shots };
+
+const decimalCall = (phrases: Phrase[]): SpokenCall | undefined => {
   const [first, second] = phrases;
-  if (phrases.length === 2 && first?.form === "bare" && second?.form !== "decimal") {
-    const tenth = second?.head.tenth;
-    return tenth === undefined ? undefined : [{ tenths: first.shot.tenths + tenth }];
-  }
-  const complete = phrases.every(({ form }) => form === "decimal" || form === "miss");
-  return complete || phrases.length === 1 ? phrases.map(({ shot }) => shot) : undefined;
+  const shots = phrases.map(({ shot }) => shot);
+  if (phrases.every(({ form }) => form === "decimal" || form === "miss"))
+    return { kind: "shots", shots };
+  if (phrases.length === 1) return { kind: "ring", shots };
+  const pair = phrases.length === 2 && first?.form === "bare" && first.shot.bearing === undefined;
+  if (!pair || second?.head.tenth === undefined || !["bare", "ring"].includes(second.form))
+    return undefined;
+  return scores(
+    "shots",
+    [{ ...second.shot, tenths: first.shot.tenths + second.head.tenth }],
+    guessesRing(first),
+  );
 };
 
 /** "10-4" may be a decimal, and a decimal is never split or rounded. */
-const wholeRingShots = (phrases: Phrase[]): SpokenCall =>
-  phrases.some(({ form, head }) => form === "decimal" || head.gap === "hyphen")
-    ? undefined
-    : phrases.map(({ shot }) => shot);
+const wholeRingCall = (phrases: Phrase[]): SpokenCall =>
+  phrases.some(({ form, head }) => form === "decimal" || form === "open" || head.gap === "hyphen")
+    ? { kind: "tooFine" }
+    : scores(
+        "shots",
+        phrases.map(({ shot }) => shot),
+        phrases.some(guessesRing),
+      );
 
-/** A phone writes "ten four" as a time. "9:00" is left out: that is a direction, nine o'clock. */
-const PAIR_AS_TIME = /^0?(\d|10):0([1-9])$/;
+/** A recogniser writes "nine eight" as `98` or "ninety-eight". */
+const joinedCall = ([head, ...rest]: Token[]): SpokenCall => {
+  const tenth = head?.figures ? undefined : rest[0]?.tenth;
+  const [direction, extra] = rest.slice(tenth === undefined ? 0 : 1);
+  const tenths = (head?.large ?? 0) + (tenth ?? 0);
+  const bearing = direction?.bearing;
+  if (tenths < 20 || tenths > MAX_TENTHS || extra || (direction && bearing === undefined))
+    return { kind: "tooHigh" };
+  return { kind: "shots", shots: [{ tenths, ...(direction && { bearing }) }], doubt: "joined" };
+};
+
+const scoreCall = (tokens: Token[], { language, decimal }: Reading): SpokenCall | undefined => {
+  if (tokens.some(({ large }) => large !== undefined))
+    return decimal ? joinedCall(tokens) : { kind: "tooHigh" };
+  const phrases = phrasesOf(tokens, decimal, VOCABULARIES[language]);
+  if (!phrases) return undefined;
+  if (phrases.length === 1 && phrases[0]?.form === "miss")
+    return { kind: "shots", shots: [{ tenths: 0 }], miss: true };
+  const call = decimal ? decimalCall(phrases) : wholeRingCall(phrases);
+  if (
+    tokens.some(
+      ({ alike, ring, tenth, miss, innerTen }) =>
+        !alike && (ring ?? tenth ?? miss ?? innerTen) !== undefined,
+    )
+  )
+    return call;
+  return call?.kind === "shots" && !call.doubt ? { ...call, doubt: "faint" } : undefined;
+};
+
+/** The tenth may come as "four", "point four" or, as a phone writes that, `0.4`. */
+const tokensAfter = (ring: number, tokens: Token[]): Token[] => {
+  const [first, second] = tokens;
+  const rest = tokens.slice(
+    first?.point ? 1 : first?.figures && first.ring === 0 && second?.point ? 2 : 0,
+  );
+  return [{ ring, gap: "none" }, { point: true, gap: "none" }, ...rest];
+};
+
+const readPlain = (plain: string, reading: Reading): SpokenCall | undefined => {
+  const words = tokensOf(plain, reading.language);
+  if (!words || (reading.literal && words.some(({ alike }) => alike))) return undefined;
+  const tokens = withDirections(words);
+  const [first, ...rest] = tokens;
+  if (!first) return { kind: "hesitation" };
+  if (reading.afterRing !== undefined)
+    return scoreCall(tokensAfter(reading.afterRing, tokens), reading);
+  if (rest.length === 0) {
+    if (first.command) return { kind: first.command };
+    if (first.bearing !== undefined) return { kind: "direction", bearing: first.bearing };
+    if (first.afterHour) return { kind: "oClock" };
+  }
+  if (first.command !== "correction") return scoreCall(tokens, reading);
+  const call = scoreCall(rest, reading);
+  return hasScores(call) ? { ...call, corrects: true } : call;
+};
+
+/** Only a good decimal score is picked out from among other words. */
+const standsOut = (call: SpokenCall | undefined): boolean =>
+  hasScores(call) &&
+  !call.doubt &&
+  call.shots.length === 1 &&
+  call.shots.every(({ tenths }) => tenths >= 70);
 
 /** Reads one utterance. All of it must make sense, since a wrong shot is worse than none. */
-export const readCall = (transcript: string, language: Language, decimal: boolean): SpokenCall => {
+export const readCall = (transcript: string, reading: Reading): SpokenCall | undefined => {
   if (transcript.length > LONGEST_CALL) return undefined;
-  const tokens = tokensOf(plainText(transcript).replace(PAIR_AS_TIME, "$1.$2"), language);
-  if (!tokens?.length) return undefined;
-  if (tokens.length === 1 && tokens[0]?.undo) return "undo";
+  const plain = plainText(transcript).replace(PAIR_AS_TIME, "$1.$2");
+  if (plain === "") return undefined;
+  const call = readPlain(plain, reading);
+  if (call || reading.literal) return call;
 
-  const phrases = phrasesOf(tokens, decimal);
-  if (!phrases) return undefined;
-  const ambiguous = phrases.some(({ head }, index) => {
-    const before = phrases[index - 1];
-    return before?.form === "bare" && runTogether(before.head, head, VOCABULARIES[language]);
-  });
-  if (ambiguous) return undefined;
-  return decimal ? decimalShots(phrases) : wholeRingShots(phrases);
+  const { spellings, cores } = guessesAt(plain, reading.language);
+  const read = (text: string): SpokenCall | undefined => readPlain(text, reading);
+  const guess = [
+    ...spellings.map(read),
+    ...(reading.decimal ? cores : []).map(read).filter(standsOut),
+  ].find((one) => one?.kind === "shots");
+  return hasScores(guess) ? { doubt: "guessed", ...guess } : undefined;
 };

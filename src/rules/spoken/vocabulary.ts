@@ -6,13 +6,21 @@ export type Vocabulary = {
   numbers: string[];
   point: string;
   miss: string;
+  /** A recogniser hears a phrase better than one short word, so a phrase comes first. */
   undo: string;
   innerTen: string;
-  /** What a recogniser may write for a digit. They count only after the decimal word. */
+  correction: string;
+  yes: string;
+  no: string;
+  /** Hesitations, which mean nothing. */
+  fillers: string;
+  /** What a recogniser may write for a number. They are logged only beside another number. */
   soundAlikes?: Record<number, string>;
+  /** Numbers above ten, which may be a ring and its tenth run together, or a series total. */
+  largeNumbers?: Record<number, string>;
   /** Nouns such as "a niner". They are never a tenth, and a number before one would count them. */
   ringNouns?: Record<number, string>;
-  /** Forms of "one" that also mean "a", as in "a nine". */
+  /** Numbers that also mean "a", as in "a nine". */
   articles?: string;
   /** May follow a score, as "rings" does. */
   units?: string;
@@ -33,16 +41,43 @@ export const VOCABULARIES: Record<Language, Vocabulary> = {
     numbers: ENGLISH_NUMBERS,
     point: "point|dot|decimal",
     miss: "miss",
-    undo: "undo|scratch that|delete",
-    innerTen: "inner ten|inner 10",
-    soundAlikes: { 0: "oh|o", 1: "won", 2: "to|too", 3: "tree|free", 4: "for|fore", 8: "ate" },
+    undo: "take it back|take that back|scratch that|undo|delete",
+    innerTen: "inner ten|inner 10|ex",
+    correction: "correction|make that",
+    yes: "yes|yes please|confirm",
+    no: "no",
+    fillers: "uh|um|er|erm|ah|okay|ok",
+    soundAlikes: {
+      0: "oh|o",
+      1: "won",
+      2: "to|too",
+      3: "tree|free",
+      4: "for|fore",
+      8: "ate|a",
+      9: "line|mine",
+    },
+    articles: "a",
+    largeNumbers: {
+      20: "twenty",
+      30: "thirty",
+      40: "forty",
+      50: "fifty",
+      60: "sixty",
+      70: "seventy",
+      80: "eighty",
+      90: "ninety",
+    },
   },
   de: {
     numbers: list("null eins zwei|zwo drei vier fünf|fuenf sechs sieben acht neun zehn"),
     point: "Komma|Punkt",
     miss: "Fehlschuss|Fehlschuß|Fahrkarte|daneben",
-    undo: "zurück|rückgängig|löschen",
+    undo: "rückgängig|zurück|löschen",
     innerTen: "Innenzehn|Innenzehner|innen zehn|innen 10",
+    correction: "Korrektur|korrigiere",
+    yes: "ja",
+    no: "nein",
+    fillers: "äh|ähm|also|okay|ok",
     ringNouns: { 7: "Siebener", 8: "Achter", 9: "Neuner", 10: "Zehner" },
     units: "Ringe",
   },
@@ -52,6 +87,10 @@ export const VOCABULARIES: Record<Language, Vocabulary> = {
     miss: "manqué|raté",
     undo: "annuler|annule|annulez|effacer",
     innerTen: "mouche",
+    correction: "correction|je corrige",
+    yes: "oui",
+    no: "non",
+    fillers: "euh|alors|bon|okay|ok",
     soundAlikes: { 2: "de", 7: "cette|set" },
     articles: "un|une",
     teensFrom: 7,
@@ -62,6 +101,10 @@ export const VOCABULARIES: Record<Language, Vocabulary> = {
     miss: "fallo|fuera",
     undo: "deshacer|borrar",
     innerTen: "diez interior|10 interior",
+    correction: "corrección|corrijo",
+    yes: "sí",
+    no: "no",
+    fillers: "eh|em|vale|bueno|okay|ok",
     articles: "un|una",
   },
   it: {
@@ -70,6 +113,10 @@ export const VOCABULARIES: Record<Language, Vocabulary> = {
     miss: "mancato|fuori",
     undo: "annulla|cancella",
     innerTen: "mouche|dieci interno|10 interno",
+    correction: "correzione|correggo",
+    yes: "sì",
+    no: "no",
+    fillers: "ehm|allora|okay|ok",
     articles: "un",
   },
   pt: {
@@ -78,6 +125,10 @@ export const VOCABULARIES: Record<Language, Vocabulary> = {
     miss: "errei|fora",
     undo: "desfazer|apagar",
     innerTen: "dez interior|10 interior",
+    correction: "correção|corrigindo",
+    yes: "sim",
+    no: "não",
+    fillers: "ahn|hum|então|okay|ok",
     articles: "um|uma",
   },
   pl: {
@@ -86,6 +137,10 @@ export const VOCABULARIES: Record<Language, Vocabulary> = {
     miss: "pudło",
     undo: "cofnij|usuń",
     innerTen: "dziesiątka wewnętrzna|wewnętrzna dziesiątka",
+    correction: "poprawka|korekta",
+    yes: "tak",
+    no: "nie",
+    fillers: "yyy|eee|dobra|okej|ok",
     ringNouns: { 7: "siódemka", 8: "ósemka", 9: "dziewiątka", 10: "dziesiątka|dycha" },
   },
   tr: {
@@ -94,6 +149,10 @@ export const VOCABULARIES: Record<Language, Vocabulary> = {
     miss: "ıska|karavana",
     undo: "geri al|sil",
     innerTen: "iç on|iç 10",
+    correction: "düzeltme|düzelt",
+    yes: "evet",
+    no: "hayır",
+    fillers: "ee|şey|tamam|okey",
     articles: "bir",
     teensFrom: 1,
   },
@@ -103,6 +162,10 @@ export const VOCABULARIES: Record<Language, Vocabulary> = {
     miss: "промах|мимо",
     undo: "отмена|отменить|назад",
     innerTen: "внутренняя десятка",
+    correction: "поправка|исправление",
+    yes: "да",
+    no: "нет",
+    fillers: "э|эм|ну|так|окей",
     ringNouns: { 7: "семёрка", 8: "восьмёрка", 9: "девятка", 10: "десятка" },
     tenthsUnits: "десятых|десятая|десятые",
   },
@@ -114,6 +177,10 @@ export const VOCABULARIES: Record<Language, Vocabulary> = {
     miss: "मिस|चूक|miss",
     undo: "वापस|हटाओ|अनडू|undo",
     innerTen: "इनर टेन|inner ten",
+    correction: "सुधार|करेक्शन|correction",
+    yes: "हाँ|जी हाँ|yes",
+    no: "नहीं|no",
+    fillers: "उम|अच्छा|ओके|okay|ok",
   },
   zh: {
     numbers: list("零|〇 一|幺 二|两|兩 三 四 五 六 七 八 九 十"),
@@ -121,6 +188,10 @@ export const VOCABULARIES: Record<Language, Vocabulary> = {
     miss: "脱靶",
     undo: "撤销|删除",
     innerTen: "内十|内10",
+    correction: "更正|改成",
+    yes: "是的|是|对|确认",
+    no: "不是|不|不对",
+    fillers: "嗯|呃|那个|好",
     units: "环|環",
     teensFrom: 1,
     eastAsian: true,
@@ -133,6 +204,10 @@ export const VOCABULARIES: Record<Language, Vocabulary> = {
     miss: "ミス|外れ|はずれ",
     undo: "取り消し|取消|とりけし|戻る",
     innerTen: "インナーテン",
+    correction: "訂正|ていせい|修正",
+    yes: "はい",
+    no: "いいえ",
+    fillers: "えー|えっと|ええと|あの|オーケー",
     units: "点|てん",
     teensFrom: 1,
     eastAsian: true,
@@ -145,6 +220,10 @@ export const VOCABULARIES: Record<Language, Vocabulary> = {
     miss: "빗나감|미스",
     undo: "취소|되돌리기",
     innerTen: "이너텐|이너 텐",
+    correction: "정정|수정",
+    yes: "네|예",
+    no: "아니요|아니",
+    fillers: "어|음|오케이",
     units: "점",
     teensFrom: 1,
     eastAsian: true,
@@ -155,6 +234,10 @@ export const VOCABULARIES: Record<Language, Vocabulary> = {
     miss: "bom|miss",
     undo: "ångra|radera",
     innerTen: "innertia|inner tia",
+    correction: "rättelse|rättning",
+    yes: "ja",
+    no: "nej",
+    fillers: "eh|öh|okej|ok",
     ringNouns: { 7: "sjua", 9: "nia", 10: "tia" },
     articles: "en",
   },
@@ -164,29 +247,11 @@ export const VOCABULARIES: Record<Language, Vocabulary> = {
     miss: "bom",
     undo: "angre|slett",
     innerTen: "innertier|inner tier",
+    correction: "rettelse|korreksjon",
+    yes: "ja",
+    no: "nei",
+    fillers: "eh|øh|okei|ok",
     ringNouns: { 7: "sjuer", 8: "åtter", 9: "nier", 10: "tier" },
     articles: "en",
   },
-};
-
-const usual = (words = ""): string => words.replace(/\|.*/, "");
-
-export type Examples = Record<"decimal" | "wholeRings" | "innerTen" | "miss" | "undo", string>;
-
-/** One call of each kind, to show what can be said. */
-export const examplesOf = (language: Language): Examples => {
-  const { numbers, point, innerTen, miss, undo, eastAsian } = VOCABULARIES[language];
-  return {
-    decimal: [numbers[9], point, numbers[4]].map(usual).join(eastAsian ? "" : " "),
-    wholeRings: usual(numbers[9]),
-    innerTen: usual(innerTen),
-    miss: usual(miss),
-    undo: usual(undo),
-  };
-};
-
-/** The words that a recogniser is told to expect. */
-export const hintsOf = (language: Language): string[] => {
-  const { numbers, point, innerTen, miss, undo } = VOCABULARIES[language];
-  return [...numbers, point, innerTen, miss, undo].map(usual);
 };

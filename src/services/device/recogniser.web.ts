@@ -1,5 +1,10 @@
 import { LOCALES } from "../voice/locales";
-import { type Recogniser, REFUSED_BY_ERROR, type SpeechEvent } from "../voice/recogniser";
+import {
+  HYPOTHESES,
+  type Recogniser,
+  REFUSED_BY_ERROR,
+  type SpeechEvent,
+} from "../voice/recogniser";
 
 // expo-speech-recognition never sets `processLocally`, so the browser build does without it.
 
@@ -9,6 +14,7 @@ type Run = {
   lang: string;
   continuous: boolean;
   interimResults: boolean;
+  maxAlternatives: number;
   processLocally?: boolean;
   onstart(): void;
   onspeechstart(): void;
@@ -39,6 +45,7 @@ const start = (Recognition: Engine, lang: string): void => {
     processLocally: true,
     continuous: true,
     interimResults: true,
+    maxAlternatives: HYPOTHESES,
     onstart: () => report({ type: "start" }),
     onspeechstart: () => report({ type: "speech" }),
     onend: () => {
@@ -50,13 +57,13 @@ const start = (Recognition: Engine, lang: string): void => {
     onresult: ({ results }) => {
       const interim: string[] = [];
       for (const result of Array.from(results).slice(finals)) {
-        const text = result[0]?.transcript ?? "";
+        const texts = Array.from(result, ({ transcript }) => transcript);
         if (result.isFinal) {
           finals += 1;
-          report({ type: "text", text, final: true });
-        } else interim.push(text);
+          report({ type: "text", texts, final: true });
+        } else interim.push(texts[0] ?? "");
       }
-      if (interim.length > 0) report({ type: "text", text: interim.join(""), final: false });
+      if (interim.length > 0) report({ type: "text", texts: [interim.join("")], final: false });
     },
   } satisfies Partial<Run>);
   run.start();

@@ -1,5 +1,5 @@
 import { plainText } from "../../rules/spoken/plainText";
-import { type SpokenCall, LONGEST_CALL } from "../../rules/spoken/readCall";
+import { hasScores, LONGEST_CALL, type SpokenCall } from "../../rules/spoken/readCall";
 
 /** A call is over once its words have not changed for this long. */
 export const SETTLE_MS = 1500;
@@ -7,19 +7,22 @@ export const SETTLE_MS = 1500;
 /** For this long after a settled call, other words are a second opinion and not the next call. */
 const SECOND_OPINION_MS = 3000;
 
+/** The recogniser ended the call, its words stopped changing, or the run stopped under it. */
+type Ending = "final" | "settled" | "cutOff";
+
 type Wiring = {
-  read(text: string): SpokenCall;
-  /** The words of the call under way. */
+  read(text: string): SpokenCall | undefined;
+  /** The words of the call under way, or none where the recogniser has withdrawn them. */
   onWords(text: string): void;
-  /** `final` says that the recogniser itself ended the call. */
-  onCall(text: string, final: boolean): void;
+  onCall(texts: string[], ending: Ending): void;
   /** The recogniser changed its mind about a call that has been handed on. */
-  onDoubt(text: string): void;
+  onSecondOpinion(texts: string[]): void;
+  expectsMore(): boolean;
 };
 
 export type CallCutter = {
-  hear(transcript: string, final: boolean): void;
-  /** Hands on the call under way, if there is one. */
+  hear(hypotheses: string[], final: boolean): void;
+  /** Hands on the call under way, if there is one, as cut off. */
   flush(): void;
   /** Flushes, and takes the next transcript as a new one. */
   reset(): void;
@@ -29,15 +32,25 @@ export type CallCutter = {
 const WORD_END = /\S(?=\s|$|[\u3001-\ud7af])|[\u3001-\ud7af]/g;
 
 /** Cuts a recogniser's ever-changing transcripts into calls, and hands on each exactly once. */
-export const openCallCutter = ({ read, onWords, onCall, onDoubt }: Wiring): CallCutter => {
+export const openCallCutter = ({
+  read,
+  onWords,
+  onCall,
+  onSecondOpinion,
+  expectsMore,
+}: Wiring): CallCutter => {
   /** The latest transcript, the part of it that has been handed on, and the part that has not. */
   let transcript = "";
   let spent = "";
   let pending = "";
+  let alternatives: string[] = [];
   let settling: ReturnType<typeof setTimeout> | undefined;
   let secondOpinion: ReturnType<typeof setTimeout> | undefined;
 
-  const meaningOf = (text: string): string => JSON.stringify(read(text) ?? plainText(text));
+  const meaningOf = (text: string): string => {
+    const call = read(text);
+    return hasScores(call) ? JSON.stringify(call) : plainText(text);
+  };
 
   /** What follows the spent part, also where that was respelt: "Nine" becomes "9". */
   const afterSpent = (text: string): string | undefined => {
@@ -54,46 +67,54 @@ export const openCallCutter = ({ read, onWords, onCall, onDoubt }: Wiring): Call
     transcript = spent = "";
   };
 
-  const commit = (final: boolean): void => {
-    const call = pending;
+  const commit = (ending: Ending): void => {
+    const texts = [pending, ...alternatives];
+    const heard = texts.some((text) => text !== "");
     clearTimeout(settling);
     pending = "";
-    if (final) forget();
-    else if (call !== "") {
+    alternatives = [];
+    if (ending === "final") forget();
+    else if (heard) {
       spent = transcript;
       clearTimeout(secondOpinion);
       secondOpinion = setTimeout(() => (secondOpinion = undefined), SECOND_OPINION_MS);
     }
-    if (call !== "") onCall(call, final);
+    if (heard) onCall(texts, ending);
   };
 
-  const take = (text: string): void => {
+  const take = (text: string, others: string[], final: boolean): void => {
     const fresh = afterSpent(text);
     transcript = text;
-    if (fresh === undefined && secondOpinion !== undefined && pending === "") {
+    // New speech begins with an interim result, and a transcript may start afresh with it.
+    const goesOn = !final && expectsMore();
+    if (fresh === undefined && secondOpinion !== undefined && pending === "" && !goesOn) {
       spent = text;
-      onDoubt(text);
+      onSecondOpinion([text, ...others]);
       return;
     }
     if (fresh === undefined) spent = "";
-    const words = (fresh ?? text).trim();
+    const words = plainText(fresh ?? text) === "" ? "" : (fresh ?? text).trim();
+    alternatives = words === "" ? [] : others.flatMap((other) => afterSpent(other) ?? []);
     if (words === pending) return;
-    pending = plainText(words) === "" ? "" : words;
+    pending = words;
     clearTimeout(settling);
-    if (pending === "") return;
-    settling = setTimeout(() => commit(false), SETTLE_MS);
+    if (pending !== "") settling = setTimeout(() => commit("settled"), SETTLE_MS);
     onWords(pending);
   };
 
   return {
-    hear: (text, final) => {
+    hear: (hypotheses, final) => {
+      const [text = "", ...others] = hypotheses.map((one) =>
+        plainText(one) === "" ? "" : one.trim(),
+      );
       // An empty final still ends the call that its interim results spelt out.
-      if (plainText(text) !== "") take(text.trim());
-      if (final) commit(true);
+      if (text !== "") take(text, others, final);
+      else if (final && transcript === "") alternatives = others;
+      if (final) commit("final");
     },
-    flush: () => commit(false),
+    flush: () => commit("cutOff"),
     reset: () => {
-      commit(false);
+      commit("cutOff");
       forget();
     },
   };

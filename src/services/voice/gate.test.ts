@@ -21,7 +21,18 @@ const ask = async (device, { phone: facts = {}, library: changes = {}, ...reques
 
 test.each([ANDROID, IOS])("$OS starts with on-device recognition required", async (device) => {
   const { phone } = await ask(device);
-  expect(phone.starts).toMatchObject([{ lang: "en-US", requiresOnDeviceRecognition: true }]);
+  expect(phone.starts).toMatchObject([
+    {
+      lang: "en-US",
+      requiresOnDeviceRecognition: true,
+      maxAlternatives: 5,
+      iosTaskHint: "confirmation",
+    },
+  ]);
+  // Another extra, intent or service could choose a recogniser that is not on the device.
+  expect(phone.starts[0].androidIntentOptions).toEqual({ EXTRA_LANGUAGE_MODEL: "web_search" });
+  expect(phone.starts[0]).not.toHaveProperty("androidIntent");
+  expect(phone.starts[0]).not.toHaveProperty("androidRecognitionServicePackage");
   expect(phone.starts[0]).not.toHaveProperty("recordingOptions");
 });
 
@@ -64,6 +75,16 @@ test.each([
   expect((await ask(ANDROID, { chosen, phone: { installed } })).phone.starts).toMatchObject([
     { lang },
   ]);
+});
+
+test("the installed Android source picks the on-device recogniser first, whatever the language model", () => {
+  const kotlin = readFileSync(
+    "node_modules/expo-speech-recognition/android/src/main/java/expo/modules/speechrecognition/ExpoSpeechService.kt",
+    "utf8",
+  );
+  expect(kotlin).toMatch(
+    /when \{\s+Build.VERSION.SDK_INT >= Build.VERSION_CODES.TIRAMISU && options.requiresOnDeviceRecognition == true -> \{\s+SpeechRecognizer.createOnDeviceSpeechRecognizer/,
+  );
 });
 
 describe("the installed iOS source", () => {

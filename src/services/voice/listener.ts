@@ -1,4 +1,5 @@
 import type { SpokenCall } from "../../rules/spoken/readCall";
+import { TENTH_MS } from "../../rules/spoken/turn";
 import { openCallCutter } from "./callCutter";
 import type { Recogniser, SpeechEvent, VoiceRefusal } from "./recogniser";
 
@@ -7,10 +8,14 @@ export type Hearing = "starting" | "listening" | "retrying";
 /** Whoever has the microphone. Calls that were under way still arrive after `rest`. */
 export type Audience = {
   start(): void;
-  read(text: string): SpokenCall;
+  read(text: string): SpokenCall | undefined;
   onWords(text: string): void;
-  onCall(text: string, call: SpokenCall): void;
-  onDoubt(text: string): void;
+  /** `cutOff` says that the microphone closed on these words, so more may have followed. */
+  onCall(texts: string[], cutOff: boolean): void;
+  /** The recogniser changed its mind about the latest call. */
+  onSecondOpinion(texts: string[]): void;
+  /** Whether the latest call waits for more words, as a ring does for its tenth. */
+  expectsMore(): boolean;
   onHearing(hearing: Hearing): void;
   /** The listener has given up. */
   onRefusal(refusal: VoiceRefusal): void;
@@ -75,13 +80,18 @@ export const openListener = (recogniser: Recogniser): Listener => {
   const cutter = openCallCutter({
     read: (text) => audience?.read(text),
     onWords: (text) => audience?.onWords(text),
-    onDoubt: (text) => audience?.onDoubt(text),
-    onCall: (text, final) => {
+    onSecondOpinion: (texts) => audience?.onSecondOpinion(texts),
+    expectsMore: () => audience?.expectsMore() ?? false,
+    onCall: (texts, ending) => {
       speaking = false;
-      // A new run starts a new transcript, so two equal scores in a row stay two.
-      const fresh = final && recogniser.finalEndsTranscript;
-      if (phase === "finishing" || (phase === "running" && !fresh)) abort();
-      audience?.onCall(text, audience.read(text));
+      audience?.onCall(texts, ending === "cutOff" || phase === "finishing");
+      if (phase === "finishing") return abort();
+      if (phase !== "running" || (ending === "final" && recogniser.finalEndsTranscript)) return;
+      // A new run starts a new transcript, so two equal scores in a row stay two. It is also deaf
+      // for a moment, which must not be the moment of a tenth.
+      if (ending === "settled" && audience?.expectsMore())
+        enter("running", TENTH_MS, () => speaking || abort());
+      else abort();
     },
   });
 
@@ -110,7 +120,7 @@ export const openListener = (recogniser: Recogniser): Listener => {
       if (!wanted && phase !== "finishing") return;
       worked();
       speaking = !event.final;
-      cutter.hear(event.text, event.final);
+      cutter.hear(event.texts, event.final);
     } else {
       // An end that nothing led up to may be an older run's. Starting over a live run would
       // make iOS report one more such end each time, so this run is closed for certain.

@@ -11,7 +11,8 @@ export type VoiceRefusal =
 
 export type SpeechEvent =
   | { type: "start" | "speech" | "end" }
-  | { type: "text"; text: string; final: boolean }
+  /** The hypotheses, the best first. */
+  | { type: "text"; texts: string[]; final: boolean }
   /** With a refusal, trying again would not help. */
   | { type: "error"; refusal?: VoiceRefusal };
 
@@ -34,6 +35,9 @@ export type Recogniser = {
   /** False where a transcript may run on after a final result. */
   finalEndsTranscript: boolean;
 };
+
+/** The best hypothesis, and four others to weigh against it. */
+export const HYPOTHESES = 5;
 
 /** The errors that phones and browsers name alike, and that no restart mends. */
 export const REFUSED_BY_ERROR: Partial<Record<string, VoiceRefusal>> = {

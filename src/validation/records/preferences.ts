@@ -16,6 +16,7 @@ export const preferencesSchema = z.object({
   scanEnabled: z.boolean().default(false),
   /** Null follows the app's language. */
   voiceLanguage: languageSchema.nullable().default(null),
+  readBack: z.boolean().default(false),
   remindersOn: z.boolean().default(true),
 });
 

@@ -17,6 +17,6 @@ type Props = Pick<Entry, "entry" | "picked"> & {
 export const ModePane = ({ mode, entry, picked, ...typing }: Props): ReactElement => {
   const { session, list } = useLive();
   const pane = { session, list, entry };
-  if (mode === "voice") return <VoicePane {...pane} {...typing} />;
+  if (mode === "voice") return <VoicePane decimal={session.decimal} entry={entry} {...typing} />;
   return mode === "plot" ? <PlotPane {...pane} picked={picked} /> : <ScanPane {...pane} />;
 };

@@ -29,7 +29,7 @@ beforeEach(() => speech.reset());
 test("a language is chosen and downloaded without the microphone being asked for", async () => {
   speech.phone.granted = false;
   const { stored } = await chooseGerman();
-  expect(screen.getByText(/neun Komma vier/)).toBeOnTheScreen();
+  expect(screen.getByText(/Korrektur, neun Komma vier/)).toBeOnTheScreen();
   await press("Download");
   await screen.findByText("Deutsch is ready on this device.");
   expect([stored().preferences.get().voiceLanguage, speech.phone.asked]).toEqual(["de", 0]);
@@ -47,12 +47,19 @@ test("a failed download is shown, and one that the system takes over is waited f
   expect(await screen.findByText("Deutsch is ready on this device.")).toBeOnTheScreen();
 });
 
-test("falling back to English says why", async () => {
+test("reading back is off until it is chosen", async () => {
+  const { stored } = await chooseGerman();
+  expect(stored().preferences.get().readBack).toBe(false);
+  await press("On", "radio");
+  expect(stored().preferences.get().readBack).toBe(true);
+});
+
+test("falling back to English is named in Settings, and says why", async () => {
   const { open, phone } = await prepareApp();
   phone.launch().account.state.update({ language: "sv" });
   await open();
   await press(sv.tabs.Settings.name, "tab");
-  await press(new RegExp(`^${sv.settings.voice}`));
+  await press(new RegExp(`^${sv.settings.voice}.*English`));
   const { notInThisLanguage, ready } = sv.voice.states;
   expect(await screen.findByText(ready.replace("{{language}}", "English"))).toBeOnTheScreen();
   expect(screen.getByText(notInThisLanguage.replace("{{language}}", "Svenska"))).toBeOnTheScreen();

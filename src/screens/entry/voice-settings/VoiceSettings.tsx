@@ -1,18 +1,25 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
-import { AppText, Button, Fact, Notice, Screen, Section, SelectField } from "../../../components";
+import {
+  AppText,
+  Button,
+  Fact,
+  Notice,
+  Screen,
+  Section,
+  SelectField,
+  Choice,
+} from "../../../components";
 import { useLanguage, usePreferences } from "../../../hooks";
 import { useVoiceGate } from "../hooks/useVoiceGate";
 import { LANGUAGE_NAMES, LANGUAGE_OPTIONS } from "../../../i18n/languages";
-import { examplesOf } from "../../../rules/spoken/vocabulary";
+import { EXAMPLES, examplesOf } from "../../../rules/spoken/examples";
 import { openAppSettings } from "../../../services/device/openAppSettings";
-
-const CALLS = ["decimal", "wholeRings", "innerTen", "miss", "undo"] as const;
 
 export const VoiceSettings = (): ReactElement => {
   const { t } = useTranslation();
-  const [{ voiceLanguage }, update] = usePreferences();
+  const [{ voiceLanguage, readBack }, update] = usePreferences();
   const { clearance, download, downloading } = useVoiceGate(false);
   const [appLanguage] = useLanguage();
   const fellBack = voiceLanguage === null && clearance && clearance.language !== appLanguage;
@@ -45,6 +52,15 @@ export const VoiceSettings = (): ReactElement => {
       ) : (
         <AppText>{state ?? t("common.loading")}</AppText>
       )}
+      <Choice
+        label={t("voice.settings.readBack")}
+        value={readBack}
+        onChange={(on) => update({ readBack: on })}
+        options={[false, true].map((on) => ({
+          value: on,
+          label: t(on ? "common.on" : "common.off"),
+        }))}
+      />
       <Section title={t("voice.settings.privacy")}>
         <AppText>{t("voice.settings.promise")}</AppText>
         <AppText>{t(`voice.settings.needs.${platform}`)}</AppText>
@@ -53,7 +69,7 @@ export const VoiceSettings = (): ReactElement => {
       {clearance && (
         <Section title={t("voice.settings.calls")}>
           <View className="gap-1">
-            {CALLS.map((call) => (
+            {EXAMPLES.map((call) => (
               <Fact
                 key={call}
                 label={t(`voice.settings.examples.${call}`)}
@@ -62,6 +78,7 @@ export const VoiceSettings = (): ReactElement => {
             ))}
           </View>
           <AppText>{t("voice.settings.several")}</AppText>
+          <AppText>{t("voice.settings.asks")}</AppText>
           <AppText>{t("voice.settings.headphones")}</AppText>
         </Section>
       )}

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText, Screen, SelectField, Sheet, TreeMenu } from "../../../components";
 import { useLanguage, usePreferences, useServices, useSolo } from "../../../hooks";
+import { useVoiceLanguage } from "../../../hooks/useVoiceLanguage";
 import { LANGUAGE_NAMES, LANGUAGE_OPTIONS } from "../../../i18n/languages";
 import type { Language } from "../../../validation/basics";
 import { AccountMenu } from "./AccountMenu";
@@ -10,8 +11,9 @@ import { AccountMenu } from "./AccountMenu";
 export const Settings = (): ReactElement => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const [{ leftThumb, scanEnabled, voiceLanguage, remindersOn }, update] = usePreferences();
+  const [{ leftThumb, scanEnabled, remindersOn }, update] = usePreferences();
   const [language, setLanguage] = useLanguage();
+  const voiceLanguage = useVoiceLanguage();
   const [pickingLanguage, setPickingLanguage] = useState(false);
   const { account } = useServices();
   const solo = useSolo();
@@ -33,7 +35,7 @@ export const Settings = (): ReactElement => {
           },
           {
             label: t("settings.voice"),
-            value: LANGUAGE_NAMES[voiceLanguage ?? language],
+            value: LANGUAGE_NAMES[voiceLanguage],
             onPress: () => navigate("VoiceSettings"),
           },
           {

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { speech } from "expo-speech-recognition";
+import * as Speech from "expo-speech";
 import { AccessibilityInfo, AppState, Linking } from "react-native";
 import { atTheLine } from "../../../../../testing/drivers/atTheLine";
 import { press, settle } from "../../../../../testing/drivers/renderApp";
@@ -39,7 +40,10 @@ beforeEach(() => {
 test("calls are logged, undone and refused, and the keypad works beside them", async () => {
   const { session, scores } = await openVoice();
   await say("nine point four ten point two");
-  expect(screen.getByTestId("heard")).toHaveTextContent("> …four ten point two");
+  expect(screen.getByTestId("heard")).toHaveTextContent("> nine point four ten point two");
+  expect(screen.getByTestId("call")).toHaveTextContent("9.4 10.2");
+  expect(screen.queryByRole("button", { name: "8" })).toBeNull();
+  await press("Keys", "switch");
   await press("8");
   await press("7");
   await say("miss");
@@ -64,10 +68,84 @@ test("a breath with more shots than are left logs none, and undo works at the pl
 test("a spoken undo takes a pending ring before it takes a shot", async () => {
   const { scores } = await openVoice();
   await say("10.4");
+  await press("Keys", "switch");
   await press("9");
   await say("undo");
-  expect(screen.getByTestId("pending")).toHaveTextContent(">_");
+  expect(screen.getByTestId("pending", { includeHiddenElements: true })).toHaveTextContent(">_");
   expect(scores()).toEqual([10.4]);
+});
+
+test("a spoken ring takes a keyed tenth, and a keyed ring a spoken one", async () => {
+  const { scores } = await openVoice();
+  await say("nine");
+  expect(screen.getByTestId("call")).toHaveTextContent("9._");
+  await press("Keys", "switch");
+  await press("4");
+  await press("10");
+  await say("two");
+  expect(scores()).toEqual([9.4, 10.2]);
+  expect(screen.getByTestId("pending", { includeHiddenElements: true })).toHaveTextContent(">_");
+});
+
+test("a question is logged by a tap, dropped by Undo, and named when it gives way", async () => {
+  const { scores } = await openVoice();
+  await say("98");
+  expect([screen.getByTestId("call"), scores()]).toEqual([screen.getByText("9.8?"), []]);
+  await press("Log 9.8");
+  await say("97");
+  await press("Undo");
+  expect(screen.getByTestId("outcome")).toHaveTextContent("9.7 not logged");
+  await say("96");
+  await say("ten one");
+  expect(screen.getByTestId("heard")).toHaveTextContent("9.6 not logged");
+  await say("95");
+  await press("Keypad", "tab");
+  await screen.findByText("9.5 not logged");
+  expect(scores()).toEqual([9.8, 10.1]);
+});
+
+test("a direction is stored as an estimate, survives a correction, and is never a shot", async () => {
+  const { session } = await openVoice({ decimal: false });
+  await say("ten three");
+  await say("o'clock");
+  expect(screen.getByTestId("outcome")).toHaveTextContent("Logged, 3 o'clock");
+  await say("correction nine");
+  expect(session().shots).toMatchObject([
+    { tenths: 90, estimated: true, position: { x: 375, y: 0 } },
+  ]);
+  await say("take it back");
+  await say("take it back");
+  expect(session().shots).toEqual([]);
+});
+
+test("a ring that the toggle cuts off logs nothing, and says so", async () => {
+  const { scores } = await openVoice();
+  await running(true);
+  await act(async () => speech.hear("ten"));
+  await press("Microphone", "switch");
+  await act(async () => speech.hear("ten", true));
+  expect(screen.getByTestId("outcome")).toHaveTextContent("Cut off: say it again");
+  expect(scores()).toEqual([]);
+});
+
+test("shots are read back only on request, with the microphone closed", async () => {
+  const { workspace, open } = await atTheLine([]);
+  const speak = jest.mocked(Speech.speak).mockClear();
+  const listen = async () => {
+    await press("Voice", "tab");
+    await press("Microphone", "switch");
+    await say("9.4");
+  };
+  await listen();
+  expect(speak).not.toHaveBeenCalled();
+
+  workspace.preferences.update({ readBack: true });
+  await open();
+  await listen();
+  expect([speak.mock.calls.map(([words]) => words), phone.running]).toEqual([["9.4"], false]);
+  expect(screen.getByTestId("heard")).toHaveTextContent("Microphone closed");
+  await act(async () => speak.mock.lastCall![1]!.onDone!());
+  await running(true);
 });
 
 test("a remembered Voice tab does not switch the microphone on", async () => {
@@ -146,7 +224,7 @@ test("the microphone is closed while a screen reader reads out a shot", async ()
   await openVoice();
   jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(true);
   await say("9.4");
-  expect(screen.getByTestId("hearing")).toHaveTextContent("Paused for speech");
+  expect(screen.getByTestId("hearing")).toHaveTextContent("Microphone closed");
   expect(phone.running).toBe(false);
   await running(true);
 });

@@ -5,7 +5,7 @@ import { appSpeech } from "../../../../services/device/appSpeech";
 /** Long enough for "Shot 38: 10.4. Total 381.6." Android does not say when it has been read. */
 const ANNOUNCEMENT_MS = 5000;
 
-type OwnVoice = {
+export type OwnVoice = {
   /** The phone itself is talking, and its words must not be taken for shots. */
   talking: boolean;
   /** Says that a screen reader, if one is on, has just been given something to read. */

@@ -1,0 +1,89 @@
+import { type ReactElement, useState, useSyncExternalStore } from "react";
+import { View } from "react-native";
+import { AppText, TapArea } from "../../../../components";
+import type { Conversation } from "../../../../services/voice/conversation";
+import { hourIn, wordCall, type Wording } from "./callWords";
+
+type Props = { conversation: Conversation; wording: Wording; closed: boolean };
+
+const PROMPT = "> ";
+const LARGEST = 200;
+/** A VT323 character's width, for a size of 1. */
+const CELL = 0.4;
+
+/** As much of the latest words as one line holds. A CJK character is two cells wide. */
+const endOf = (text: string): string => {
+  const room = /[\u3000-\ud7af]/.test(text) ? 15 : 30;
+  return text.length > room ? `…${text.slice(1 - room).trimStart()}` : text;
+};
+
+/** The largest size at which the text fits: on one line, or a long breath on several. Five characters set the usual size. */
+const fitted = (text: string, { width, height }: { width: number; height: number }): number => {
+  const cells = Math.max(text.length, 5) * CELL;
+  return Math.floor(
+    Math.min(
+      LARGEST,
+      height,
+      Math.max(width / cells, cells > 6 ? 0.75 * Math.sqrt((width * height) / cells) : 0),
+    ),
+  );
+};
+
+/** The last call and what came of it, to be read from a metre away. A question is one large button. */
+export const CallBoard = ({ conversation, wording, closed }: Props): ReactElement => {
+  const { t } = wording;
+  const call = useSyncExternalStore(conversation.subscribe, conversation.lastCall);
+  const { figure, figureTone, outcome, tone, asked, dropped } = wordCall(call, wording);
+  const [room, setRoom] = useState({ width: 280, height: 120 });
+  const hour = hourIn(call.held?.shots, wording);
+  const line = { maxFontSizeMultiplier: 1, className: "text-center" };
+  return (
+    <View className={`flex-1 border-2 ${asked ? "border-caution" : "border-faint"}`}>
+      <View
+        className="mx-1 flex-1 justify-center overflow-hidden"
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+      >
+        <AppText
+          testID="call"
+          points={fitted(figure, room)}
+          tone={figureTone}
+          className="text-center"
+        >
+          {figure}
+        </AppText>
+      </View>
+      <View className="h-[68px] justify-center px-1">
+        <AppText
+          {...line}
+          testID="outcome"
+          upper
+          size={outcome.length > 22 ? "large" : "heading"}
+          tone={tone}
+          numberOfLines={2}
+        >
+          {outcome}
+        </AppText>
+      </View>
+      <View className={`h-8 justify-center px-1 ${closed ? "bg-caution" : ""}`}>
+        <AppText
+          {...line}
+          testID="heard"
+          upper={closed || dropped !== undefined}
+          size={closed || dropped || hour ? "large" : "body"}
+          tone={closed ? "inverse" : dropped ? "alarm" : hour ? "caution" : "muted"}
+          numberOfLines={1}
+        >
+          {closed ? t("voice.status.paused") : (dropped ?? hour ?? PROMPT + endOf(call.words))}
+        </AppText>
+      </View>
+      {asked && (
+        <TapArea
+          role="button"
+          aria-label={t("voice.confirm", { score: asked })}
+          onPress={conversation.confirm}
+          className="absolute inset-0 active:bg-phosphor"
+        />
+      )}
+    </View>
+  );
+};

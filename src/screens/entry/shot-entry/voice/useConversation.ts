@@ -1,0 +1,98 @@
+import { useEffect, useLayoutEffect, useRef, useState } from "react";
+import { useWorkspace } from "../../../../hooks";
+import { openListOf } from "../../../../rules/session/running";
+import {
+  type CallLog,
+  type Conversation,
+  openConversation,
+} from "../../../../services/voice/conversation";
+import type { Shot } from "../../../../validation/records/session";
+import type { KeypadState } from "../../hooks/useKeypad";
+import type { EntryActions } from "../pane";
+import { droppedWords, scoresIn, wordCall, type Wording } from "./callWords";
+import { useReadBack } from "./useReadBack";
+import { useSigns } from "./useSigns";
+
+type Wiring = { entry: EntryActions; keys: KeypadState; wording: Wording; announced(): void };
+
+/** The dialogue, tied to the logbook, the keypad and Undo. */
+export const useConversation = ({ entry, keys, wording, announced }: Wiring): Conversation => {
+  const { logbook } = useWorkspace();
+  const readBack = useReadBack();
+  const signs = useSigns({ reject: entry.reject, readBack, announced });
+  const now = { entry, keys, wording, signs };
+  const latest = useRef(now);
+  useLayoutEffect(() => void (latest.current = now));
+  // A call that was under way still arrives after the pane has gone.
+  const gone = useRef(false);
+
+  const [{ conversation, openShots }] = useState(() => {
+    const openShots = (): Shot[] => {
+      const running = logbook.running();
+      return running?.session[openListOf(running)] ?? [];
+    };
+    const log: CallLog = {
+      setting: () => ({ ...latest.current.wording, shots: openShots() }),
+      edit: ({ shots, replacesLast }) => {
+        const running = logbook.running();
+        const insert = shots.map((shot) => ({ ...shot, source: "voice" as const }));
+        return running && replacesLast
+          ? latest.current.entry.change({
+              list: openListOf(running),
+              index: openShots().length - 1,
+              remove: 1,
+              insert,
+            })
+          : latest.current.entry.add(insert);
+      },
+      takeBack: () => logbook.undo().fault === undefined,
+      undo: () => latest.current.keys.press("undo"),
+      pend: (ring) => gone.current || latest.current.keys.pending.set(ring),
+      tell: (call) => {
+        const { entry, keys, wording, signs } = latest.current;
+        const unseen = gone.current && droppedWords(call.held, wording);
+        if (unseen) return entry.reject(unseen);
+        keys.asked.set(wordCall(call, wording).asked ?? null);
+        signs(call, wording);
+      },
+    };
+    return { conversation: openConversation(log, () => Date.now()), openShots };
+  });
+
+  useEffect(() => {
+    const { pending, beforeUndo } = latest.current.keys;
+    const onKey = (): void => {
+      const ring = pending.get();
+      conversation.interrupt(typeof ring === "number" && ring <= 10 ? ring : undefined);
+    };
+    let shots = openShots();
+    const onLog = (): void => {
+      const before = shots;
+      shots = openShots();
+      const last = shots.at(-1);
+      const keyed =
+        last?.source === "keypad" && shots.length > before.length && shots.at(-2) === before.at(-1);
+      if (keyed) readBack(scoresIn([{ tenths: last.tenths }], latest.current.wording));
+      if (shots !== before) conversation.interrupt();
+    };
+    gone.current = false;
+    const stops = [
+      pending.subscribe(onKey),
+      logbook.subscribe(onLog),
+      beforeUndo(conversation.dismiss),
+    ];
+    return () => {
+      stops.forEach((stop) => stop());
+      gone.current = true;
+      // A waiting ring stays on the keypad. A question has nowhere left to show.
+      const { entry, keys, wording } = latest.current;
+      const { held } = conversation.lastCall();
+      const lost = held?.form === "question" && droppedWords(held, wording);
+      conversation.interrupt();
+      keys.asked.set(null);
+      if (lost && logbook.running()) entry.reject(lost);
+    };
+  }, [conversation, logbook, openShots, readBack]);
+
+  return conversation;
+};

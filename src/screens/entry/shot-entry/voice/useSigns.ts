@@ -1,0 +1,56 @@
+import { useRef } from "react";
+import { announce } from "../../../../services/device/announce";
+import { buzz } from "../../../../services/device/buzz";
+import type { LastCall } from "../../../../services/voice/conversation";
+import { scoresIn, withHour, wordCall, type Wording } from "./callWords";
+
+/** A screen reader says "Not understood" aloud. Were each one announced, it would hear itself for ever. */
+const QUIET_REPEAT_MS = 8000;
+
+type Outlets = {
+  reject(message: string): void;
+  readBack(words: string): void;
+  /** Says that a screen reader has been given something to read. */
+  announced(): void;
+};
+
+/** Gives each outcome its buzz and its speech. Storing a shot has signs of its own. */
+export const useSigns = ({
+  reject,
+  readBack,
+  announced,
+}: Outlets): ((call: LastCall, wording: Wording) => void) => {
+  const lastRefused = useRef(-Infinity);
+  const lastAsked = useRef<string>(undefined);
+
+  return (call, wording) => {
+    const { outcome, shots } = call;
+    const { asked, dropped, tone, outcome: words } = wordCall(call, wording);
+    const asksAnew = asked !== undefined && asked !== lastAsked.current;
+    lastAsked.current = asked;
+
+    if (outcome === "notLogged") announced();
+    else if (shots) readBack(withHour(scoresIn(shots, wording), shots, wording));
+    else if (outcome === "held") buzz("pending");
+    else if (outcome === "dropped") {
+      buzz("pending");
+      announce(words);
+    } else if (tone === "alarm" || outcome === "doubted") {
+      const repeated =
+        outcome === "notUnderstood" && Date.now() - lastRefused.current < QUIET_REPEAT_MS;
+      lastRefused.current = Date.now();
+      if (repeated) buzz("reject");
+      else {
+        reject(words);
+        announced();
+      }
+    }
+
+    if (dropped && shots) announce(dropped);
+    if (asksAnew) {
+      announce(wording.t("voice.question", { score: asked }));
+      announced();
+      readBack(wording.t("voice.question", { score: asked }));
+    }
+  };
+};
