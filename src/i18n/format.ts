@@ -1,5 +1,6 @@
 import { parseISO } from "date-fns/parseISO";
 import { useTranslation } from "react-i18next";
+import { averageOf } from "../rules/stats/average";
 import type { SessionSummary, Shot } from "../validation/records/session";
 
 export type Format = {
@@ -11,6 +12,8 @@ export type Format = {
   shot(shot: Pick<Shot, "tenths" | "innerTen">, decimal: boolean): string;
   /** A total as results lists write it: "616.4" or "564-17x". */
   result(session: Pick<SessionSummary, "totalTenths" | "innerTens" | "decimal">): string;
+  /** The exact average per shot, to two decimals. */
+  average(totalTenths: number, shots: number): string;
   decimalMark: string;
   money(cents: number): string;
   /** An instant's day in the phone's zone, or a `YYYY-MM-DD` day. */
@@ -48,6 +51,7 @@ const createFormat = (language: string): Format => {
       innerTen ? (decimal ? `${score(tenths, true)}*` : "X") : score(tenths, decimal),
     result: ({ totalTenths, innerTens, decimal }) =>
       score(totalTenths, decimal) + (decimal ? "" : `-${innerTens}x`),
+    average: (totalTenths, shots) => number(averageOf(totalTenths, shots), 2),
     money: (cents) => euros.format(cents / 100),
     dayAndTime: (instant) => `${day(instant)} ${time(instant)}`,
   };

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { positionFromMillimetres } from "../../src/utils/positions";
+import { bearingOf, placed } from "../../src/rules/shots/bearing";
 import { changeShots } from "../../src/rules/shots/shotChanges";
 import type { Session } from "../../src/validation/records/session";
 
@@ -45,6 +46,15 @@ export const buildSession = (shots: ShotSpec[], fields: Partial<Session> = {}): 
     })),
   };
 };
+
+/** The same shots as the keypad logs them with a direction: placed, and not measured. */
+export const withDirections = (session: Session): Session => ({
+  ...session,
+  shots: session.shots.map((shot) => {
+    const position = shot.position && placed(session, shot, bearingOf(shot.position));
+    return position ? { ...shot, position, estimated: true } : { ...shot, position: null };
+  }),
+});
 
 /** Numbers from 0 up to 1, the same for each seed. */
 export const seededRandom = (seed: number) => {

@@ -1,18 +1,22 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { centreOf } from "../../rules/shots/group";
 import type { Session } from "../../validation/records/session";
 import type { SessionRead } from "../../validation/records/sessionRead";
 import type { Verdict } from "../../validation/records/verdict";
 import { AppText } from "../app-text/AppText";
 import { Fact } from "../fact/Fact";
 import { Section } from "../section/Section";
+import { FlagBox } from "./FlagBox";
 import { GroupPicture } from "./GroupPicture";
 import { KeyShots } from "./KeyShots";
-import { wordFacts, wordFlag } from "./readWords";
 import { Result } from "./Result";
 import { SeriesTable } from "./SeriesTable";
+import { ShotChart } from "./ShotChart";
 import { useReader } from "./useReader";
 import { VerdictList } from "./VerdictList";
+import { wordFacts } from "./words/wordFacts";
+import { wordFlag } from "./words/wordFlag";
 
 type Props = {
   session: Session;
@@ -33,6 +37,7 @@ export const ReadView = ({ session, read, verdicts }: Props): ReactElement => {
     <View className="gap-4">
       <Result session={session} read={read} />
       <VerdictList verdicts={verdicts} />
+      {shots.length > 1 && <ShotChart session={session} marked={keyShots} />}
       {(["held", "slipped"] as const).map((part) => (
         <Section key={part} title={t(`read.${part}.title`)}>
           {wordFacts(reader, session, read, part).map((sentence) => (
@@ -43,20 +48,11 @@ export const ReadView = ({ session, read, verdicts }: Props): ReactElement => {
           ))}
         </Section>
       ))}
+      {read.flags.map((flag) => (
+        <FlagBox key={flag} {...wordFlag(reader, session, read, flag)} />
+      ))}
       <KeyShots session={session} keyShots={keyShots} />
-      {read.flags.map((flag) => {
-        const words = wordFlag(reader, session, flag);
-        return (
-          <View key={flag} className="gap-1 border-2 border-caution p-3">
-            <AppText role="heading" aria-level={2} upper size="large" tone="caution">
-              {words.title}
-            </AppText>
-            <AppText tone="caution">{words.shots}</AppText>
-            <AppText>{words.reason}</AppText>
-          </View>
-        );
-      })}
-      <GroupPicture session={session} marked={keyShots} />
+      {centreOf(shots) && <GroupPicture session={session} keyShots={keyShots} />}
       <Section title={t("read.series.title")}>
         <SeriesTable session={session} marked={keyShots} />
       </Section>

@@ -5,18 +5,18 @@ import { summaryOf } from "../../rules/shots/scoring";
 import type { Session } from "../../validation/records/session";
 import type { SessionRead } from "../../validation/records/sessionRead";
 import { AppText } from "../app-text/AppText";
-import { wordAverage, wordComparison } from "./readWords";
 import { useReader } from "./useReader";
+import { wordComparison } from "./words/wordComparison";
 
 type Props = { session: Session; read: SessionRead };
 
-const Standing = ({ read }: { read: SessionRead }): ReactElement => {
+const Standing = ({ session, read }: Props): ReactElement => {
   const reader = useReader();
   const { t } = reader;
   if (read.comparison) {
     return (
       <View className="gap-1">
-        {wordComparison(reader, read.comparison, read.comparedWith).map((line) => (
+        {wordComparison(reader, session, read.comparison, read.comparedWith).map((line) => (
           <AppText key={line} className="text-center">
             {line}
           </AppText>
@@ -36,12 +36,11 @@ const Standing = ({ read }: { read: SessionRead }): ReactElement => {
 
 /** The total in inverse video, its key figures, and how it stands against like sessions. */
 export const Result = ({ session, read }: Props): ReactElement => {
-  const reader = useReader();
-  const { t, format } = reader;
+  const { t, format } = useReader();
   const summary = summaryOf(session);
   const figures = {
     shots: format.number(summary.shotCount),
-    average: wordAverage(reader, session),
+    average: format.average(summary.totalTenths, summary.shotCount),
     innerTens: format.number(summary.innerTens),
   };
   return (
@@ -64,7 +63,7 @@ export const Result = ({ session, read }: Props): ReactElement => {
           ))}
         </View>
       </View>
-      <Standing read={read} />
+      <Standing session={session} read={read} />
     </View>
   );
 };

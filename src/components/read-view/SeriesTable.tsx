@@ -47,6 +47,11 @@ export const SeriesTable = ({ session: { shots, decimal }, marked }: Props): Rea
           </View>
         );
       })}
+      {shots.length > SERIES_LENGTH && shots.length % SERIES_LENGTH > 0 && (
+        <AppText size="small" tone="muted">
+          {t("read.series.short")}
+        </AppText>
+      )}
     </View>
   );
 };

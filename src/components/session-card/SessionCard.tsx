@@ -16,11 +16,17 @@ type Props = {
 export const SessionCard = ({ session, warning, onPress }: Props): ReactElement => {
   const { t } = useTranslation();
   const format = useFormat();
+  const { shotCount, totalTenths } = session;
+  const shots = t("common.shots", { count: shotCount });
+  const size =
+    shotCount > 0
+      ? t("history.perShot", { shots, average: format.average(totalTenths, shotCount) })
+      : shots;
   return (
     <Card
       title={t(`sessionName.${session.discipline}.${session.type}`)}
       figure={format.result(session)}
-      detail={`${format.dayAndTime(session.startedAt)} · ${t("common.shots", { count: session.shotCount })}`}
+      detail={`${format.dayAndTime(session.startedAt)}\n${size}`}
       warning={warning}
       onPress={onPress}
     />

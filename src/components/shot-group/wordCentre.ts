@@ -6,11 +6,16 @@ import type { Position } from "../../validation/records/session";
 const LEAST = 5;
 
 /** Where a group's centre lies, in millimetres and as sights are moved: "1.9 right, 1.4 high". */
-export const wordCentre = (t: TFunction, format: Format, { x, y }: Position): string => {
+export const wordCentre = (
+  t: TFunction,
+  format: Format,
+  { x, y }: Position,
+  wordLength = (hundredths: number): string => format.number(hundredths / 100, 1),
+): string => {
   const word = (hundredths: number, way: "left" | "right" | "high" | "low"): string =>
     Math.abs(hundredths) < LEAST
       ? ""
-      : t(`plot.offset.${way}`, { distance: format.number(Math.abs(hundredths) / 100, 1) });
+      : t(`plot.offset.${way}`, { distance: wordLength(Math.abs(hundredths)) });
   const across = word(x, x < 0 ? "left" : "right");
   const upright = word(y, y < 0 ? "low" : "high");
   if (across && upright) return t("plot.offset.both", { across, upright });

@@ -2,6 +2,10 @@ import { mean, standardDeviation, sum } from "../../utils/numbers";
 import type { Session } from "../../validation/records/session";
 import type { Comparison } from "../../validation/records/sessionRead";
 import { wholeRings } from "../shots/scoring";
+import { roundedQuotient } from "../stats/average";
+import { FEWEST_SHOTS, LEAST_COST } from "./findings";
+import { gapCauseOf } from "./gapCause";
+import { offsetOf } from "./offset";
 
 export const FEWEST_COMPARED = 3;
 
@@ -15,8 +19,18 @@ const standing = (lead: number, error: number): Comparison["code"] => {
   return lead > 0 ? "slightlyAbove" : "slightlyBelow";
 };
 
-/** The session's total against the average of its like-for-like sessions. */
-export const compare = (session: Session, comparable: readonly Session[]): Comparison | null => {
+const offsetCostOf = ({ discipline, shots }: Session): number =>
+  offsetOf(discipline, shots)?.cost ?? 0;
+
+/**
+ * The session's total against the average of its like-for-like sessions. `offsetCost` is what the
+ * read holds against its off-centre group.
+ */
+export const compare = (
+  session: Session,
+  comparable: readonly Session[],
+  offsetCost: number,
+): Comparison | null => {
   if (comparable.length < FEWEST_COMPARED) return null;
   const mixed = comparable.some((other) => other.decimal !== session.decimal);
   const scoresOf = ({ shots }: Session): number[] =>
@@ -24,18 +38,29 @@ export const compare = (session: Session, comparable: readonly Session[]): Compa
   const earlier = comparable.map(scoresOf);
   const totals = earlier.map(sum);
   const total = sum(scoresOf(session));
-  const average = Math.round(mean(totals));
+  const average = roundedQuotient(sum(totals), totals.length);
 
   // Three totals can lie close by luck, so the scatter of their shots sets the least swing.
   const swing = Math.max(
     standardDeviation(totals),
     standardDeviation(earlier.flat()) * Math.sqrt(session.shots.length),
   );
+  const error = swing * Math.sqrt(1 + 1 / totals.length);
+  const code = standing(total - average, error);
+  // A gap inside one standard error and under a tenth a shot has no cause worth naming.
+  const toExplain =
+    code !== "level" &&
+    session.shots.length >= FEWEST_SHOTS &&
+    Math.abs(total - average) >= Math.max(LEAST_COST, Math.min(error, session.shots.length));
+  const usualOffsetCost = offsetCost > 0 ? mean(comparable.map(offsetCostOf)) : 0;
   return {
-    code: standing(total - average, swing * Math.sqrt(1 + 1 / totals.length)),
+    code,
     total,
     average,
     best: total > Math.max(...totals),
     mixed,
+    cause: toExplain
+      ? gapCauseOf({ own: scoresOf(session), earlier, offsetCost, usualOffsetCost })
+      : null,
   };
 };

@@ -1,20 +1,22 @@
-import type { Session, Shot } from "../../validation/records/session";
+import type { Position, Session, Shot } from "../../validation/records/session";
 import type { SessionRead } from "../../validation/records/sessionRead";
+import { clockOf } from "../shots/group";
 import { totalOf } from "../shots/scoring";
-import { TEN } from "./findings";
+import { SEVEN, TEN } from "./findings";
 
 const RIFLE_DROP = 20;
 
-const pistolSnatches = ({ shots, hand }: Session): Shot[] => {
-  const side = hand === "right" ? -1 : 1;
-  const outsideTen = shots.filter(({ position, tenths }) => position && tenths < TEN);
-  const inSector = outsideTen.filter(
-    ({ position }) => position && position.x * side > 0 && position.y < 0,
+/** Where a snatch pulls a pistol: 6:30 to 8:30 on the clock, mirrored for a left-hander. */
+export const SNATCH_HOURS = { right: [7, 8], left: [4, 5] };
+
+export const inSnatchSector = ({ hand }: Pick<Session, "hand">, position: Position): boolean =>
+  SNATCH_HOURS[hand].includes(clockOf(position));
+
+const pistolSnatches = (session: Session): Shot[] => {
+  const inSector = session.shots.filter(
+    ({ position, tenths }) => position && tenths < TEN && inSnatchSector(session, position),
   );
-  // An even group always has some nines there, so they count only where the sector is crowded.
-  const crowded = 2 * inSector.length >= outsideTen.length;
-  const counted = inSector.filter(({ tenths }) => crowded || tenths < 90);
-  return counted.length >= 2 ? counted : [];
+  return inSector.length >= 2 ? inSector : [];
 };
 
 /** Multiplied out, so that a shot exactly 2.0 below the mean is not flagged by a rounding error. */
@@ -27,6 +29,6 @@ export type Flag = SessionRead["flags"][number];
 
 /** The counted shots behind each flag, in firing order. A flag is raised where there are any. */
 export const flaggedShots = (session: Session): Record<Flag, Shot[]> => ({
-  below7: session.shots.filter(({ tenths }) => tenths < 70),
+  below7: session.shots.filter(({ tenths }) => tenths < SEVEN),
   snatch: session.discipline === "pistol" ? pistolSnatches(session) : rifleSnatches(session),
 });

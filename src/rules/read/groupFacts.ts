@@ -1,54 +1,67 @@
-import { standardDeviation, sum } from "../../utils/numbers";
-import type { Position, Session } from "../../validation/records/session";
-import { clockOf, groupOf, plottedHits } from "../shots/group";
-import { tenthsAt } from "../shots/scoring";
-import { roundPosition } from "../../utils/positions";
-import { FEWEST_SHOTS, type Findings, LEAST_COST, NO_FINDINGS } from "./findings";
+import { mean } from "../../utils/numbers";
+import type { Position, Session, Shot } from "../../validation/records/session";
+import type { Sights, Slipped } from "../../validation/records/sessionRead";
+import { measuredHits, sinceSightsMoved } from "../shots/group";
+import { FEWEST_SHOTS, type Finding, type Findings, LEAST_COST } from "./findings";
+import { gainFrom, offsetOf, widthsOf } from "./offset";
 
-// A sight is quick to check, so an offset is mentioned on slightly weaker evidence than a shape.
-const OFFSET_CHANCE = 0.02;
 const SHAPE_CHANCE = 0.01;
-/** A group is centred where its offset is at most this share of its radius. */
-const CENTRED_SHARE = 0.15;
 
-/** Where the plotted hits lie. A problem is priced by scoring them again without it. */
-export const groupFacts = ({ shots, discipline }: Session): Findings => {
-  const hits = plottedHits(shots);
-  const centre = groupOf(shots)?.centre;
-  if (!centre || hits.length < FEWEST_SHOTS) return NO_FINDINGS;
+/** Shots fired with one setting of the sights, and those of them that were not snatched. */
+type Stretch = Pick<Session, "discipline"> & { shots: Shot[]; clean: Shot[]; sights: Sights };
 
-  const across = standardDeviation(hits.map(({ x }) => x));
-  const upright = standardDeviation(hits.map(({ y }) => y));
-  const radius = Math.hypot(across, upright);
-  const distance = Math.round(Math.hypot(centre.x, centre.y));
-  const offset = { distance, clock: clockOf(centre) };
-  const gainFrom = (move: (hit: Position) => Position): number =>
-    sum(
-      hits.map((hit) => tenthsAt(discipline, roundPosition(move(hit))) - tenthsAt(discipline, hit)),
-    );
+/** Snatches drag a group's centre, so the offset must show without them too. */
+const offCentre = ({ discipline, shots, clean, sights }: Stretch): Finding<Slipped> | false => {
+  const offset = offsetOf(discipline, shots);
+  if (!offset?.clear || offset.cost < LEAST_COST || !offsetOf(discipline, clean)?.clear)
+    return false;
+  const { centre, cost } = offset;
+  return { fact: { code: "offCentre", centre, cost, sights }, worth: cost };
+};
 
-  // How often a round, centred group shows this much offset (an F test) or stretch (Mauchly's).
-  const offsetChance = (1 + (distance / radius) ** 2) ** (1 - hits.length);
-  const shapeChance = ((2 * across * upright) / radius ** 2) ** (hits.length - 2);
+/** Whether a round group would seldom be this stretched (Mauchly's test). */
+const isStretched = (hits: readonly Position[]): boolean => {
+  if (hits.length < FEWEST_SHOTS) return false;
+  const { x, y } = widthsOf(hits);
+  return ((2 * x * y) / (x ** 2 + y ** 2)) ** (hits.length - 2) < SHAPE_CHANCE;
+};
 
-  const offsetCost =
-    offsetChance < OFFSET_CHANCE
-      ? gainFrom(({ x, y }) => ({ x: x - centre.x, y: y - centre.y }))
-      : 0;
-  const shapeCost =
-    shapeChance < SHAPE_CHANCE
-      ? gainFrom(({ x, y }) =>
-          upright > across
-            ? { x, y: centre.y + ((y - centre.y) * across) / upright }
-            : { x: centre.x + ((x - centre.x) * upright) / across, y },
-        )
-      : 0;
+/** One stray shot is not a shape, so the stretch must show without the lowest. */
+const stretched = ({ discipline, shots, clean, sights }: Stretch): Finding<Slipped> | false => {
+  const hits = measuredHits(shots);
+  const core = measuredHits([...clean].sort((a, b) => b.tenths - a.tenths)).slice(0, -1);
+  if (!isStretched(hits) || !isStretched(core)) return false;
+  const widths = widthsOf(hits);
+  const [long, short] = widths.y > widths.x ? (["y", "x"] as const) : (["x", "y"] as const);
+  const middle = mean(hits.map((hit) => hit[long]));
+  const cost = gainFrom(discipline, hits, (hit) => ({
+    ...hit,
+    [long]: middle + ((hit[long] - middle) * widths[short]) / widths[long],
+  }));
+  const code = long === "y" ? "tall" : "wide";
+  return cost >= LEAST_COST && { fact: { code, cost, sights }, worth: cost };
+};
 
+/** Where the hits lie. A problem is priced by scoring them again without it. */
+export const groupFacts = ({ shots, discipline }: Session, snatched: readonly Shot[]): Findings => {
+  const later = sinceSightsMoved(shots);
+  const moved = shots.length - later.length;
+  const stretch = (some: Shot[], side: "before" | "after"): Stretch => ({
+    discipline,
+    shots: some,
+    clean: some.filter((shot) => !snatched.includes(shot)),
+    sights: moved > 0 ? { side, shot: moved } : null,
+  });
+  const [before, after] = [stretch(shots.slice(0, moved), "before"), stretch(later, "after")];
+  const offset = offsetOf(discipline, later);
+  const wasOff = offCentre(before);
   return {
-    held: [distance <= CENTRED_SHARE * radius && { code: "centred", ...offset }],
-    slipped: [
-      offsetCost >= LEAST_COST && { code: "offCentre", ...offset, cost: offsetCost },
-      shapeCost >= LEAST_COST && { code: upright > across ? "tall" : "wide", cost: shapeCost },
+    held: [
+      offset?.centred === true && {
+        fact: { code: "centred", centre: offset.centre, sights: after.sights },
+        worth: wasOff ? wasOff.worth : LEAST_COST,
+      },
     ],
+    slipped: [wasOff, offCentre(after), stretched(after)],
   };
 };

@@ -1,66 +1,91 @@
-import { mean, standardDeviation } from "../../utils/numbers";
+import { sum } from "../../utils/numbers";
 import type { Session } from "../../validation/records/session";
-import { SERIES_LENGTH, seriesOf, totalOf } from "../shots/scoring";
-import { type Findings, LEAST_COST, NO_FINDINGS, TEN } from "./findings";
+import { SERIES_LENGTH, totalOf } from "../shots/scoring";
+import { roundedQuotient } from "../stats/average";
+import { fullSeriesOf } from "../stats/shotFigures";
+import { swingOf } from "./chance";
+import { type Findings, LEAST_COST, NO_FINDINGS } from "./findings";
 
 // In standard errors. Chance alone passes each of the first two in about one session in a hundred;
 // the second is higher because it gets to pick the worst of six series.
 const CLEAR_CHANGE = 2.33;
 const CLEAR_DIP = 2.9;
-const NOTABLE_BEST = 1.5;
-/** Times the root of the number of series, this is a little under their usual range. */
-const NARROW_RANGE = 0.85;
+const NOTABLE_DIP = 1.3;
+/** Times the root of the number of series, this is well under their usual range. */
+const NARROW_RANGE = 0.75;
 
 /** In tenths. Nobody calls series steady that lie further apart, however wide the group. */
 const WIDEST_STEADY = 40;
-const FEWEST_STEADY = 3;
+/** With fewer series, steadiness and a trend only repeat the best and the weakest. */
+const FEWEST_FOR_COURSE = 4;
 
-/** How the full series differ, held against how much this shooter's series differ by chance. */
-export const seriesFacts = ({ shots }: Session): Findings => {
-  const series = seriesOf(shots).filter((some) => some.length === SERIES_LENGTH);
-  const totals = series.map(totalOf);
+const ranked = (
+  totals: number[],
+  total: number,
+): { series: number[]; total: number; gap: number } => {
+  const others = totals.filter((other) => other !== total);
+  return {
+    series: totals.flatMap((own, index) => (own === total ? [index + 1] : [])),
+    total,
+    gap: Math.abs(roundedQuotient(total * others.length - sum(others), others.length)),
+  };
+};
+
+const courseFacts = (totals: number[], swing: number): Findings => {
   const count = totals.length;
-  const chance = standardDeviation(shots.map((shot) => shot.tenths)) * Math.sqrt(SERIES_LENGTH);
-  if (count < 2 || chance === 0) return NO_FINDINGS;
-
-  const [low, high] = [Math.min(...totals), Math.max(...totals)];
-  const [worst, best] = [totals.indexOf(low), totals.indexOf(high)];
-  const gapOf = (index: number): number =>
-    Math.abs((totals[index] ?? 0) - mean(totals.filter((_, other) => other !== index)));
-  const gapError = chance * Math.sqrt(count / (count - 1));
-
-  const ends = { series: count, first: totals[0] ?? 0, last: totals[count - 1] ?? 0 };
-  const clearChange = Math.max(LEAST_COST, CLEAR_CHANGE * chance * Math.SQRT2);
-  const rose = ends.last - ends.first >= clearChange;
-  const faded = ends.first - ends.last >= clearChange;
-  const dipped = gapOf(worst) >= Math.max(LEAST_COST, CLEAR_DIP * gapError);
-  const steady =
-    count >= FEWEST_STEADY &&
-    high - low <= Math.min(WIDEST_STEADY, NARROW_RANGE * Math.sqrt(count) * chance);
-  const peaked = best === totals.lastIndexOf(high) && gapOf(best) >= NOTABLE_BEST * gapError;
-
+  if (count < FEWEST_FOR_COURSE) return NO_FINDINGS;
+  const range = Math.max(...totals) - Math.min(...totals);
+  const steady = range <= Math.min(WIDEST_STEADY, NARROW_RANGE * Math.sqrt(count) * swing);
+  const half = Math.floor(count / 2);
+  const halves = { count, half, first: sum(totals.slice(0, half)), last: sum(totals.slice(-half)) };
+  const worth = Math.abs(halves.last - halves.first);
+  const clear =
+    !steady && worth >= Math.max(LEAST_COST, CLEAR_CHANGE * swing * Math.sqrt(2 * half));
   return {
     held: [
-      rose && { code: "rise", ...ends },
-      steady && { code: "steady", count, low, high },
-      peaked &&
-        !steady &&
-        !(rose && best === count - 1) && {
-          code: "bestSeries",
-          series: best + 1,
-          total: high,
-          tens: series[best]?.filter((shot) => shot.tenths >= TEN).length ?? 0,
-        },
+      steady && { fact: { code: "steady", range }, worth: swing },
+      clear && halves.last > halves.first && { fact: { code: "rise", ...halves }, worth },
+    ],
+    slipped: [clear && halves.last < halves.first && { fact: { code: "fade", ...halves }, worth }],
+  };
+};
+
+/** The best and the weakest full series, and what is more than this shooter's series vary by. */
+export const seriesFacts = ({ shots }: Session): Findings => {
+  const totals = fullSeriesOf(shots).map(totalOf);
+  const count = totals.length;
+  const swing = swingOf(SERIES_LENGTH, shots);
+  if (count < 2 || swing === 0) return NO_FINDINGS;
+  const [low, high] = [Math.min(...totals), Math.max(...totals)];
+  if (low === high) {
+    const fact = { code: "equalSeries", total: low } as const;
+    return { held: [{ fact, worth: swing, always: true }], slipped: [] };
+  }
+
+  const [best, weakest] = [ranked(totals, high), ranked(totals, low)];
+  const dips = (errors: number): boolean =>
+    weakest.series.length === 1 &&
+    weakest.gap >= Math.max(LEAST_COST, errors * swing * Math.sqrt(count / (count - 1)));
+  const [number = 0] = weakest.series;
+  const end = number === 1 ? "start" : number * SERIES_LENGTH === shots.length ? "finish" : null;
+  const course = courseFacts(totals, swing);
+  return {
+    held: [
+      { fact: { code: "bestSeries", ...best }, worth: best.gap, always: true },
+      ...course.held,
     ],
     slipped: [
-      faded && { code: "fade", ...ends },
-      dipped &&
-        !(faded && worst === count - 1) && {
+      {
+        fact: {
           code: "weakSeries",
-          series: worst + 1,
-          total: low,
-          cost: Math.round(gapOf(worst)),
+          ...weakest,
+          end: dips(NOTABLE_DIP) ? end : null,
+          beyondChance: dips(CLEAR_DIP),
         },
+        worth: weakest.gap,
+        always: true,
+      },
+      ...course.slipped,
     ],
   };
 };

@@ -1,96 +1,50 @@
-import { mean, sum } from "../../utils/numbers";
-import { MAX_TENTHS, type Session } from "../../validation/records/session";
-import type { Held, Slipped } from "../../validation/records/sessionRead";
-import { wholeRings } from "../shots/scoring";
-import { type Findings, LEAST_COST, TEN } from "./findings";
+import type { Session, Shot } from "../../validation/records/session";
+import { SERIES_LENGTH, totalOf, wholeRings } from "../shots/scoring";
+import { roundedQuotient } from "../stats/average";
+import { type Findings, LONG_RUN, SEVEN, TEN } from "./findings";
+import { priceOf } from "./price";
+import { highestOf } from "./weakShots";
 
-/** The weakest fifth of the shots are the low ones, and the rest show the shooter's level. */
-const TAIL_SHARE = 1 / 5;
-/** Low shots are named once they hold this share of the points dropped. */
-const COSTLY_SHARE = 1 / 6;
-/** The lowest ring that is worth praise: the edge of the rifle's black. */
-const LOWEST_PRAISED = 40;
-const OUTLIER_CHANCE = 0.01;
+/** In tenths. A floor that lies further below the average would fit any session. */
+const NEAR_FLOOR = 10;
 
-/** The scores in tenths, lowest first, and the most that one shot can score. */
-type Scores = { sorted: number[]; top: number; tail: number };
+/** What the scores say in any order: the level that was kept, and what the `weak` shots cost. */
+export const shotFacts = ({ shots }: Session, weak: readonly Shot[]): Findings => {
+  const numbersOf = (some: readonly Shot[]): number[] =>
+    some.map((shot) => shots.indexOf(shot) + 1);
+  const [lowest, highest] = [Math.min(...shots.map((shot) => shot.tenths)), highestOf(shots)];
+  if (lowest === highest) {
+    const alike = [{ fact: { code: "alike", tenths: lowest } as const, worth: 0 }];
+    return lowest < SEVEN ? { held: [], slipped: alike } : { held: alike, slipped: [] };
+  }
 
-const levelHeld = ({ sorted, top, tail }: Scores): Held | false => {
-  const [lowest = 0] = sorted;
-  if (lowest === top) return { code: "perfect", tenths: top };
-  const ring = wholeRings(sorted[tail] ?? 0);
-  if (ring < LOWEST_PRAISED) return false;
-  return lowest >= ring
-    ? { code: "floor", tenths: lowest }
-    : { code: "mostly", count: sorted.filter((score) => score >= ring).length, tenths: ring };
-};
-
-/** Among several equal bests, none is worth naming. */
-const bestShot = (scores: number[]): Held | false => {
-  const best = Math.max(...scores);
-  const index = scores.indexOf(best);
-  const lead = Math.round(best - mean(scores));
-  return (
-    index === scores.lastIndexOf(best) &&
-    lead > 0 && { code: "bestShot", shot: index + 1, tenths: best, lead }
-  );
-};
-
-/**
- * Fisher's g test. A score gives a shot's distance from the centre, and in a round group the
- * squared distances are exponential. The lowest shot gets the nearest distance that its score
- * allows, and the others the middle of theirs.
- */
-const lowestIsOutlier = ({ sorted: [lowest = 0, ...others], top }: Scores): boolean => {
-  const halfStep = top === MAX_TENTHS ? 0.5 : 5;
-  const own = (top - lowest) ** 2;
-  const rest = sum(others.map((score) => (top - score + halfStep) ** 2));
-  return (others.length + 1) * (rest / (rest + own)) ** others.length < OUTLIER_CHANCE;
-};
-
-/** The tail, without tens or a score that better shots share, so that "8 or lower" is exact. */
-const lowScores = ({ sorted, tail }: Scores): number[] =>
-  sorted.filter((score) => score < Math.min(TEN, sorted[tail] ?? 0));
-
-const pointsLost = (scores: number[], ranked: Scores): (Slipped | false)[] => {
-  const { sorted, top } = ranked;
-  const costOf = (some: number[]): number => some.length * top - sum(some);
-  const dropped = costOf(sorted);
-  const [lowest = 0] = sorted;
-  const misses = sorted.filter((score) => score === 0);
-  const low = lowScores(ranked);
-  const costly = costOf(low) >= Math.max(LEAST_COST, dropped * COSTLY_SHARE);
-  const alone =
-    sorted[1] !== lowest &&
-    top - lowest >= LEAST_COST &&
-    (lowest === 0 || lowestIsOutlier(ranked) || (costly && low.length === 1));
-  return [
-    misses.length > 1 && { code: "misses", count: misses.length, cost: costOf(misses), dropped },
-    alone && {
-      code: "oneShot",
-      shot: scores.indexOf(lowest) + 1,
-      tenths: lowest,
-      cost: top - lowest,
-      dropped,
-    },
-    costly &&
-      low.length > Math.max(1, misses.length) && {
-        code: "lowShots",
-        count: low.length,
-        tenths: Math.max(...low),
-        cost: costOf(low),
-        dropped,
+  const total = totalOf(shots);
+  const floorHolds = lowest >= SEVEN && (wholeRings(lowest) + NEAR_FLOOR) * shots.length > total;
+  const best = shots.filter(({ tenths }) => tenths === highest);
+  const gap = roundedQuotient(highest * shots.length - total, shots.length);
+  const places = numbersOf(best);
+  const isRun = best.length >= LONG_RUN && Math.max(...places) - Math.min(...places) < best.length;
+  // A longer session has its best series to show, and "all the others" repeats the weak shots.
+  const bestTells =
+    shots.length < 2 * SERIES_LENGTH &&
+    gap > 0 &&
+    best.length + weak.length < shots.length &&
+    !(isRun && highest >= TEN);
+  const price = weak.length > 0 && priceOf(weak, shots);
+  return {
+    held: [
+      floorHolds && { fact: { code: "floor", tenths: lowest }, worth: gap },
+      bestTells && {
+        fact: { code: "bestShots", shots: places, tenths: highest, gap },
+        worth: gap * best.length,
       },
-  ];
-};
-
-/** What the scores say in any order: the level that most shots kept, and what the rest cost. */
-export const shotFacts = ({ shots, decimal }: Session): Findings => {
-  const scores = shots.map((shot) => shot.tenths);
-  const ranked = {
-    sorted: [...scores].sort((a, b) => a - b),
-    top: decimal ? MAX_TENTHS : TEN,
-    tail: Math.floor(scores.length * TAIL_SHARE),
+    ],
+    slipped: [
+      price && {
+        fact: { code: "weakShots", shots: numbersOf(weak), tenths: highestOf(weak), ...price },
+        worth: price.cost,
+        always: true,
+      },
+    ],
   };
-  return { held: [levelHeld(ranked), bestShot(scores)], slipped: pointsLost(scores, ranked) };
 };

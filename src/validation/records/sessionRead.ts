@@ -2,43 +2,79 @@ import { z } from "zod";
 import { idSchema, LIMITS } from "../basics";
 import type { Session } from "./session";
 
-export const MOST_FACTS = 3;
+export const MOST_FACTS = { held: 3, slipped: 4 };
 export const MOST_KEY_SHOTS = 3;
 export const MOST_COMPARED = 10;
 
 /** A number of shots, or the number of a shot or series, counted from 1. */
 const count = z.int().min(0).max(LIMITS.maxPlannedShots);
+const numbers = z.array(count).min(1).max(LIMITS.maxPlannedShots);
 /** A score, a total or a price in points, as a count of tenths. */
 const tenths = z.int().min(0).max(10_000);
-/** From the face's centre to the group's: hundredths of a millimetre, and a direction on a clock. */
-const offset = { distance: z.int().min(0).max(150_000), clock: z.int().min(1).max(12) };
+/** Points per shot, to two decimals. */
+const average = z.number();
+const hour = z.int().min(1).max(12);
+/** The group's centre, in hundredths of a millimetre. */
+const centre = z.object({ x: z.int(), y: z.int() });
+/** Set where the fact is about the shots before or after the last move of the sights only. */
+const sights = z.object({ side: z.enum(["before", "after"]), shot: count }).nullable();
 
-const fact = <Code extends string, Numbers extends z.ZodRawShape>(
+const fact = <Code extends string, Figures extends z.ZodRawShape>(
   code: Code,
-  numbers: Numbers,
-): z.ZodObject<{ code: z.ZodLiteral<Code> } & Numbers> =>
-  z.object({ code: z.literal(code), ...numbers });
+  figures: Figures,
+): z.ZodObject<{ code: z.ZodLiteral<Code> } & Figures> =>
+  z.object({ code: z.literal(code), ...figures });
+
+const alike = fact("alike", { tenths });
+/** Equal series are named together, and `gap` is to the average of the other full ones. */
+const ranked = { series: numbers, total: tenths, gap: tenths };
+/** The totals of the first and the last `half` of `count` full series. */
+const halves = { count, half: count, first: tenths, last: tenths };
+/** What some shots cost against the average of the `others`. */
+const price = { cost: tenths, others: average };
 
 const heldSchema = z.discriminatedUnion("code", [
-  fact("perfect", { tenths }),
+  alike,
   fact("floor", { tenths }),
-  fact("mostly", { count, tenths }),
-  fact("bestShot", { shot: count, tenths, lead: tenths }),
-  fact("bestSeries", { series: count, total: tenths, tens: count }),
-  fact("steady", { count, low: tenths, high: tenths }),
-  fact("rise", { series: count, first: tenths, last: tenths }),
-  fact("centred", offset),
+  fact("bestShots", { shots: numbers, tenths, gap: tenths }),
+  fact("bestSeries", ranked),
+  fact("equalSeries", { total: tenths }),
+  fact("steady", { range: tenths }),
+  fact("rise", halves),
+  fact("tenRun", { from: count, to: count }),
+  fact("recovered", { tenths }),
+  fact("centred", { centre, sights }),
 ]);
 
 const slippedSchema = z.discriminatedUnion("code", [
-  fact("misses", { count, cost: tenths, dropped: tenths }),
-  fact("oneShot", { shot: count, tenths, cost: tenths, dropped: tenths }),
-  fact("lowShots", { count, tenths, cost: tenths, dropped: tenths }),
-  fact("weakSeries", { series: count, total: tenths, cost: tenths }),
-  fact("fade", { series: count, first: tenths, last: tenths }),
-  fact("offCentre", { ...offset, cost: tenths }),
-  fact("tall", { cost: tenths }),
-  fact("wide", { cost: tenths }),
+  alike,
+  fact("weakShots", { shots: numbers, tenths, ...price }),
+  fact("direction", {
+    count,
+    of: count,
+    tenths,
+    way: z.enum(["high", "highRight", "right", "lowRight", "low", "lowLeft", "left", "highLeft"]),
+    from: hour,
+    to: hour,
+  }),
+  fact("weakSeries", {
+    ...ranked,
+    end: z.enum(["start", "finish"]).nullable(),
+    beyondChance: z.boolean(),
+  }),
+  fact("weakEnd", { end: z.enum(["start", "finish"]), count, average, ...price }),
+  fact("fade", halves),
+  fact("offCentre", { centre, cost: tenths, sights }),
+  fact("tall", { cost: tenths, sights }),
+  fact("wide", { cost: tenths, sights }),
+]);
+
+/** `usual` is what the same rank of shots or series averaged in the comparable sessions. */
+const causeSchema = z.discriminatedUnion("code", [
+  fact("shots", { count, total: tenths, usual: tenths }),
+  fact("series", { series: count, total: tenths, usual: tenths }),
+  fact("offCentre", { centredTotal: tenths }),
+  fact("spread", { perShot: average }),
 ]);
 
 const comparisonSchema = z.object({
@@ -47,18 +83,22 @@ const comparisonSchema = z.object({
   average: tenths,
   /** No comparable session scored as much. */
   best: z.boolean(),
-  /** Scoring modes were mixed, so `total` and `average` are in whole rings. */
+  /** Scoring modes were mixed, so every total here is in whole rings. */
   mixed: z.boolean(),
+  /** Where most of the difference lies. Null where there is too little to explain. */
+  cause: causeSchema.nullable(),
 });
 
-/** Codes and integers only, so that each reader gets the words of their own language. */
+/** Codes and numbers only, so that each reader gets the words of their own language. */
 export const sessionReadSchema = z.object({
   sessionId: idSchema,
-  held: z.array(heldSchema).max(MOST_FACTS),
-  slipped: z.array(slippedSchema).max(MOST_FACTS),
+  held: z.array(heldSchema).max(MOST_FACTS.held),
+  slipped: z.array(slippedSchema).max(MOST_FACTS.slipped),
   /** Places in the list of counted shots, from 0, the most telling first. */
   keyShotIdxs: z.array(count).max(MOST_KEY_SHOTS),
   flags: z.array(z.enum(["below7", "snatch"])).max(2),
+  /** What best explains the snatch flag, where it is raised. Only `trigger` is a warning. */
+  snatchCause: z.enum(["trigger", "offCentre", "chance"]).nullable(),
   comparedWith: z.int().min(0).max(MOST_COMPARED),
   /** Null where there were too few comparable sessions. */
   comparison: comparisonSchema.nullable(),
@@ -66,6 +106,8 @@ export const sessionReadSchema = z.object({
 
 export type Held = z.infer<typeof heldSchema>;
 export type Slipped = z.infer<typeof slippedSchema>;
+export type Sights = z.infer<typeof sights>;
+export type GapCause = z.infer<typeof causeSchema>;
 export type Comparison = z.infer<typeof comparisonSchema>;
 export type SessionRead = z.infer<typeof sessionReadSchema>;
 export type SessionWithRead = Session & { read: SessionRead };

@@ -9,6 +9,7 @@ import {
   useRecords,
   useRunningSession,
   useSessionSummaries,
+  useSolo,
   useSyncOnFocus,
   useWorkspace,
 } from "../../../hooks";
@@ -51,6 +52,7 @@ const OlderSessions = ({ count }: { count: number }): ReactElement => {
 export const History = (): ReactElement => {
   const { t } = useTranslation();
   const workspace = useWorkspace();
+  const solo = useSolo();
   const sessions = useSessionSummaries();
   const verdicts = useRecords(workspace.verdicts);
   const from = usePaidAccess() ? 0 : freeHistoryStart(workspace.now());
@@ -58,11 +60,13 @@ export const History = (): ReactElement => {
   const [filtering, setFiltering] = useState(false);
   useSyncOnFocus();
 
-  const { shown, older } = useMemo(
-    () => narrowHistory(sessions, filter, from),
-    [sessions, filter, from],
-  );
   const judged = useMemo(() => new Set(verdicts.map((verdict) => verdict.sessionId)), [verdicts]);
+  const { shown, older } = useMemo(() => {
+    // What was logged or edited lately stays too, so that a mistyped date can be mended.
+    const staysOpen = (id: string): boolean =>
+      judged.has(id) || (workspace.sessions.row(id)?.editedAt ?? 0) >= from;
+    return narrowHistory(sessions, filter, from, staysOpen);
+  }, [workspace, sessions, judged, filter, from]);
   const unreadable = workspace.sessions.unreadableIds().length;
   const none = sessions.length === 0;
 
@@ -96,7 +100,7 @@ export const History = (): ReactElement => {
         renderItem={({ item }) => (
           <HistoryCard
             session={item}
-            mark={workspace.sessions.row(item.id)?.mark}
+            mark={solo ? undefined : workspace.sessions.row(item.id)?.mark}
             hasVerdict={judged.has(item.id)}
           />
         )}

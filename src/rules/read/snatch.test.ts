@@ -1,0 +1,114 @@
+import { at, codes, moved, PISTOL, readOf, times } from "../../../testing/builders/readBuilders";
+import {
+  buildSession,
+  scatter,
+  seededRandom,
+  type ShotSpec,
+  withDirections,
+} from "../../../testing/builders/sessionBuilders";
+import { flaggedShots } from "./flags";
+import { snatchOf } from "./snatch";
+
+const snatched = (shots: ShotSpec[], fields = {}) => {
+  const session = buildSession(shots, fields);
+  return flaggedShots(session).snatch.map((shot) => session.shots.indexOf(shot) + 1);
+};
+
+describe("the flag", () => {
+  test("rifle: each shot more than 2.0 below the mean", () => {
+    expect(snatched([10.1, 10.1, 7.1])).toEqual([]);
+    expect(snatched([10.1, 10.1, 7])).toEqual([3]);
+  });
+
+  test("pistol: two or more shots outside the ten, from 6:30 to 8:30", () => {
+    const hours = [6.4, 6.6, 8.4, 8.6].map((hour) => at(hour, 12));
+    expect(snatched([...hours, ...times(6, at(12, 12))], PISTOL)).toEqual([2, 3]);
+    expect(snatched([at(7.5, 20), ...times(5, at(7.5, 6))], PISTOL)).toEqual([]);
+  });
+
+  test("6 o'clock and 9 o'clock are not low left", () =>
+    expect(
+      snatched(
+        [
+          [-0.5, -20],
+          [-27, -0.5],
+        ],
+        PISTOL,
+      ),
+    ).toEqual([]));
+
+  test("four of ten squarely low left are flagged among other nines", () =>
+    expect(
+      snatched(
+        [at(7.5, 12), at(7.5, 12), at(7.5, 28), at(7.5, 12), ...times(6, at(1, 12))],
+        PISTOL,
+      ),
+    ).toEqual([1, 2, 3, 4]));
+
+  test("a left-hander snatches low right", () => {
+    const left = { ...PISTOL, hand: "left" };
+    expect(snatched(times(2, at(7.5, 20)), left)).toEqual([]);
+    expect(snatched(times(2, at(4.5, 20)), left)).toEqual([1, 2]);
+  });
+});
+
+describe("the warning", () => {
+  const SESSIONS = Number(process.env.SIMULATED_SESSIONS ?? 400);
+  /** The share of simulated sessions that blame the trigger: plotted, and keyed with directions. */
+  const warned = (name: string, shots: (random: () => number) => ShotSpec[], fields: object) => {
+    const random = seededRandom(14);
+    const sessions = Array.from({ length: SESSIONS }, () => buildSession(shots(random), fields));
+    const shares = [sessions, sessions.map(withDirections)].map(
+      (all) => all.filter((session) => snatchOf(session).cause === "trigger").length / SESSIONS,
+    );
+    if (process.env.SIMULATED_SESSIONS) process.stdout.write(`${name}: ${shares.join(" ")}\n`);
+    return shares;
+  };
+  /** A snatch scores about 8 or 7, and lower in a group wider than a 564's. */
+  const withSnatches = (sigma: number) => (random: () => number) => [
+    ...scatter(random, 54, sigma),
+    ...Array.from({ length: 6 }, () =>
+      at(6.6 + 1.8 * random(), Math.max(7, sigma) * (2.2 + 2 * random())),
+    ),
+  ];
+
+  // The groups' widths, in millimetres, score about 590, 564, 536 and 390; and 630, 605 and 380.
+  test.each([
+    ...[4.2, 7, 10, 25].map((sigma) => [PISTOL, sigma]),
+    ...[0.9, 1.75, 7.5].map((sigma) => [{ discipline: "rifle" }, sigma]),
+  ])("shows in at most 8%% of fault-free sessions: %j, %d mm", (fields, sigma) => {
+    for (const count of [10, 20, 40, 60]) {
+      const name = `${fields.discipline} ${sigma} mm, ${count} shots`;
+      const shares = warned(name, (random) => scatter(random, count, sigma), fields);
+      expect(Math.max(...shares)).toBeLessThanOrEqual(0.08);
+    }
+  });
+
+  test.each([4.2, 7, 10])("shows in at least 90%% with six snatches in 60: %d mm", (sigma) =>
+    expect(
+      Math.min(...warned(`snatched ${sigma} mm`, withSnatches(sigma), PISTOL)),
+    ).toBeGreaterThanOrEqual(0.9),
+  );
+
+  test("does not blame the trigger for a group that sits low left", () => {
+    const shifted = (random) => moved(scatter(random, 60, 7), (x, y) => [x - 7, y - 7]);
+    expect(Math.max(...warned("off centre", shifted, PISTOL))).toBeLessThanOrEqual(0.08);
+    expect(readOf(shifted(seededRandom(1)), PISTOL).snatchCause).toBe("offCentre");
+  });
+
+  test("does not blame the sights for snatches", () => {
+    const read = readOf(
+      [...times(10, at(12, 3), at(4, 3), at(8, 3)), ...times(10, at(7.5, 28))],
+      PISTOL,
+    );
+    expect([read.snatchCause, codes(read.slipped).includes("offCentre")]).toEqual([
+      "trigger",
+      false,
+    ]);
+  });
+
+  test("rifle: several wild shots do not hide one another", () =>
+    expect(readOf([...scatter(seededRandom(2), 54, 1.3), ...times(6, 7.5)]).snatchCause).toBe(
+      "trigger",
+    ));
+});
