@@ -39,7 +39,7 @@ test("acceptance 1", async ({ page }) => {
   await tap(page, /^Rifle training, 100\.5, .*10 shots/);
   for (const name of ["Held", "Slipped", "Key shots"])
     await expect(heading(page, name)).toBeVisible();
-  await expect(shown(page, "Shot 5 was your best: 10.6")).toBeVisible();
+  await expect(shown(page, "Shot 5 was the best: 10.6")).toBeVisible();
   await snap(page, "read-first");
   await shown(page, "New jacket, stiff at the elbow.").scrollIntoViewIfNeeded();
   await snap(page, "read-first-foot");
@@ -63,7 +63,7 @@ test("acceptance 6", async ({ page, user }) => {
   await tap(page, "Back");
   await logSession(page, SCORES);
   await expect(
-    shown(page, "Level with your average of 3 comparable sessions (100.5)."),
+    shown(page, "Level with the average of 3 comparable sessions (100.5)."),
   ).toBeVisible();
   await snap(page, "read-compared");
 });
@@ -78,8 +78,12 @@ test("a plotted match shows its group and series, and can be deleted", async ({ 
   await openTab(page, "History");
   await tap(page, /^Pistol match/);
   await snap(page, "read-match");
-  await page.getByRole("img", { name: /^Target with 60 plotted hits/ }).scrollIntoViewIfNeeded();
+  await page.getByRole("img", { name: "Target with shots 1 to 60 highlighted" }).scrollIntoViewIfNeeded();
   await snap(page, "read-group");
+  await page.getByRole("switch", { name: /^Series 2: / }).tap();
+  await page.getByRole("switch", { name: /^Shot 14: / }).tap();
+  await expect(page.getByRole("img", { name: "Target with shots 11 to 20 highlighted" })).toBeVisible();
+  await snap(page, "read-picked");
   await shown(page, /^Series 6$/).scrollIntoViewIfNeeded();
   await snap(page, "read-series");
 

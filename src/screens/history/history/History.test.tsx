@@ -7,7 +7,7 @@ import { freeHistoryStart } from "../../../rules/read/history";
 const cards = () =>
   screen
     .queryAllByRole("button", { name: /^(Rifle|Pistol) \w+, / })
-    .map((card) => card.props.accessibilityLabel.replace(/, \d+ \w+ \d{4}.*1 shot/, ""));
+    .map((card) => card.props.accessibilityLabel.replace(/, \d+ \w+ \d{4}.*\n1 shot · average [\d.]+/, ""));
 
 /** History without a connection, over one-shot sessions given as score and fields. */
 const openHistory = async (stored: [number, object][], before?: unknown) => {
@@ -25,6 +25,12 @@ const openHistory = async (stored: [number, object][], before?: unknown) => {
   await show();
   return { ...app, sessions, show };
 };
+
+const judge = ({ verdicts }, sessionId: string) =>
+  verdicts.put(
+    { id: randomUUID(), sessionId, coachId: null, coachName: null, text: "Good.", createdAt: 1 },
+    { mark: "synced", editedAt: 1 },
+  );
 
 const hoursAgo = (hours: number) => ({ startedAt: Date.now() - hours * 3_600_000 });
 
@@ -62,17 +68,7 @@ test("a card says where it has a verdict, waits to sync or was refused", async (
   ]);
   workspace.sessions.mark(sessions[0].id, "pending");
   workspace.sessions.mark(sessions[1].id, "parked");
-  workspace.verdicts.put(
-    {
-      id: randomUUID(),
-      sessionId: sessions[2].id,
-      coachId: null,
-      coachName: null,
-      text: "Good.",
-      createdAt: 1,
-    },
-    { mark: "synced", editedAt: 1 },
-  );
+  judge(workspace, sessions[2].id);
   await show();
   expect(cards()).toEqual([
     "Rifle training, 9.1, Not synced yet",
@@ -97,4 +93,23 @@ test("a free user sees 30 local days, and all of it once a sync finds them paid"
   await press("History", "tab");
   await screen.findByRole("button", { name: /^Rifle training, 9.2/ });
   expect(screen.queryByText(/older session/)).toBeNull();
+});
+
+test("an old session stays open to a free user where it has a verdict or was edited lately", async () => {
+  const { workspace, sessions, show } = await openHistory(
+    [9.1, 9.2, 9.3].map((score, index) => [score, hoursAgo(9000 + index)]),
+  );
+  judge(workspace, sessions[0].id);
+  workspace.sessions.put(sessions[1], { mark: "synced", editedAt: Date.now() });
+  await show();
+  expect(cards()).toEqual(["Rifle training, 9.1, Coach verdict", "Rifle training, 9.2"]);
+  expect(screen.getByText(/^1 older session is kept/)).toBeOnTheScreen();
+});
+
+test("a card shows the exact average per shot", async () => {
+  const { workspace, show } = await openHistory([]);
+  const match = buildSession([10.3, ...Array(59).fill(10)], { userId: workspace.userId });
+  workspace.sessions.put(match, { mark: "synced", editedAt: 1 });
+  await show();
+  expect(screen.getByRole("button", { name: /600\.3, .*60 shots · average 10\.01$/s })).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { at, PISTOL, times } from "../../../../testing/builders/readBuilders";
 import { buildSession, type ShotSpec } from "../../../../testing/builders/sessionBuilders";
 import { prepareApp, press } from "../../../../testing/drivers/renderApp";
 
@@ -37,8 +38,8 @@ test("a keypad session shows its facts, flag, debrief and own verdicts, but no g
   await openRead(SHOTS, { feeling: 4, note: "Cold <b>hands</b>" });
   for (const text of [
     "Not enough comparable sessions",
-    "9 of your 10 shots were 9 or better.",
-    "Shot 4 (6) alone cost 4 of the 8 points you dropped.",
+    "Shots 1, 3, 6, 9 and 10 were the best: 10 each, which is 0.8 above the average.",
+    "Shot 4 (6) cost 3.6 points against the 9.56 that the rest averaged.",
     "Below 7",
     "Feeling: 4 of 5",
     "Cold <b>hands</b>",
@@ -52,11 +53,52 @@ test("a keypad session shows its facts, flag, debrief and own verdicts, but no g
 
 test("a plotted session shows its group, and names its snatches with the reason", async () => {
   await openRead([[14, -14], [0, 0], [16, -10], 0], { hand: "left" });
-  expect(screen.getByText("Shots 1 (8), 3 (8)")).toBeOnTheScreen();
+  expect(screen.getByText("Shots 1 (8) and 3 (8)")).toBeOnTheScreen();
   expect(screen.getByText(/^2 shots landed low right/)).toBeOnTheScreen();
-  expect(
-    screen.getByRole("img", { name: /^Target with 3 plotted hits. Centre 12.8 mm low right/ }),
-  ).toBeOnTheScreen();
+  expect(screen.getByRole("heading", { name: "Suspected snatch" })).toBeOnTheScreen();
+  expect(screen.getByText("Centre: 10.0 mm right, 8.0 mm low")).toBeOnTheScreen();
+});
+
+test("a flag that chance explains stays calm, and a long list unfolds", async () => {
+  await openRead(Array.from({ length: 24 }, (_, hour) => at(hour, 40)));
+  expect(screen.queryByText("Suspected snatch")).toBeNull();
+  expect(screen.getByText(/^4 shots landed low left.*by chance\.$/)).toBeOnTheScreen();
+  await press("Show all");
+  expect(screen.getByText(/^Shots 1\s.* and 24\s\(6\)$/)).toBeOnTheScreen();
+});
+
+test("the face follows the series or shot that is picked, and else the last sight setting", async () => {
+  const specs = [...times(10, at(3, 10)), ...times(10, at(12, 2))];
+  const { shots } = buildSession(specs, PISTOL);
+  shots[9].sightsMoved = true;
+  await openRead(specs, {}, { shots });
+  expect(screen.getByText("Centre: 2.0 mm high")).toBeOnTheScreen();
+  expect(screen.getByText(/^Up to shot 10, before .*10.0 mm right.*points\.$/)).toBeOnTheScreen();
+
+  await press("Series 1: 90", "switch");
+  expect(screen.getByRole("img", { name: /^Target with shots 1 to 10/ })).toBeOnTheScreen();
+  expect(screen.getByText("Centre: 10.0 mm right")).toBeOnTheScreen();
+  await press("Shot 7: 9", "switch");
+  expect(screen.getByText("Shot 7: 9 (3 o'clock)")).toBeOnTheScreen();
+  await press("Series 1: 90", "switch");
+  expect(screen.getByRole("img", { name: /^Target with shots 11 to 20/ })).toBeOnTheScreen();
+});
+
+test("the comparison follows earlier sessions as they come, change and go", async () => {
+  const { workspace, session } = await openRead(SHOTS);
+  const store = (score: number, days: number, fields = {}) => {
+    const startedAt = session.startedAt - days * 86_400_000;
+    const other = buildSession(times(10, score), { ...PISTOL, startedAt, ...fields });
+    workspace.sessions.put(other, { mark: "synced", editedAt: 1 });
+    return other.id;
+  };
+  const ids: string[] = [];
+  await act(async () => void ids.push(store(9, 1), store(9, 2), store(9, 3), store(5, -1)));
+  expect(screen.getByText(/average of 3 comparable sessions \(90.0\)/)).toBeOnTheScreen();
+  await act(async () => void store(6, 1, { id: ids[0] }));
+  expect(screen.getByText(/average of 3 comparable sessions \(80.0\)/)).toBeOnTheScreen();
+  await act(async () => workspace.sessions.putDeletion(ids[0], { mark: "synced", editedAt: 2 }));
+  expect(screen.getByText(/So far: 2/)).toBeOnTheScreen();
 });
 
 test("Delete asks first, and a delete that fails is shown and keeps the session", async () => {
@@ -84,6 +126,6 @@ test("correcting a shot makes the read again", async () => {
   await press("Inner ten");
   await press("Back");
   expect(screen.getByTestId("result")).toHaveTextContent("96-1x");
-  expect(screen.getByText("None of your 10 shots was below 9.")).toBeOnTheScreen();
+  expect(screen.getByText("No shot was below 9.")).toBeOnTheScreen();
   expect(screen.queryByText("Below 7")).toBeNull();
 });
