@@ -87,6 +87,7 @@ test("a plotted match shows its group and series, and can be deleted", async ({ 
   await shown(page, /^Series 6$/).scrollIntoViewIfNeeded();
   await snap(page, "read-series");
 
+  await tap(page, "Session");
   await tap(page, "Delete");
   await expect(shown(page, "Delete this session, its 60 shots and its read?")).toBeVisible();
   await snap(page, "read-delete");

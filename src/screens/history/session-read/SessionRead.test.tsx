@@ -85,24 +85,40 @@ test("the face follows the series or shot that is picked, and else the last sigh
 });
 
 test("the comparison follows earlier sessions as they come, change and go", async () => {
-  const { workspace, session } = await openRead(SHOTS);
+  const { workspace, session, open } = await openRead(SHOTS);
   const store = (score: number, days: number, fields = {}) => {
     const startedAt = session.startedAt - days * 86_400_000;
     const other = buildSession(times(10, score), { ...PISTOL, startedAt, ...fields });
     workspace.sessions.put(other, { mark: "synced", editedAt: 1 });
     return other.id;
   };
-  const ids: string[] = [];
-  await act(async () => void ids.push(store(9, 1), store(9, 2), store(9, 3), store(5, -1)));
-  expect(screen.getByText(/average of 3 comparable sessions \(90.0\)/)).toBeOnTheScreen();
-  await act(async () => void store(6, 1, { id: ids[0] }));
-  expect(screen.getByText(/average of 3 comparable sessions \(80.0\)/)).toBeOnTheScreen();
-  await act(async () => workspace.sessions.putDeletion(ids[0], { mark: "synced", editedAt: 2 }));
-  expect(screen.getByText(/So far: 2/)).toBeOnTheScreen();
+  const expectOnReopening = async (text: RegExp) => {
+    await open();
+    await press(/^Pistol training/);
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  };
+  const [id] = [store(9, 1), store(9, 2), store(9, 3)];
+  await expectOnReopening(/average of 3 comparable sessions \(90.0\)/);
+  store(6, 1, { id });
+  await expectOnReopening(/average of 3 comparable sessions \(80.0\)/);
+  workspace.sessions.putDeletion(id, { mark: "synced", editedAt: 2 });
+  await expectOnReopening(/So far: 2/);
+});
+
+test("the foot leads on to another session with the same plan, unless one is running", async () => {
+  const { stored } = await openRead(SHOTS, { type: "training", plannedShots: 40 });
+  await press("Another like this");
+  await press("Start");
+  expect(stored().logbook.running()!.session).toMatchObject({ ...PISTOL, plannedShots: 40 });
+  await press("Back");
+  expect(screen.queryByRole("button", { name: "Another like this" })).toBeNull();
+  await press("Done");
+  expect(screen.getByRole("button", { name: "Continue" })).toBeOnTheScreen();
 });
 
 test("Delete asks first, and a delete that fails is shown and keeps the session", async () => {
   const { phone, workspace, stored, session } = await openRead(SHOTS);
+  await press("Session");
   await press("Delete");
   await press("Cancel");
   expect(stored().sessions.get(session.id)).toBeDefined();
@@ -111,7 +127,7 @@ test("Delete asks first, and a delete that fails is shown and keeps the session"
   disk.full = true;
   await confirmDelete();
   expect(await screen.findByText(/^Not saved: storage is full/)).toBeOnTheScreen();
-  expect(screen.getByTestId("result")).toHaveTextContent("92-0x");
+  expect(stored().sessions.get(session.id)).toBeDefined();
 
   disk.full = false;
   await confirmDelete();
@@ -121,9 +137,11 @@ test("Delete asks first, and a delete that fails is shown and keeps the session"
 
 test("correcting a shot makes the read again", async () => {
   await openRead(SHOTS);
+  await press("Session");
   await press("Correct shots");
   await press("Shot 4: 6");
   await press("Inner ten");
+  await press("Back");
   await press("Back");
   expect(screen.getByTestId("result")).toHaveTextContent("96-1x");
   expect(screen.getByText("No shot was below 9.")).toBeOnTheScreen();

@@ -1,17 +1,30 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, ConfirmButton, EmptyLine, ReadView, Screen } from "../../../components";
-import { useLocalChange, useRecords, useSyncOnFocus, useWorkspace } from "../../../hooks";
+import { Button, EmptyLine, ReadView, Screen } from "../../../components";
+import { useRecords, useRunningSession, useSyncOnFocus, useWorkspace } from "../../../hooks";
 import type { ScreenProps } from "../../../types/routes";
+import { type Session, sessionPlanSchema } from "../../../validation/records/session";
 import { useSessionWithRead } from "./useSessionWithRead";
+
+/** Only one session runs at a time. Apart from the read, so that a shot does not redraw that. */
+const AnotherButton = ({ session }: { session: Session }): ReactElement | null => {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  return useRunningSession(useIsFocused()) ? null : (
+    <Button
+      label={t("read.another")}
+      onPress={() => navigate("SessionSetup", { plan: sessionPlanSchema.parse(session) })}
+      className="shrink grow"
+    />
+  );
+};
 
 export const SessionRead = ({ navigation, route }: ScreenProps<"SessionRead">): ReactElement => {
   const { sessionId } = route.params;
   const { t } = useTranslation();
-  const workspace = useWorkspace();
   const session = useSessionWithRead(sessionId);
-  const verdicts = useRecords(workspace.verdicts);
-  const change = useLocalChange();
+  const verdicts = useRecords(useWorkspace().verdicts);
   useSyncOnFocus();
 
   if (!session) {
@@ -21,26 +34,23 @@ export const SessionRead = ({ navigation, route }: ScreenProps<"SessionRead">): 
       </Screen>
     );
   }
-
-  const remove = (): void => {
-    if (change(() => workspace.sessions.delete(sessionId))) navigation.goBack();
-  };
-  const foot = (
-    <>
-      <ConfirmButton
-        label={t("common.delete")}
-        question={t("read.deleteQuestion", { count: session.shots.length })}
-        onPress={remove}
-      />
-      <Button
-        label={t("read.correct")}
-        onPress={() => navigation.navigate("Corrections", { sessionId })}
-        className="flex-1"
-      />
-    </>
-  );
   return (
-    <Screen title={t(`sessionName.${session.discipline}.${session.type}`)} foot={foot}>
+    <Screen
+      title={t(`sessionName.${session.discipline}.${session.type}`)}
+      action={
+        <Button
+          label={t("sessionMenu.title")}
+          size="small"
+          onPress={() => navigation.navigate("SessionMenu", { sessionId })}
+        />
+      }
+      foot={
+        <>
+          <AnotherButton session={session} />
+          <Button label={t("read.done")} onPress={() => navigation.goBack()} className="grow" />
+        </>
+      }
+    >
       <ReadView
         session={session}
         read={session.read}
