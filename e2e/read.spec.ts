@@ -78,11 +78,15 @@ test("a plotted match shows its group and series, and can be deleted", async ({ 
   await openTab(page, "History");
   await tap(page, /^Pistol match/);
   await snap(page, "read-match");
-  await page.getByRole("img", { name: "Target with shots 1 to 60 highlighted" }).scrollIntoViewIfNeeded();
+  await page
+    .getByRole("img", { name: "Target with shots 1 to 60 highlighted" })
+    .scrollIntoViewIfNeeded();
   await snap(page, "read-group");
   await page.getByRole("switch", { name: /^Series 2: / }).tap();
   await page.getByRole("switch", { name: /^Shot 14: / }).tap();
-  await expect(page.getByRole("img", { name: "Target with shots 11 to 20 highlighted" })).toBeVisible();
+  await expect(
+    page.getByRole("img", { name: "Target with shots 11 to 20 highlighted" }),
+  ).toBeVisible();
   await snap(page, "read-picked");
   await shown(page, /^Series 6$/).scrollIntoViewIfNeeded();
   await snap(page, "read-series");

@@ -53,7 +53,8 @@ test("the server compares the same sessions as the phone", async () => {
   const history = log.map((session) => ({ ...summaryOf(session), session }));
   for (const summary of history) {
     const comparable = comparableTo(summary, history).map(({ session }) => session);
-    expect(await readOf(summary)).toEqual(makeRead(summary.session, comparable));
+    const onThePhone = JSON.stringify(makeRead(summary.session, comparable));
+    expect(await readOf(summary)).toEqual(JSON.parse(onThePhone));
   }
 });
 

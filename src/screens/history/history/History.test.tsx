@@ -7,7 +7,9 @@ import { freeHistoryStart } from "../../../rules/read/history";
 const cards = () =>
   screen
     .queryAllByRole("button", { name: /^(Rifle|Pistol) \w+, / })
-    .map((card) => card.props.accessibilityLabel.replace(/, \d+ \w+ \d{4}.*\n1 shot · average [\d.]+/, ""));
+    .map((card) =>
+      card.props.accessibilityLabel.replace(/, \d+ \w+ \d{4}.*\n1 shot · average [\d.]+/, ""),
+    );
 
 /** History without a connection, over one-shot sessions given as score and fields. */
 const openHistory = async (stored: [number, object][], before?: unknown) => {
@@ -111,5 +113,7 @@ test("a card shows the exact average per shot", async () => {
   const match = buildSession([10.3, ...Array(59).fill(10)], { userId: workspace.userId });
   workspace.sessions.put(match, { mark: "synced", editedAt: 1 });
   await show();
-  expect(screen.getByRole("button", { name: /600\.3, .*60 shots · average 10\.01$/s })).toBeOnTheScreen();
+  expect(
+    screen.getByRole("button", { name: /600\.3, .*60 shots · average 10\.01$/s }),
+  ).toBeOnTheScreen();
 });
