@@ -1,10 +1,27 @@
 import { type ReactElement, useMemo } from "react";
-import { SignedInContext, useAccountState, useServices } from "../hooks";
-import { ProfileSetup, SignIn } from "../screens";
+import { SignedInContext, useAccountState, useBringing, useProfile, useServices } from "../hooks";
+import { AccountDeleted, BringThem, ProfileSetup, SignIn } from "../screens";
 import { Navigation, Stack } from "./Navigation";
 import { SignedInApp } from "./SignedInApp";
 
-/** Sign-in, then profile setup, then the app. Each account gets a tree and a cache of its own. */
+const OpenAccount = (): ReactElement => {
+  const { unfinished } = useProfile();
+  const offerOpen = useAccountState().offer !== "settled";
+  const bringing = useBringing();
+  const offering = useMemo(() => offerOpen && bringing.hasSources(), [bringing, offerOpen]);
+  if (!unfinished && !offering) return <SignedInApp />;
+  return (
+    <Navigation>
+      {unfinished ? (
+        <Stack.Screen name="ProfileSetup" component={ProfileSetup} />
+      ) : (
+        <Stack.Screen name="BringThem" component={BringThem} />
+      )}
+    </Navigation>
+  );
+};
+
+/** Sign-in, profile setup, Bring them, then the app. Each account gets a tree and a cache of its own. */
 export const AccountGate = (): ReactElement => {
   const { profile } = useAccountState();
   const workspace = useServices().workspace();
@@ -13,22 +30,24 @@ export const AccountGate = (): ReactElement => {
     [profile, workspace],
   );
 
-  if (!signedIn) {
+  if (signedIn) {
     return (
-      <Navigation>
-        <Stack.Screen name="SignIn" component={SignIn} />
-      </Navigation>
+      <SignedInContext key={signedIn.workspace.name} value={signedIn}>
+        <OpenAccount />
+      </SignedInContext>
     );
   }
   return (
-    <SignedInContext key={signedIn.workspace.name} value={signedIn}>
-      {signedIn.profile.unfinished ? (
-        <Navigation>
-          <Stack.Screen name="ProfileSetup" component={ProfileSetup} />
-        </Navigation>
+    <Navigation>
+      {profile ? (
+        <Stack.Screen
+          name="AccountDeleted"
+          component={AccountDeleted}
+          initialParams={{ userId: profile.id }}
+        />
       ) : (
-        <SignedInApp />
+        <Stack.Screen name="SignIn" component={SignIn} />
       )}
-    </SignedInContext>
+    </Navigation>
   );
 };

@@ -1,4 +1,5 @@
 export * from "./useAction";
+export * from "./useBringing";
 export * from "./useClubWords";
 export * from "./useField";
 export * from "./useLaneOptions";

@@ -28,6 +28,8 @@ export * from "./competitions/live-scoreboard/LiveScoreboard";
 export * from "./entry/log/Log";
 export * from "./club/members/Members";
 export * from "./club/club-plan/ClubPlan";
+export * from "./account/account-deleted/AccountDeleted";
+export * from "./account/bring-them/BringThem";
 export * from "./account/needs-account/NeedsAccount";
 export * from "./account/profile-setup/ProfileSetup";
 export * from "./practice/reminders/Reminders";

@@ -6,8 +6,10 @@ import { openWorkspace, type Workspace, workspaceName } from "./workspace";
 export type Services = {
   platform: Platform;
   account: Account;
-  /** The signed-in account's workspace. */
+  /** The open account's workspace. A deleted account has none. */
   workspace(): Workspace | undefined;
+  /** Resolves once no workspace writes to this store, so that it can be moved or wiped. */
+  closeWorkspace(name: string): Promise<void>;
 };
 
 export const createServices = (platform: Platform): Services => {
@@ -17,13 +19,17 @@ export const createServices = (platform: Platform): Services => {
     platform,
     account,
     workspace: () => {
-      const { profile } = account.state.get();
-      if (!profile) return undefined;
+      const { profile, deleted } = account.state.get();
+      if (!profile || deleted) return undefined;
       const workspace =
         opened.get(workspaceName(account.serverUrl(), profile.id)) ??
         openWorkspace(account, profile.id, platform);
       opened.set(workspace.name, workspace);
       return workspace;
+    },
+    closeWorkspace: async (name) => {
+      await opened.get(name)?.sync.close();
+      opened.delete(name);
     },
   };
 };

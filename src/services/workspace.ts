@@ -21,8 +21,6 @@ export type Workspace = Records & {
   preferences: Settings<Preferences>;
   now(): number;
   newId(): string;
-  /** Deletes the account on the server, then wipes its data from the phone and signs out. */
-  deleteAccount(code: string): Promise<void>;
 };
 
 export const workspaceName = (serverUrl: string, userId: string): string =>
@@ -34,8 +32,7 @@ export const openWorkspace = (
   { openDisk, now, newId }: Platform,
 ): Workspace => {
   const name = workspaceName(account.serverUrl(), userId);
-  const disk = openDisk(name);
-  const store = openStore(disk);
+  const store = openStore(openDisk(name));
   const progress = openProgress(store);
   // Edits are ordered by the server's clock, so that a phone with a wrong one gains nothing.
   const records = openRecords(store, () => now() + progress.get().clockOffset);
@@ -54,12 +51,5 @@ export const openWorkspace = (
     logbook: openLogbook({ store, sessions: records.sessions, userId, now, newId }),
     sync,
     preferences: openSettings(store, "preferences", preferencesSchema),
-    deleteAccount: async (code) => {
-      await api.deleteAccount({ body: { code } });
-      // A page that is still on its way would otherwise land on the wiped disk.
-      await sync.close();
-      for (const key of disk.keys()) disk.remove(key);
-      await account.signOut();
-    },
   };
 };

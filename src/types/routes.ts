@@ -6,7 +6,12 @@ import type { GuideTopic } from "./guide";
 export type TabName = "Log" | "History" | "Stats" | "Today" | "Book" | "Club" | "Settings";
 
 /** What shows before the app itself opens. */
-export type GateRoutes = { SignIn: undefined; ProfileSetup: undefined };
+export type GateRoutes = {
+  SignIn: undefined;
+  ProfileSetup: undefined;
+  BringThem: undefined;
+  AccountDeleted: { userId: string };
+};
 
 export type Routes = GateRoutes & {
   SignInAgain: undefined;

@@ -1,5 +1,6 @@
-import { buildSession, shotInput } from "../../../testing/builders/sessionBuilders";
+import { buildSession } from "../../../testing/builders/sessionBuilders";
 import { memoryDisk } from "../../../testing/fakes/memoryDisk";
+import { signInAt, startRunning } from "../../../testing/drivers/accountSteps";
 import { SERVER_URL, startBackend } from "../../../testing/drivers/testBackend";
 import { createPhone } from "../../../testing/drivers/testPhone";
 
@@ -13,15 +14,9 @@ const start = async () => {
   const workspace = services.workspace()!;
   const session = buildSession([9.5], { userId: user.id });
   workspace.sessions.save(session);
-  const { discipline, type, plannedShots, decimal, hand } = session;
-  workspace.logbook.start({ discipline, type, plannedShots, decimal, hand });
-  workspace.logbook.add([shotInput(10.1)]);
+  startRunning(workspace, 10.1);
 
-  const signIn = async (email = user.email, url = SERVER_URL) => {
-    await account.apiFor(url, null).requestCode({ body: { email } });
-    await account.signIn(url, email, backend.codes.get(email)!);
-    return services.workspace()!;
-  };
+  const signIn = (email = user.email, url = SERVER_URL) => signInAt(services, backend, email, url);
   const expectNothingLost = async () => {
     const { sync, sessions, logbook } = await signIn();
     await sync.run();

@@ -32,6 +32,8 @@ export type Account = {
   refreshProfile(): Promise<void>;
   /** Works offline, and leaves the account's records on the phone. */
   signOut(): Promise<void>;
+  /** Deletes it on the server, and marks it for wiping from the phone. */
+  deleteAccount(code: string): Promise<void>;
 };
 
 const noServer: AxiosAdapter = () => Promise.reject(new AxiosError("There is no account"));
@@ -58,8 +60,8 @@ export const openAccount = (
       onSignedOut: async (refused, reason) => {
         const stillInUse = refused === (await tokenOf(url, userId));
         if (!stillInUse || userId === null || currentId() !== userId || serverUrl() !== url) return;
-        const deleted = reason === "accountDeleted" && refused !== null;
-        state.update(deleted ? { deleted } : { expired: true });
+        if (reason === "signedOut" || refused === null) state.update({ expired: true });
+        else state.update({ deleted: state.get().deleted ?? "reported" });
       },
     });
   const api = (): Api => apiFor(serverUrl(), currentId());
@@ -83,7 +85,8 @@ export const openAccount = (
       profileDraft: null,
       awaitedCode: null,
       expired: false,
-      deleted: false,
+      deleted: null,
+      offer: "settled",
       ...rest,
     });
   };
@@ -105,7 +108,7 @@ export const openAccount = (
       const samePerson = isSolo(replaced) || replaced?.email === profile.email;
       switchTo(profile, {
         serverUrl: url,
-        offerDue: true,
+        offer: "due",
         profileDraft: profile.unfinished && samePerson ? replaced : null,
         formerAccounts: afterSignIn(formerAccounts, isSolo(replaced) ? null : replaced, profile),
       });
@@ -120,6 +123,11 @@ export const openAccount = (
       );
     },
     refreshProfile: async () => keepProfile(await api().getProfile()),
+    deleteAccount: async (code) => {
+      const userId = currentId();
+      await api().deleteAccount({ body: { code } });
+      if (currentId() === userId) state.update({ deleted: "confirmed" });
+    },
     signOut: async () => {
       const url = serverUrl();
       const token = await tokenOf(url, currentId());

@@ -22,10 +22,13 @@ export const accountStateSchema = z.object({
     .default(null),
   /** The server has refused the token. Logging goes on, and sync waits for a new sign-in. */
   expired: z.boolean().default(false),
-  /** The server has deleted the account. It stays set after the wipe, for Sign-in to say so. */
-  deleted: z.boolean().default(false),
-  /** Records elsewhere on this phone have not been offered to the account since its sign-in. */
-  offerDue: z.boolean().default(true),
+  /**
+   * The server has deleted the account: `confirmed` where this phone asked it to and heard back.
+   * It stays set after the wipe, for Sign-in to say so.
+   */
+  deleted: z.enum(["reported", "confirmed"]).nullable().default(null),
+  /** The offer to bring in what the phone holds elsewhere. A kill leaves it `accepted`. */
+  offer: z.enum(["due", "accepted", "settled"]).default("due"),
   formerAccounts: formerAccountsSchema.default({}),
 });
 

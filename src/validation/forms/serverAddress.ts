@@ -1,7 +1,7 @@
 import { z } from "zod";
+import { typedText } from "../basics";
 
 const ADDRESS = /^https?:\/\/([a-z0-9.-]+|\[[0-9a-f:]+\])(?::(\d{1,5}))?$/;
-const LONGEST_ADDRESS = 300;
 const HIGHEST_PORT = 65535;
 
 const PRIVATE_IPV4 = /^(127|10|172\.(1[6-9]|2\d|3[01])|192\.168|169\.254)\./;
@@ -17,19 +17,13 @@ const isPrivate = (host: string): boolean =>
 export const isUnencrypted = (serverUrl: string): boolean => serverUrl.startsWith("http://");
 
 /** One spelling for each server, since local data is kept by its address. */
-export const serverUrlSchema = z
-  .string()
-  .max(LONGEST_ADDRESS, "serverUrl")
-  .pipe(
-    z
-      .string()
-      .normalize("NFKC")
-      .trim()
-      .toLowerCase()
-      .overwrite((text) => (text.includes("://") ? text : `https://${text}`).replace(/\/+$/, ""))
-      .superRefine((address, context) => {
-        const [, host, port = 0] = ADDRESS.exec(address) ?? [];
-        if (!host || Number(port) > HIGHEST_PORT) context.addIssue("serverUrl");
-        else if (isUnencrypted(address) && !isPrivate(host)) context.addIssue("serverUrlPublic");
-      }),
-  );
+export const serverUrlSchema = typedText("serverUrl")
+  .normalize("NFKC")
+  .trim()
+  .toLowerCase()
+  .overwrite((text) => (text.includes("://") ? text : `https://${text}`).replace(/\/+$/, ""))
+  .superRefine((address, context) => {
+    const [, host, port = 0] = ADDRESS.exec(address) ?? [];
+    if (!host || Number(port) > HIGHEST_PORT) context.addIssue("serverUrl");
+    else if (isUnencrypted(address) && !isPrivate(host)) context.addIssue("serverUrlPublic");
+  });

@@ -6,7 +6,7 @@ import { z } from "zod";
 import { AppText, Button, flash, Notice, Screen, TextField } from "../../../components";
 import { type Action, useAction, useField } from "../../../hooks";
 import type { CodeSent } from "../../../validation/contract/accounts";
-import { codeSchema } from "../../../validation/forms/accountInput";
+import { codeSchema, shownEmail } from "../../../validation/forms/accountInput";
 
 const formSchema = z.object({ code: codeSchema });
 
@@ -61,7 +61,7 @@ export const CodeScreen = ({
       }
     >
       {children}
-      <AppText>{t(`signIn.sent.${delivery}`, { email })}</AppText>
+      <AppText>{t(`signIn.sent.${delivery}`, { email: shownEmail(email) })}</AppText>
       <Notice tone="caution" message={earlier && t("signIn.earlier")} />
       <TextField
         label={t("signIn.code")}

@@ -1,6 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { buildSession } from "../../../../testing/builders/sessionBuilders";
-import { prepareApp, press, type } from "../../../../testing/drivers/renderApp";
+import { deleteElsewhere, startRunning } from "../../../../testing/drivers/accountSteps";
+import { prepareApp, press, settle, type } from "../../../../testing/drivers/renderApp";
 
 test("a wrong code keeps the user signed in; the right one wipes server and phone", async () => {
   const { backend, user, phone, workspace, open } = await prepareApp();
@@ -20,8 +21,75 @@ test("a wrong code keeps the user signed in; the right one wipes server and phon
   await type("Code", code);
   await press("Delete for good");
   expect(await screen.findByLabelText("Email")).toBeVisible();
-  expect(await screen.findByText("Your account is deleted.")).toBeVisible();
+  expect(await screen.findByText(/^Your account is deleted, and/)).toBeVisible();
   expect(phone.disks.get(workspace.name)!.keys()).toEqual([]);
   expect(phone.secrets.size).toBe(0);
   expect(await backend.db.selectFrom("users").selectAll().execute()).toEqual([]);
+});
+
+const askToDelete = async () => {
+  await press("Settings", "tab");
+  await press("Delete account");
+  await press("Send code");
+};
+
+test("after a lost reply, the next call finds the account deleted and wipes the phone", async () => {
+  const { backend, user, phone, workspace, open } = await prepareApp();
+  await open();
+  await askToDelete();
+  await screen.findByLabelText("Code");
+  await type("Code", backend.codes.get(user.email)!);
+  phone.network.fault = "lostReply";
+  await press("Delete for good");
+  await screen.findByText("Needs connection");
+  await settle();
+  phone.network.fault = undefined;
+  await press("Delete for good");
+  await settle();
+  expect(await screen.findByText(/^Your account is deleted, and/)).toBeVisible();
+  expect(phone.disks.get(workspace.name)!.keys()).toEqual([]);
+});
+
+test("a club's last admin is told before any code is sent", async () => {
+  const { backend, open } = await prepareApp({
+    before: async ({ addClub, addUser }, user) =>
+      addClub({ [user.id]: "admin", [(await addUser()).id]: "athlete" }),
+  });
+  backend.codes.clear();
+  await open();
+  await askToDelete();
+  expect(await screen.findByText(/^A club needs an admin/)).toBeVisible();
+  expect(screen.getByText(/^You own this club/)).toBeVisible();
+  expect(backend.codes.size).toBe(0);
+});
+
+describe("a second phone with a running session", () => {
+  const openSecondPhone = async () => {
+    const app = await prepareApp();
+    startRunning(app.workspace, 10.1);
+    await deleteElsewhere(app.backend, app.user);
+    await app.open();
+    await screen.findByText(/never reached the server/);
+    expect(screen.getByText("Sessions: 1")).toBeVisible();
+    return app;
+  };
+
+  test("asks, also after a kill, and wipes on the user's word", async () => {
+    const { phone, workspace, open } = await openSecondPhone();
+    await open();
+    await press("Delete for good");
+    const dialog = within(screen.getByLabelText("This is the only copy. Delete it?"));
+    await act(async () => fireEvent.press(dialog.getByRole("button", { name: "Delete for good" })));
+    expect(await screen.findByText(/^Your account is deleted, and/)).toBeVisible();
+    expect(phone.disks.get(workspace.name)!.keys()).toEqual([]);
+  });
+
+  test("can go on with it without an account", async () => {
+    const { stored } = await openSecondPhone();
+    await press("Keep without an account");
+    await type("Name", "Kim");
+    await press("Save");
+    await screen.findByRole("button", { name: "Finish" });
+    expect(stored().logbook.running()?.session.shots).toMatchObject([{ tenths: 101 }]);
+  });
 });

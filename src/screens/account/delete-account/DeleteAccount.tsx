@@ -1,82 +1,52 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactElement, useState } from "react";
-import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
-import { AppText, Button, flash, Notice, Screen, TextField } from "../../../components";
-import { useAction, useField, useLanguage, useProfile, useWorkspace } from "../../../hooks";
-import { codeSchema } from "../../../validation/forms/accountInput";
-
-const formSchema = z.object({ code: codeSchema });
+import { AppText, Button, Notice, Screen } from "../../../components";
+import { useAction, useProfile, useRemote, useServices, useWorkspace } from "../../../hooks";
+import type { CodeSent } from "../../../validation/contract/accounts";
+import { shownEmail } from "../../../validation/forms/accountInput";
+import { CodeScreen } from "../code-screen/CodeScreen";
 
 export const DeleteAccount = (): ReactElement => {
   const { t } = useTranslation();
-  const { api, deleteAccount } = useWorkspace();
-  const { email } = useProfile();
-  const [language] = useLanguage();
-  const [delivery, setDelivery] = useState<"mail" | "console">();
-  const { control, handleSubmit, reset } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { code: "" },
-  });
-  const field = useField(control, "code");
-  // The screen is gone by the time that this succeeds.
-  const remove = useAction(async (code: string) => {
-    await deleteAccount(code);
-    flash(t("deleteAccount.done"), "success");
-  });
-  const ask = useAction(
-    () => api.requestCode({ body: { email, language } }),
-    (sent) => {
-      setDelivery(sent.delivery);
-      reset();
-      remove.reset();
-    },
-  );
+  const { account } = useServices();
+  const { api } = useWorkspace();
+  const { id, email, role } = useProfile();
+  const club = useRemote(["club", role], async () => (role === "admin" ? api.getClub() : null));
+  const [sent, setSent] = useState<CodeSent>();
+  const requestCode = async (): Promise<CodeSent> => {
+    const answer = await api.requestDeletionCode();
+    setSent(answer);
+    return answer;
+  };
+  const ask = useAction(requestCode);
+  const remove = useAction(account.deleteAccount);
+  const warning = <Notice tone="caution" message={t("deleteAccount.warning")} />;
 
+  if (sent) {
+    return (
+      <CodeScreen
+        title={t("deleteAccount.title")}
+        sent={{ ...sent, email }}
+        submitLabel={t("deleteAccount.confirm")}
+        verify={remove}
+        onResend={requestCode}
+      >
+        {warning}
+      </CodeScreen>
+    );
+  }
   return (
     <Screen
       title={t("deleteAccount.title")}
       foot={
-        <>
-          <Button
-            label={t(delivery ? "signIn.resend" : "signIn.sendCode")}
-            busy={ask.busy}
-            disabled={remove.busy}
-            onPress={ask.run}
-            className="flex-1"
-          />
-          {delivery && (
-            <Button
-              label={t("deleteAccount.confirm")}
-              busy={remove.busy}
-              onPress={() => void handleSubmit(({ code }) => remove.run(code))()}
-              className="flex-1"
-            />
-          )}
-        </>
+        <Button label={t("signIn.sendCode")} busy={ask.busy} onPress={ask.run} className="flex-1" />
       }
     >
-      <Notice tone="caution" message={t("deleteAccount.warning")} />
+      {warning}
       <Notice message={ask.error} />
-      {delivery ? (
-        <>
-          <AppText>{t(`signIn.sent.${delivery}`, { email })}</AppText>
-          <TextField
-            label={t("signIn.code")}
-            {...field}
-            error={field.error ?? remove.error}
-            autoFocus
-            inputMode="numeric"
-            autoComplete="one-time-code"
-          />
-        </>
-      ) : (
-        <>
-          <AppText>{t("deleteAccount.club")}</AppText>
-          <AppText>{t("deleteAccount.needsCode", { email })}</AppText>
-        </>
-      )}
+      <AppText>{t("deleteAccount.club")}</AppText>
+      {club.data?.ownerId === id && <AppText>{t("club.handOver")}</AppText>}
+      <AppText>{t("deleteAccount.needsCode", { email: shownEmail(email) })}</AppText>
     </Screen>
   );
 };

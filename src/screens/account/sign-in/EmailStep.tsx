@@ -13,7 +13,7 @@ import {
   useLocalChange,
   useServices,
 } from "../../../hooks";
-import { emailSchema } from "../../../validation/forms/accountInput";
+import { emailSchema, shownEmail } from "../../../validation/forms/accountInput";
 import { isUnencrypted, serverUrlSchema } from "../../../validation/forms/serverAddress";
 
 const formSchema = z.object({ email: emailSchema, serverUrl: serverUrlSchema });
@@ -31,7 +31,7 @@ export const EmailStep = ({ start, onSent }: Props): ReactElement => {
   const [changingServer, setChangingServer] = useState(false);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: start,
+    defaultValues: { email: shownEmail(start.email), serverUrl: start.serverUrl },
   });
   const email = useField(control, "email");
   const server = useField(control, "serverUrl");

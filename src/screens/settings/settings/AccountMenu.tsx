@@ -3,34 +3,70 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmDialog, flash, TreeMenu } from "../../../components";
 import {
+  useAccountState,
   usePaidAccess,
   useProfile,
-  useRunningSession,
   useServices,
   useSolo,
   useSyncStatus,
+  useWorkspace,
   wordError,
 } from "../../../hooks";
+import { isUnencrypted } from "../../../validation/forms/serverAddress";
+import { useExport } from "./useExport";
+import { useOffer } from "./useOffer";
+
+type Question = { question: string; confirmLabel: string; act(): Promise<unknown> };
 
 export const AccountMenu = (): ReactElement => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { account } = useServices();
+  const { api, logbook } = useWorkspace();
   const { name } = useProfile();
+  const { expired } = useAccountState();
   const solo = useSolo();
   const paid = usePaidAccess();
   const { summary, sessions } = useSyncStatus();
-  const unsynced = sessions + (useRunningSession() ? 1 : 0);
-  const [asking, setAsking] = useState(false);
-  const signOut = (): void => {
-    setAsking(false);
-    account.signOut().catch((error: unknown) => flash(wordError(t, error)));
+  const offer = useOffer();
+  const exportCsv = useExport();
+  const [asked, setAsked] = useState<Question>();
+  const server = account.serverUrl();
+
+  const askToSignOut = (): void => {
+    const count = sessions + (logbook.running() ? 1 : 0);
+    const question = count > 0 ? t("signOut.unsynced", { count }) : t("signOut.question");
+    setAsked({
+      question: expired ? `${t("signOut.expired")}\n\n${question}` : question,
+      confirmLabel: t("signOut.title"),
+      act: account.signOut,
+    });
   };
+  const askToSignOutOthers = (): void =>
+    setAsked({
+      question: t("signOut.othersQuestion"),
+      confirmLabel: t("common.confirm"),
+      act: () => api.signOutOthers().then(() => flash(t("signOut.othersDone"), "success")),
+    });
+  const signedIn = [
+    { label: t("sync.title"), value: summary, onPress: () => navigate("SyncStatus") },
+    {
+      label: t("signIn.server"),
+      value: isUnencrypted(server) ? t("settings.unencrypted", { server }) : server,
+      verbatim: true,
+      onPress: () => navigate("SignInAgain"),
+    },
+    { label: t("signOut.title"), onPress: askToSignOut },
+    { label: t("signOut.others"), onPress: askToSignOutOthers },
+    { label: t("deleteAccount.title"), onPress: () => navigate("DeleteAccount") },
+  ];
+
   return (
     <>
       <TreeMenu
         title={t("settings.account")}
         items={[
+          offer,
           {
             label: t("profile.title"),
             value: name,
@@ -42,24 +78,21 @@ export const AccountMenu = (): ReactElement => {
             value: t(paid ? "settings.paid" : "settings.free"),
             onPress: () => navigate("Subscription"),
           },
-          solo && { label: t("signIn.submit"), onPress: () => navigate("SignInAgain") },
-          !solo && {
-            label: t("sync.title"),
-            value: summary,
-            onPress: () => navigate("SyncStatus"),
-          },
-          !solo && { label: t("signOut.title"), onPress: () => setAsking(true) },
-          !solo && { label: t("deleteAccount.title"), onPress: () => navigate("DeleteAccount") },
+          exportCsv,
+          ...(solo
+            ? [{ label: t("signIn.submit"), onPress: () => navigate("SignInAgain") }]
+            : signedIn),
         ]}
       />
-      {asking && (
+      {asked && (
         <ConfirmDialog
-          question={
-            unsynced > 0 ? t("signOut.unsynced", { count: unsynced }) : t("signOut.question")
-          }
-          confirmLabel={t("signOut.title")}
-          onConfirm={signOut}
-          onCancel={() => setAsking(false)}
+          question={asked.question}
+          confirmLabel={asked.confirmLabel}
+          onConfirm={() => {
+            setAsked(undefined);
+            asked.act().catch((error: unknown) => flash(wordError(t, error)));
+          }}
+          onCancel={() => setAsked(undefined)}
         />
       )}
     </>

@@ -1,4 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Directory } from "expo-file-system";
+import { buildSession } from "../../../../testing/builders/sessionBuilders";
 import { prepareApp, press, settle } from "../../../../testing/drivers/renderApp";
 
 test("changes are kept over a new launch", async () => {
@@ -23,4 +25,66 @@ test("the language changes without a restart, and only it goes into the profile"
   expect(await screen.findByRole("button", { name: "Sprache: Deutsch" })).toBeOnTheScreen();
   await settle();
   expect(await user.api.getProfile()).toMatchObject({ language: "de", name: "Kim", hand: "left" });
+});
+
+test("the other phones are signed out, and this one stays", async () => {
+  const { open, user, stored } = await prepareApp();
+  await open();
+  await press("Settings", "tab");
+  await press("Sign out other phones");
+  await press("Confirm");
+  await screen.findByText("Your other phones are signed out.");
+  await expect(user.api.getProfile()).rejects.toThrow("signedOut");
+  expect((await stored().api.getProfile()).id).toBe(user.id);
+});
+
+test.each(["Stats", "Goals"])("%s fetches what another phone has logged", async (place) => {
+  const { open, user, stored } = await prepareApp();
+  await open();
+  const record = buildSession([9.5], { userId: user.id });
+  await user.api.putSession({ params: { id: record.id }, body: { editedAt: 1, record } });
+  await press(place, place === "Stats" ? "tab" : "button");
+  await settle();
+  expect(stored().sessions.all()).toHaveLength(1);
+});
+
+describe("Export CSV", () => {
+  const exportInto = async (pick) => {
+    const { open, user, workspace } = await prepareApp();
+    workspace.sessions.save(buildSession([9.5], { userId: user.id }));
+    Directory.pickDirectoryAsync = pick;
+    await open();
+    await press("Settings", "tab");
+    await press("Export CSV");
+    await settle();
+  };
+  const folderWith = (file) => async () => ({
+    createFile: (name, type) => Object.assign(file, { name, type }),
+  });
+
+  test("writes into the folder that the user picks", async () => {
+    const file = { write: jest.fn() };
+    await exportInto(folderWith(file));
+    expect(screen.getByText("Sessions exported: 1")).toBeOnTheScreen();
+    expect(file).toMatchObject({
+      name: expect.stringMatching(/^shot-log-.+\.csv$/),
+      type: "text/csv",
+    });
+    expect(file.write).toHaveBeenCalledWith(expect.stringContaining(",9.5,"));
+  });
+
+  test("says so when the write fails, and leaves no half file", async () => {
+    const file = { delete: jest.fn(), write: () => JSON.parse("") };
+    await exportInto(folderWith(file));
+    expect(screen.getByText(/^The file was not saved/)).toBeOnTheScreen();
+    expect(file.delete).toHaveBeenCalled();
+  });
+
+  test.each(["ERR_PICKER_CANCELLED", "ERR_FILE_PICKING_CANCELLED"])(
+    "%s is no failure",
+    async (code) => {
+      await exportInto(() => Promise.reject({ code }));
+      expect(screen.queryByRole("alert")).toBeNull();
+    },
+  );
 });

@@ -1,0 +1,81 @@
+import { inSteps } from "../../utils/inSteps";
+import type { UploadedKind } from "../../validation/contract/syncedKinds";
+import type { Session } from "../../validation/records/session";
+import { openRunningStore } from "../logbook/runningStore";
+import type { Row } from "../store/collection";
+import { collectionOf } from "../store/records";
+import { SET_ASIDE_PREFIX } from "../store/slot";
+import { StoreError } from "../store/store";
+import type { Holding } from "./holding";
+import { lackedRunning, lacks } from "./lacking";
+
+type Wanted = (row: Row<unknown>) => boolean;
+
+const copyRunning = (target: Holding, source: Holding): void => {
+  const running = lackedRunning(target, source);
+  if (!running) return;
+  if (!target.logbook.running()) {
+    const own = (session: Session): Session => ({ ...session, userId: target.userId });
+    const { session, reopened } = running;
+    openRunningStore(target.store).set({
+      ...running,
+      session: own(session),
+      reopened: reopened && { ...reopened, base: own(reopened.base) },
+    });
+  } else if (source.logbook.finish().fault === "writeFailed") {
+    // Only one session can run, so this one comes over as finished.
+    throw new StoreError("writeFailed");
+  }
+};
+
+/** Ids and edit times are kept, so that copying twice, or from two phones, makes no doubles. */
+const copyRows = <Kind extends UploadedKind>(
+  target: Holding,
+  source: Holding,
+  kind: Kind,
+  wanted: Wanted,
+): Promise<void> => {
+  const [from, to] = [collectionOf(source, kind), collectionOf(target, kind)];
+  return inSteps(from.rows().filter(wanted), (rows) => {
+    for (const row of rows.filter((each) => lacks(target, kind, each))) {
+      const record = from.get(row.id);
+      if (record) to.put({ ...record, userId: target.userId }, { ...row, mark: "pending" });
+      else to.putDeletion(row.id, { mark: "pending", editedAt: row.editedAt });
+    }
+    return target.store.durable();
+  });
+};
+
+/** Copies the sessions and goals that the target lacks. It resolves once they are on its disk. */
+export const copyRecords = async (
+  target: Holding,
+  source: Holding,
+  wanted: Wanted,
+): Promise<void> => {
+  copyRunning(target, source);
+  await target.store.durable();
+  await copyRows(target, source, "session", wanted);
+  await copyRows(target, source, "goal", wanted);
+};
+
+/** Copies what else would be missed once the source is gone. Badges are made again. */
+export const copyTheRest = async (target: Holding, source: Holding): Promise<void> => {
+  const practiceOf = ({ reminders }: Holding): string[] =>
+    reminders.all().flatMap(({ id, kind }) => (kind === "practice" ? id : []));
+  const [own, theirs] = [practiceOf(target), practiceOf(source)];
+  if (own.every((id) => theirs.includes(id)))
+    await copyRows(target, source, "reminder", ({ id }) => theirs.includes(id));
+
+  for (const { id, editedAt, data } of source.verdicts.list())
+    if (!target.verdicts.row(id)) target.verdicts.put(data, { mark: "synced", editedAt });
+
+  // Removing a damaged record sets its text aside.
+  for (const id of source.sessions.unreadableIds()) source.sessions.forget(id);
+  if (source.logbook.runningIsUnreadable()) openRunningStore(source.store).clear();
+  for (const key of source.store.keys()) {
+    const kept = key === "preferences" || key.startsWith(SET_ASIDE_PREFIX);
+    if (kept && target.store.get(key) === undefined)
+      target.store.set(key, source.store.get(key) ?? "");
+  }
+  await target.store.durable();
+};
