@@ -209,5 +209,5 @@ test("deleting the account leaves nothing of it in the browser", async ({
   await expect(shown(page, "Your account is deleted.")).toBeVisible();
   await expect(field(page, "Email")).toBeVisible();
   await expect.poll(async () => JSON.stringify(await readStorage(page))).not.toContain(user.id);
-  await expect(user.api.getProfile()).rejects.toThrow("signedOut");
+  await expect(user.api.getProfile()).rejects.toThrow("accountDeleted");
 });

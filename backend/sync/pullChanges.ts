@@ -2,7 +2,8 @@ import { randomUUID } from "node:crypto";
 import type { Change, ChangePage, PullQuery } from "../../src/validation/contract/sync";
 import { idOf, type RecordKind, type RecordOf } from "../../src/validation/contract/syncedKinds";
 import type { Db, Tables } from "../db/tables";
-import { lockUser } from "./recordChange";
+import { backlogPage } from "./backlog";
+import { lockUser, versionOfRow } from "./recordChange";
 import { shelves } from "./shelves";
 
 /** A phone checks and stores a page in one go, and a key press must not wait long for that. */
@@ -20,10 +21,11 @@ const withRecords = async (
     for (const record of await shelves[kind].load(db, ids, userId))
       records.set(`${kind}/${idOf(kind, record)}`, record);
   }
-  return rows.map(
-    ({ kind, recordId: id, editedAt }) =>
-      ({ kind, id, editedAt, record: records.get(`${kind}/${id}`) ?? null }) as Change,
-  );
+  return rows.map((row) => {
+    const { kind, recordId: id } = row;
+    const { deleted, ...dated } = versionOfRow(row);
+    return { kind, id, ...dated, record: records.get(`${kind}/${id}`) ?? null } as Change;
+  });
 };
 
 const cursorAt = async (transaction: Db, userId: string, seq: number): Promise<string> => {
@@ -40,10 +42,10 @@ const cursorAt = async (transaction: Db, userId: string, seq: number): Promise<s
 export const pullChanges = (
   db: Db,
   userId: string,
-  { cursor, seen }: PullQuery,
+  { cursor, seen, backlog }: PullQuery,
 ): Promise<Omit<ChangePage, "serverTime">> =>
   db.transaction().execute(async (transaction) => {
-    await lockUser(transaction, userId);
+    const latest = await lockUser(transaction, userId);
     const named = [...new Set([cursor, seen])].filter((id) => id !== undefined);
     const known =
       named.length === 0
@@ -56,6 +58,18 @@ export const pullChanges = (
             .execute();
     const restarted = known.length < named.length;
     const from = restarted ? undefined : known.find(({ id }) => id === cursor);
+    if (backlog && !restarted) {
+      const upTo = from?.seq ?? latest;
+      const scope = { db: transaction, userId, upTo };
+      const { rows, next } = await backlogPage(scope, CHANGES_PER_PAGE, from ? backlog : "all");
+      return {
+        changes: await withRecords(transaction, userId, rows),
+        cursor: from?.id ?? (await cursorAt(transaction, userId, upTo)),
+        backlog: next,
+        more: next !== undefined || upTo < latest,
+        restarted,
+      };
+    }
     const rows = await transaction
       .selectFrom("changes")
       .selectAll()

@@ -1,6 +1,6 @@
 import type { Version } from "../../src/rules/sync/versions";
 import type { RecordKind } from "../../src/validation/contract/syncedKinds";
-import type { Db } from "../db/tables";
+import type { Db, Tables } from "../db/tables";
 import { Refusal } from "../http/refusal";
 
 type RecordKey = { userId: string; kind: RecordKind; recordId: string };
@@ -20,6 +20,14 @@ export const lockUser = async (transaction: Db, userId: string, added = 0): Prom
   return user.changeSeq;
 };
 
+export const versionOfRow = (
+  row: Pick<Tables["changes"], "editedAt" | "edits" | "deleted">,
+): Version => ({
+  editedAt: row.editedAt,
+  deleted: row.deleted === 1,
+  ...(row.edits !== null && { edits: JSON.parse(row.edits) }),
+});
+
 /** Lets `change` decide from the version that the server holds, and announces what it gives. */
 export const changeRecord = async (
   transaction: Db,
@@ -29,11 +37,16 @@ export const changeRecord = async (
   const seq = await lockUser(transaction, key.userId, 1);
   const held = await transaction
     .selectFrom("changes")
-    .select(["editedAt", "deleted"])
+    .select(["editedAt", "edits", "deleted"])
     .where((row) => row.and(key))
     .executeTakeFirst();
-  const { editedAt, deleted } = await change(held && { ...held, deleted: held.deleted === 1 });
-  const latest = { seq, editedAt, deleted: Number(deleted) };
+  const { editedAt, edits, deleted } = await change(held && versionOfRow(held));
+  const latest = {
+    seq,
+    editedAt,
+    edits: edits ? JSON.stringify(edits) : null,
+    deleted: Number(deleted),
+  };
   await transaction
     .insertInto("changes")
     .values({ ...key, ...latest })

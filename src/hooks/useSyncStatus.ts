@@ -1,6 +1,7 @@
 import { useCallback, useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
-import type { Collection } from "../services/store/collection";
+import type { Collection, LiveRow } from "../services/store/collection";
+import type { StoredSession } from "../services/store/sessionPacking";
 import type { SyncState } from "../services/sync/sync";
 import { sum } from "../utils/numbers";
 import { useAccountState, useWorkspace } from "./useServices";
@@ -18,7 +19,7 @@ type SyncStatus = SyncState & {
 const useUnsynced = <T, S>(collection: Collection<T, S>): [all: number, refused: number] => {
   const all = useCallback(() => collection.unsynced().length, [collection]);
   const refused = useCallback(
-    () => collection.unsynced().filter((row) => row.mark === "parked").length,
+    () => collection.unsynced().filter((row) => row.mark === "parked" && !row.rival).length,
     [collection],
   );
   return [
@@ -27,11 +28,18 @@ const useUnsynced = <T, S>(collection: Collection<T, S>): [all: number, refused:
   ];
 };
 
+/** A session that was changed on two phones in ways that do not fit together. */
+export const useUndecidedSession = (): LiveRow<StoredSession> | undefined => {
+  const { sessions } = useWorkspace();
+  return useSyncExternalStore(sessions.subscribe, () => sessions.list().find((row) => row.rival));
+};
+
 export const useSyncStatus = (): SyncStatus => {
   const { t } = useTranslation();
   const { sync, sessions: stored, goals, badges, reminders } = useWorkspace();
   const { expired } = useAccountState();
   const state = useSyncExternalStore(sync.subscribe, sync.state);
+  const undecided = useUndecidedSession();
   const counts = [
     useUnsynced(stored),
     useUnsynced(goals),
@@ -44,6 +52,7 @@ export const useSyncStatus = (): SyncStatus => {
   const summarise = (): string => {
     if (expired) return t("signIn.again");
     if (state.running) return t("sync.running");
+    if (undecided) return t("sync.choose");
     if (total > 0) return t("sync.waiting", { count: total });
     return t(state.error || state.syncedAt === null ? "sync.behind" : "sync.upToDate");
   };

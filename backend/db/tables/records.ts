@@ -35,6 +35,8 @@ export type RecordTables = {
     recordId: string;
     seq: number;
     editedAt: number;
+    /** When each part was edited, as JSON. Null where the record was edited as a whole. */
+    edits: string | null;
     deleted: number;
   };
   /** Each place in `changes` that a phone was told of. A backup lacks those given out after it. */

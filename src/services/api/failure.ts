@@ -22,6 +22,9 @@ export const failureOf = (error: unknown): Failure => {
   if (!isAxiosError(error)) return { kind: "server" };
   if (!error.response) return { kind: error.code === "ETIMEDOUT" ? "timeout" : "offline" };
   const refusal = refusalSchema.safeParse(error.response.data).data;
+  // A proxy's own limit, answered with its own page.
+  if (!refusal && error.response.status === 413)
+    return { kind: "refused", status: 413, code: "tooLarge", details: {} };
   if (!refusal) return { kind: "server" };
   return {
     kind: "refused",

@@ -1,20 +1,28 @@
 import { z } from "zod";
+import type { Dated } from "../../rules/sync/versions";
+import { editsSchema } from "../../validation/records/edits";
 import { createSignal } from "./signal";
 import { openSlot, type Slot } from "./slot";
 import type { Store } from "./store";
 
 const markSchema = z.enum(["pending", "synced", "parked"]);
 
-/** A stored record with its sync mark; the two are one write. */
-export type Row<S> = {
-  id: string;
-  mark: z.infer<typeof markSchema>;
-  editedAt: number;
-  /** Null is a deletion. Its row stays, so that nothing older can bring the record back. */
-  data: S | null;
+/** What an edit of a session leaves for merging. */
+type Trace = Pick<Dated, "edits"> & {
+  /** The id of a shot that was added here since the record was last synced. */
+  addedShot?: number;
 };
 
-type Stamp = Pick<Row<unknown>, "mark" | "editedAt">;
+type Stamp = Dated & Trace & { mark: z.infer<typeof markSchema> };
+
+/** A stored record with its sync mark; the two are one write. */
+export type Row<S> = Stamp & {
+  id: string;
+  /** Null is a deletion. Its row stays, so that nothing older can bring the record back. */
+  data: S | null;
+  /** The server's version, where the two do not merge. The row is parked until one is chosen. */
+  rival?: Dated & { data: S };
+};
 
 export type LiveRow<S> = Row<S> & { data: S };
 
@@ -25,6 +33,8 @@ export type Packing<T, S> = {
   idOf(record: T): string;
   pack(record: T): S;
   unpack(stored: S): T;
+  /** Without this, an edit counts as one of the whole record. */
+  trace?(before: Stamp & { record: T }, after: T, editedAt: number): Trace;
 };
 
 export type Collection<T, S = T> = {
@@ -44,6 +54,8 @@ export type Collection<T, S = T> = {
   /** Stores a record with a given mark, as sync does. */
   put(record: T, stamp: Stamp): void;
   putDeletion(id: string, stamp: Stamp): void;
+  /** Parks the record of the same id, with this version beside it. */
+  putRival(record: T, version: Dated): void;
   /** Changes the mark and nothing else. */
   mark(id: string, mark: Stamp["mark"]): void;
   /** Removes a record and leaves no deletion to send. */
@@ -63,16 +75,19 @@ export const openCollection = <T, S>(
   now: () => number,
 ): Collection<T, S> => {
   const prefix = `${packing.name}/`;
+  const dated = { editedAt: z.number(), edits: editsSchema.optional() };
   const rowSchema: z.ZodType<Row<S>> = z.object({
     id: z.string(),
     mark: markSchema,
-    editedAt: z.number(),
+    ...dated,
+    addedShot: z.int().optional(),
     data: packing.schema.nullable(),
+    rival: z.object({ ...dated, data: packing.schema }).optional(),
   });
   const slots = new Map<string, Slot<Row<S>>>();
   const records = new WeakMap<Row<S>, T>();
   const changes = createSignal();
-  const edits = createSignal();
+  const userEdits = createSignal();
   // Read on first use, then kept current one key at a time. Undefined marks an unreadable row.
   let index: Map<string, Row<S> | undefined> | undefined;
   let listed: LiveRow<S>[] | undefined;
@@ -99,14 +114,18 @@ export const openCollection = <T, S>(
     return records.get(row);
   };
   // An edit must come after the one that it replaces, even where the clock was set back.
-  const edit = (id: string, data: S | null): void => {
+  const edit = (id: string, record?: T): void => {
+    const row = slot(id).get();
+    const before = recordOf(row);
+    const editedAt = Math.max(now(), (row?.editedAt ?? 0) + 1);
     slot(id).set({
       id,
       mark: "pending",
-      editedAt: Math.max(now(), (slot(id).get()?.editedAt ?? 0) + 1),
-      data,
+      editedAt,
+      ...(row && before && record && packing.trace?.({ ...row, record: before }, record, editedAt)),
+      data: record ? packing.pack(record) : null,
     });
-    edits.emit();
+    userEdits.emit();
   };
 
   store.watch((key) => {
@@ -125,16 +144,21 @@ export const openCollection = <T, S>(
       (everything ??= list()
         .map(recordOf)
         .filter((record) => record !== undefined)),
-    save: (record) => edit(packing.idOf(record), packing.pack(record)),
-    delete: (id) => edit(id, null),
+    save: (record) => edit(packing.idOf(record), record),
+    delete: (id) => edit(id),
     row: (id) => slot(id).get(),
     rows: readable,
     unsynced: () => readable().filter((row) => row.mark !== "synced"),
-    put: (record, { mark, editedAt }) => {
+    put: (record, { mark, editedAt, edits, addedShot }) => {
       const id = packing.idOf(record);
-      slot(id).set({ id, mark, editedAt, data: packing.pack(record) });
+      slot(id).set({ id, mark, editedAt, edits, addedShot, data: packing.pack(record) });
     },
-    putDeletion: (id, stamp) => slot(id).set({ id, ...stamp, data: null }),
+    putDeletion: (id, { mark, editedAt }) => slot(id).set({ id, mark, editedAt, data: null }),
+    putRival: (record, { editedAt, edits }) => {
+      const row = slot(packing.idOf(record)).get();
+      const rival = { editedAt, edits, data: packing.pack(record) };
+      if (row) slot(row.id).set({ ...row, mark: "parked", rival });
+    },
     mark: (id, mark) => {
       const row = slot(id).get();
       if (row) slot(id).set({ ...row, mark });
@@ -142,6 +166,6 @@ export const openCollection = <T, S>(
     forget: (id) => slot(id).clear(),
     unreadableIds: () => [...rows()].filter(([, row]) => row === undefined).map(([id]) => id),
     subscribe: changes.subscribe,
-    onEdit: edits.subscribe,
+    onEdit: userEdits.subscribe,
   };
 };

@@ -2,8 +2,6 @@ import type { Disk } from "./disk";
 import { createSignal } from "./signal";
 import { upgrade } from "./upgrade";
 
-const RESERVE_KEY = "reserve";
-
 export class StoreError extends Error {
   constructor(
     readonly reason: "writeFailed" | "otherTab" | "newerFormat",
@@ -26,8 +24,6 @@ export type Store = Omit<Disk, "onOutsideChange" | "durable"> & {
   /** Makes many writes that the screens do not hear of until `release`. */
   quietly(write: () => void): void;
   release(): void;
-  /** Makes writes that fail unless they leave this many characters free. */
-  sparing(length: number, write: () => void): void;
 };
 
 const onDisk = <T>(work: () => T): T => {
@@ -49,8 +45,6 @@ export const openStore = (disk: Disk): Store => {
   };
 
   if (!onDisk(() => upgrade(disk))) throw new StoreError("newerFormat");
-  // A kill during `sparing` leaves this behind.
-  disk.remove(RESERVE_KEY);
   disk.onOutsideChange?.(announce);
 
   return {
@@ -73,14 +67,6 @@ export const openStore = (disk: Disk): Store => {
       const emits = [...heldBack];
       heldBack.clear();
       emits.forEach((emit) => emit());
-    },
-    sparing: (length, work) => {
-      onDisk(() => disk.set(RESERVE_KEY, " ".repeat(length)));
-      try {
-        work();
-      } finally {
-        onDisk(() => disk.remove(RESERVE_KEY));
-      }
     },
   };
 };

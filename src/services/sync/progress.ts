@@ -5,6 +5,8 @@ import type { Store } from "../store/store";
 const progressSchema = z.object({
   /** Without one, everything is pulled. */
   cursor: z.uuid().optional(),
+  /** How far a pull of everything has come among what lies before the cursor. */
+  backlog: z.string().optional(),
   /** The cursor of the latest page that was stored, if only in part. */
   seen: z.uuid().optional(),
   /** What to add to the phone's clock to get the server's. */

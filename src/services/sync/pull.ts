@@ -1,9 +1,11 @@
+import type { PullQuery } from "../../validation/contract/sync";
 import { RECORD_KINDS } from "../../validation/contract/syncedKinds";
 import type { Api } from "../api/api";
 import { collectionOf, type Records } from "../store/records";
 import type { Store } from "../store/store";
 import type { Progress } from "./progress";
 import { storePage } from "./storePage";
+import { writeQuietly } from "./writeQuietly";
 
 /** A smaller difference between the clocks may be only the time that the answer took. */
 const CLOCK_TOLERANCE_MS = 30_000;
@@ -35,16 +37,20 @@ const measureClock = ({ progress, now }: Needs, askedAt: number, serverTime: num
 /** Fetches and stores every page of changes, and calls `onPage` after each. */
 export const pull = async (needs: Needs, onPage: () => void): Promise<void> => {
   const { store, progress, api, now } = needs;
-  rewindForUnreadable(needs);
+  const place = (): Pick<PullQuery, "cursor" | "backlog"> => {
+    const { cursor, backlog } = progress.get();
+    return { cursor, backlog: cursor ? backlog : "all" };
+  };
+  await writeQuietly(store, () => rewindForUnreadable(needs));
   for (;;) {
-    const { cursor, seen } = progress.get();
+    const from = place();
     const askedAt = now();
-    const page = await api.pullChanges({ query: { cursor, seen } });
-    measureClock(needs, askedAt, page.serverTime);
+    const page = await api.pullChanges({ query: { ...from, seen: progress.get().seen } });
     // Another browser tab has moved on meanwhile, and may hold newer versions than this page.
-    if (progress.get().cursor !== cursor) continue;
-    store.quietly(() => storePage(needs, page));
+    if (place().cursor !== from.cursor || place().backlog !== from.backlog) continue;
+    measureClock(needs, askedAt, page.serverTime);
+    if (!(await storePage(needs, page))) continue;
     onPage();
-    if (!page.more) return progress.update({ syncedAt: page.serverTime });
+    if (!page.more) return;
   }
 };

@@ -1,28 +1,32 @@
-import { beatsServer } from "../../rules/sync/versions";
+import { beatsServer, covers } from "../../rules/sync/versions";
 import type { Change, ChangePage } from "../../validation/contract/sync";
 import { isUploaded, UPLOADED_KINDS } from "../../validation/contract/syncedKinds";
 import { collectionOf, type Records } from "../store/records";
 import type { Store } from "../store/store";
+import { mergeInto, rescueAddedShots } from "./conflicts";
 import type { Progress } from "./progress";
+import { writeQuietly } from "./writeQuietly";
 
-/** A long history must not fill the storage that the next sessions need. */
-const ROOM_FOR_LOGGING = 64_000;
+/** Stored along with new records and removed again, so that a history never fills the last room. */
+export const RESERVE_KEY = "reserve";
+const ROOM_FOR_LOGGING = " ".repeat(64_000);
 
-const storeChange = (records: Records, { kind, id, editedAt, record }: Change): void => {
+const storeChange = (records: Records, change: Change): void => {
+  const { kind, id, record } = change;
   const collection = collectionOf(records, kind);
   const row = collection.row(id);
-  const keptHere =
-    row &&
-    isUploaded(kind) &&
-    beatsServer(
-      kind,
-      { editedAt: row.editedAt, deleted: row.data === null },
-      { editedAt, deleted: record === null },
-    );
-  if (keptHere) {
-    if (row.mark === "synced") collection.mark(id, "pending");
-  } else if (record) collection.put(record, { mark: "synced", editedAt });
-  else collection.putDeletion(id, { mark: "synced", editedAt });
+  if (row && isUploaded(kind)) {
+    const here = { ...row, deleted: row.data === null };
+    if (beatsServer(kind, here, { ...change, deleted: record === null })) {
+      if (row.mark === "synced") collection.mark(id, "pending");
+      return;
+    }
+    if (kind === "session" && !record) rescueAddedShots(records.sessions, id);
+    if (kind === "session" && record && !covers(change, row))
+      return mergeInto(records.sessions, { ...change, record });
+  }
+  if (record) collection.put(record, { ...change, mark: "synced" });
+  else collection.putDeletion(id, { mark: "synced", editedAt: change.editedAt });
 };
 
 /** The server may have lost anything. What it still has comes back as synced; the rest goes up. */
@@ -35,16 +39,24 @@ const doubtEverything = (records: Records): void => {
 
 type Needs = { store: Store; records: Records; progress: Progress };
 
-/** The cursor is written last, so a page that a kill or a full disk cuts short comes again. */
-export const storePage = (
+/**
+ * The cursor is written last, so a page that a kill or a full disk cuts short comes again. Gives
+ * false where another browser tab wrote first.
+ */
+export const storePage = async (
   { store, records, progress }: Needs,
-  { changes, cursor, restarted }: ChangePage,
-): void => {
-  if (restarted) doubtEverything(records);
-  if (changes.length > 0) progress.update({ seen: cursor });
+  { changes, cursor, backlog, more, restarted, serverTime }: ChangePage,
+): Promise<boolean> => {
   const grows = changes.some(({ kind, id }) => !collectionOf(records, kind).row(id));
-  const write = (): void => changes.forEach((change) => storeChange(records, change));
-  if (grows) store.sparing(ROOM_FOR_LOGGING, write);
-  else write();
-  progress.update({ cursor, seen: cursor });
+  try {
+    return await writeQuietly(store, () => {
+      if (restarted) doubtEverything(records);
+      if (changes.length > 0) progress.update({ seen: cursor });
+      if (grows) store.set(RESERVE_KEY, ROOM_FOR_LOGGING);
+      for (const change of changes) storeChange(records, change);
+      progress.update({ cursor, seen: cursor, backlog, ...(!more && { syncedAt: serverTime }) });
+    });
+  } finally {
+    if (grows) await writeQuietly(store, () => store.remove(RESERVE_KEY));
+  }
 };

@@ -8,6 +8,8 @@ import type { Store } from "../store/store";
 import type { Progress } from "./progress";
 import { pull } from "./pull";
 import { push } from "./push";
+import { RESERVE_KEY } from "./storePage";
+import { writeQuietly } from "./writeQuietly";
 
 export type SyncState = {
   running: boolean;
@@ -38,6 +40,8 @@ type Needs = {
   refreshProfile(): Promise<void>;
 };
 
+/** After more failed uploads than this, a pull shows whether the server is down. */
+const FAILURES_BORNE = 3;
 const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 300_000;
 /** A long pull redraws the screens this often. */
@@ -56,6 +60,8 @@ export const openSync = ({ refreshProfile, ...needs }: Needs): Sync => {
   let latest = Promise.resolve();
   let waiting = false;
   let closed = false;
+  // A kill while a page is being stored leaves this behind.
+  store.remove(RESERVE_KEY);
 
   // The screens hear of sync's work as they hear of any server data: batched, in a later task.
   const redraw = (): void =>
@@ -67,31 +73,33 @@ export const openSync = ({ refreshProfile, ...needs }: Needs): Sync => {
     state = { running, error, syncedAt: progress.get().syncedAt };
     redraw();
   };
-  const dropOrphanedVerdicts = (): void =>
-    store.quietly(() => {
+  const dropOrphanedVerdicts = (): Promise<unknown> =>
+    writeQuietly(store, () => {
       for (const { id, sessionId } of records.verdicts.all())
         if (records.sessions.row(sessionId)?.data === null) records.verdicts.forget(id);
     });
   const pendingCount = (): number =>
     uploaded.flatMap((each) => each.unsynced()).filter((row) => row.mark === "pending").length;
 
-  const exchange = async (): Promise<void> => {
+  const exchange = async (failuresBorne = FAILURES_BORNE): Promise<void> => {
     let redrawnAt = -Infinity;
-    const passed = await push(needs, delivered);
+    const failures = await push(needs, delivered, failuresBorne);
     await pull(needs, () => {
       if (performance.now() - redrawnAt < REDRAW_EVERY_MS) return;
       redrawnAt = performance.now();
       redraw();
     });
     delivered.clear();
-    if (passed) throw passed;
+    // The server is up, so those failures are the records' own, and the rest must not wait.
+    if (failures.length > failuresBorne) return exchange(Infinity);
+    if (failures[0]) throw failures[0];
   };
   const syncRecords = async (): Promise<void> => {
-    dropOrphanedVerdicts();
+    await dropOrphanedVerdicts();
     await exchange();
     // The pull found something that the server lacks, or the user made an edit meanwhile.
     if (pendingCount() > 0) await exchange();
-    dropOrphanedVerdicts();
+    await dropOrphanedVerdicts();
   };
   const runOnce = async (): Promise<void> => {
     waiting = false;
@@ -139,8 +147,8 @@ export const openSync = ({ refreshProfile, ...needs }: Needs): Sync => {
     },
     unpark: () => {
       for (const collection of uploaded) {
-        for (const { id, mark } of collection.unsynced())
-          if (mark === "parked") collection.mark(id, "pending");
+        for (const { id, mark, rival } of collection.unsynced())
+          if (mark === "parked" && !rival) collection.mark(id, "pending");
       }
     },
     close: () => {

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { idSchema } from "../basics";
+import { type Edits, editsSchema } from "../records/edits";
 import type { RestCall } from "./restCall";
 import { RECORD_KINDS, type RecordKind, type RecordOf, SYNCED_KINDS } from "./syncedKinds";
 import { uploadCalls } from "./uploadCalls";
@@ -8,7 +9,13 @@ import { wireSessionSummary, wireSessionWithRead } from "./wireRecords";
 
 /** A null record is a deletion. */
 export type Change<Kind extends RecordKind = RecordKind> = {
-  [Each in Kind]: { kind: Each; id: string; editedAt: number; record: RecordOf[Each] | null };
+  [Each in Kind]: {
+    kind: Each;
+    id: string;
+    editedAt: number;
+    edits?: Edits;
+    record: RecordOf[Each] | null;
+  };
 }[Kind];
 
 const changeOf = (kind: RecordKind): z.ZodObject =>
@@ -16,6 +23,7 @@ const changeOf = (kind: RecordKind): z.ZodObject =>
     kind: z.literal(kind),
     id: z.string(),
     editedAt: z.int(),
+    edits: editsSchema.optional(),
     record: SYNCED_KINDS[kind].wire.nullable(),
   });
 
@@ -24,16 +32,22 @@ const changeSchema = z.discriminatedUnion(
   RECORD_KINDS.map(changeOf) as [z.ZodObject],
 ) as z.ZodType as z.ZodType<Change>;
 
+const backlogSchema = z.string().regex(/^(all|\d{1,15}(\.[\w-]{36})?)$/);
+
 const pullQuerySchema = z.object({
   cursor: idSchema.optional(),
   /** The cursor of the latest page that the phone holds any part of. */
   seen: idSchema.optional(),
+  /** `all` with no cursor asks for everything, newest sessions first. After that, as answered. */
+  backlog: backlogSchema.optional(),
 });
 
 const changePageSchema = z.object({
   changes: z.array(changeSchema),
   /** Where the next pull goes on. */
   cursor: idSchema,
+  /** Where the next pull goes on among what came before the cursor. */
+  backlog: backlogSchema.optional(),
   more: z.boolean(),
   /** A cursor was unknown, as after a restored backup, so this is the first page. */
   restarted: z.boolean(),

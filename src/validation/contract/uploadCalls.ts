@@ -1,12 +1,7 @@
 import { z } from "zod";
+import { editedAtSchema, editsSchema } from "../records/edits";
 import { type Kinds, SYNCED_KINDS, UPLOADED_KINDS, type UploadedKind } from "./syncedKinds";
 import { emptyReply } from "./wire";
-
-/** Orders the versions of one record: milliseconds since 1970, and above the version before. */
-const editedAt = z
-  .int()
-  .min(0)
-  .max(2 ** 50);
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- the API's types are inferred from this
 const callsOf = <Kind extends UploadedKind>(kind: Kind) => {
@@ -19,13 +14,13 @@ const callsOf = <Kind extends UploadedKind>(kind: Kind) => {
       ...both,
       method: "PUT",
       summary: `Store ${upload.noun}, unless the server holds a version that beats it`,
-      body: z.object({ editedAt, record }),
+      body: z.object({ editedAt: editedAtSchema, edits: editsSchema.optional(), record }),
     },
     delete: {
       ...both,
       method: "DELETE",
       summary: `Delete ${upload.noun} and all that belongs to it, also ahead of its upload`,
-      query: z.object({ editedAt: z.coerce.number().pipe(editedAt).optional() }),
+      query: z.object({ editedAt: z.coerce.number().pipe(editedAtSchema).optional() }),
     },
   } as const;
 };

@@ -59,3 +59,20 @@ test("signing out warns of unsynced sessions, and keeps them", async () => {
   phone.network.fault = undefined;
   expect((await phone.signIn(user.email)).workspace()!.sessions.all()).toHaveLength(1);
 });
+
+test("a session whose two versions do not fit together is asked about, and both can stay", async () => {
+  const { workspace, user, open } = await prepareApp();
+  const session = buildSession([9.5, 9], { userId: user.id });
+  workspace.sessions.put(session, { mark: "synced", editedAt: 1 });
+  workspace.sessions.save({ ...session, shots: session.shots.slice(0, 1) });
+  const record = { ...session, shots: session.shots.slice(1) };
+  const edits = { "*": 1, [session.shots[0].id]: 2 };
+  await user.api.putSession({ params: { id: record.id }, body: { editedAt: 2, edits, record } });
+  await open();
+  await press("Choose a version");
+  expect(await screen.findByText("Rifle training · 9.5")).toBeVisible();
+  expect(screen.getByText("Rifle training · 9.0")).toBeVisible();
+  await press("Keep both");
+  expect(await screen.findByText("Status: Up to date")).toBeVisible();
+  expect((await user.api.listSessions({ query: {} })).items).toHaveLength(2);
+});

@@ -8,11 +8,13 @@ import {
   useProfile,
   useServices,
   useSyncStatus,
+  useUndecidedSession,
   useWorkspace,
   wordError,
 } from "../../../hooks";
 import { useFormat } from "../../../i18n/format";
 import type { ScreenProps } from "../../../types/routes";
+import { VersionChoice } from "./VersionChoice";
 
 export const SyncStatus = ({ navigation }: ScreenProps<"SyncStatus">): ReactElement => {
   const { t } = useTranslation();
@@ -23,6 +25,7 @@ export const SyncStatus = ({ navigation }: ScreenProps<"SyncStatus">): ReactElem
   const { expired } = useAccountState();
   const change = useLocalChange();
   const { summary, running, error, syncedAt, sessions, others, refused } = useSyncStatus();
+  const undecided = useUndecidedSession();
   const syncNow = (): void => {
     change(sync.unpark);
     void sync.run();
@@ -49,6 +52,7 @@ export const SyncStatus = ({ navigation }: ScreenProps<"SyncStatus">): ReactElem
         tone="caution"
         message={refused > 0 ? t("sync.refused", { count: refused }) : undefined}
       />
+      {undecided?.rival && <VersionChoice mine={undecided.data} theirs={undecided.rival.data} />}
       <View className="gap-1">
         <Fact label={t("sync.status")} value={summary} />
         <Fact

@@ -16,6 +16,7 @@ import {
   useAccountState,
   useRunningSession,
   useSessionSummaries,
+  useUndecidedSession,
   useWorkspace,
 } from "../../../hooks";
 import { useLogged } from "../hooks/useLogged";
@@ -29,6 +30,7 @@ export const Log = (): ReactElement => {
   const { expired } = useAccountState();
   const running = useRunningSession(useIsFocused())?.session;
   const [latest] = useSessionSummaries();
+  const undecided = useUndecidedSession();
   const unwrap = useLogged();
   const resume = (): void => navigate("ShotEntry");
 
@@ -55,6 +57,13 @@ export const Log = (): ReactElement => {
         />
       )}
       {logbook.runningIsUnreadable() && <Notice tone="caution" message={t("log.unreadable")} />}
+      {undecided && (
+        <Notice
+          tone="caution"
+          message={t("sync.changedTwice")}
+          action={{ label: t("sync.choose"), onPress: () => navigate("SyncStatus") }}
+        />
+      )}
       <MissedReminders />
       {running && (
         <Section title={t("log.running")}>

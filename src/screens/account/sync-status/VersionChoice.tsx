@@ -1,0 +1,59 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText, Button, ConfirmButton, Section } from "../../../components";
+import { useLocalChange, useWorkspace } from "../../../hooks";
+import { useFormat } from "../../../i18n/format";
+import { seriesOf } from "../../../rules/shots/scoring";
+import { sessionPacking, type StoredSession } from "../../../services/store/sessionPacking";
+import { type Choice, choose } from "../../../services/sync/conflicts";
+
+type VersionProps = { title: string; session: StoredSession };
+
+const Version = ({ title, session }: VersionProps): ReactElement => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const name = t(`sessionName.${session.discipline}.${session.type}`);
+  return (
+    <Section title={title}>
+      <AppText>{`${name} · ${format.result(session)}`}</AppText>
+      <AppText>{`${format.dayAndTime(session.startedAt)} · ${t("common.shots", { count: session.shotCount })}`}</AppText>
+      {seriesOf(sessionPacking.unpack(session).shots).map((series) => (
+        <AppText key={series[0]?.id}>
+          {series.map((shot) => format.score(shot.tenths, session.decimal)).join("  ")}
+        </AppText>
+      ))}
+      {session.note !== "" && <AppText>{session.note}</AppText>}
+    </Section>
+  );
+};
+
+type Props = { mine: StoredSession; theirs: StoredSession };
+
+/** Asks which of two versions of a session stays, where their changes do not fit together. */
+export const VersionChoice = ({ mine, theirs }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { sessions, newId, sync } = useWorkspace();
+  const change = useLocalChange();
+  const keep = (choice: Choice) => (): void => {
+    if (change(() => choose(sessions, mine.id, choice, newId))) void sync.run();
+  };
+  return (
+    <View className="gap-3">
+      <AppText tone="caution">{`${t("sync.changedTwice")} ${t("sync.changedTwiceWhy")}`}</AppText>
+      <Version title={t("sync.thisPhone")} session={mine} />
+      <Version title={t("sync.otherPhone")} session={theirs} />
+      <ConfirmButton
+        label={t("sync.keepThis")}
+        question={t("sync.dropQuestion")}
+        onPress={keep("mine")}
+      />
+      <ConfirmButton
+        label={t("sync.keepOther")}
+        question={t("sync.dropQuestion")}
+        onPress={keep("theirs")}
+      />
+      <Button label={t("sync.keepBoth")} onPress={keep("both")} />
+    </View>
+  );
+};
