@@ -58,8 +58,8 @@ test("a real rifle match goes in with its directions in 120 touches, and reaches
   expect(shots).toHaveLength(60);
   for (const [index, shot] of shots.entries()) {
     const { score, x_mm, y_mm } = rows[index];
-    const off = degrees(shot.x, shot.y) - degrees(Number(x_mm), Number(y_mm));
-    expect(shot).toMatchObject({ score: Number(score), estimated: true });
+    const off = degrees(shot.position!.x, shot.position!.y) - degrees(Number(x_mm), Number(y_mm));
+    expect(shot).toMatchObject({ tenths: Math.round(10 * Number(score)), estimated: true });
     expect(Math.abs(((off + 540) % 360) - 180)).toBeLessThan(20);
   }
 });

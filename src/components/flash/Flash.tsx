@@ -1,5 +1,5 @@
-import { createRef, type ReactElement, type Ref } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { createRef, type ReactElement } from "react";
+import { AccessibilityInfo, type StyleProp, View, type ViewStyle } from "react-native";
 import FlashMessage, { type MessageComponentProps } from "react-native-flash-message";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "../app-text/AppText";
@@ -12,11 +12,15 @@ const underTitle = createRef<FlashMessage>();
 const spot = createRef<FlashMessage>();
 let shownAt: number | undefined;
 
-const Strip = ({ message }: MessageComponentProps): ReactElement => {
+const Strip = ({
+  message,
+  style,
+}: MessageComponentProps & { style?: StyleProp<ViewStyle> }): ReactElement => {
   const alarm = message.type === "danger";
   return (
     <View
-      className={`min-h-[72px] justify-center border-2 bg-ground px-2 ${alarm ? "border-alarm" : "border-phosphor"}`}
+      style={style}
+      className={`min-h-14 justify-center border-2 bg-ground px-2 ${alarm ? "border-alarm" : "border-phosphor"}`}
     >
       <AppText
         role="alert"
@@ -30,26 +34,29 @@ const Strip = ({ message }: MessageComponentProps): ReactElement => {
   );
 };
 
-const Place = ({ ref, top }: { ref: Ref<FlashMessage>; top: number }): ReactElement => (
-  <View className="pointer-events-none absolute inset-x-0 z-10" style={{ top }}>
-    <FlashMessage
-      ref={ref}
-      canRegisterAsDefault={false}
-      position="top"
-      animated={false}
-      duration={SHOWN_MS}
-      MessageComponent={Strip}
-    />
-  </View>
-);
+const PLAIN = {
+  canRegisterAsDefault: false,
+  animated: false,
+  duration: SHOWN_MS,
+  MessageComponent: Strip,
+};
 
 /** Where messages show: under the title bar, whose controls they never cover. Mount it once. */
 export const Flash = (): ReactElement => (
-  <Place ref={underTitle} top={useSafeAreaInsets().top + 56} />
+  <View
+    className="pointer-events-none absolute inset-0"
+    style={{ top: useSafeAreaInsets().top + 56 }}
+  >
+    <FlashMessage {...PLAIN} ref={underTitle} position="top" />
+  </View>
 );
 
-/** While this is mounted, messages show at the top of its parent instead, and they end with it. */
-export const FlashSpot = (): ReactElement => <Place ref={spot} top={0} />;
+/** While this is mounted, messages cover its parent instead, grow upwards, and end with it. */
+export const FlashSpot = ({ height }: { height: number }): ReactElement => (
+  <View className="pointer-events-none absolute inset-0">
+    <FlashMessage {...PLAIN} ref={spot} position="bottom" style={{ minHeight: height }} />
+  </View>
+);
 
 export const flash = (message: string, type: "danger" | "success" = "danger"): void => {
   shownAt = performance.now();

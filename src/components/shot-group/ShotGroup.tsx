@@ -98,7 +98,8 @@ const Group = ({
             r={PELLET_RADIUS * scale}
             fill="none"
             stroke={colors.caution}
-            strokeWidth={2}
+            strokeWidth={1.5}
+            strokeOpacity={0.7}
           />
         ))}
         <Stroke round d={dots(marked)} colour={colors.caution} width={DOT} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText, Button, Sheet } from "../../../components";
+import { AppText, Sheet, TapArea } from "../../../components";
 import { bearingOfHour } from "../../../rules/shots/bearing";
 
 type Props = {
@@ -12,7 +12,7 @@ type Props = {
 };
 
 const HOURS = Array.from({ length: 12 }, (_, index) => index + 1);
-const RADIUS = 112;
+const RADIUS = 120;
 const BUTTON = 48;
 const SIDE = 2 * RADIUS + BUTTON;
 
@@ -33,20 +33,21 @@ export const DirectionSheet = ({ shot, onChoose, onClose }: Props): ReactElement
           {shot}
         </AppText>
         {HOURS.map((hour) => (
-          <View
+          <TapArea
             key={hour}
-            className="absolute"
+            role="button"
+            aria-label={t("plot.clock", { clock: hour })}
+            onPress={() => choose(hour)}
+            className="group absolute h-12 w-12 select-none items-center justify-center active:bg-phosphor"
             style={{
               left: RADIUS * (1 + Math.sin((hour * Math.PI) / 6)),
               top: RADIUS * (1 - Math.cos((hour * Math.PI) / 6)),
             }}
           >
-            <Button
-              label={t("plot.clock", { clock: hour })}
-              caption={String(hour)}
-              onPress={() => choose(hour)}
-            />
-          </View>
+            <AppText points={40} tone="pressable">
+              {hour}
+            </AppText>
+          </TapArea>
         ))}
       </View>
     </Sheet>

@@ -25,7 +25,7 @@ import { useFigureSizes } from "./useFigureSizes";
 
 type Props = { sessionId: string; decimal: boolean; sighting: boolean; full: boolean };
 
-const styles = StyleSheet.create({ fill: { flex: 1, paddingHorizontal: 8, paddingBottom: 6 } });
+const styles = StyleSheet.create({ fill: { flex: 1, paddingHorizontal: 8, paddingBottom: 4 } });
 
 const Frame = ({ sessionId, decimal, sighting, full }: Props): ReactElement => {
   useEffect(holdAwake, []);
@@ -33,6 +33,7 @@ const Frame = ({ sessionId, decimal, sighting, full }: Props): ReactElement => {
   const [preferences] = usePreferences();
   const focused = useIsFocused();
   const sizes = useFigureSizes();
+  const stripHeight = sizes.subtotal + 2 * sizes.shot + 6;
   const mode = modeOf(preferences);
   const hasKeys = mode === "keypad" || mode === "voice";
 
@@ -60,12 +61,12 @@ const Frame = ({ sessionId, decimal, sighting, full }: Props): ReactElement => {
       <EntryBar sessionId={sessionId} full={full} keys={keys} points={sizes.counter} />
       <Animated.View style={[styles.fill, shake]}>
         <Scoreboard points={sizes.score} />
-        <View className="z-10" style={{ height: sizes.subtotal + 2 * sizes.shot }}>
+        <View className="z-10" style={{ height: stripHeight }}>
           <SeriesStrip sizes={sizes} picked={picked} />
-          {focused && <FlashSpot />}
+          {focused && <FlashSpot height={stripHeight} />}
         </View>
         {full ? <FullRow keys={keys} /> : <ModeTabs />}
-        <View className="flex-row items-center gap-1 py-1 pl-1">
+        <View className="flex-row items-center gap-1 py-0.5 pl-1">
           <KeypadPrompt decimal={decimal} keys={keys}>
             <GroupLine
               hint={hints[mode]}

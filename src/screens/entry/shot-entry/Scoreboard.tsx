@@ -27,7 +27,7 @@ export const Scoreboard = ({ points }: { points: number }): ReactElement => {
   const totalTone = sighting ? "muted" : "normal";
 
   return (
-    <View className="flex-row px-1" style={{ height: points + 16 }}>
+    <View className="flex-row px-1" style={{ height: points + 14 }}>
       {/* As wide as its widest score, so that the clock beside it stands still. */}
       <View accessible style={{ minWidth: session.decimal ? 2 * points : 112 }}>
         <View className="flex-row items-center gap-1">

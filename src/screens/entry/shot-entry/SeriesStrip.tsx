@@ -62,7 +62,7 @@ export const SeriesStrip = ({ sizes, picked }: Props): ReactElement => {
         role="button"
         aria-label={t("entry.correctSeries", { scores: scores.join("; ") })}
         onPress={() => navigate("Corrections", { sessionId: session.id })}
-        className="flex-1 select-none justify-center active:bg-faint"
+        className="mt-0.5 flex-1 select-none justify-center border-2 border-faint active:bg-faint"
       >
         <ScoreCells scores={scores.slice(0, HALF)} count={HALF} points={sizes.shot} />
         <ScoreCells scores={scores.slice(HALF)} count={HALF} points={sizes.shot} />

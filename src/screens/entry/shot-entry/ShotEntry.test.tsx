@@ -66,7 +66,7 @@ test("a slide off the last key shows its hour, and logs the key first pressed on
     { tenths: 104, position: { x: 138, y: 0 }, estimated: true },
     { tenths: 99, position: null },
   ]);
-  expect(status()).toHaveTextContent("1.4 rightGroup centre, mm");
+  expect(status()).toHaveTextContent("1.4 rightGroup centre in mm");
 });
 
 test("a touch that the system takes away logs nothing, and a screen reader's click counts", async () => {
@@ -102,7 +102,7 @@ test("a subtotal picks its series, until the next shot", async () => {
   await atTheLine([...Array(10).fill([2, 0]), [-9, 0]], { plannedShots: 20 });
   expect(status()).toHaveTextContent(/^1\.0 right/);
   await press(/^Series 1 alone/, "switch");
-  expect(status()).toHaveTextContent("2.0 rightCentre, mm. Spread 0.0");
+  expect(status()).toHaveTextContent("2.0 rightCentre in mm, spread 0.0");
   await key("9", "9");
   expect(screen.getByRole("switch", { name: /^Series 1 alone/ })).not.toBeChecked();
 });

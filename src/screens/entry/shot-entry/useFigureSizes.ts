@@ -1,5 +1,6 @@
 import { useMemo } from "react";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 /** Text sizes in points, for the last shot and total, the subtotals, and the series' shots. */
 export type FigureSizes = { counter: number; score: number; subtotal: number; shot: number };
@@ -11,7 +12,7 @@ const TALL = 780;
 
 /** As large as the screen allows. A VT323 character is 0.4 of its size wide. */
 export const useFigureSizes = (): FigureSizes => {
-  const frame = useSafeAreaFrame();
+  const frame = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const width = Math.min(frame.width, WIDEST) - 16;
   const tallness = Math.min(1, Math.max(0, (frame.height - top - bottom - SHORT) / (TALL - SHORT)));
@@ -21,10 +22,10 @@ export const useFigureSizes = (): FigureSizes => {
     return {
       counter: size(32, 40, width / 9),
       // Ten characters, and the clock between them.
-      score: size(50, 76, (width - 92) / 4),
+      score: size(48, 76, (width - 104) / 4),
       // Six of five characters, a little apart.
-      subtotal: size(24, 30, width / 6 / 2.25),
-      shot: size(26, 38, width / 5 / 1.9),
+      subtotal: size(24, 30, width / 6 / 2.3),
+      shot: size(24, 38, width / 5 / 2.1),
     };
   }, [tallness, width]);
 };

@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
+import { useWindowDimensions, View } from "react-native";
 import { AppText, TapArea } from "../../../../components";
 import { useFormat } from "../../../../i18n/format";
 import { bearingOf, placed } from "../../../../rules/shots/bearing";
@@ -50,7 +49,7 @@ const Choice = ({
       }
       className={`flex-1 select-none items-center justify-center ${current ? "bg-phosphor" : "active:bg-faint"}`}
     >
-      <AppText points={decimal ? 26 : 36} tone={current ? "inverse" : "normal"}>
+      <AppText points={decimal ? 25 : 36} tone={current ? "inverse" : "normal"}>
         {shown}
       </AppText>
     </TapArea>
@@ -62,7 +61,7 @@ const Option = memo(Choice);
 /** The scores around the last shot's. One tap moves it along its bearing to that score. */
 export const ExactScore = ({ last, entry, ...scoring }: Props): ReactElement => {
   const { t } = useTranslation();
-  const count = useSafeAreaFrame().width >= ROOM_FOR_SEVEN ? 7 : 5;
+  const count = useWindowDimensions().width >= ROOM_FOR_SEVEN ? 7 : 5;
   if (!last?.position)
     return (
       <View className="h-[52px] justify-center border-y-2 border-faint">
