@@ -14,6 +14,8 @@ const DAY = 86_400_000;
 const start = async () => {
   const backend = await startBackend();
   const phone = createPhone(backend);
+  // Nobody waits for this call, which would outlive the test's server.
+  phone.network.fault = (call) => (call.endsWith("/sign-out") ? "offline" : undefined);
   const app = {
     backend,
     phone,

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { buildSession } from "../../../../testing/builders/sessionBuilders";
 import { deleteElsewhere, startRunning } from "../../../../testing/drivers/accountSteps";
-import { prepareApp, press, settle, type } from "../../../../testing/drivers/renderApp";
+import { prepareApp, press, type } from "../../../../testing/drivers/renderApp";
 
 test("a wrong code keeps the user signed in; the right one wipes server and phone", async () => {
   const { backend, user, phone, workspace, open } = await prepareApp();
@@ -42,10 +42,10 @@ test("after a lost reply, the next call finds the account deleted and wipes the 
   phone.network.fault = "lostReply";
   await press("Delete for good");
   await screen.findByText("Needs connection");
-  await settle();
-  phone.network.fault = undefined;
+  let answer;
+  Object.assign(phone.network, { fault: undefined, delay: new Promise((go) => (answer = go)) });
   await press("Delete for good");
-  await settle();
+  answer();
   expect(await screen.findByText(/^Your account is deleted, and/)).toBeVisible();
   expect(phone.disks.get(workspace.name)!.keys()).toEqual([]);
 });
