@@ -127,6 +127,28 @@ test("a founder creates a club, promotes a member and reads the scoreboard", asy
   await snap(page, "club-last-admin");
 });
 
+/** The billing page asks on a page of its own. */
+const changePlan = async (page, name) => {
+  await tap(page, name);
+  await page.waitForURL(/\?ask=/);
+  await snap(page, "billing-question");
+  await tap(page, name);
+  await page.waitForURL(/\/billing$/);
+};
+
+/** How many of a new page's buttons a tap would reach, so long after the page appeared. */
+const reachableAfter = (page, ms: number) =>
+  page.evaluate((ms) => {
+    const { body } = document;
+    // Putting the page back starts its styles afresh.
+    document.documentElement.append(body);
+    for (const animation of document.getAnimations()) animation.currentTime = ms;
+    return [...body.querySelectorAll("button")].filter((control) => {
+      const { x, y } = control.getBoundingClientRect();
+      return document.elementFromPoint(x + 4, y + 4) === control;
+    }).length;
+  }, ms);
+
 test("an owner subscribes and cancels on the billing page", async ({ page, backend }) => {
   const { owner } = await foundClub(backend, [], { name: NAME });
   await page.goto(`${backend.url}/billing`);
@@ -134,6 +156,8 @@ test("an owner subscribes and cancels on the billing page", async ({ page, backe
   await snap(page, "billing-email");
   await tap(page, "Send code");
   const code = await backend.takeCode(owner.email);
+  await field(page, "Code").waitFor();
+  await page.reload();
   await field(page, "Code").fill("1");
   await tap(page, "Sign in");
   await expect(page.getByRole("alert")).toHaveText("That code is wrong or has expired.");
@@ -144,9 +168,10 @@ test("an owner subscribes and cancels on the billing page", async ({ page, backe
   expect(await page.evaluate(() => document.cookie)).toBe("");
   expect(await page.evaluate(async () => (await document.fonts.load("20px VT323")).length)).toBe(1);
 
-  await tap(page, "Subscribe");
-  await tap(page, "Cancel subscription");
-  await tap(page, "Subscribe");
+  expect([await reachableAfter(page, 250), await reachableAfter(page, 500)]).toEqual([0, 3]);
+  await changePlan(page, "Subscribe");
+  await changePlan(page, "Cancel subscription");
+  await changePlan(page, "Subscribe");
   await expect(shown(page, "The plan is active.")).toBeVisible();
   await expect(page.getByRole("listitem")).toHaveText([/Open: €29\.00/]);
   await snap(page, "billing-plan");
@@ -167,7 +192,7 @@ test("the billing page speaks the browser's language, and then the owner's", asy
   await tap(page, russian.billing.sendCode);
   await field(page, russian.billing.code).fill(await backend.takeCode(owner.email));
   await tap(page, russian.billing.signIn);
-  await tap(page, "Subscribe");
+  await changePlan(page, "Subscribe");
   await button(page, "Cancel subscription").waitFor();
 
   for (const [language, { billing }] of [

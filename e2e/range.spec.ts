@@ -1,4 +1,5 @@
-import { MONDAY, saveGun } from "../testing/builders/rangeBuilders";
+import { bookLane, MONDAY, saveCompetition, saveGun } from "../testing/builders/rangeBuilders";
+import { buildSession } from "../testing/builders/sessionBuilders";
 import { confirm, foundClub, openFromClub, pick } from "./support/clubSteps";
 import { button, field, openTab, shown, signIn, snap, tap } from "./support/steps";
 import { expect, test } from "./support/test";
@@ -98,6 +99,42 @@ test("acceptance 9", async ({ page, backend, newPhone }) => {
   await expect(shown(page, "Status: Closed")).toBeVisible();
 });
 
+test("a closed day, a competition and a long name all show as they are", async ({
+  page,
+  backend,
+}) => {
+  const long = "1234567890".repeat(6);
+  const { owner: admin, athletes } = await foundClub(backend, [long]);
+  const [athlete] = athletes;
+  const record = buildSession(Array(60).fill(10.3), { userId: athlete.id, type: "match" });
+  await athlete.api.putSession({ params: record, body: { editedAt: Date.now(), record } });
+  await bookLane(admin.api, { lane: 2, time: "10:30" });
+  await bookLane(admin.api);
+  await saveCompetition(admin.api, { entrants: [athlete.id, admin.id] });
+  await signIn(page, backend, admin.email);
+
+  await openFromClub(page, "Scoreboard");
+  await expect(shown(page, "618.0")).toBeInViewport({ ratio: 1 });
+  await tap(page, "Back");
+  await tap(page, "Competitions");
+  await tap(page, /Spring cup/);
+  await tap(page, "Seed");
+  await expect(shown(page, "Owner · Lane 2 · 1 Mar 2060 10:30")).toBeVisible();
+  await expect(shown(page, "Average 10.30")).toBeVisible();
+  await snap(page, "seeding-clash");
+  await tap(page, "Back");
+  await snap(page, "competition-seeded");
+  for (const name of ["Back", "Back", "Timetable", "Closed date"]) await tap(page, name);
+  await field(page, "Date").fill(MONDAY);
+  await tap(page, "Save");
+  await expect(shown(page, "Owner · Lane 3 · 1 Mar 2060 18:00")).toBeVisible();
+  await snap(page, "timetable-clash");
+  for (const name of ["Back", "Day board"]) await tap(page, name);
+  await field(page, "Date").fill(MONDAY);
+  await expect(shown(page, "The range is closed on 1 Mar 2060.")).toBeVisible();
+  await snap(page, "day-board-closed");
+});
+
 test("an admin charges a fee, the member pays it, and the admin confirms", async ({
   page,
   backend,
@@ -111,7 +148,8 @@ test("an admin charges a fee, the member pays it, and the admin confirms", async
   await snap(page, "fee-instructions");
   await tap(page, "Save");
   await tap(page, "Add fee");
-  await pick(page, "Member", MARKUP);
+  await field(page, "Description").fill("Season fee");
+  await page.getByRole("checkbox", { name: MARKUP }).tap();
   await field(page, "Amount in euros").fill("12,50");
   await snap(page, "fee-form");
   await tap(page, "Save");
@@ -149,10 +187,11 @@ test("offline, the range's screens need a connection and its forms keep what was
   const saveAfterAnOutage = async (submit, label, typed, picture) => {
     await context.setOffline(true);
     await tap(page, submit);
-    await expect(page.getByText("Needs connection").last()).toBeInViewport();
+    await expect(page.getByText("Needs connection")).toBeInViewport();
     await expect(field(page, label)).toHaveValue(typed);
     await snap(page, picture);
     await context.setOffline(false);
+    await expect(shown(page, "The connection is back")).toBeVisible();
     await tap(page, submit);
     await expect(field(page, label)).toBeHidden();
   };

@@ -8,7 +8,7 @@ import type { ClubRow } from "../db/tables/clubs";
 import { findGun } from "../guns/findGun";
 import { Refusal } from "../http/refusal";
 import { type BookingRow, bookingsOf, heldDuring } from "./queries";
-import { remindOf } from "./remindOf";
+import { remindOf } from "./reminders";
 import { loadTimetable } from "./timetable";
 
 type Order = { club: ClubRow; userId: string; request: BookingRequest; now: number };

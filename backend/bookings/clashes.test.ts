@@ -103,3 +103,12 @@ test.each([
     expect([await flags(athlete), await remindersIn(backend.db)]).toEqual([[null], reminders]);
   },
 );
+
+test("a new time zone that leaves a booking outside the hours stops its reminder too", async () => {
+  const { backend, admin, athlete } = await startClub();
+  const hours = [{ weekday: 1, opens: "17:00", closes: "21:00" }];
+  await admin.api.saveTimetable({ body: { hours, closedDates: [] } });
+  await bookLane(athlete.api);
+  await admin.api.saveClub({ body: { name: "Moved", lanes: 10, timezone: "Asia/Tokyo" } });
+  expect([await flags(athlete), await remindersIn(backend.db)]).toEqual([["closed"], []]);
+});

@@ -11,6 +11,7 @@ import { bookLane } from "./bookLane";
 import { cancelBookings } from "./cancelBookings";
 import { clashesWithTimetable, flagClashes } from "./clashes";
 import { bookingsOf, heldDuring } from "./queries";
+import { alignReminders } from "./reminders";
 import { loadTimetable, replaceTimetable } from "./timetable";
 
 export const bookings: Resource = ({ route, db, now }) => {
@@ -26,7 +27,8 @@ export const bookings: Resource = ({ route, db, now }) => {
 
   route(calls.saveTimetable, ({ caller, body }) =>
     takeTurn(db, caller, async (transaction, club) => {
-      const timetable = await replaceTimetable(transaction, club, body, now());
+      const timetable = await replaceTimetable(transaction, club.id, body);
+      await alignReminders(transaction, club, now());
       return {
         ...timetable,
         clashes: await clashesWithTimetable(transaction, club, timetable, now()),

@@ -1,11 +1,5 @@
-import { spanFrom } from "../../src/rules/range/clubTime";
-import { openingTimes } from "../../src/rules/range/openingTimes";
 import type { Timetable } from "../../src/validation/contract/timetable";
 import type { Db } from "../db/tables";
-import type { ClubRow } from "../db/tables/clubs";
-import { dropReminders } from "../sync/reminders";
-import { bookingsDuring } from "./queries";
-import { remindOf } from "./remindOf";
 
 export const loadTimetable = async (db: Db, clubId: string): Promise<Timetable> => {
   const hours = await db
@@ -25,24 +19,11 @@ export const loadTimetable = async (db: Db, clubId: string): Promise<Timetable> 
   return { hours, closedDates: closed.map(({ date }) => date) };
 };
 
-/** A booking that the change shuts out loses its reminder, and one that it lets in regains it. */
 export const replaceTimetable = async (
   transaction: Db,
-  { id: clubId, timezone }: ClubRow,
+  clubId: string,
   { hours, closedDates }: Timetable,
-  now: number,
 ): Promise<Timetable> => {
-  const before = openingTimes(timezone, await loadTimetable(transaction, clubId));
-  const after = openingTimes(timezone, { hours, closedDates });
-  const coming = await bookingsDuring(transaction, clubId, spanFrom(now));
-  const touched = coming.filter((booking) => before.covers(booking) !== after.covers(booking));
-  await dropReminders(
-    transaction,
-    touched.map(({ id }) => id),
-    now,
-  );
-  await remindOf(transaction, touched.filter(after.covers), now);
-
   await transaction.deleteFrom("openHours").where("clubId", "=", clubId).execute();
   await transaction.deleteFrom("closedDates").where("clubId", "=", clubId).execute();
   const open = hours.map((opening) => ({ ...opening, clubId }));

@@ -1,5 +1,6 @@
 import type { ClubInput } from "../../src/validation/forms/clubInput";
 import type { Backend } from "../backend";
+import { alignReminders } from "../bookings/reminders";
 import type { ClubRow } from "../db/tables/clubs";
 import { Refusal } from "../http/refusal";
 import { lockClub } from "./lockClub";
@@ -29,5 +30,7 @@ export const saveClub = (
       .unionAll(competitions)
       .executeTakeFirst();
     if (stranded) throw new Refusal("lanesInUse");
-    return updateClub(transaction, clubId, input);
+    const club = await updateClub(transaction, clubId, input);
+    await alignReminders(transaction, club, now());
+    return club;
   });
