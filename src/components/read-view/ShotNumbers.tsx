@@ -17,6 +17,9 @@ const FURTHEST = 20;
 /** Away from the centre first, then to either side, in quarter turns. */
 const TURNS = [0, 1, -1, 2];
 
+const isApart = (a: Position, b: Position, tags: number): boolean =>
+  Math.abs(a.x - b.x) >= TAG.width * tags || Math.abs(a.y - b.y) >= TAG.height * tags;
+
 /** Lies over a `ShotGroup` of the same size and span, and tags shots with their numbers. */
 export const ShotNumbers = ({ size, span, shots }: Props): ReactElement => {
   const scale = size / 2 / span;
@@ -36,16 +39,11 @@ export const ShotNumbers = ({ size, span, shots }: Props): ReactElement => {
         y: within(dot.y + reach * Math.sin(angle), TAG.height),
       };
     });
-    const clearOf = (others: Position[], share: number, { x, y }: Position): boolean =>
-      others.every(
-        (other) =>
-          Math.abs(other.x - x) >= TAG.width * share || Math.abs(other.y - y) >= TAG.height * share,
-      );
-    tags.push(
-      places.find((place) => clearOf(tags, 1, place) && clearOf(dots, 0.7, place)) ??
-        places[0] ??
-        dot,
-    );
+    // A tag beside another shot would be taken for that one's.
+    const taken = [...tags, ...dots.filter((other) => other !== dot)];
+    const isFree = (place: Position): boolean =>
+      isApart(place, dot, 0.55) && taken.every((other) => isApart(place, other, 1.2));
+    tags.push(places.find(isFree) ?? places[0] ?? dot);
   }
   return (
     <Svg
