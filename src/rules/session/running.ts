@@ -13,9 +13,11 @@ export const openListOf = ({ stage }: RunningSession): ShotList =>
 export const maySight = ({ session }: Pick<RunningSession, "session">): boolean =>
   session.type === "training" || session.shots.length === 0;
 
+export const hasRoom = ({ shots, plannedShots }: Session): boolean => shots.length < plannedShots;
+
 /** How many shots a full session is offered: a series, or what is left up to the limit. */
-export const moreShots = ({ shots, plannedShots }: Session): number =>
-  shots.length < plannedShots ? 0 : Math.min(SERIES_LENGTH, LIMITS.maxPlannedShots - plannedShots);
+export const moreShots = (session: Session): number =>
+  hasRoom(session) ? 0 : Math.min(SERIES_LENGTH, LIMITS.maxPlannedShots - session.plannedShots);
 
 /** What the clock counts from, by the phone's time; nothing until counting has begun. */
 export const countingSince = (running: RunningSession): number | undefined =>
@@ -69,9 +71,6 @@ export const goneOn = (running: RunningSession, now: number): RunningSession => 
         countingFrom: now,
       };
 };
-
-export const finishedEarly = ({ shots, plannedShots }: Session): boolean =>
-  shots.length < plannedShots;
 
 export const reopened = (base: Session, spareId: string, now: number): RunningSession => {
   const times = base.shots.map(({ at }) => at);

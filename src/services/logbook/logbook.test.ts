@@ -1,35 +1,6 @@
-import { randomUUID } from "node:crypto";
 import fc from "fast-check";
 import { shotInput } from "../../../testing/builders/sessionBuilders";
-import { memoryDisk } from "../../../testing/fakes/memoryDisk";
-import { openRecords } from "../store/records";
-import { openStore } from "../store/store";
-import { openLogbook } from "./logbook";
-
-const PLAN = {
-  discipline: "rifle",
-  type: "training",
-  plannedShots: 10,
-  decimal: true,
-  hand: "right",
-} as const;
-const userId = randomUUID();
-
-/** Each call is a new launch over the same disk. */
-const launch = (disk = memoryDisk()) => {
-  const store = openStore(disk);
-  const { sessions } = openRecords(store, Date.now);
-  const logbook = openLogbook({ store, sessions, userId, now: Date.now, newId: randomUUID });
-  const add = (...shots) => logbook.add(shots.map(shotInput));
-  const scores = () => logbook.running()?.session.shots.map((shot) => shot.tenths);
-  return { disk, sessions, logbook, add, scores };
-};
-
-const started = (plan = {}) => {
-  const phone = launch();
-  phone.logbook.start({ ...PLAN, ...plan });
-  return { ...phone, id: phone.logbook.running()!.session.id };
-};
+import { launch, PLAN, started } from "../../../testing/drivers/testLogbook";
 
 test("starting or finishing twice makes one session", () => {
   const { logbook, sessions, add, id } = started();
@@ -134,7 +105,7 @@ test("through any changes, undos and kills, the shots are those of a plain list"
       const states: number[][] = [[]];
       for (const { kind, tenths, ...place } of steps) {
         const shots = states.at(-1)!;
-        if (kind === "kill") phone = launch(phone.disk);
+        if (kind === "kill") phone = launch(phone.disk, phone.clock);
         else if (kind === "undo") {
           phone.logbook.undo();
           if (states.length > 1) states.pop();
@@ -162,4 +133,64 @@ test("through any changes, undos and kills, the shots are those of a plain list"
       }
     }),
   );
+});
+
+test("the sixtieth shot reads and writes no more than the first", () => {
+  const { disk, add } = started({ plannedShots: 60 });
+  const { get, set } = disk;
+  let traffic = 0;
+  disk.get = (key) => ((traffic += get(key)?.length ?? 0), get(key));
+  disk.set = (key, value) => ((traffic += value.length), set(key, value));
+  const costs = Array.from({ length: 60 }, () => {
+    traffic = 0;
+    add([1, 1]);
+    return traffic;
+  });
+  expect(costs[59] / costs[0]).toBeLessThan(1.02);
+});
+
+test("two tabs build on each other's shots, and new shots' ids differ from phone to phone", () => {
+  const first = started();
+  const second = launch(first.disk, first.clock);
+  first.add(9);
+  second.add(8);
+  first.add(7);
+  second.logbook.undo();
+  expect([first.scores(), second.scores()]).toEqual(Array(2).fill([90, 80]));
+
+  const other = started();
+  other.add(9);
+  const idOn = ({ logbook }) => logbook.running().session.shots[0].id;
+  expect(idOn(other)).not.toBe(idOn(first));
+});
+
+test("a kill while a session is cleared away leaves none of its shots to the next", () => {
+  for (let removals = 1; removals <= 3; removals++) {
+    const { disk, logbook, add } = started();
+    for (const score of [9, 8, 7]) add(score);
+    const { remove } = disk;
+    let left = removals;
+    disk.remove = (key) => (left-- > 0 ? remove(key) : undefined);
+    logbook.discard();
+    disk.remove = remove;
+
+    const next = launch(disk);
+    next.logbook.start(PLAN);
+    next.add(5);
+    expect(launch(disk).scores()).toEqual([50]);
+    next.logbook.finish();
+    expect(disk.keys().filter((key) => key.startsWith("running"))).toEqual([]);
+  }
+});
+
+test("a damaged shot in the journal is reported, and the others are kept with it", () => {
+  const { disk, add } = started();
+  for (const score of [9.1, 9.2, 9.3]) add(score);
+  disk.set("running/1", "{");
+  const { logbook, scores } = launch(disk);
+  expect(logbook.runningIsUnreadable()).toBe(true);
+  logbook.start(PLAN);
+  logbook.discard();
+  expect(scores()).toBeUndefined();
+  expect([...disk.values.values()].join()).toMatch(/"tenths":91.*"tenths":93/s);
 });

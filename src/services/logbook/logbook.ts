@@ -3,7 +3,7 @@ import { nextUndo, stepMove, type Undone } from "../../rules/session/moves";
 import {
   atStage,
   begun,
-  finishedEarly,
+  hasRoom,
   goneOn,
   isLeftOpen,
   moreShots,
@@ -196,7 +196,7 @@ export const openLogbook = ({ store, sessions, userId, now, newId }: Needs): Log
         (current) => current.session,
         (session) => {
           if (running()) return "anotherRunning";
-          if (!finishedEarly(session)) return "notFinishedEarly";
+          if (!hasRoom(session)) return "notFinishedEarly";
           return keep(reopened(session, newId(), now()));
         },
       ),

@@ -19,6 +19,7 @@ import {
   useUndecidedSession,
   useWorkspace,
 } from "../../../hooks";
+import { useDiscardQuestion } from "../hooks/useDiscardQuestion";
 import { useLogged } from "../hooks/useLogged";
 import { summaryOf } from "../../../rules/shots/scoring";
 import { MissedReminders } from "./MissedReminders";
@@ -28,17 +29,18 @@ export const Log = (): ReactElement => {
   const { navigate } = useNavigation();
   const { logbook } = useWorkspace();
   const { expired } = useAccountState();
-  const running = useRunningSession(useIsFocused())?.session;
+  const running = useRunningSession(useIsFocused());
   const [latest] = useSessionSummaries();
   const undecided = useUndecidedSession();
   const unwrap = useLogged();
+  const discardQuestion = useDiscardQuestion();
   const resume = (): void => navigate("ShotEntry");
 
   const foot = running ? (
     <>
       <ConfirmButton
         label={t("common.discard")}
-        question={t("log.discardQuestion", { count: running.shots.length })}
+        question={discardQuestion(running)}
         onPress={() => unwrap(logbook.discard())}
       />
       <Button label={t("log.continue")} onPress={resume} className="flex-1" />
@@ -67,7 +69,7 @@ export const Log = (): ReactElement => {
       <MissedReminders />
       {running && (
         <Section title={t("log.running")}>
-          <SessionCard session={summaryOf(running)} onPress={resume} />
+          <SessionCard session={summaryOf(running.session)} onPress={resume} />
         </Section>
       )}
       {latest && (

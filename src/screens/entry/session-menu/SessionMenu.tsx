@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ConfirmDialog, Fact, Screen, type TreeItem, TreeMenu } from "../../../components";
 import { useLocalChange, useWorkspace } from "../../../hooks";
 import { useFormat } from "../../../i18n/format";
-import { finishedEarly, maySight, moreShots } from "../../../rules/session/running";
+import { hasRoom, maySight } from "../../../rules/session/running";
 import { sightsJustMoved } from "../../../rules/session/steps";
 import { summaryOf } from "../../../rules/shots/scoring";
 import type { Logged } from "../../../services/logbook/logbook";
@@ -35,12 +35,7 @@ export const SessionMenu = ({ navigation, route }: ScreenProps<"SessionMenu">): 
   const atTheLine = (current: RunningSession): Items => {
     const sighting = current.stage === "sighting";
     const moved = sightsJustMoved(session);
-    const more = moreShots(session);
     return [
-      more > 0 && {
-        label: t("sessionMenu.moreShots", { count: more }),
-        onPress: () => thenShoot(logbook.addMoreShots()),
-      },
       session.shots.length + session.sighters.length > 0 && {
         label: t("sessionMenu.sightsMoved"),
         value: moved ? t("sessionMenu.marked") : undefined,
@@ -61,7 +56,7 @@ export const SessionMenu = ({ navigation, route }: ScreenProps<"SessionMenu">): 
   const away = !navigation.getState().routes.some(({ name }) => name === "ShotEntry");
   const removal = t(running ? "common.discard" : "common.delete");
   const items: Items = [
-    (running ? away : finishedEarly(session)) && {
+    (running ? away : hasRoom(session)) && {
       label: t("sessionMenu.continue"),
       onPress: () => {
         if (!unwrap(logbook.reopen(sessionId))) return;

@@ -6,6 +6,7 @@ import { useFormat } from "../../../../i18n/format";
 import { clockOf } from "../../../../rules/shots/group";
 import { hitsInView } from "../../../../rules/shots/hitsInView";
 import { spanOf } from "../../../../rules/shots/plot";
+import type { ShotInput } from "../../../../rules/shots/shotChanges";
 import type { Position } from "../../../../validation/records/session";
 import { PlotFace } from "../../face/PlotFace";
 import { usePlotView } from "../../face/usePlotView";
@@ -25,10 +26,8 @@ export const PlotPane = ({ session, list, entry, picked }: Props): ReactElement 
   const scoring = { discipline, decimal };
   const last = session[list].at(-1);
 
-  const plot = useCallback(
-    (position: Position) => void entry.add([{ source: "plot", position }]),
-    [entry],
-  );
+  const add = useCallback((shot: ShotInput) => void entry.add([shot]), [entry]);
+  const plot = useCallback((position: Position) => add({ source: "plot", position }), [add]);
   const summary = last?.position
     ? t("plot.faceWithLast", {
         score: format.score(last.tenths, decimal),
@@ -44,7 +43,7 @@ export const PlotPane = ({ session, list, entry, picked }: Props): ReactElement 
         span={spanOf(discipline, view)}
         summary={summary}
         onPlot={plot}
-        tools={<PlotTools {...scoring} id={id} type={type} entry={entry} />}
+        tools={<PlotTools {...scoring} id={id} type={type} onShot={add} />}
         toolsOnTheRight={leftThumb}
       />
       <ExactScore {...scoring} last={last} entry={entry} />

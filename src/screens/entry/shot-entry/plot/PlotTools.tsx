@@ -9,13 +9,15 @@ import {
   type TapRules,
 } from "../../../../components";
 import type { PlotView } from "../../../../rules/shots/plot";
+import type { ShotInput } from "../../../../rules/shots/shotChanges";
 import { PLOT_VIEWS } from "../../../../validation/records/preferences";
 import type { Session } from "../../../../validation/records/session";
 import { usePlotView } from "../../face/usePlotView";
-import type { EntryActions } from "../pane";
 import { DialSheet } from "./DialSheet";
 
-type Props = Pick<Session, "id" | "discipline" | "type" | "decimal"> & { entry: EntryActions };
+type Props = Pick<Session, "id" | "discipline" | "type" | "decimal"> & {
+  onShot(shot: ShotInput): void;
+};
 
 type ToolProps = TapRules & { label: string; caption?: string; onPress(): void };
 
@@ -33,7 +35,7 @@ const Tool = ({ label, caption = label, ...tap }: ToolProps): ReactElement => (
   </TapArea>
 );
 
-const Tools = ({ entry, decimal, ...session }: Props): ReactElement => {
+const Tools = ({ onShot, decimal, ...session }: Props): ReactElement => {
   const { t } = useTranslation();
   const [view, choose] = usePlotView(session);
   const [open, setOpen] = useState<"views" | "dial">();
@@ -57,7 +59,7 @@ const Tools = ({ entry, decimal, ...session }: Props): ReactElement => {
       <Tool
         label={t("plot.miss")}
         restMs={BETWEEN_SHOTS_MS}
-        onPress={() => entry.add([{ source: "plot", tenths: 0 }])}
+        onPress={() => onShot({ source: "plot", tenths: 0 })}
       />
       {open === "views" && (
         <Sheet title={t("plot.zoom")} onClose={close}>
@@ -73,7 +75,7 @@ const Tools = ({ entry, decimal, ...session }: Props): ReactElement => {
         <DialSheet
           discipline={session.discipline}
           decimal={decimal}
-          onAdd={(shot) => entry.add([shot])}
+          onAdd={onShot}
           onClose={close}
         />
       )}

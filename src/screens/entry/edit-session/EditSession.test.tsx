@@ -1,0 +1,36 @@
+import { screen } from "@testing-library/react-native";
+import { buildSession } from "../../../../testing/builders/sessionBuilders";
+import { atTheLine } from "../../../../testing/drivers/atTheLine";
+import { press, type } from "../../../../testing/drivers/renderApp";
+import { editFields, editFormSchema } from "./editForm";
+
+test("nothing changes before Save, a refusal says why, and losing tenths is asked about", async () => {
+  const { stored, scores } = await atTheLine([10.4, [3, 0]]);
+  for (const name of ["Session", "Edit session"]) await press(name);
+  await press("Pistol", "radio");
+  expect(screen.getByText(/^The discipline cannot change/)).toBeOnTheScreen();
+  for (const name of ["Rifle", "Match", "Whole rings", "4"]) await press(name, "radio");
+  await type("Planned shots", "40");
+  await press("Save");
+  expect(await screen.findByText(/20\.2 becomes 19-1x/)).toBeOnTheScreen();
+  expect(scores()).toEqual([10.4, 9.8]);
+  await press("Confirm");
+  expect(scores()).toEqual([10, 9]);
+  expect(stored().logbook.running()!.session).toMatchObject({
+    type: "match",
+    plannedShots: 40,
+    feeling: 4,
+  });
+  expect(screen.queryByRole("button", { name: "Save" })).toBeNull();
+});
+
+test("the form gives only what was changed, and takes no time in the future", () => {
+  const session = buildSession([9], { startedAt: new Date(2020, 1, 29, 18, 30, 17).getTime() });
+  const parse = (changes) =>
+    editFormSchema(session).safeParse({ ...editFields(session), ...changes });
+  expect(parse({ note: "Calm", plannedShots: " 10" }).data).toEqual({ note: "Calm" });
+  expect(parse({ day: "2021-03-01" }).data).toEqual({
+    startedAt: new Date(2021, 2, 1, 18, 30).getTime(),
+  });
+  expect(parse({ day: "2999-01-01" }).error?.issues[0].message).toBe("pastTime");
+});

@@ -1,0 +1,299 @@
+import fc from "fast-check";
+import { shotInput } from "../../../testing/builders/sessionBuilders";
+import { launch, PLAN, started } from "../../../testing/drivers/testLogbook";
+import { countingSince, finished } from "../../rules/session/running";
+import { sessionFault } from "../../rules/shots/sessionFault";
+
+const HOUR = 3_600_000;
+const splice = (index, remove, ...shots) => ({
+  list: "shots" as const,
+  index,
+  remove,
+  insert: shots.map(shotInput),
+});
+
+describe("undo", () => {
+  test("says what it undid, and takes several changes back as one", () => {
+    const { logbook, add, id, scores } = started();
+    add(9.1, 9.2);
+    add(10.3);
+    logbook.change(id, splice(2, 1, 8));
+    logbook.change(id, splice(0, 1));
+    logbook.change(id, [splice(0, 1, 5), splice(2, 0, 6, 7)]);
+    expect(logbook.change(id, [splice(0, 1, 4), splice(9, 1)])).toEqual({ fault: "noSuchShot" });
+    expect(scores()).toEqual([50, 80, 60, 70]);
+    expect(Array.from({ length: 4 }, () => logbook.undo())).toMatchObject([
+      { undone: { kind: "several", count: 3 } },
+      { undone: { kind: "deleted", number: 1, shot: { tenths: 91 } } },
+      { undone: { kind: "corrected", number: 3, shot: { tenths: 103 } } },
+      { undone: { kind: "added", number: 3, shot: { tenths: 103 } } },
+    ]);
+  });
+
+  test("crosses neither the end nor the start of sighting unasked", () => {
+    const { logbook, add, scores } = started();
+    logbook.setStage("sighting");
+    add(7);
+    add(8);
+    logbook.setStage("shooting");
+    add(8.8);
+    logbook.undo();
+    expect(logbook.undo()).toEqual({ fault: "crossesSighters" });
+    add(9);
+    logbook.setStage("sighting");
+    expect(logbook.undo()).toEqual({ fault: "crossesSighters" });
+    expect([scores(), scores("sighters")]).toEqual([[90], [70, 80]]);
+    logbook.undo({ cross: true });
+    logbook.undo({ cross: true });
+    expect([scores(), scores("sighters"), logbook.running()!.stage]).toEqual([
+      [],
+      [70],
+      "sighting",
+    ]);
+  });
+
+  test("of a sighter's correction leaves the next shots counted", () => {
+    const { logbook, add, id } = started();
+    logbook.setStage("sighting");
+    add(7);
+    logbook.setStage("shooting");
+    logbook.change(id, { ...splice(0, 1, 8), list: "sighters" });
+    expect(logbook.undo().fault).toBeUndefined();
+    expect(logbook.running()!.stage).toBe("shooting");
+  });
+});
+
+test("the sights' mark outlasts corrections, deletions and the undoing of later shots", () => {
+  const { logbook, add, id } = started();
+  const marks = (list = "shots") =>
+    logbook.running()!.session[list].map((shot) => Number(shot.sightsMoved ?? 0));
+  expect(logbook.markSights(id)).toEqual({ fault: "noShotYet" });
+  add(9, 9, 9);
+  logbook.setStage("sighting");
+  add(8);
+  logbook.markSights(id);
+  add(10);
+  logbook.setStage("shooting");
+  add(10);
+  logbook.undo();
+  logbook.change(id, splice(2, 1, 7));
+  expect([marks(), marks("sighters")]).toEqual([
+    [0, 0, 1],
+    [1, 0],
+  ]);
+  logbook.change(id, splice(2, 1));
+  expect(marks()).toEqual([0, 1]);
+  expect(logbook.undo()).toMatchObject({ undone: { kind: "deleted", number: 3 } });
+  expect(marks()).toEqual([0, 0, 1]);
+});
+
+test("sighters that were never ended are counted at their place, within the plan", () => {
+  const { logbook, add, id, scores } = started();
+  const fire = (stage, ...shots) => (logbook.setStage(stage), shots.forEach((shot) => add(shot)));
+  fire("sighting", 1, 2);
+  fire("shooting", 3, 4);
+  fire("sighting", 5, 6, 7);
+  logbook.moveCountStart(id, { list: "sighters", index: 3 });
+  expect([scores(), logbook.running()!.stage]).toEqual([[30, 40, 60, 70], "shooting"]);
+  logbook.moveCountStart(id, { list: "sighters", index: 1 });
+  expect(scores()).toEqual([20, 30, 40, 60, 70]);
+  logbook.moveCountStart(id, { list: "shots", index: 1 });
+  expect([scores("sighters"), scores()]).toEqual([
+    [10, 20, 30, 50],
+    [40, 60, 70],
+  ]);
+  add(9, 9, 9, 9, 9);
+  expect(logbook.moveCountStart(id, { list: "sighters", index: 0 })).toEqual({ fault: "overPlan" });
+  logbook.finish();
+  expect(logbook.moveCountStart(id, { list: "shots", index: 7 })).toEqual({ fault: "needsAShot" });
+});
+
+describe("an edit", () => {
+  test("moves every time with the date, also those of later and restored shots", () => {
+    const { logbook, add, id, clock, sessions } = started();
+    const startedAt = clock.time - 365 * 24 * HOUR;
+    add(9);
+    add(8);
+    logbook.change(id, splice(1, 1));
+    logbook.edit(id, { startedAt });
+    logbook.undo();
+    add(7);
+    logbook.finish();
+    const times = () => [...sessions.get(id)!.shots.map(({ at }) => at), sessions.get(id)!.finishedAt];
+    expect(times()).toEqual([1, 2, 3, 3].map((shot) => startedAt + shot * 40_000));
+    logbook.edit(id, { startedAt: HOUR });
+    expect(times()).toEqual([1, 2, 3, 3].map((shot) => HOUR + shot * 40_000));
+  });
+
+  test("takes inner tens along to the other discipline, and truncates to whole rings", () => {
+    const { logbook, add, id } = started();
+    const shots = () => logbook.running()!.session.shots.map((shot) => [shot.tenths, shot.innerTen]);
+    add(10.3, 10.4, 9.9);
+    logbook.edit(id, { discipline: "pistol" });
+    expect(shots()).toEqual([
+      [103, false],
+      [104, true],
+      [99, false],
+    ]);
+    logbook.edit(id, { decimal: false, discipline: "rifle" });
+    expect(shots()).toEqual([
+      [100, true],
+      [100, true],
+      [90, false],
+    ]);
+  });
+
+  test("is refused where it would invent or drop something", () => {
+    const { logbook, add, id } = started({ plannedShots: 20 });
+    logbook.edit(id, { decimal: false });
+    expect(logbook.edit(id, { decimal: true }).fault).toBeUndefined();
+    add([1, 1], ...Array(10).fill(9));
+    logbook.edit(id, { decimal: false });
+    expect(
+      [{ discipline: "pistol" as const }, { decimal: true }, { plannedShots: 10 }].map(
+        (edit) => logbook.edit(id, edit).fault,
+      ),
+    ).toEqual(["hasPositions", "tenthsUnknown", "planBelowShots"]);
+  });
+});
+
+test("a full session takes ten more shots, up to 60", () => {
+  const { logbook, add } = started({ plannedShots: 45 });
+  const fill = (count) => (add(...Array(count).fill(9)), logbook.addMoreShots());
+  expect([fill(45), fill(10), fill(5)]).toMatchObject([
+    { session: { plannedShots: 55 } },
+    { session: { plannedShots: 60 } },
+    { fault: "planAtLimit" },
+  ]);
+});
+
+test("a session left open takes no shot until it is taken up, and its clock skips the gap", () => {
+  const { logbook, add, clock, id } = started();
+  logbook.setStage("sighting");
+  add(8);
+  expect(countingSince(logbook.running()!)).toBeUndefined();
+  logbook.setStage("shooting");
+  add(9);
+  clock.time += 6 * HOUR;
+  logbook.change(id, splice(0, 1, 9.1));
+  clock.time += 7 * HOUR;
+  logbook.change(id, splice(0, 1, 9.2));
+  expect(add(7)).toEqual({ fault: "leftOpen" });
+
+  const next = started();
+  next.add(9);
+  next.clock.time += 20 * HOUR;
+  next.logbook.goOn();
+  next.add(7);
+  expect(next.clock.time - countingSince(next.logbook.running()!)!).toBe(80_000);
+});
+
+describe("a reopened session", () => {
+  const reopened = () => {
+    const phone = started();
+    phone.add(9, 8);
+    phone.logbook.finish();
+    phone.logbook.reopen(phone.id);
+    phone.add(7);
+    const copy = phone.sessions.get(phone.id)!;
+    const pulled = { mark: "synced" as const, editedAt: phone.clock.time };
+    const stored = () => phone.sessions.all().map(({ shots }) => shots.map((shot) => shot.tenths));
+    return { ...phone, copy, pulled, stored };
+  };
+
+  test("keeps its finished copy until Finish, through a kill", () => {
+    const { disk, clock, stored } = reopened();
+    expect(stored()).toEqual([[90, 80]]);
+    const { logbook, sessions } = launch(disk, clock);
+    logbook.finish();
+    expect(sessions.list()).toMatchObject([{ data: { totalTenths: 240 } }]);
+  });
+
+  test("needs room, and no other session running", () => {
+    const { logbook, add, id } = started();
+    add(9);
+    logbook.finish();
+    const { session } = logbook.start(PLAN) as any;
+    expect(logbook.reopen(id)).toEqual({ fault: "anotherRunning" });
+    add(...Array(10).fill(9));
+    logbook.finish();
+    expect(logbook.reopen(session.id)).toEqual({ fault: "notFinishedEarly" });
+  });
+
+  test("takes in what another phone corrected meanwhile", () => {
+    const { logbook, sessions, copy, pulled, stored, id } = reopened();
+    const shots = [{ ...copy.shots[0], tenths: 55 }, copy.shots[1]];
+    sessions.put({ ...copy, shots, note: "Theirs" }, pulled);
+    logbook.finish();
+    expect([stored(), sessions.get(id)!.note]).toEqual([[[55, 80, 70]], "Theirs"]);
+  });
+
+  test("is kept beside a copy that it cannot be merged with", () => {
+    const { logbook, sessions, copy, pulled, stored } = reopened();
+    const shots = Array.from({ length: 8 }, (_, id) => ({ ...copy.shots[0], id }));
+    sessions.put({ ...copy, shots: [...copy.shots, ...shots] }, pulled);
+    logbook.finish();
+    expect(stored().map((scores) => scores.length)).toEqual([10, 3]);
+  });
+
+  test("outlives the deletion of its copy, once, also where Finish is killed", () => {
+    const { logbook, sessions, disk, clock, pulled, stored, id } = reopened();
+    sessions.putDeletion(id, pulled);
+    const { remove } = disk;
+    disk.remove = () => {};
+    logbook.finish();
+    disk.remove = remove;
+    expect(launch(disk, clock).logbook.running()).toBeUndefined();
+    expect([stored(), sessions.get(id)]).toEqual([[[90, 80, 70]], undefined]);
+  });
+});
+
+test("whatever is done to a session, it is the same after a kill and fit to be finished", () => {
+  const shot = fc.oneof(
+    fc.integer({ min: 0, max: 109 }).map((tenths) => tenths / 10),
+    fc.constantFrom(9, 10),
+    fc.tuple(fc.nat(9), fc.nat(9)),
+  );
+  const place = fc.record({ list: fc.constantFrom("shots", "sighters"), index: fc.nat(3) });
+  const edit = fc.record(
+    {
+      discipline: fc.constantFrom("rifle", "pistol"),
+      type: fc.constantFrom("training", "match"),
+      decimal: fc.boolean(),
+      plannedShots: fc.integer({ min: 10, max: 12 }),
+      startedAt: fc.nat(2 ** 30).map((seconds) => seconds * 1000),
+    },
+    { requiredKeys: [] },
+  );
+  const act = fc.record({ kind: fc.nat(11), shot, place, edit, flag: fc.boolean() });
+  fc.assert(
+    fc.property(fc.array(act, { maxLength: 40, size: "max" }), (acts) => {
+      const { logbook, add, id, disk, clock } = started();
+      for (const { kind, shot, place, edit, flag } of acts as any[]) {
+        const add1 = () => add(shot);
+        [
+          add1,
+          add1,
+          () => add(shot, shot, shot),
+          () => logbook.change(id, { ...place, remove: Number(flag), insert: [shotInput(shot)] }),
+          () => logbook.change(id, { ...place, remove: 1, insert: [] }),
+          () => logbook.undo({ cross: flag }),
+          () => logbook.undo({ cross: true }),
+          () => logbook.setStage(flag ? "sighting" : "shooting"),
+          () => logbook.markSights(id, true, flag ? place : undefined),
+          () => logbook.moveCountStart(id, place),
+          () => logbook.edit(id, edit),
+          () => flag && logbook.finish().fault === undefined && logbook.reopen(id),
+        ][kind]();
+        const running = logbook.running();
+        if (!running) return;
+        const { session, stage } = running;
+        expect(launch(disk, clock).logbook.running()).toEqual(running);
+        if (session.shots.length === 0) continue;
+        expect(sessionFault(finished(session))).toBeUndefined();
+        expect([session.type, stage]).not.toEqual(["match", "sighting"]);
+      }
+    }),
+    { seed: 12, numRuns: 60 },
+  );
+});
