@@ -119,7 +119,10 @@ describe("an edit", () => {
     logbook.undo();
     add(7);
     logbook.finish();
-    const times = () => [...sessions.get(id)!.shots.map(({ at }) => at), sessions.get(id)!.finishedAt];
+    const times = () => [
+      ...sessions.get(id)!.shots.map(({ at }) => at),
+      sessions.get(id)!.finishedAt,
+    ];
     expect(times()).toEqual([1, 2, 3, 3].map((shot) => startedAt + shot * 40_000));
     logbook.edit(id, { startedAt: HOUR });
     expect(times()).toEqual([1, 2, 3, 3].map((shot) => HOUR + shot * 40_000));
@@ -127,7 +130,8 @@ describe("an edit", () => {
 
   test("takes inner tens along to the other discipline, and truncates to whole rings", () => {
     const { logbook, add, id } = started();
-    const shots = () => logbook.running()!.session.shots.map((shot) => [shot.tenths, shot.innerTen]);
+    const shots = () =>
+      logbook.running()!.session.shots.map((shot) => [shot.tenths, shot.innerTen]);
     add(10.3, 10.4, 9.9);
     logbook.edit(id, { discipline: "pistol" });
     expect(shots()).toEqual([

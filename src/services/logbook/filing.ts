@@ -1,4 +1,5 @@
 import { finished } from "../../rules/session/running";
+import { mergeSessions } from "../../rules/sync/mergeSessions";
 import type { RunningSession } from "../../validation/records/runningSession";
 import type { Session } from "../../validation/records/session";
 import type { Records } from "../store/records";
@@ -17,7 +18,6 @@ export const toFile = (sessions: Sessions, { session, reopened }: RunningSession
   const mine = finished(session);
   if (!reopened || !sessions.row(mine.id)) return mine;
   const theirs = sessions.get(mine.id);
-  return JSON.stringify(theirs) === JSON.stringify(reopened.base)
-    ? mine
-    : { ...mine, id: reopened.spareId };
+  const merged = theirs && mergeSessions(reopened.base, mine, theirs);
+  return finished(merged ?? { ...mine, id: reopened.spareId });
 };

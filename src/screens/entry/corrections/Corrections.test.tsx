@@ -51,5 +51,5 @@ test("a full session explains Insert before a score is keyed", async () => {
   for (const name of [/^Correct a shot/, "Shot 10: 8"]) await press(name);
   await press("Insert before", "switch");
   expect(screen.getByText(/^No room to insert/)).toBeOnTheScreen();
-  expect(screen.queryByRole("button", { name: "7" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Inner ten" })).toBeNull();
 });

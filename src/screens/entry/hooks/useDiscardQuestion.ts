@@ -6,6 +6,8 @@ export const useDiscardQuestion = (): ((running: RunningSession) => string) => {
   const { t } = useTranslation();
   return ({ session, reopened }) =>
     reopened
-      ? t("log.discardAdditions", { shots: t("common.shots", { count: reopened.base.shots.length }) })
+      ? t("log.discardAdditions", {
+          shots: t("common.shots", { count: reopened.base.shots.length }),
+        })
       : t("log.discardQuestion", { count: session.shots.length });
 };

@@ -16,7 +16,8 @@ export const useUndoWords = (): UndoWords => {
   const format = useFormat();
   return useMemo(() => {
     const said: UndoWords["said"] = (undone, decimal) => {
-      if (undone.kind === "several") return t("undone.several", { shots: t("common.shots", { count: undone.count }) });
+      if (undone.kind === "several")
+        return t("undone.several", { shots: t("common.shots", { count: undone.count }) });
       if (!("shot" in undone)) return t(`undone.${undone.kind}`);
       const { kind, list, number, shot } = undone;
       const score = decimal ? format.score(shot.tenths, true) : format.shot(shot, false);
