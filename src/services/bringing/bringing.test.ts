@@ -1,5 +1,5 @@
 import { buildGoal } from "../../../testing/builders/progressBuilders";
-import { buildSession } from "../../../testing/builders/sessionBuilders";
+import { buildSession, shotInput } from "../../../testing/builders/sessionBuilders";
 import { goSolo, signInAt, startRunning } from "../../../testing/drivers/accountSteps";
 import { startBackend } from "../../../testing/drivers/testBackend";
 import { createPhone } from "../../../testing/drivers/testPhone";
@@ -175,6 +175,56 @@ test("a moved server gets the deletions that waited, and a session deleted since
   expect(app.bringing().offer()?.sessions).toBe(1);
   await app.bring();
   expect(await app.totalsOnServer()).toEqual([90]);
+});
+
+test.each([
+  ["has gone up", true],
+  ["waits too", false],
+])("a correction left at the old address merges with a later one that %s", async (_, sent) => {
+  const app = await startWithAccount();
+  const { id } = app.synced;
+  const correct = ({ logbook }, index, score) =>
+    logbook.change(id, { list: "shots", index, remove: 1, insert: [shotInput(score)] });
+  correct(app.old, 0, 9.1);
+  app.backend.clock.offset += 1000;
+  const own = await app.signIn(EMAIL, MOVED);
+  correct(own, 1, 9.2);
+  if (sent) await own.sync.run();
+  await app.bring();
+  expect(own.sessions.get(id)?.shots.map((shot) => shot.tenths)).toEqual([91, 92]);
+  expect(await app.totalsOnServer()).toEqual([90, 183]);
+});
+
+test.each(["old", "new"])(
+  "a shot added at the %s address outlives a deletion at the other",
+  async (place) => {
+    const app = await startWithAccount();
+    const { id } = app.synced;
+    const own = await app.signIn(EMAIL, MOVED);
+    const [adding, deleting] = place === "old" ? [app.old, own] : [own, app.old];
+    adding.logbook.change(id, { list: "shots", index: 2, remove: 0, insert: [shotInput(7)] });
+    deleting.sessions.delete(id);
+    await app.bring();
+    expect(await app.totalsOnServer()).toEqual([90, 230]);
+  },
+);
+
+test("two versions that wait for a choice both come along", async () => {
+  const app = await startWithAccount();
+  const { sessions, now } = app.old;
+  const full = log(app.old, Array(10).fill(5));
+  const withLast = (id) => ({ ...full, shots: [...full.shots.slice(1), { ...full.shots[0], id }] });
+  const [{ editedAt }, at] = [sessions.row(full.id)!, now() + 1000];
+  const dated = (id) => ({
+    editedAt: at,
+    edits: { "*": editedAt, [full.shots[0].id]: at, [id]: at },
+  });
+  sessions.put(withLast(101), { ...dated(101), mark: "pending" });
+  sessions.putRival(withLast(102), dated(102));
+  const own = await app.wipeServer().then(() => app.signIn());
+  await app.bringing().bring();
+  expect(own.sessions.get(full.id)?.shots.at(-1)?.id).toBe(101);
+  expect(own.sessions.row(full.id)?.rival?.data.userId).toBe(own.userId);
 });
 
 test("a store that the first release left under an old address is found", async () => {

@@ -1,26 +1,28 @@
 import { inSteps } from "../../utils/inSteps";
 import type { UploadedKind } from "../../validation/contract/syncedKinds";
-import type { Session } from "../../validation/records/session";
 import { openRunningStore } from "../logbook/runningStore";
 import type { Row } from "../store/collection";
 import { collectionOf } from "../store/records";
+import { sessionPacking } from "../store/sessionPacking";
 import { SET_ASIDE_PREFIX } from "../store/slot";
 import { StoreError } from "../store/store";
+import { mergeInto, rescueAddedShots } from "../sync/conflicts";
 import type { Holding } from "./holding";
 import { lackedRunning, lacks } from "./lacking";
 
 type Wanted = (row: Row<unknown>) => boolean;
 
+const ownedBy = <T extends object>({ userId }: Holding, record: T): T => ({ ...record, userId });
+
 const copyRunning = (target: Holding, source: Holding): void => {
   const running = lackedRunning(target, source);
   if (!running) return;
   if (!target.logbook.running()) {
-    const own = (session: Session): Session => ({ ...session, userId: target.userId });
     const { session, reopened } = running;
     openRunningStore(target.store).set({
       ...running,
-      session: own(session),
-      reopened: reopened && { ...reopened, base: own(reopened.base) },
+      session: ownedBy(target, session),
+      reopened: reopened && { ...reopened, base: ownedBy(target, reopened.base) },
     });
   } else if (source.logbook.finish().fault === "writeFailed") {
     // Only one session can run, so this one comes over as finished.
@@ -28,23 +30,41 @@ const copyRunning = (target: Holding, source: Holding): void => {
   }
 };
 
+const copyRow = (target: Holding, source: Holding, kind: UploadedKind, row: Row<unknown>): void => {
+  const to = collectionOf(target, kind);
+  const record = collectionOf(source, kind).get(row.id);
+  if (record) to.put(ownedBy(target, record), { ...row, mark: "pending" });
+  else to.putDeletion(row.id, { ...row, mark: "pending" });
+};
+
+/** Two versions of a session meet as they do in sync, so that neither loses an edit. */
+const joinSession = (target: Holding, source: Holding, id: string): void => {
+  const [row, record] = [source.sessions.row(id), source.sessions.get(id)];
+  if (!row) return;
+  const { sessions } = target;
+  if (!record) rescueAddedShots(sessions, id);
+  if (record && sessions.row(id)) mergeInto(sessions, { ...row, record: ownedBy(target, record) });
+  else copyRow(target, source, "session", row);
+  if (row.rival) {
+    const rival = ownedBy(target, sessionPacking.unpack(row.rival.data));
+    mergeInto(sessions, { ...row.rival, record: rival });
+  }
+};
+
 /** Ids and edit times are kept, so that copying twice, or from two phones, makes no doubles. */
-const copyRows = <Kind extends UploadedKind>(
+const copyRows = (
   target: Holding,
   source: Holding,
-  kind: Kind,
+  kind: UploadedKind,
   wanted: Wanted,
-): Promise<void> => {
-  const [from, to] = [collectionOf(source, kind), collectionOf(target, kind)];
-  return inSteps(from.rows().filter(wanted), (rows) => {
+): Promise<void> =>
+  inSteps(collectionOf(source, kind).rows().filter(wanted), (rows) => {
     for (const row of rows.filter((each) => lacks(target, kind, each))) {
-      const record = from.get(row.id);
-      if (record) to.put({ ...record, userId: target.userId }, { ...row, mark: "pending" });
-      else to.putDeletion(row.id, { mark: "pending", editedAt: row.editedAt });
+      if (kind === "session") joinSession(target, source, row.id);
+      else copyRow(target, source, kind, row);
     }
     return target.store.durable();
   });
-};
 
 /** Copies the sessions and goals that the target lacks. It resolves once they are on its disk. */
 export const copyRecords = async (
@@ -54,6 +74,8 @@ export const copyRecords = async (
 ): Promise<void> => {
   copyRunning(target, source);
   await target.store.durable();
+  for (const { id } of source.sessions.unsynced())
+    if (target.sessions.row(id)?.data === null) rescueAddedShots(source.sessions, id);
   await copyRows(target, source, "session", wanted);
   await copyRows(target, source, "goal", wanted);
 };
