@@ -1,20 +1,52 @@
 import type { Page } from "@playwright/test";
 import type { PanelRow } from "../../testing/builders/panels";
 
-export type Look = { font?: string; dark?: boolean; degrees?: number; blur?: number };
+export type Look = {
+  font?: string;
+  dark?: boolean;
+  degrees?: number;
+  blur?: number;
+  target?: boolean;
+};
 
-/** A 480 x 640 JPEG of a panel, as a data URL: a heading, the rows, and the last shot enlarged. */
+/**
+ * A 480 x 640 JPEG of a panel, as a data URL: a heading, the rows, and the last shot enlarged.
+ * With a `target` beside the list, it is 900 wide.
+ */
 export const photographPanel = (page: Page, rows: PanelRow[], look: Look = {}) =>
   page.evaluate(
-    ({ rows, look: { font = "sans-serif", dark = false, degrees = 0, blur = 0 } }) => {
-      const canvas = Object.assign(document.createElement("canvas"), { width: 480, height: 640 });
+    ({ rows, look: { font = "sans-serif", dark = false, degrees = 0, blur = 0, target } }) => {
+      const width = target ? 900 : 480;
+      const canvas = Object.assign(document.createElement("canvas"), { width, height: 640 });
       const pen = canvas.getContext("2d")!;
       pen.fillStyle = dark ? "#15181c" : "#dfe3e0";
-      pen.fillRect(0, 0, 480, 640);
-      pen.translate(240, 320);
+      pen.fillRect(0, 0, width, 640);
+      pen.translate(width / 2, 320);
       pen.rotate((degrees * Math.PI) / 180);
       pen.filter = `blur(${blur}px)`;
       pen.fillStyle = dark ? "#e8e8d8" : "#1c1c1c";
+      if (target) {
+        pen.save();
+        pen.translate(-210, 0);
+        Object.assign(pen, {
+          strokeStyle: pen.fillStyle,
+          textAlign: "center",
+          textBaseline: "middle",
+        });
+        pen.font = `16px ${font}`;
+        for (let ring = 1; ring <= 9; ring++) {
+          const radius = (10 - ring) * 23;
+          pen.beginPath();
+          pen.arc(0, 0, radius, 0, 2 * Math.PI);
+          pen.stroke();
+          for (const out of ring < 9 ? [radius - 11, 11 - radius] : []) {
+            pen.fillText(String(ring), out, 0);
+            pen.fillText(String(ring), 0, out);
+          }
+        }
+        pen.restore();
+        pen.translate(240, 0);
+      }
       const pitch = Math.min(36, 560 / (rows.length + 4));
       const size = pitch * 0.8;
       let y = -280 + pitch;

@@ -20,15 +20,31 @@ export const panelRows = (
   return [...rows, ["Total", "", figure(total)]];
 };
 
-/** What a faultless reader gives for these rows, in a photo tilted by `degrees`. */
-export const panelWords = (rows: PanelRow[], degrees = 0): Word[] => {
+const tilted = (text: string, x: number, y: number, height: number, degrees: number): Word => {
   const [cos, sin] = [Math.cos, Math.sin].map((part) => part((degrees * Math.PI) / 180));
-  return rows.flatMap(([head, arrow, figure], row) =>
+  const width = text.length * height * 0.6;
+  return { text, x: x * cos - y * sin - width / 2, y: x * sin + y * cos, width, height };
+};
+
+/** What a faultless reader gives for these rows, in a photo tilted by `degrees`. */
+export const panelWords = (rows: PanelRow[], degrees = 0): Word[] =>
+  rows.flatMap(([head, arrow, figure], row) =>
     [head + arrow, figure].flatMap((text, column) => {
-      const width = text.length * 12;
-      const [x, y] = [column === 0 ? width / 2 : 300 - width / 2, row * 32];
-      const box = { x: x * cos - y * sin - width / 2, y: x * sin + y * cos, width, height: 20 };
-      return text === "" ? [] : { text, ...box };
+      const half = text.length * 6;
+      return text === ""
+        ? []
+        : tilted(text, column === 0 ? half : 300 - half, row * 32, 20, degrees);
     }),
   );
-};
+
+/** The ring numbers 1 to 8 on the four arms of a target, 400 wide, whose centre is at `x`. */
+export const ringWords = (x: number, degrees = 0): Word[] =>
+  [1, 2, 3, 4, 5, 6, 7, 8].flatMap((ring) =>
+    [1, -1].flatMap((side) => {
+      const out = side * (10 - ring) * 22;
+      return [
+        tilted(String(ring), x + out, 190, 16, degrees),
+        tilted(String(ring), x, 190 + out, 16, degrees),
+      ];
+    }),
+  );

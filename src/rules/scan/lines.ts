@@ -7,10 +7,10 @@ export type Line = {
   scale: number;
 };
 
-const middleOf = (values: number[]): number =>
+export const middleOf = (values: number[]): number =>
   [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)] ?? 0;
 
-const hasDigit = ({ text }: Word): boolean => /\d/.test(text);
+export const hasDigit = ({ text }: Word): boolean => /\d/.test(text);
 
 /**
  * How far the columns lean, as x per y. A figure and the next one of its length below it share a
@@ -31,18 +31,21 @@ const leanOf = (centred: Word[]): number => {
   );
 };
 
-/** The words as lines from top to bottom, also where the photo is tilted. */
-export const linesOf = (words: readonly Word[]): Line[] => {
+/** The words in their order, each placed by its centre, with the photo's tilt taken out. */
+export const uprightOf = (words: readonly Word[]): Word[] => {
   const centred = words.map((word) => ({
     ...word,
     x: word.x + word.width / 2,
     y: word.y + word.height / 2,
   }));
   const lean = leanOf(centred);
-  const usualHeight = middleOf(centred.filter(hasDigit).map((word) => word.height));
-  const upright = centred
-    .map((word) => ({ ...word, y: word.y + lean * word.x }))
-    .sort((a, b) => a.y - b.y);
+  return centred.map((word) => ({ ...word, x: word.x - lean * word.y, y: word.y + lean * word.x }));
+};
+
+/** The words as lines from top to bottom, also where the photo is tilted. */
+export const linesOf = (words: readonly Word[]): Line[] => {
+  const upright = uprightOf(words).sort((a, b) => a.y - b.y);
+  const usualHeight = middleOf(upright.filter(hasDigit).map((word) => word.height));
 
   const lines: Word[][] = [];
   for (const word of upright) {

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { type PanelRow, panelRows, panelWords } from "../../../testing/builders/panels";
+import { type PanelRow, panelRows, panelWords, ringWords } from "../../../testing/builders/panels";
 import { sum } from "../../utils/numbers";
 import { readPanel } from "./panel";
 
@@ -20,6 +20,8 @@ test("any list from the first shot is read exactly, at any tilt and in any word 
         firstNumber: 1,
         scores,
         totalTenths: sum(scores),
+        checkedBy: "total",
+        leftOut: [],
         decimal: true,
       });
     }),
@@ -35,6 +37,37 @@ test("a read with any one figure wrong is never accepted", () => {
       expect(["mismatch", "unreadable"]).toContain(read(rows));
     }),
   );
+});
+
+describe("with a target's ring numbers beside the list", () => {
+  const scene = fc.record({
+    scores: fc.array(fc.integer({ min: 60, max: 109 }), { minLength: 5, maxLength: 20 }),
+    decimal: fc.boolean(),
+    centre: fc.constantFrom(-240, -400, 540),
+    degrees: fc.integer({ min: -8, max: 8 }),
+  });
+  const photo = ({ scores, decimal, centre, degrees }, error = 0) => {
+    const shown = decimal ? scores : scores.map((tenths) => tenths - (tenths % 10));
+    const rows = panelRows(shown, { decimal, total: sum(shown) + error });
+    return { shown, words: [...ringWords(centre, degrees), ...panelWords(rows, degrees)] };
+  };
+
+  test("the list is read alone", () => {
+    fc.assert(
+      fc.property(scene, (given) => {
+        const { shown, words } = photo(given);
+        expect(readPanel(words)).toMatchObject({ firstNumber: 1, scores: shown });
+      }),
+    );
+  });
+
+  test("a wrong total is still a mismatch", () => {
+    fc.assert(
+      fc.property(scene, (given) => {
+        expect(readPanel(photo(given, 10).words)).toBe("mismatch");
+      }),
+    );
+  });
 });
 
 test("whatever is accepted from any words adds up to its total", () => {
@@ -60,7 +93,16 @@ test("a tenth off is a mismatch", () => {
 
 test("a scrolled list gives its whole series, checked against the subtotal", () => {
   const rows = panelRows([...SERIES, ...SERIES, 95, 96], { label: "Промежуточный" }).slice(6);
-  expect(read(rows)).toMatchObject({ firstNumber: 11, scores: SERIES, totalTenths: 972 });
+  expect(read(rows)).toMatchObject({
+    firstNumber: 11,
+    scores: SERIES,
+    totalTenths: 972,
+    checkedBy: "subtotals",
+    leftOut: [
+      { from: 7, to: 10 },
+      { from: 21, to: 22 },
+    ],
+  });
 });
 
 test("whole rings, decimal commas, lost points and a total on top are read", () => {

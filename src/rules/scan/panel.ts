@@ -1,5 +1,6 @@
 import { sum } from "../../utils/numbers";
 import { SERIES_LENGTH } from "../shots/scoring";
+import { stripsOf } from "./columns";
 import { linesOf, type Word } from "./lines";
 import { type Row, rowsOf } from "./rows";
 
@@ -8,13 +9,17 @@ export type Panel = {
   /** The panel's number for the first of them. */
   firstNumber: number;
   scores: number[];
+  /** The panel's own total, or the sum of the subtotals that were checked. */
   totalTenths: number;
+  checkedBy: "total" | "subtotals";
+  /** The runs of shots on show that no sum covers. */
+  leftOut: { from: number; to: number }[];
   decimal: boolean;
 };
 
 export type PanelFault = "unreadable" | "mismatch";
 
-type PanelShot = { number: number; tenths: number; sumsBelow: number[] };
+type PanelShot = { number: number; numberSeen: boolean; tenths: number; sumsBelow: number[] };
 
 /** Some shots, and what the panel says that they make. */
 type Claim = { shots: PanelShot[]; tenths: number };
@@ -47,7 +52,9 @@ const numbered = (rows: Row[]): PanelShot[] => {
   if (first === undefined) return [];
   const shots: PanelShot[] = [];
   for (const { kind, tenths } of rows) {
-    if (kind === "shot") shots.push({ number: first + shots.length, tenths, sumsBelow: [] });
+    const number = first + shots.length;
+    const numberSeen = heads[shots.length]?.startsWith(String(number)) ?? false;
+    if (kind === "shot") shots.push({ number, numberSeen, tenths, sumsBelow: [] });
     else shots.at(-1)?.sumsBelow.push(tenths);
   }
   return shots;
@@ -79,12 +86,20 @@ const grandTotalOf = (shots: PanelShot[], rows: Row[]): Claim | undefined => {
   return tenths === undefined ? undefined : { shots, tenths };
 };
 
+type List = { rows: Row[]; decimal: boolean; shown: PanelShot[] };
+
+const listOf = (words: readonly Word[]): List => {
+  const { rows, decimal } = rowsOf(linesOf(words));
+  return { rows, decimal, shown: numbered(rows) };
+};
+
+const runOf = (shots: PanelShot[]): Panel["leftOut"] =>
+  shots.slice(0, 1).map(({ number }) => ({ from: number, to: number + shots.length - 1 }));
+
 const scoresOf = (shots: PanelShot[]): number[] => shots.map((shot) => shot.tenths);
 
 /** The layout alone decides which sums apply; each must then be exact, and no shot is repaired. */
-export const readPanel = (words: readonly Word[]): Panel | PanelFault => {
-  const { rows, decimal } = rowsOf(linesOf(words));
-  const shown = numbered(rows);
+const check = ({ rows, decimal, shown }: List): Panel | PanelFault => {
   const subtotals = subtotalsOf(shown);
   const total = grandTotalOf(shown, rows);
   const shots = total?.shots ?? subtotals.flatMap((claim) => claim.shots);
@@ -95,5 +110,27 @@ export const readPanel = (words: readonly Word[]): Panel | PanelFault => {
   const claims = total ? [...subtotals, total] : subtotals;
   if (claims.some((claim) => sum(scoresOf(claim.shots)) !== claim.tenths)) return "mismatch";
   const totalTenths = total?.tenths ?? sum(subtotals.map((claim) => claim.tenths));
-  return { firstNumber, scores: scoresOf(shots), totalTenths, decimal };
+  const leftOut = [
+    ...runOf(shown.filter(({ number }) => number < firstNumber)),
+    ...runOf(shown.filter(({ number }) => number >= firstNumber + shots.length)),
+  ];
+  const checkedBy = total ? "total" : "subtotals";
+  return { firstNumber, scores: scoresOf(shots), totalTenths, checkedBy, leftOut, decimal };
+};
+
+const numbersSeen = ({ shown }: List): number => shown.filter((shot) => shot.numberSeen).length;
+
+/**
+ * Where other figures stand beside the list, such as a target's ring numbers, the list is the
+ * narrowest strip with the most shot numbers. No sum has a say in that choice.
+ */
+export const readPanel = (words: readonly Word[]): Panel | PanelFault => {
+  const whole = listOf(words);
+  const outcome = check(whole);
+  if (typeof outcome !== "string") return outcome;
+  const [list = whole] = [...stripsOf(words).map(listOf), whole].sort(
+    (a, b) => numbersSeen(b) - numbersSeen(a),
+  );
+  const alone = check(list);
+  return alone === "unreadable" ? outcome : alone;
 };

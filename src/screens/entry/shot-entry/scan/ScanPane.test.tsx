@@ -7,7 +7,10 @@ import { prepareApp, press, settle } from "../../../../../testing/drivers/render
 
 const SCORES = [104, 98, 76, 109];
 
-const openScan = async (plan = {}) => {
+const FIRST = [104, 98, 76, 109, 100, 93, 101, 87, 105, 99];
+const SECOND = [101, 102, 103, 95, 96, 97, 106, 107, 108, 89];
+
+const openScan = async (plan = {}, keyed: number[] = []) => {
   const { workspace, open, stored } = await prepareApp();
   workspace.preferences.update({ scanEnabled: true, entryMode: "scan" });
   workspace.logbook.start({
@@ -18,6 +21,7 @@ const openScan = async (plan = {}) => {
     hand: "right",
     ...plan,
   });
+  for (const tenths of keyed) workspace.logbook.add([{ source: "keypad", tenths }]);
   await open();
   await settle();
   return () => stored().logbook.running()!.session.shots;
@@ -52,6 +56,49 @@ test("shots are added on Confirm and not on Discard, and a second scan warns", a
   ]);
   await scan(panelRows(SCORES));
   expect(screen.getByText(/already in this session/)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Confirm" })).toBeDisabled();
+});
+
+test("a typo is corrected and the new rows fill the session, as one step of Undo", async () => {
+  const keyed = FIRST.with(2, 96);
+  const shots = await openScan({ plannedShots: 20 }, keyed);
+  await scan(panelRows([...FIRST, ...SECOND]));
+  expect(screen.getByRole("radio", { name: "Take 7.6" })).toBeChecked();
+  expect(screen.getAllByRole("listitem")[0]).toHaveTextContent("Shot 11: 10.1");
+  await press("Confirm");
+  expect(screen.getByTestId("total")).toHaveTextContent("197.6");
+  await press("Undo");
+  expect(shots().map(({ tenths }) => tenths)).toEqual(keyed);
+
+  await scan(panelRows([...FIRST, ...SECOND]));
+  await press("Keep 9.6", "radio");
+  await press("Confirm");
+  expect(shots().map(({ tenths }) => tenths)).toEqual([...keyed, ...SECOND]);
+});
+
+test("a list that differs in three rows warns, and only appends", async () => {
+  const keyed = [1, 2, 3, ...FIRST.slice(3)];
+  const shots = await openScan({ plannedShots: 60 }, keyed);
+  await scan(panelRows([...FIRST, ...SECOND]));
+  expect(screen.getByRole("alert")).toHaveTextContent(/^More than two rows differ/);
+  expect(screen.getByRole("radio", { name: "11-20" })).toBeChecked();
+  await press("1-20", "radio");
+  expect(screen.getAllByRole("listitem").at(-1)).toHaveTextContent("Shot 30: 8.9");
+  await press("11-20", "radio");
+  await press("Confirm");
+  expect(shots().map(({ tenths }) => tenths)).toEqual([...keyed, ...SECOND]);
+});
+
+test("the preview gives the numbers to be stored, the gap, the sum checked and what is left out", async () => {
+  await openScan({ plannedShots: 60 });
+  await scan(panelRows([...FIRST, ...SECOND, ...FIRST.slice(5)]).slice(11));
+  expect(screen.getByRole("alert")).toHaveTextContent(
+    "Shots are missing: row 11 will be stored as shot 1.",
+  );
+  expect(screen.getAllByRole("listitem")[0]).toHaveTextContent("Shot 1: 10.1");
+  expect(screen.getByText("Subtotal 11-20: 100.4")).toBeOnTheScreen();
+  expect(screen.getByText("Left out, no subtotal: 21-25")).toBeOnTheScreen();
+  expect(screen.queryByText(/Panel total/)).toBeNull();
 });
 
 test("each failure says why, adds nothing and leaves no photo", async () => {
