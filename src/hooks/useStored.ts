@@ -22,7 +22,7 @@ export const useSessionSummaries = (): StoredSession[] => {
   );
 };
 
-const unheard = (): (() => void) => () => {};
+export const unheard = (): (() => void) => () => {};
 
 /** A screen that is out of view passes `live` as false, so that a shot does not redraw it. */
 export const useRunningSession = (live = true): RunningSession | undefined => {

@@ -1,5 +1,6 @@
 import { useAwards } from "./useAwards";
 import { usePhotoSweep } from "./usePhotoSweep";
+import { useProgramme } from "./useProgramme";
 import { useReminderAlarms } from "./useReminderAlarms";
 import { useSyncTriggers } from "./useSyncTriggers";
 
@@ -9,5 +10,6 @@ export const BackgroundJobs = (): null => {
   useAwards();
   useReminderAlarms();
   usePhotoSweep();
+  useProgramme();
   return null;
 };

@@ -1,8 +1,6 @@
 import type { Discipline } from "../../validation/basics";
-
-export const PROGRAMMES = ["qualification", "final"] as const;
-
-export type Programme = (typeof PROGRAMMES)[number];
+import type { SessionPlan } from "../../validation/records/session";
+import type { Programme } from "../../validation/records/simulatorRun";
 
 export type CallCode =
   | "positions"
@@ -104,3 +102,11 @@ const final = (discipline: Discipline): Step[] => [
 
 export const stepsOf = (programme: Programme, discipline: Discipline): Step[] =>
   programme === "final" ? final(discipline) : qualification();
+
+/** A final is scored in decimals for both guns, and a qualification only for rifle. */
+export const planOf = (programme: Programme, discipline: Discipline): SessionPlan => ({
+  discipline,
+  type: "match",
+  plannedShots: programme === "final" ? 24 : 60,
+  decimal: programme === "final" || discipline === "rifle",
+});

@@ -1,14 +1,7 @@
 import { sum } from "../../utils/numbers";
-import type { CallCode, Step } from "./programmes";
-
-/** All that is needed to tell where a programme stands at any instant. */
-export type Run = {
-  steps: Step[];
-  /** The instant of the programme's second 0, moved on by the length of each pause. */
-  origin: number;
-  /** How many steps run before it holds. */
-  holdAfter: number | null;
-};
+import type { SessionPlan } from "../../validation/records/session";
+import type { Run } from "../../validation/records/simulatorRun";
+import { type CallCode, planOf, type Step, stepsOf } from "./programmes";
 
 export type Moment = {
   state: "running" | "pausing" | "paused" | "finished";
@@ -18,11 +11,24 @@ export type Moment = {
   /** The latest call, and how many have been made. */
   call: CallCode;
   callCount: number;
+  /** What a session needs to log this programme, and where its shots belong just now. */
+  plan: SessionPlan;
+  stage: "sighting" | "shooting";
+  /** When the programme ends, or ended, if it is not paused. */
+  endsAt: number;
 };
 
 export const secondsOf = (steps: Step[]): number => sum(steps.map((step) => step.seconds));
 
-export const momentOf = ({ steps, origin, holdAfter }: Run, now: number): Moment => {
+/** Shots count from the first call of the match, so the wait before it still takes a last sighter. */
+const stageAfter = (begun: Step[]): Moment["stage"] =>
+  begun.some(({ kind }) => kind === "match" || kind === "load") ? "shooting" : "sighting";
+
+export const momentOf = (
+  { programme, discipline, origin, holdAfter }: Run,
+  now: number,
+): Moment => {
+  const steps = stepsOf(programme, discipline);
   const open = steps.slice(0, holdAfter ?? steps.length);
   let second = Math.max(0, Math.floor((now - origin) / 1000));
   const calls: CallCode[] = [];
@@ -34,7 +40,17 @@ export const momentOf = ({ steps, origin, holdAfter }: Run, now: number): Moment
       const underWay = holdAfter === null ? "running" : "pausing";
       const halted = open.length === steps.length ? "finished" : "paused";
       const state = secondsLeft > 0 ? underWay : halted;
-      return { state, step, stepIndex, secondsLeft, call, callCount: calls.length };
+      return {
+        state,
+        step,
+        stepIndex,
+        secondsLeft,
+        call,
+        callCount: calls.length,
+        plan: planOf(programme, discipline),
+        stage: stageAfter(steps.slice(0, stepIndex + 1)),
+        endsAt: origin + secondsOf(steps) * 1000,
+      };
     }
     second -= step.seconds;
   }
@@ -50,6 +66,7 @@ export const pauseRun = (run: Run, now: number): Run => ({
 /** Starts the next step at once, or takes back a pause that has not begun. */
 export const resumeRun = (run: Run, now: number): Run => {
   if (run.holdAfter === null) return run;
-  const originIfHeld = now - secondsOf(run.steps.slice(0, run.holdAfter)) * 1000;
+  const done = stepsOf(run.programme, run.discipline).slice(0, run.holdAfter);
+  const originIfHeld = now - secondsOf(done) * 1000;
   return { ...run, origin: Math.max(run.origin, originIfHeld), holdAfter: null };
 };

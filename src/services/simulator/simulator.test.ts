@@ -1,7 +1,12 @@
+import { randomUUID } from "node:crypto";
 import fc from "fast-check";
+import { memoryDisk } from "../../../testing/fakes/memoryDisk";
 import { countdown } from "../../rules/simulator/countdown";
-import { stepsOf } from "../../rules/simulator/programmes";
-import { createSimulator } from "./simulator";
+import { openLogbook } from "../logbook/logbook";
+import { openRecords } from "../store/records";
+import { openStore } from "../store/store";
+import { followProgramme } from "./followProgramme";
+import { openSimulator } from "./simulator";
 
 const QUALIFICATION = [
   [0, "startSighting"],
@@ -42,17 +47,30 @@ const pass = (seconds: number) => jest.advanceTimersByTime(seconds * 1000);
 const begin = (programme, discipline: any = "rifle") => {
   const start = Date.now();
   const range = { calls: [] as [number, string][], holds: 0, hush: jest.fn() };
-  const simulator = createSimulator({
-    now: () => Date.now(),
-    say: (call) => range.calls.push([(Date.now() - start) / 1000, call]),
-    hush: range.hush,
-    holdAwake: () => {
-      range.holds += 1;
-      return () => (range.holds -= 1);
-    },
-  });
-  simulator.start(stepsOf(programme, discipline));
-  return { simulator, range };
+  const disk = memoryDisk();
+  const now = () => Date.now();
+  const launch = () => {
+    const store = openStore(disk);
+    const simulator = openSimulator({
+      store,
+      now,
+      say: (call) => range.calls.push([(now() - start) / 1000, call]),
+      hush: range.hush,
+      holdAwake: () => {
+        range.holds += 1;
+        return () => (range.holds -= 1);
+      },
+    });
+    const { sessions } = openRecords(store, now);
+    const logbook = openLogbook({ store, sessions, userId: randomUUID(), now, newId: randomUUID });
+    const kill = simulator.wake();
+    followProgramme(simulator, logbook);
+    const logShots = () => logbook.start({ ...simulator.moment()!.plan, hand: "right" });
+    return { simulator, logbook, logShots, kill };
+  };
+  const app = launch();
+  app.simulator.start({ programme, discipline });
+  return { ...app, range, launch };
 };
 
 beforeEach(() => void jest.useFakeTimers({ now: 1_800_000_000_437 }));
@@ -151,9 +169,75 @@ test("a pause holds also where its boundary passes in the background", () => {
 test("a second start does not restart it, and stop leaves nothing behind", () => {
   const { simulator, range } = begin("final");
   pass(10);
-  simulator.start(stepsOf("final", "rifle"));
+  simulator.start({ programme: "final", discipline: "rifle" });
   expect(simulator.moment()?.secondsLeft).toBe(20);
   simulator.stop();
   expect(range.hush).toHaveBeenCalledTimes(1);
   expect([simulator.moment(), range.holds, jest.getTimerCount()]).toEqual([undefined, 0, 0]);
+});
+
+test("after a kill it goes on by the real clock, with the calls still to come", () => {
+  const { range, kill, launch } = begin("qualification");
+  pass(10);
+  kill();
+  pass(1990);
+  expect(launch().simulator.moment()).toMatchObject({ call: "startMatch", secondsLeft: 3430 });
+  pass(6000);
+  expect(range.calls).toEqual([QUALIFICATION[0], ...QUALIFICATION.slice(4)]);
+});
+
+test("a pause survives a kill", () => {
+  const { simulator, kill, launch } = begin("qualification");
+  simulator.pause();
+  kill();
+  pass(9000);
+  expect(launch().simulator.moment()).toMatchObject({ state: "paused", call: "endSighting" });
+});
+
+test.each([
+  ["qualification", "rifle", 60, true, 900, 930],
+  ["qualification", "pistol", 60, false, 900, 930],
+  ["final", "rifle", 24, true, 330, 390],
+  ["final", "pistol", 24, true, 310, 370],
+])(
+  "a session in the %s for %s takes sighters until the match is called",
+  (programme, discipline, plannedShots, decimal, stop, match) => {
+    const { logbook, logShots } = begin(programme, discipline);
+    const start = Date.now();
+    logShots();
+    for (const [index, second] of [60, stop + 1, match - 0.1, match, match + 60].entries()) {
+      jest.advanceTimersByTime(start + second * 1000 - Date.now());
+      logbook.add([{ source: "keypad", tenths: 10 * (index + 1) }]);
+    }
+    expect(logbook.running()!.session).toMatchObject({
+      discipline,
+      type: "match",
+      plannedShots,
+      decimal,
+      sighters: [{ tenths: 10 }, { tenths: 20 }, { tenths: 30 }],
+      shots: [{ tenths: 40 }, { tenths: 50 }],
+    });
+  },
+);
+
+test("the shooter can end sighters early", () => {
+  const { logbook, logShots } = begin("final");
+  logShots();
+  logbook.setStage("shooting");
+  pass(60);
+  expect(logbook.running()!.stage).toBe("shooting");
+});
+
+test("a programme that ended during a kill ends its session's sighters, and no later one's", () => {
+  const first = begin("final");
+  first.logShots();
+  first.kill();
+  pass(6000);
+  const { logbook, logShots } = first.launch();
+  expect(logbook.running()!.stage).toBe("shooting");
+  logbook.discard();
+  logShots();
+  logbook.setStage("sighting");
+  expect(first.launch().logbook.running()!.stage).toBe("sighting");
+  expect(first.range.calls).toHaveLength(1);
 });

@@ -1,7 +1,7 @@
 import { memo, type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "../../../components";
-import { useServices, useSimulator } from "../../../hooks";
+import { useMoment, useServices } from "../../../hooks";
 import { SimulatorClock } from "./SimulatorClock";
 
 type Props = { since: number | undefined };
@@ -26,8 +26,8 @@ const Elapsed = ({ since }: { since: number }): ReactElement => {
 };
 
 const Clock = ({ since }: Props): ReactElement | null => {
-  const [moment] = useSimulator();
-  if (moment && moment.state !== "finished") return <SimulatorClock />;
+  const moment = useMoment();
+  if (moment && moment.state !== "finished") return <SimulatorClock moment={moment} />;
   return since === undefined ? null : <Elapsed key={since} since={since} />;
 };
 

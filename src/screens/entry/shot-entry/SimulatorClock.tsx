@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../../../components";
-import { useSimulator } from "../../../hooks";
 import { countdown } from "../../../rules/simulator/countdown";
+import type { Moment } from "../../../rules/simulator/run";
 
 const LINE = {
   size: "small",
@@ -13,10 +13,8 @@ const LINE = {
 } as const;
 
 /** The simulator's step and its time left, for the gap between Last and Total. */
-export const SimulatorClock = (): ReactElement | null => {
+export const SimulatorClock = ({ moment }: { moment: Moment }): ReactElement => {
   const { t } = useTranslation();
-  const [moment] = useSimulator();
-  if (!moment || moment.state === "finished") return null;
   const { state, step, secondsLeft } = moment;
   return (
     <View accessible role="timer" className="max-w-[70px] items-center justify-center">

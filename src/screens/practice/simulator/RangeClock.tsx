@@ -1,36 +1,47 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText, Button, ConfirmButton, MainButton, Notice, Screen } from "../../../components";
-import { useRunningSession } from "../../../hooks";
+import {
+  AppText,
+  Button,
+  ConfirmButton,
+  MainButton,
+  Notice,
+  Screen,
+  SessionCard,
+} from "../../../components";
+import { useLocalChange, useRunningSession, useSimulator } from "../../../hooks";
+import { summaryOf } from "../../../rules/shots/scoring";
 import { countdown } from "../../../rules/simulator/countdown";
 import type { Moment } from "../../../rules/simulator/run";
-import type { Simulator } from "../../../services/simulator/simulator";
 
-type Props = { moment: Moment; simulator: Simulator };
+type Props = { moment: Moment };
 
 /** A programme under way: its step, the time left and the latest call. */
-export const RangeClock = ({ moment, simulator }: Props): ReactElement => {
+export const RangeClock = ({ moment }: Props): ReactElement => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const logging = useRunningSession() !== undefined;
-  const { state, step, secondsLeft, call } = moment;
+  const simulator = useSimulator();
+  const change = useLocalChange();
+  const running = useRunningSession(useIsFocused());
+  const { state, step, secondsLeft, call, plan } = moment;
+  const stop = (): void => void change(simulator.stop);
 
   const foot =
     state === "finished" ? (
-      <Button label={t("common.close")} onPress={simulator.stop} className="flex-1" />
+      <Button label={t("common.close")} onPress={stop} className="flex-1" />
     ) : (
       <>
         <ConfirmButton
           label={t("simulator.end")}
           question={t("simulator.endQuestion")}
-          onPress={simulator.stop}
+          onPress={stop}
           className="min-w-[32%]"
         />
         <MainButton
           label={t(state === "running" ? "simulator.pause" : "simulator.resume")}
-          onPress={state === "running" ? simulator.pause : simulator.resume}
+          onPress={() => change(state === "running" ? simulator.pause : simulator.resume)}
         />
       </>
     );
@@ -50,10 +61,14 @@ export const RangeClock = ({ moment, simulator }: Props): ReactElement => {
           {t(`simulator.calls.${call}`)}
         </AppText>
       </View>
-      <Button
-        label={t("simulator.logShots")}
-        onPress={() => navigate(logging ? "ShotEntry" : "SessionSetup")}
-      />
+      {running ? (
+        <SessionCard session={summaryOf(running.session)} onPress={() => navigate("ShotEntry")} />
+      ) : (
+        <Button
+          label={t("simulator.logShots")}
+          onPress={() => navigate("SessionSetup", { plan })}
+        />
+      )}
       {state !== "running" && <Notice tone="caution" message={t(`simulator.states.${state}`)} />}
     </Screen>
   );

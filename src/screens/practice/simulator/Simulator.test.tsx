@@ -1,11 +1,7 @@
-import { act, render, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import * as Speech from "expo-speech";
-import { prepareApp, press } from "../../../../testing/drivers/renderApp";
-import { ServicesContext } from "../../../hooks";
-import { useSimulator } from "../../../hooks/useSimulator";
-import { stepsOf } from "../../../rules/simulator/programmes";
+import { prepareApp, press, settle } from "../../../../testing/drivers/renderApp";
 import { appSpeech } from "../../../services/device/appSpeech";
-import { SimulatorClock } from "../../entry/shot-entry/SimulatorClock";
 
 const lastCall = () => jest.mocked(Speech.speak).mock.lastCall?.[0];
 
@@ -14,6 +10,7 @@ test("a final goes on while a session is logged, and holds after its step", asyn
   await open();
   await press("Simulator");
   await press("Final", "radio");
+  await press("Pistol", "radio");
   await press("Start");
   expect(screen.getByText("Take your positions.")).toBeOnTheScreen();
   expect(lastCall()).toBe("Take your positions.");
@@ -23,9 +20,17 @@ test("a final goes on while a session is logged, and holds after its step", asyn
   backend.clock.offset += 60_000;
   await press("9");
   await press("8");
+  expect(screen.getByRole("timer")).toHaveTextContent(/^(Ready|Sighting)\d:\d\d$/);
   await press("Back");
   await press("Pause");
-  expect(stored().logbook.running()?.session.shots).toHaveLength(1);
+  expect(stored().logbook.running()?.session).toMatchObject({
+    discipline: "pistol",
+    type: "match",
+    decimal: true,
+    plannedShots: 24,
+    sighters: [{ tenths: 98 }],
+    shots: [],
+  });
   expect(lastCall()).toBe("Preparation and sighting time. Start.");
   expect(screen.getByText("Pausing after this step")).toBeOnTheScreen();
 
@@ -40,21 +45,19 @@ test("a final goes on while a session is logged, and holds after its step", asyn
   expect(screen.getByRole("radio", { name: "Final" })).toBeOnTheScreen();
 });
 
-test("the small clock shows while a programme runs, which ends at sign-out", async () => {
-  const { phone } = await prepareApp();
-  const services = phone.launch();
-  let simulator;
-  const Remote = () => void ([, simulator] = useSimulator());
-  render(
-    <ServicesContext value={services}>
-      <Remote />
-      <SimulatorClock />
-    </ServicesContext>,
-  );
-  expect(screen.queryByRole("timer")).toBeNull();
-  act(() => simulator.start(stepsOf("qualification", "rifle")));
-  expect(screen.getByRole("timer")).toHaveTextContent("Sighting15:00");
-  await act(() => services.account.signOut());
-  expect(screen.queryByRole("timer")).toBeNull();
+test("a programme goes on after a kill, and signing out ends it", async () => {
+  const { backend, phone, workspace, open } = await prepareApp();
+  await open();
+  await press("Simulator");
+  await press("Start");
+  backend.clock.offset += 1_000_000;
+  await open();
+  await press("Simulator");
+  expect(screen.getByText("Match firing. Start.")).toBeOnTheScreen();
+  await press("Back");
+  await press("Settings", "tab");
+  await press("Sign out");
+  await settle();
+  expect(phone.disks.get(workspace.name)!.get("simulator")).toBeUndefined();
   expect(appSpeech.isSpeaking()).toBe(false);
 });
