@@ -17,12 +17,19 @@ test("a final is called aloud while shots are logged, and holds after a step", a
   await tap(page, "Log shots");
   await tap(page, "Start");
   await reach(395);
+  await expect(shown(page, "Series 1")).toBeVisible();
   await keyShots(page, ["10.4"]);
   await expect.poll(() => spoken).toEqual(["en Take your positions.", "en Start."]);
   await snap(page, "simulator-entry");
 
+  await expect(page.getByTestId("total")).toHaveText("10.4");
+
   await tap(page, "Back");
   await reach(1020);
+  await page.reload();
+  await tap(page, "Back");
+  await snap(page, "simulator-log");
+  await tap(page, /^Simulator, 0:50, Shot 12 of 24$/);
   await expect(shown(page, "Shot 12 of 24")).toBeVisible();
   await tap(page, "Pause");
   await expect(shown(page, "Pausing after this step")).toBeVisible();

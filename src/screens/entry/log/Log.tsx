@@ -23,6 +23,7 @@ import { useDiscardQuestion } from "../hooks/useDiscardQuestion";
 import { useLogged } from "../hooks/useLogged";
 import { summaryOf } from "../../../rules/shots/scoring";
 import { MissedReminders } from "./MissedReminders";
+import { RunningProgramme } from "./RunningProgramme";
 
 export const Log = (): ReactElement => {
   const { t } = useTranslation();
@@ -67,6 +68,7 @@ export const Log = (): ReactElement => {
         />
       )}
       <MissedReminders />
+      <RunningProgramme />
       {running && (
         <Section title={t("log.running")}>
           <SessionCard session={summaryOf(running.session)} onPress={resume} />

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import * as Speech from "expo-speech";
+import { confirm } from "../../../../testing/drivers/rangeSteps";
 import { prepareApp, press, settle } from "../../../../testing/drivers/renderApp";
 import { appSpeech } from "../../../services/device/appSpeech";
 
@@ -45,18 +46,18 @@ test("a final goes on while a session is logged, and holds after its step", asyn
   expect(screen.getByRole("radio", { name: "Final" })).toBeOnTheScreen();
 });
 
-test("a programme goes on after a kill, and signing out ends it", async () => {
+test("the Log tab shows a programme that a kill cut short, and signing out ends it", async () => {
   const { backend, phone, workspace, open } = await prepareApp();
   await open();
   await press("Simulator");
   await press("Start");
   backend.clock.offset += 1_000_000;
   await open();
-  await press("Simulator");
+  await press(/^Simulator, 7[23]:\d\d, Match$/);
   expect(screen.getByText("Match firing. Start.")).toBeOnTheScreen();
   await press("Back");
   await press("Settings", "tab");
-  await press("Sign out");
+  await confirm("Sign out");
   await settle();
   expect(phone.disks.get(workspace.name)!.get("simulator")).toBeUndefined();
   expect(appSpeech.isSpeaking()).toBe(false);
