@@ -55,6 +55,9 @@ signedInTest("in Plot, a double tap logs one shot", async ({ page }) => {
   await openTab(page, "Plot");
   await doubleTap(page.getByTestId("face"));
   await expect(page.getByTestId("total")).toHaveText("10.9");
+  await doubleTap(page.getByRole("radio", { name: "10.5" }));
+  await expect(page.getByTestId("total")).toHaveText("10.5");
+  await tap(page, "Undo");
   await doubleTap(button(page, "Miss"));
   await tap(page, "Undo");
   await expect(page.getByTestId("last")).toHaveText(/^10\.9/);

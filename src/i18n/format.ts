@@ -10,6 +10,8 @@ export type Format = {
   score(tenths: number, decimal: boolean): string;
   /** A score with its inner-ten mark: "10.4*" in decimal scoring and "X" in whole rings. */
   shot(shot: Pick<Shot, "tenths" | "innerTen">, decimal: boolean): string;
+  /** The same where room is short: "10.4", and still "X". */
+  bareShot: Format["shot"];
   /** A total as results lists write it: "616.4" or "564-17x". */
   result(session: Pick<SessionSummary, "totalTenths" | "innerTens" | "decimal">): string;
   /** The exact average per shot, to two decimals. */
@@ -47,6 +49,8 @@ const createFormat = (language: string): Format => {
     day,
     time,
     decimalMark,
+    bareShot: ({ tenths, innerTen }, decimal) =>
+      innerTen && !decimal ? "X" : score(tenths, decimal),
     shot: ({ tenths, innerTen }, decimal) =>
       innerTen ? (decimal ? `${score(tenths, true)}*` : "X") : score(tenths, decimal),
     result: ({ totalTenths, innerTens, decimal }) =>

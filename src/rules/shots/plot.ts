@@ -3,7 +3,7 @@ import type { Discipline } from "../../validation/basics";
 import { PLOT_VIEWS } from "../../validation/records/preferences";
 import { MAX_TENTHS, type Position, type SessionSummary } from "../../validation/records/session";
 import type { Point } from "./bearing";
-import { reachOf, type Score, scoreOf, type Scoring, TARGETS } from "./scoring";
+import { reachOf, sameScore, type Score, scoreOf, type Scoring, TARGETS } from "./scoring";
 
 export type PlotView = (typeof PLOT_VIEWS)[number];
 
@@ -79,10 +79,6 @@ const ladderOf = (scoring: Scoring): Score[] => {
   if (!scoring.decimal) rungs.push(scoreOf(scoring, 100, true));
   return rungs.filter((rung) => typeof rung !== "string");
 };
-
-/** In decimals the inner ten follows from the score; in whole rings, X is a score of its own. */
-export const sameScore = ({ decimal }: Scoring, a: Score, b: Score): boolean =>
-  a.tenths === b.tenths && (decimal || a.innerTen === b.innerTen);
 
 /** `count` scores in a row, with this one as near their middle as the ends allow. */
 export const scoresAround = (scoring: Scoring, score: Score, count: number): Score[] => {

@@ -49,6 +49,10 @@ export const wholeRings = (tenths: number): number => tenths - (tenths % 10);
 export type Scoring = Pick<Session, "discipline" | "decimal">;
 export type Score = Pick<Shot, "tenths" | "innerTen">;
 
+/** In decimals the inner ten follows from the score; in whole rings, X is a score of its own. */
+export const sameScore = ({ decimal }: Scoring, a: Score, b: Score): boolean =>
+  a.tenths === b.tenths && (decimal || a.innerTen === b.innerTen);
+
 export const scoreAt = ({ discipline, decimal }: Scoring, position: Position): Score => {
   const tenths = tenthsAt(discipline, position);
   return {

@@ -2,7 +2,7 @@ import { LIMITS } from "../../validation/basics";
 import type { ShotList, Splice } from "../../validation/records/runningSession";
 import type { Position, Session, Shot } from "../../validation/records/session";
 import { bearingOf, placed } from "./bearing";
-import { type Score, scoreAt, type ScoreFault, scoreOf, type Scoring } from "./scoring";
+import { sameScore, type Score, scoreAt, type ScoreFault, scoreOf, type Scoring } from "./scoring";
 
 /** A shot as any entry mode hands it over: a place on the face, or a score and perhaps its bearing. */
 export type ShotInput = { source: Shot["source"] } & (
@@ -43,7 +43,7 @@ const hitOf = (scoring: Scoring, input: ShotInput, corrected?: Shot): Hit | Scor
   let { bearing } = input;
   if (bearing === undefined && corrected?.position) {
     const { tenths, innerTen, position, estimated } = corrected;
-    if (tenths === score.tenths && (scoring.decimal || innerTen === score.innerTen))
+    if (sameScore(scoring, corrected, score))
       return { tenths, innerTen, position, ...(estimated && { estimated }) };
     bearing = bearingOf(position);
   }

@@ -38,7 +38,10 @@ export const openRunningStore = (store: Store): RunningStore => {
   // The disk is asked each time, since another tab may have written to it.
   const get = (): RunningSession | undefined => {
     const found = head.get();
-    if (found !== snapshot) [snapshot, running, next] = [found, found, found?.nextMove ?? 0];
+    // A browser takes back a write that has failed, so the journal can also shrink.
+    const shrunk = next > (found?.nextMove ?? 0) && !hasMove(next - 1);
+    if (found !== snapshot || shrunk)
+      [snapshot, running, next] = [found, found, found?.nextMove ?? 0];
     for (; running && hasMove(next); next += 1) {
       const move = moveSlot(next).get();
       running = move && applyMove(running, move);

@@ -1,14 +1,26 @@
-import { type ComponentProps, type ReactElement, type ReactNode, useRef, useState } from "react";
+import {
+  type ComponentProps,
+  createContext,
+  memo,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useRef,
+  useState,
+} from "react";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { ShotGroup } from "../../../components";
+import type { Scoring } from "../../../rules/shots/scoring";
 import type { Position } from "../../../validation/records/session";
 import { Loupe, type LoupeHandle } from "./Loupe";
 import { useAiming } from "./useAiming";
 
-type Props = Omit<ComponentProps<typeof ShotGroup>, "size"> & {
-  decimal: boolean;
-  /** Keep its identity: a new one starts the gesture afresh. */
+type Hits = Omit<ComponentProps<typeof ShotGroup>, "size" | "discipline" | "span">;
+
+/** While these keep their identity, a shot draws only the hits again. */
+type FrameProps = Scoring & {
+  span: number;
   onPlot(position: Position): void;
   /** Buttons that go above the face or beside it, whichever leaves it larger. */
   tools?: ReactNode;
@@ -19,17 +31,22 @@ type Props = Omit<ComponentProps<typeof ShotGroup>, "size"> & {
 const TOOL_ROW = 52;
 const TOOL_COLUMN = 72;
 
-/** The face to plot on, as large as its room allows. The loupe takes the 180 pt above that room. */
-export const PlotFace = ({
+const HitsContext = createContext<Hits>({ shots: [], summary: "" });
+
+const Picture = (face: Omit<ComponentProps<typeof ShotGroup>, keyof Hits>): ReactElement => (
+  <ShotGroup {...face} {...useContext(HitsContext)} />
+);
+
+const Room = ({
+  discipline,
   decimal,
+  span,
   onPlot,
   tools,
-  toolsOnTheRight = false,
-  ...group
-}: Props): ReactElement => {
+  toolsOnTheRight,
+}: FrameProps): ReactElement => {
   const [{ width, height }, setRoom] = useState({ width: 0, height: 0 });
   const loupe = useRef<LoupeHandle>(null);
-  const { discipline, span } = group;
   const under = Math.min(width, height - (tools ? TOOL_ROW : 0));
   const beside = Math.min(width - TOOL_COLUMN, height);
   const size = Math.floor(Math.max(under, beside));
@@ -49,7 +66,7 @@ export const PlotFace = ({
         {size > 0 && (
           <GestureDetector gesture={aiming}>
             <View collapsable={false} testID="face">
-              <ShotGroup {...group} size={size} />
+              <Picture discipline={discipline} span={span} size={size} />
             </View>
           </GestureDetector>
         )}
@@ -58,3 +75,19 @@ export const PlotFace = ({
     </View>
   );
 };
+
+const Frame = memo(Room);
+
+/** The face to plot on, as large as its room allows. The loupe takes the 180 pt above that room. */
+export const PlotFace = ({
+  shots,
+  dimmed,
+  marked,
+  centredOn,
+  summary,
+  ...frame
+}: FrameProps & Hits): ReactElement => (
+  <HitsContext value={{ shots, dimmed, marked, centredOn, summary }}>
+    <Frame {...frame} />
+  </HitsContext>
+);

@@ -20,7 +20,7 @@ export const useUndoWords = (): UndoWords => {
         return t("undone.several", { shots: t("common.shots", { count: undone.count }) });
       if (!("shot" in undone)) return t(`undone.${undone.kind}`);
       const { kind, list, number, shot } = undone;
-      const score = decimal ? format.score(shot.tenths, true) : format.shot(shot, false);
+      const score = format.bareShot(shot, decimal);
       return t(`undone.${kind}`, { shot: t(`undone.name.${list}`, { number }), score });
     };
     const question: UndoWords["question"] = (running) => {

@@ -60,14 +60,14 @@ const Frame = ({ sessionId, decimal, sighting, full }: Props): ReactElement => {
     <Backdrop>
       <EntryBar sessionId={sessionId} full={full} keys={keys} points={sizes.counter} />
       <Animated.View style={[styles.fill, shake]}>
-        <Scoreboard points={sizes.score} />
+        <Scoreboard decimal={decimal} sighting={sighting} points={sizes.score} />
         <View className="z-10" style={{ height: stripHeight }}>
           <SeriesStrip sizes={sizes} picked={picked} />
           {focused && <FlashSpot height={stripHeight} />}
         </View>
         {full ? <FullRow keys={keys} /> : <ModeTabs />}
         <View className="flex-row items-center gap-1 py-0.5 pl-1">
-          <KeypadPrompt decimal={decimal} keys={keys}>
+          <View className="h-12 flex-1">
             <GroupLine
               hint={hints[mode]}
               directs={hasKeys}
@@ -75,7 +75,8 @@ const Frame = ({ sessionId, decimal, sighting, full }: Props): ReactElement => {
               picked={picked}
               entry={entry}
             />
-          </KeypadPrompt>
+            <KeypadPrompt covering decimal={decimal} keys={keys} />
+          </View>
           <UndoButton keys={keys} crossing={crossing} undoAcross={undoAcross} />
         </View>
         <View className="z-20 flex-1">

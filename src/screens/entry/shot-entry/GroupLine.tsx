@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { memo, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText, TapArea, wordCentre } from "../../../components";
@@ -21,7 +21,44 @@ type Props = {
   entry: EntryActions;
 };
 
+type LinesProps = { loud?: string; quiet?: string; onDirect?(open: true): void };
+
 const LINE = { size: "small", maxFontSizeMultiplier: 1 } as const;
+
+const Words = ({ loud, quiet, onDirect }: LinesProps): ReactElement => {
+  const { t } = useTranslation();
+  const lines = (
+    <>
+      {loud !== undefined && (
+        <AppText {...LINE} size="body" numberOfLines={quiet ? 1 : 2}>
+          {loud}
+        </AppText>
+      )}
+      {quiet !== undefined && (
+        <AppText {...LINE} tone="muted" numberOfLines={loud ? 1 : 2}>
+          {quiet}
+        </AppText>
+      )}
+    </>
+  );
+  return onDirect ? (
+    <TapArea
+      testID="status"
+      role="button"
+      aria-label={[t("keypad.giveDirection"), loud, loud && quiet].filter(Boolean).join(". ")}
+      onPress={() => onDirect(true)}
+      className="flex-1 select-none justify-center active:bg-faint"
+    >
+      {lines}
+    </TapArea>
+  ) : (
+    <View testID="status" className="flex-1 justify-center">
+      {lines}
+    </View>
+  );
+};
+
+const Lines = memo(Words);
 
 /** What Undo has just done, or where the group lies, or else a hint. */
 export const GroupLine = ({ hint, directs, note, picked, entry }: Props): ReactElement => {
@@ -46,33 +83,12 @@ export const GroupLine = ({ hint, directs, note, picked, entry }: Props): ReactE
     ];
   };
   const [loud, quiet] = lines();
-  const words = (
-    <View testID="status" className="flex-1 justify-center">
-      {loud !== undefined && (
-        <AppText {...LINE} size="body" numberOfLines={quiet ? 1 : 2}>
-          {loud}
-        </AppText>
-      )}
-      {quiet !== undefined && (
-        <AppText {...LINE} tone="muted" numberOfLines={loud ? 1 : 2}>
-          {quiet}
-        </AppText>
-      )}
-    </View>
-  );
-  if (!directs || !last || !canBePlaced(last)) return words;
+  const directable = directs && last !== undefined && canBePlaced(last);
 
   return (
     <>
-      <TapArea
-        role="button"
-        aria-label={[t("keypad.giveDirection"), loud, loud && quiet].filter(Boolean).join(". ")}
-        onPress={() => setDirecting(true)}
-        className="flex-1 select-none active:bg-faint"
-      >
-        {words}
-      </TapArea>
-      {directing && (
+      <Lines loud={loud} quiet={quiet} onDirect={directable ? setDirecting : undefined} />
+      {directing && directable && (
         <DirectionSheet
           shot={t(`corrections.name.${list}`, {
             number: shots.length,

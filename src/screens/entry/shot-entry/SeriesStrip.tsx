@@ -26,7 +26,7 @@ export const SeriesStrip = ({ sizes, picked }: Props): ReactElement => {
   const pick = useCell(picked);
   const { decimal, shots, sighters, plannedShots } = session;
   const scoresOf = (some: Shot[] = []): string[] =>
-    some.map((shot) => (decimal ? format.score(shot.tenths, true) : format.shot(shot, false)));
+    some.map((shot) => format.bareShot(shot, decimal));
 
   if (list === "sighters" || shots.length === 0)
     return (

@@ -91,7 +91,7 @@ test("the last shot can be given a direction without a slide", async () => {
 test("in Plot, one tap makes the score exact, the hit stays measured, and Undo says what it undid", async () => {
   const { stored } = await atTheLine([[0, 1.6]]);
   await press("Plot", "tab");
-  await press("Make it 10.1", "radio");
+  await press("10.1", "radio");
   const [shot] = stored().logbook.running()!.session.shots;
   expect([shot.tenths, shot.position, shot.estimated]).toEqual([101, { x: 0, y: 213 }, undefined]);
   await key("Undo");

@@ -1,18 +1,18 @@
-import { memo, type ReactElement } from "react";
+import { createContext, memo, type ReactElement, useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
-import { AppText, TapArea } from "../../../../components";
+import { AppText, DOUBLE_TAP_MS, TapArea, type Tone } from "../../../../components";
 import { useFormat } from "../../../../i18n/format";
 import { bearingOf, placed } from "../../../../rules/shots/bearing";
-import { sameScore, scoresAround } from "../../../../rules/shots/plot";
-import type { Score, Scoring } from "../../../../rules/shots/scoring";
+import { scoresAround } from "../../../../rules/shots/plot";
+import { sameScore, type Score, type Scoring } from "../../../../rules/shots/scoring";
 import type { ShotInput } from "../../../../rules/shots/shotChanges";
 import type { Shot } from "../../../../validation/records/session";
 import type { EntryActions } from "../pane";
 
 type Props = Scoring & { last: Shot | undefined; entry: EntryActions };
 
-type OptionProps = Scoring & Score & { current: boolean; entry: EntryActions };
+type RowProps = Scoring & { count: number; current: number; entry: EntryActions };
 
 /** Seven options of 48 pt, and the screen's margins. */
 const ROOM_FOR_SEVEN = 7 * 48 + 16;
@@ -27,64 +27,72 @@ const rescored = (
   return moved ? { source, position: moved } : { source, ...score };
 };
 
-const Choice = ({
-  discipline,
-  decimal,
-  tenths,
-  innerTen,
-  current,
-  entry,
-}: OptionProps): ReactElement => {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const score = { tenths, innerTen };
-  const shown = decimal ? format.score(tenths, true) : format.shot(score, false);
-  return (
-    <TapArea
-      role="radio"
-      aria-label={t("plot.makeIt", { score: shown })}
-      aria-checked={current}
-      onPress={() =>
-        current || entry.amendLast((last) => rescored({ discipline, decimal }, score, last))
-      }
-      className={`flex-1 select-none items-center justify-center ${current ? "bg-phosphor" : "active:bg-faint"}`}
-    >
-      <AppText points={decimal ? 25 : 36} tone={current ? "inverse" : "normal"}>
-        {shown}
-      </AppText>
-    </TapArea>
-  );
-};
+/** The row's captions. They change with every shot, and the controls around them do not. */
+const Captions = createContext<string[]>([]);
 
-const Option = memo(Choice);
+const Caption = ({
+  index,
+  ...text
+}: {
+  index: number;
+  points: number;
+  tone: Tone;
+}): ReactElement => <AppText {...text}>{useContext(Captions)[index]}</AppText>;
 
-/** The scores around the last shot's. One tap moves it along its bearing to that score. */
-export const ExactScore = ({ last, entry, ...scoring }: Props): ReactElement => {
+const Options = ({ count, current, entry, ...scoring }: RowProps): ReactElement => {
   const { t } = useTranslation();
-  const count = useWindowDimensions().width >= ROOM_FOR_SEVEN ? 7 : 5;
-  if (!last?.position)
-    return (
-      <View className="h-[52px] justify-center border-y-2 border-faint">
-        <AppText size="small" tone="muted" maxFontSizeMultiplier={1} className="text-center">
-          {t("plot.thenExact")}
-        </AppText>
-      </View>
+  const choose = (index: number): void =>
+    entry.amendLast((last) =>
+      rescored(scoring, scoresAround(scoring, last, count)[index] ?? last, last),
     );
   return (
     <View
       role="radiogroup"
       aria-label={t("plot.exact")}
-      className="h-[52px] flex-row border-y-2 border-phosphor"
+      className="mt-0.5 h-[52px] flex-row border-y-2 border-phosphor"
     >
-      {scoresAround(scoring, last, count).map((score, index) => (
-        <Option
+      {Array.from({ length: count }, (_, index) => (
+        <TapArea
           key={index}
-          {...scoring}
-          {...score}
-          current={sameScore(scoring, score, last)}
-          entry={entry}
-        />
+          role="radio"
+          aria-checked={index === current}
+          accessibilityHint={t("plot.exact")}
+          // A tap moves the row, so the second of a double tap would find another score.
+          restMs={DOUBLE_TAP_MS}
+          onPress={() => index !== current && choose(index)}
+          className={`flex-1 select-none items-center justify-center ${index === current ? "bg-phosphor" : "active:bg-faint"}`}
+        >
+          <Caption
+            index={index}
+            points={scoring.decimal ? 25 : 36}
+            tone={index === current ? "inverse" : "normal"}
+          />
+        </TapArea>
       ))}
     </View>
+  );
+};
+
+const Row = memo(Options);
+
+/** The scores around the last shot's. One tap moves it along its bearing to that score. */
+export const ExactScore = ({ last, entry, ...scoring }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const count = useWindowDimensions().width >= ROOM_FOR_SEVEN ? 7 : 5;
+  if (!last?.position)
+    return (
+      <View className="mt-0.5 h-[52px] justify-center border-y-2 border-faint">
+        <AppText size="small" tone="muted" maxFontSizeMultiplier={1} className="text-center">
+          {t("plot.thenExact")}
+        </AppText>
+      </View>
+    );
+  const scores = scoresAround(scoring, last, count);
+  const current = scores.findIndex((score) => sameScore(scoring, score, last));
+  return (
+    <Captions value={scores.map((score) => format.bareShot(score, scoring.decimal))}>
+      <Row {...scoring} count={count} current={current} entry={entry} />
+    </Captions>
   );
 };

@@ -1,6 +1,5 @@
-import { type ReactElement, useCallback } from "react";
+import { type ReactElement, useCallback, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { usePreferences } from "../../../../hooks";
 import { useFormat } from "../../../../i18n/format";
 import { clockOf } from "../../../../rules/shots/group";
@@ -28,6 +27,10 @@ export const PlotPane = ({ session, list, entry, picked }: Props): ReactElement 
 
   const add = useCallback((shot: ShotInput) => void entry.add([shot]), [entry]);
   const plot = useCallback((position: Position) => add({ source: "plot", position }), [add]);
+  const tools = useMemo(
+    () => <PlotTools id={id} type={type} discipline={discipline} decimal={decimal} onShot={add} />,
+    [add, decimal, discipline, id, type],
+  );
   const summary = last?.position
     ? t("plot.faceWithLast", {
         score: format.score(last.tenths, decimal),
@@ -36,17 +39,17 @@ export const PlotPane = ({ session, list, entry, picked }: Props): ReactElement 
     : t("plot.face");
 
   return (
-    <View className="flex-1 gap-0.5">
+    <>
       <PlotFace
         {...scoring}
         {...hitsInView(session[list], useCell(picked))}
         span={spanOf(discipline, view)}
         summary={summary}
         onPlot={plot}
-        tools={<PlotTools {...scoring} id={id} type={type} onShot={add} />}
+        tools={tools}
         toolsOnTheRight={leftThumb}
       />
       <ExactScore {...scoring} last={last} entry={entry} />
-    </View>
+    </>
   );
 };

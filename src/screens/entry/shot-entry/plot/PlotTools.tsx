@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
   AppText,
@@ -35,7 +35,7 @@ const Tool = ({ label, caption = label, ...tap }: ToolProps): ReactElement => (
   </TapArea>
 );
 
-const Tools = ({ onShot, decimal, ...session }: Props): ReactElement => {
+export const PlotTools = ({ onShot, decimal, ...session }: Props): ReactElement => {
   const { t } = useTranslation();
   const [view, choose] = usePlotView(session);
   const [open, setOpen] = useState<"views" | "dial">();
@@ -82,5 +82,3 @@ const Tools = ({ onShot, decimal, ...session }: Props): ReactElement => {
     </>
   );
 };
-
-export const PlotTools = memo(Tools);
