@@ -36,9 +36,19 @@ module.exports = {
       { path: "^src/rules/" },
     ),
     forbid(
-      "audio-and-photos-have-no-way-out",
+      "audio-and-photo-services-cannot-reach-the-api",
       { path: "^src/services/(device|voice|scan)/" },
       { path: "^src/services/(api|sync)/|^node_modules/axios/", reachable: true },
+    ),
+    forbid(
+      "only-device-code-opens-microphone-and-camera",
+      { pathNot: "^src/services/device/" },
+      { path: "^node_modules/(expo-(camera|speech-recognition|mlkit-ocr)|tesseract\\.js)/" },
+    ),
+    forbid(
+      "only-the-api-client-calls-out",
+      { pathNot: "^src/services/(api/|account/|platform)" },
+      { path: "^node_modules/(axios/|expo/(build/winter/)?fetch)" },
     ),
     forbid(
       "backend-takes-only-shared-code",

@@ -22,6 +22,13 @@ const NOT_ON_PHONES = [
   ].map((property) => ({ object: "Intl", property })),
 ];
 
+const NETWORK = ["fetch", "XMLHttpRequest", "WebSocket", "EventSource", "RTCPeerConnection"];
+const ONLY_BY_API = "The API client is the app's one way to the network.";
+const NO_NETWORK = [...NETWORK, "sendBeacon", "createUploadTask"].map((property) => ({
+  property,
+  message: ONLY_BY_API,
+}));
+
 const tests = ["**/*.test.{ts,tsx}", "testing/**"];
 
 module.exports = [
@@ -50,13 +57,31 @@ module.exports = [
       "react/jsx-key": "error",
       // Words belong in the locale files.
       "react/jsx-no-literals": "error",
-      "no-restricted-properties": ["error", ...NOT_ON_PHONES],
+      "no-restricted-properties": ["error", ...NOT_ON_PHONES, ...NO_NETWORK],
+      "no-restricted-globals": [
+        "error",
+        ...NETWORK.map((name) => ({ name, message: ONLY_BY_API })),
+      ],
       "no-restricted-imports": [
         "error",
         {
           name: "react-native",
           importNames: ["Pressable", "TouchableOpacity", "TouchableHighlight"],
           message: "Use TapArea, which guards against double taps.",
+        },
+      ],
+    },
+  },
+  {
+    // These screens hold transcripts and photos, and could take the client from the workspace.
+    files: ["src/screens/entry/shot-entry/{voice,scan}/*"],
+    ignores: tests,
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "Identifier[name=/^(api|apiFor|useRemote|useRemoteList)$/]",
+          message: "Nothing that is heard or photographed goes to a server.",
         },
       ],
     },
