@@ -85,13 +85,14 @@ export const launch = async (device: Device, globals = {}) => {
   });
   runInContext(AS_HERMES, global);
   runInContext(bundleOf(device), global, { filename: `${device.os}.bundle` });
-  global.RN$AppRegistry.runApplication("main", { rootTag: 1, initialProps: {}, fabric: true });
 
   /** Lets time pass, and fails on anything that the app threw or logged as an error. */
   const wait = async (ms: number) => {
     await clock.tickAsync(ms);
     if (errors.length > 0) throw new Error(errors.join("\n"));
   };
+  await wait(0);
+  global.RN$AppRegistry.runApplication("main", { rootTag: 1, initialProps: {}, fabric: true });
   await wait(1000);
   return {
     device,

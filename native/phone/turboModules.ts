@@ -3,7 +3,7 @@ import type { Device } from "./device";
 import { registry, standIn } from "./standIn";
 
 const ABSENT =
-  /FeatureFlags|Performance|Observer$|ViewTransition|FrameRate|^Timing|DevTools|RedBox|UIManager|^Expo|^EXDev|Unimodule/;
+  /FeatureFlags|Performance|(Mutation|Intersection)Observer|ViewTransition|FrameRate|^Timing|DevTools|RedBox|UIManager|^Expo|^EXDev|Unimodule/;
 
 const constants = (values: object) => ({ getConstants: () => values });
 const answerNo = (reply) => reply(false);
