@@ -49,6 +49,8 @@ export const ShotChart = ({ session: { shots, decimal }, marked }: Props): React
     total: format.score(totalOf(some), decimal),
   }));
   const average = format.average(totalOf(shots), shots.length);
+  // One series often runs best first by chance.
+  const onPaper = series.length > 1 && isSortedBestFirst(shots);
   const totals = series.map(({ total }) => total).join("; ");
   return (
     <View>
@@ -92,7 +94,7 @@ export const ShotChart = ({ session: { shots, decimal }, marked }: Props): React
         </Svg>
       </View>
       <AppText size="small" tone="muted" className="text-center">
-        {t(isSortedBestFirst(shots) ? "read.chart.sorted" : "read.chart.legend", { average })}
+        {t(onPaper ? "read.chart.sorted" : "read.chart.legend", { average })}
       </AppText>
     </View>
   );

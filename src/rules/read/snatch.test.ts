@@ -96,6 +96,14 @@ describe("the warning", () => {
     expect(readOf(shifted(seededRandom(1)), PISTOL).snatchCause).toBe("offCentre");
   });
 
+  test("nor for one that sat there until the sights were moved", () => {
+    const random = seededRandom(5);
+    const early = moved(scatter(random, 20, 6), (x, y) => [x - 12, y - 12]);
+    const session = buildSession([...early, ...scatter(random, 40, 6)], PISTOL);
+    session.shots[19].sightsMoved = true;
+    expect(snatchOf(session).cause).toBe("offCentre");
+  });
+
   test("does not blame the sights for snatches", () => {
     const read = readOf(
       [...times(10, at(12, 3), at(4, 3), at(8, 3)), ...times(10, at(7.5, 28))],

@@ -6,6 +6,7 @@ import {
   type Shot,
 } from "../../validation/records/session";
 import type { SessionRead } from "../../validation/records/sessionRead";
+import { sinceSightsMoved } from "../shots/group";
 import { tenthsAt } from "../shots/scoring";
 import { binomialTail } from "./chance";
 import { TEN } from "./findings";
@@ -19,6 +20,7 @@ const WIDEST_CHANCE = 0.08;
 /** Many nines in the sector are no chance either, though none of them is among the widest. */
 const ALL_CHANCE = 0.005;
 const OUTLIER_CHANCE = 0.01;
+const MIDDLE = { x: 0, y: 0 };
 
 /** `suspects` are the shots that a warning rests on. */
 export type Snatch = { cause: SessionRead["snatchCause"]; suspects: Shot[] };
@@ -36,10 +38,11 @@ const widestOf = (outside: readonly Placed[], wanted: number): readonly Placed[]
       outside,
     );
 
-/** The shots that crowd the sector, seen from `origin`, more than a round group's would. */
-const crowding = (session: Session, origin: Position): Shot[] => {
+/** The shots that crowd the sector more than a round group's would, each seen from its origin. */
+const crowding = (session: Session, originOf: (shot: Shot) => Position): Shot[] => {
   const outside = session.shots.flatMap((shot): Placed[] => {
     if (!shot.position) return [];
+    const origin = originOf(shot);
     const seen = { x: shot.position.x - origin.x, y: shot.position.y - origin.y };
     const tenths = tenthsAt("pistol", seen);
     return tenths < TEN ? [{ shot, tenths, inSector: inSnatchSector(session, seen) }] : [];
@@ -61,15 +64,22 @@ const medianOf = (shots: readonly Shot[]): Position => {
   return { x: middle("x"), y: middle("y") };
 };
 
+/** A whole group that sits towards the sector crowds it too, with no fault of the trigger. */
 const pistolSnatch = (session: Session): Snatch => {
-  const offset = offsetOf("pistol", session.shots);
-  const side = session.hand === "right" ? -1 : 1;
-  // A whole group that sits towards the sector crowds it too, with no fault of the trigger.
-  const shifted = offset?.clear && offset.centre.x * side - offset.centre.y > 0;
-  const suspects = crowding(session, { x: 0, y: 0 });
-  if (suspects.length > 0 && (!shifted || crowding(session, medianOf(session.shots)).length > 0))
+  const { shots, hand } = session;
+  const side = hand === "right" ? -1 : 1;
+  const later = sinceSightsMoved(shots);
+  const shifted = [shots.slice(0, shots.length - later.length), later].flatMap((group) => {
+    const offset = offsetOf("pistol", group);
+    const towards = offset?.clear && offset.centre.x * side - offset.centre.y > 0;
+    return towards ? [{ group, middle: medianOf(group) }] : [];
+  });
+  const ownMiddle = (shot: Shot): Position =>
+    shifted.find(({ group }) => group.includes(shot))?.middle ?? MIDDLE;
+  const suspects = crowding(session, () => MIDDLE);
+  if (suspects.length > 0 && crowding(session, ownMiddle).length > 0)
     return { cause: "trigger", suspects };
-  return { cause: shifted ? "offCentre" : "chance", suspects: [] };
+  return { cause: shifted.length > 0 ? "offCentre" : "chance", suspects: [] };
 };
 
 /**
