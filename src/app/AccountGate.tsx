@@ -1,14 +1,20 @@
-import { type ReactElement, useMemo } from "react";
-import { SignedInContext, useAccountState, useBringing, useProfile, useServices } from "../hooks";
+import { type ReactElement, useEffect, useMemo } from "react";
+import { SignedInContext, useAccountState, useBringing, useLocalChange, useProfile, useServices } from "../hooks";
 import { AccountDeleted, BringThem, ProfileSetup, SignIn } from "../screens";
 import { Navigation, Stack } from "./Navigation";
 import { SignedInApp } from "./SignedInApp";
 
 const OpenAccount = (): ReactElement => {
   const { unfinished } = useProfile();
+  const { account } = useServices();
+  const change = useLocalChange();
   const offerOpen = useAccountState().offer !== "settled";
   const bringing = useBringing();
   const offering = useMemo(() => offerOpen && bringing.hasSources(), [bringing, offerOpen]);
+  // So that later launches need not look again.
+  useEffect(() => {
+    if (offerOpen && !offering) change(() => account.state.update({ offer: "settled" }));
+  }, [account, change, offerOpen, offering]);
   if (!unfinished && !offering) return <SignedInApp />;
   return (
     <Navigation>

@@ -13,9 +13,9 @@ const screenOf = <Name extends StackRoute>(name: Name): ReactElement => (
 /** After a kill, the app reopens where the running session or a sign-in was. */
 const resumeAt = (running: RunningSession | undefined, awaitsCode: boolean): InitialState => {
   const names: StackRoute[] = ["Home"];
-  if (awaitsCode) names.push("SignInAgain");
-  else if (running?.stage === "debrief") names.push("ShotEntry", "Debrief");
+  if (running?.stage === "debrief") names.push("ShotEntry", "Debrief");
   else if (running) names.push("ShotEntry");
+  else if (awaitsCode) names.push("SignInAgain");
   return { index: names.length - 1, routes: names.map((name) => ({ name })) };
 };
 

@@ -10,6 +10,7 @@ export * from "./usePaidAccess";
 export * from "./useRecordId";
 export * from "./useRemote";
 export * from "./useServerForm";
+export * from "./useServerName";
 export * from "./useServices";
 export * from "./useSimulator";
 export * from "./useStored";

@@ -1,6 +1,6 @@
 import { formatISO } from "date-fns/formatISO";
 import { unparse } from "papaparse";
-import type { Session } from "../../validation/records/session";
+import type { Session, Shot } from "../../validation/records/session";
 
 const COLUMNS = [
   "session",
@@ -29,32 +29,28 @@ const NOT_TAKEN_AS_TEXT = /^\s*[=+\-@＝＋－＠]|^[\t\r]|^[\d\s.,:/%-]+$/;
 /** Without it, Excel reads the file in the system's old code page. */
 const BYTE_ORDER_MARK = "\ufeff";
 
-const lines = (rows: unknown[][]): string =>
-  rows.length > 0 ? `${unparse(rows, { escapeFormulae: NOT_TAKEN_AS_TEXT })}\r\n` : "";
+const cells = (values: unknown[]): string =>
+  unparse([values], { escapeFormulae: NOT_TAKEN_AS_TEXT });
 
-export const CSV_HEAD = BYTE_ORDER_MARK + lines([COLUMNS]);
+export const CSV_HEAD = `${BYTE_ORDER_MARK}${cells(COLUMNS)}\r\n`;
+
+/** None of these needs quoting, and checking each for it was most of a long export's time. */
+const shotCells = (shot: Shot, index: number, sighter: boolean): string => {
+  const { at, tenths, innerTen, position, estimated = false, sightsMoved = false, source } = shot;
+  const place = position ? `${position.x / 100},${position.y / 100}` : ",";
+  return `${sighter},${index + 1},${formatISO(at)},${tenths / 10},${innerTen},${place},${estimated},${sightsMoved},${source}`;
+};
 
 /** A row for each shot, sighters first. The note, which can be long, is on the first row only. */
 export const csvRowsOf = (session: Session): string => {
   const { id, startedAt, discipline, type, decimal, status, feeling, note } = session;
-  const head = [id, formatISO(startedAt), discipline, type, decimal ? "decimal" : "whole", status];
-  const rows = (["sighters", "shots"] as const).flatMap((list) =>
-    session[list].map(
-      ({ at, tenths, innerTen, position, estimated, sightsMoved, source }, index) => [
-        ...head,
-        list === "sighters",
-        index + 1,
-        formatISO(at),
-        tenths / 10,
-        innerTen,
-        position && position.x / 100,
-        position && position.y / 100,
-        estimated ?? false,
-        sightsMoved ?? false,
-        source,
-        feeling,
-      ],
-    ),
-  );
-  return lines(rows.map((row, index) => [...row, index === 0 ? note : null]));
+  const scoring = decimal ? "decimal" : "whole";
+  const head = cells([id, formatISO(startedAt), discipline, type, scoring, status]);
+  const [firstTail, tail] = [cells([feeling, note]), cells([feeling, null])];
+  return [
+    ...session.sighters.map((shot, index) => shotCells(shot, index, true)),
+    ...session.shots.map((shot, index) => shotCells(shot, index, false)),
+  ]
+    .map((shot, row) => `${head},${shot},${row === 0 ? firstTail : tail}\r\n`)
+    .join("");
 };

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { serverUrlSchema } from "./serverAddress";
+import { canBeOverheard, serverUrlSchema } from "./serverAddress";
 
 const verdictOn = (typed) => {
   const { data, error } = serverUrlSchema.safeParse(typed);
@@ -50,4 +50,10 @@ test("plain HTTP is taken for exactly the private IPv4 ranges", () => {
     }),
     { seed: 1, numRuns: 1000 },
   );
+});
+
+test("only plain HTTP that leaves the device can be overheard", () => {
+  const exposed = ["http://10.0.0.1", "http://localhost.local"];
+  const safe = ["https://10.0.0.1", "http://127.0.0.1:3000", "http://localhost", "http://[::1]"];
+  expect([...exposed, ...safe].filter(canBeOverheard)).toEqual(exposed);
 });

@@ -16,6 +16,12 @@ const isPrivate = (host: string): boolean =>
 
 export const isUnencrypted = (serverUrl: string): boolean => serverUrl.startsWith("http://");
 
+const LOOPBACK = /^http:\/\/(127\.|\[::1\]|([^:]*\.)?localhost(:|$))/;
+
+/** Unencrypted, and not kept within this device. */
+export const canBeOverheard = (serverUrl: string): boolean =>
+  isUnencrypted(serverUrl) && !LOOPBACK.test(serverUrl);
+
 /** One spelling for each server, since local data is kept by its address. */
 export const serverUrlSchema = typedText("serverUrl")
   .normalize("NFKC")

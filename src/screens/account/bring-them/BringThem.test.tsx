@@ -34,7 +34,7 @@ test("a sign-in offers the phone's sessions; declined, Settings keeps the offer"
 
   expect(await screen.findByText("Sessions: 2")).toBeVisible();
   expect(screen.getByText("Date: 5 Mar 2026 – 20 Mar 2026")).toBeVisible();
-  expect(screen.getByText("Server: http://backend.internal")).toBeVisible();
+  expect(screen.getByText("Server: http://backend.internal, unencrypted")).toBeVisible();
   await press("Not now");
   await open();
   expect(await onServer()).toEqual([]);
@@ -65,7 +65,7 @@ test("a moved server that has everything asks nothing", async () => {
   await open();
   await press("Settings", "tab");
   await press("Server: http://backend.internal, unencrypted");
-  await press("Server: http://backend.internal");
+  await press("Server: http://backend.internal, unencrypted");
   await type("Server", "moved.example.org");
   await press("Send code");
   await screen.findByLabelText("Code");

@@ -7,12 +7,12 @@ import {
   useBringing,
   useLocalChange,
   useProfile,
+  useServerName,
   useServices,
   useWorkspace,
 } from "../../../hooks";
 import type { Tally } from "../../../services/bringing/tally";
 import { shownEmail } from "../../../validation/forms/accountInput";
-import { isUnencrypted } from "../../../validation/forms/serverAddress";
 import { TallyFacts } from "../tally/TallyFacts";
 
 /** Offers the account what the phone holds elsewhere. With nothing to offer, it goes by itself. */
@@ -21,6 +21,7 @@ export const BringThem = (): ReactElement => {
   const { account } = useServices();
   const { sync } = useWorkspace();
   const { email } = useProfile();
+  const serverName = useServerName(account.serverUrl());
   const bringing = useBringing();
   const change = useLocalChange();
   const [offer, setOffer] = useState<Tally>();
@@ -66,11 +67,8 @@ export const BringThem = (): ReactElement => {
           <AppText>{t("bring.destination")}</AppText>
           <View className="gap-1">
             <Fact label={t("signIn.email")} value={shownEmail(email)} />
-            <Fact label={t("signIn.server")} value={account.serverUrl()} />
+            <Fact label={t("signIn.server")} value={serverName} />
           </View>
-          {isUnencrypted(account.serverUrl()) && (
-            <AppText tone="caution">{t("signIn.unencrypted")}</AppText>
-          )}
           <AppText>{t("bring.later")}</AppText>
         </>
       ) : (

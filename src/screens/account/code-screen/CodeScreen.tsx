@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { AppText, Button, flash, Notice, Screen, TextField } from "../../../components";
+import { AppText, Button, clearFlash, flash, Notice, Screen, TextField } from "../../../components";
 import { type Action, useAction, useField } from "../../../hooks";
 import type { CodeSent } from "../../../validation/contract/accounts";
 import { codeSchema, shownEmail } from "../../../validation/forms/accountInput";
@@ -39,7 +39,8 @@ export const CodeScreen = ({
   const resend = useAction(onResend, (sent) => {
     reset();
     verify.reset();
-    if (!sent.earlier) flash(t("signIn.resent"), "success");
+    if (sent.earlier) clearFlash();
+    else flash(t("signIn.resent"), "success");
   });
   const submit = (): void => void handleSubmit(({ code }) => verify.run(code))();
 

@@ -11,10 +11,11 @@ import {
   useField,
   useLanguage,
   useLocalChange,
+  useServerName,
   useServices,
 } from "../../../hooks";
 import { emailSchema, shownEmail } from "../../../validation/forms/accountInput";
-import { isUnencrypted, serverUrlSchema } from "../../../validation/forms/serverAddress";
+import { canBeOverheard, serverUrlSchema } from "../../../validation/forms/serverAddress";
 
 const formSchema = z.object({ email: emailSchema, serverUrl: serverUrlSchema });
 
@@ -35,6 +36,7 @@ export const EmailStep = ({ start, onSent }: Props): ReactElement => {
   });
   const email = useField(control, "email");
   const server = useField(control, "serverUrl");
+  const serverName = useServerName(server.value);
   const send = useAction(
     ({ email, serverUrl }: Address) => account.requestCode(serverUrl, email, language),
     onSent,
@@ -79,14 +81,14 @@ export const EmailStep = ({ start, onSent }: Props): ReactElement => {
           items={[
             {
               label: t("signIn.server"),
-              value: server.value,
+              value: serverName,
               verbatim: true,
               onPress: () => setChangingServer(true),
             },
           ]}
         />
       )}
-      {isUnencrypted(serverUrlSchema.safeParse(server.value).data ?? "") && (
+      {canBeOverheard(serverUrlSchema.safeParse(server.value).data ?? "") && (
         <AppText tone="caution">{t("signIn.unencrypted")}</AppText>
       )}
       <Notice message={send.error} />

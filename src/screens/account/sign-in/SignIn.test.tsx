@@ -101,3 +101,15 @@ test("with no account the app opens, calls no server, and asks to sign in for th
   await open();
   expect(screen.getByLabelText("Code")).toBeOnTheScreen();
 });
+
+test("after a stranger's five requests, the owner is led to the codes in their inbox", async () => {
+  const { backend } = await openSignIn();
+  const { api } = await backend.addUser("Stranger");
+  for (let count = 0; count < 5; count++)
+    await api.requestCode({ body: { email: "kim@example.org" } });
+  await press("Send code");
+  await screen.findByText(/no new one was sent/);
+  await type("Code", backend.codes.get("kim@example.org")!);
+  await press("Sign in");
+  expect(await screen.findByLabelText("Name")).toBeOnTheScreen();
+});

@@ -6,13 +6,13 @@ import {
   useAccountState,
   usePaidAccess,
   useProfile,
+  useServerName,
   useServices,
   useSolo,
   useSyncStatus,
   useWorkspace,
   wordError,
 } from "../../../hooks";
-import { isUnencrypted } from "../../../validation/forms/serverAddress";
 import { useExport } from "./useExport";
 import { useOffer } from "./useOffer";
 
@@ -31,7 +31,7 @@ export const AccountMenu = (): ReactElement => {
   const offer = useOffer();
   const exportCsv = useExport();
   const [asked, setAsked] = useState<Question>();
-  const server = account.serverUrl();
+  const serverName = useServerName(account.serverUrl());
 
   const askToSignOut = (): void => {
     const count = sessions + (logbook.running() ? 1 : 0);
@@ -52,7 +52,7 @@ export const AccountMenu = (): ReactElement => {
     { label: t("sync.title"), value: summary, onPress: () => navigate("SyncStatus") },
     {
       label: t("signIn.server"),
-      value: isUnencrypted(server) ? t("settings.unencrypted", { server }) : server,
+      value: serverName,
       verbatim: true,
       onPress: () => navigate("SignInAgain"),
     },

@@ -24,7 +24,7 @@ export const Settings = (): ReactElement => {
   };
   return (
     <Screen title={t("tabs.Settings.name")}>
-      {solo && <AppText tone="caution">{t("solo.phoneOnly")}</AppText>}
+      {solo && (<><AppText tone="caution">{t("solo.phoneOnly")}</AppText><AccountMenu /></>)}
       <TreeMenu
         title={t("settings.line")}
         items={[
@@ -61,7 +61,7 @@ export const Settings = (): ReactElement => {
           { label: t("guide.title"), onPress: () => navigate("Guide") },
         ]}
       />
-      <AccountMenu />
+      {!solo && <AccountMenu />}
       {pickingLanguage && (
         <Sheet title={t("tabs.Settings.name")} onClose={() => setPickingLanguage(false)}>
           <SelectField
