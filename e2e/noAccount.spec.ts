@@ -44,7 +44,7 @@ test("offline and with no account, a match is logged, read and exported, and lat
   await snap(page, "settings-solo");
   const download = page.waitForEvent("download");
   await tap(page, "Export CSV");
-  const rows: any[] = parse(readFileSync(await (await download).path()), {
+  const rows = parse<Record<string, string>>(readFileSync(await (await download).path()), {
     bom: true,
     columns: true,
   });

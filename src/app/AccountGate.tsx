@@ -1,5 +1,12 @@
 import { type ReactElement, useEffect, useMemo } from "react";
-import { SignedInContext, useAccountState, useBringing, useLocalChange, useProfile, useServices } from "../hooks";
+import {
+  SignedInContext,
+  useAccountState,
+  useBringing,
+  useLocalChange,
+  useProfile,
+  useServices,
+} from "../hooks";
 import { AccountDeleted, BringThem, ProfileSetup, SignIn } from "../screens";
 import { Navigation, Stack } from "./Navigation";
 import { SignedInApp } from "./SignedInApp";

@@ -24,7 +24,12 @@ export const Settings = (): ReactElement => {
   };
   return (
     <Screen title={t("tabs.Settings.name")}>
-      {solo && (<><AppText tone="caution">{t("solo.phoneOnly")}</AppText><AccountMenu /></>)}
+      {solo && (
+        <>
+          <AppText tone="caution">{t("solo.phoneOnly")}</AppText>
+          <AccountMenu />
+        </>
+      )}
       <TreeMenu
         title={t("settings.line")}
         items={[
