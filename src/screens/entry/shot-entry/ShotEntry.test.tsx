@@ -102,7 +102,7 @@ test("a subtotal picks its series, until the next shot", async () => {
   await atTheLine([...Array(10).fill([2, 0]), [-9, 0]], { plannedShots: 20 });
   expect(status()).toHaveTextContent(/^1\.0 right/);
   await press(/^Series 1 alone/, "switch");
-  expect(status()).toHaveTextContent("2.0 rightCentre in mm, spread 0.0");
+  expect(status()).toHaveTextContent("2.0 rightGroup size 0.0 mm");
   await key("9", "9");
   expect(screen.getByRole("switch", { name: /^Series 1 alone/ })).not.toBeChecked();
 });
@@ -139,4 +139,11 @@ test("a message does not follow the shooter to the next screen", async () => {
   expect(screen.getByText("Key the ring first, then the tenth.")).toBeOnTheScreen();
   await key("Finish");
   expect(screen.queryByText("Key the ring first, then the tenth.", { hidden: true })).toBeNull();
+});
+
+test("the clock shows the minutes since counting began", async () => {
+  const { backend } = await atTheLine([9.5]);
+  expect(textOf("minutes")).toHaveTextContent("0 min");
+  backend.clock.set(Date.now() + 42 * 60_000);
+  expect(await screen.findByText("42 min")).toBeOnTheScreen();
 });

@@ -18,7 +18,7 @@ const Total = ({ series, total, shown, isPicked, picked, points }: Props): React
   const { t } = useTranslation();
   if (total === undefined)
     return (
-      <AppText aria-hidden points={points} tone="muted" className="flex-1 text-center">
+      <AppText aria-hidden points={points} tone="muted" className="max-w-[25%] flex-1 text-center">
         {"-"}
       </AppText>
     );
@@ -28,11 +28,11 @@ const Total = ({ series, total, shown, isPicked, picked, points }: Props): React
       aria-label={t("entry.seriesAlone", { number: series + 1, total })}
       aria-checked={isPicked}
       onPress={() => picked.set(isPicked ? undefined : series)}
-      className="h-12 flex-1 select-none justify-end active:opacity-60"
+      className="h-12 max-w-[25%] flex-1 select-none justify-end active:opacity-60"
     >
       <AppText
         points={points}
-        tone={shown ? "inverse" : "normal"}
+        tone={shown ? "inverse" : "muted"}
         className={`text-center ${isPicked ? "bg-caution" : shown ? "bg-phosphor" : ""}`}
       >
         {total}
