@@ -36,6 +36,8 @@ const openVoice = async (page: Page, backend, browser = {}, permissions = ["micr
 };
 
 const expectLiveKeypad = async (page: Page) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(button(page, "10")).toBeInViewport({ ratio: 1 });
   await keyShots(page, ["10.4"]);
   await expect(page.getByTestId("total")).toHaveText("10.4");
   const key = (await button(page, "10").boundingBox())!;

@@ -14,9 +14,9 @@ export type Phrase = {
 };
 
 /** Whether two numbers in a row could be something else: 17, 90, "a nine" or "two tens". */
-const runTogether = (first: Token, second: Token, words: Vocabulary): boolean => {
+const runTogether = (first: Token, second: Token, decimal: boolean, words: Vocabulary): boolean => {
   if (second.gap === "pause" || second.miss) return false;
-  if (second.gap === "none" || (first.article && !first.alike)) return true;
+  if (second.gap === "none" || (first.article && !(first.alike && decimal))) return true;
   if (second.ringNoun) return !first.ringNoun;
   if (first.figures && second.figures) return false;
   if (first.ring === 10) return (second.tenth ?? -1) >= (words.teensFrom ?? Infinity);
@@ -36,7 +36,7 @@ export const phrasesOf = (
     const [next, after] = rest;
     const last = phrases.at(-1);
     const undirected = last?.shot.bearing === undefined ? last : undefined;
-    if (undirected?.form === "bare" && runTogether(undirected.head, head, words)) return undefined;
+    if (undirected?.form === "bare" && runTogether(undirected.head, head, decimal, words)) return undefined;
     const tenths = (head.ring ?? 0) * 10;
 
     if (head.bearing !== undefined && undirected) {

@@ -145,6 +145,7 @@ test("in whole rings a decimal is refused however it is written", () => {
     "87",
     "ten point",
     "ten oh",
+    "a nine",
   ])
     expect(said(text, "en", false)).toBe("none");
   expect(said("구 점 사 점", "ko", false)).toBe("none");

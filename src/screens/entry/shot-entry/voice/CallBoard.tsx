@@ -2,6 +2,7 @@ import { type ReactElement, useState, useSyncExternalStore } from "react";
 import { View } from "react-native";
 import { AppText, TapArea } from "../../../../components";
 import type { Conversation } from "../../../../services/voice/conversation";
+import { type TextSize, textSizes } from "../../../../theme";
 import { hourIn, wordCall, type Wording } from "./callWords";
 
 type Props = { conversation: Conversation; wording: Wording; closed: boolean };
@@ -10,10 +11,12 @@ const PROMPT = "> ";
 const LARGEST = 200;
 /** A VT323 character's width, for a size of 1. */
 const CELL = 0.4;
+/** A Chinese, Japanese or Korean character is two cells wide. */
+const WIDE = /[\u3000-\ud7af]/;
 
-/** As much of the latest words as one line holds. A CJK character is two cells wide. */
+/** As much of the latest words as one line holds. */
 const endOf = (text: string): string => {
-  const room = /[\u3000-\ud7af]/.test(text) ? 15 : 30;
+  const room = WIDE.test(text) ? 15 : 30;
   return text.length > room ? `…${text.slice(1 - room).trimStart()}` : text;
 };
 
@@ -26,6 +29,15 @@ const fitted = (text: string, { width, height }: { width: number; height: number
       height,
       Math.max(width / cells, cells > 6 ? 0.75 * Math.sqrt((width * height) / cells) : 0),
     ),
+  );
+};
+
+/** The largest size that keeps the words on one line, or else one that fits two. */
+const sizeOf = (words: string, width: number): TextSize => {
+  const cells = words.length * (WIDE.test(words) ? 2 : 1.1);
+  return (
+    (["title", "heading"] as const).find((size) => cells * CELL * textSizes[size] <= width) ??
+    "large"
   );
 };
 
@@ -52,19 +64,19 @@ export const CallBoard = ({ conversation, wording, closed }: Props): ReactElemen
           {figure}
         </AppText>
       </View>
-      <View className="h-[68px] justify-center px-1">
+      <View className="h-14 justify-center px-1">
         <AppText
           {...line}
           testID="outcome"
           upper
-          size={outcome.length > 22 ? "large" : "heading"}
+          size={sizeOf(outcome, room.width)}
           tone={tone}
           numberOfLines={2}
         >
           {outcome}
         </AppText>
       </View>
-      <View className={`h-8 justify-center px-1 ${closed ? "bg-caution" : ""}`}>
+      <View className={`h-7 justify-center px-1 ${closed ? "bg-caution" : ""}`}>
         <AppText
           {...line}
           testID="heard"

@@ -3,11 +3,17 @@ import { View } from "react-native";
 import { AppText, TapArea } from "../../../../components";
 import type { Conversation } from "../../../../services/voice/conversation";
 import { wordCall, type Wording } from "./callWords";
+import type { MicrophoneStatus } from "./useMicrophone";
 
-type Props = { conversation: Conversation; wording: Wording; on: boolean; children: ReactNode };
+type Props = {
+  conversation: Conversation;
+  wording: Wording;
+  status: MicrophoneStatus;
+  children: ReactNode;
+};
 
-/** The board in small, for over the keypad: a question, or the microphone's state and the last outcome. */
-export const CallLine = ({ conversation, wording, on, children }: Props): ReactElement => {
+/** The board in small, for over the keypad: a question, the last outcome, or the microphone's state. */
+export const CallLine = ({ conversation, wording, status, children }: Props): ReactElement => {
   const { t } = wording;
   const call = useSyncExternalStore(conversation.subscribe, conversation.lastCall);
   const { figure, outcome, tone, asked, dropped } = wordCall(call, wording);
@@ -21,7 +27,7 @@ export const CallLine = ({ conversation, wording, on, children }: Props): ReactE
       >
         <AppText
           testID="call"
-          points={figure.length > 7 ? 20 : 48}
+          points={figure.length > 7 ? 20 : 44}
           tone="caution"
           className="text-center"
         >
@@ -29,18 +35,25 @@ export const CallLine = ({ conversation, wording, on, children }: Props): ReactE
         </AppText>
       </TapArea>
     );
-  const idle = !on && (!call.outcome || tone === "normal");
+  // There are two lines. A microphone that is not as the toggle shows it comes first.
+  const plain = status === "listening" || status === "off";
+  const news = status === "off" ? tone === "alarm" : call.outcome !== undefined;
   return (
-    <View className="flex-1 justify-center">
-      {children}
-      <AppText
-        testID="outcome"
-        points={18}
-        tone={dropped ? "alarm" : idle ? "muted" : tone}
-        numberOfLines={2}
-      >
-        {dropped ?? (idle ? t("voice.hintOff") : outcome)}
-      </AppText>
+    <View className="flex-1 justify-center pl-1">
+      {plain && news ? (
+        <AppText testID="outcome" points={18} tone={dropped ? "alarm" : tone} numberOfLines={2}>
+          {dropped ?? outcome}
+        </AppText>
+      ) : (
+        <>
+          {children}
+          {status === "off" && (
+            <AppText points={18} tone="muted" numberOfLines={1}>
+              {t("voice.hintOff")}
+            </AppText>
+          )}
+        </>
+      )}
     </View>
   );
 };

@@ -1,7 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Notice } from "../../../../components";
+import { ScrollView, View } from "react-native";
+import { Button } from "../../../../components";
+import { AlertText } from "../../../../components/alert-text/AlertText";
 import { type VoiceGate } from "../../hooks/useVoiceGate";
 import { LANGUAGE_NAMES } from "../../../../i18n/languages";
 import { openAppSettings } from "../../../../services/device/openAppSettings";
@@ -32,11 +34,20 @@ export const RefusalBanner = ({ refusal, language, gate }: Props): ReactElement 
         : retry,
   };
   const reason = refusal === "notDownloaded" && gate.downloading ? "downloading" : refusal;
+  // A short phone has one control's height to spare, and no key may lie under the system's bar.
   return (
-    <Notice
-      tone={refusal === "permission" ? "alarm" : "caution"}
-      message={t(`voice.states.${reason}`, { language: LANGUAGE_NAMES[language] })}
-      action={actions[refusal]}
-    />
+    <View className="min-h-12 shrink flex-row gap-2">
+      <ScrollView
+        alwaysBounceVertical={false}
+        className="flex-1"
+        contentContainerClassName="grow justify-center pl-1"
+      >
+        <AlertText
+          tone={refusal === "permission" ? "alarm" : "caution"}
+          message={t(`voice.states.${reason}`, { language: LANGUAGE_NAMES[language] })}
+        />
+      </ScrollView>
+      <Button {...actions[refusal]} size="small" className="min-w-[27%] max-w-[40%]" />
+    </View>
   );
 };

@@ -1,7 +1,7 @@
 import { memo, type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
-import { AppText, Button } from "../../../../components";
+import { View } from "react-native";
+import { AppText, Button, type Tone } from "../../../../components";
 import { useLanguage } from "../../../../hooks";
 import { useFormat } from "../../../../i18n/format";
 import { LANGUAGE_NAMES } from "../../../../i18n/languages";
@@ -13,10 +13,18 @@ import { CallBoard } from "./CallBoard";
 import { CallLine } from "./CallLine";
 import { RefusalBanner } from "./RefusalBanner";
 import { useConversation } from "./useConversation";
-import { useMicrophone } from "./useMicrophone";
+import { type MicrophoneStatus, useMicrophone } from "./useMicrophone";
 import { useOwnVoice } from "./useOwnVoice";
 
 type Props = { decimal: boolean; entry: EntryActions; keys: KeypadState; keypad: ReactElement };
+
+const STATUS_TONES: Record<MicrophoneStatus, Tone> = {
+  off: "muted",
+  starting: "caution",
+  listening: "normal",
+  paused: "inverse",
+  retrying: "caution",
+};
 
 const Pane = ({ decimal, entry, keys, keypad }: Props): ReactElement => {
   const { t } = useTranslation();
@@ -46,8 +54,9 @@ const Pane = ({ decimal, entry, keys, keypad }: Props): ReactElement => {
       testID="hearing"
       upper
       points={18}
-      numberOfLines={board ? 3 : 1}
-      tone={status === "listening" ? "normal" : on ? "caution" : "muted"}
+      numberOfLines={on ? 2 : 1}
+      tone={STATUS_TONES[status]}
+      className={status === "paused" ? "bg-caution" : ""}
     >
       {t(`voice.status.${status}`, { language: LANGUAGE_NAMES[language] })}
     </AppText>
@@ -56,16 +65,13 @@ const Pane = ({ decimal, entry, keys, keypad }: Props): ReactElement => {
   return (
     <View className="flex-1 gap-1">
       {refusal && !asking ? (
-        // On a short phone this gives way, so that no key lies under the system's bar.
-        <ScrollView alwaysBounceVertical={false} className="shrink grow-0">
-          <RefusalBanner refusal={refusal} language={language} gate={gate} />
-        </ScrollView>
+        <RefusalBanner refusal={refusal} language={language} gate={gate} />
       ) : (
-        <View className="h-14 flex-row gap-1.5">
+        <View className="h-12 flex-row gap-1.5">
           {board ? (
-            <View className="flex-1 justify-center">{state}</View>
+            <View className="flex-1 justify-center pl-1">{state}</View>
           ) : (
-            <CallLine conversation={conversation} wording={wording} on={on}>
+            <CallLine conversation={conversation} wording={wording} status={status}>
               {state}
             </CallLine>
           )}

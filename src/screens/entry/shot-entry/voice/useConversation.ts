@@ -19,7 +19,7 @@ type Wiring = { entry: EntryActions; keys: KeypadState; wording: Wording; announ
 export const useConversation = ({ entry, keys, wording, announced }: Wiring): Conversation => {
   const { logbook } = useWorkspace();
   const readBack = useReadBack();
-  const signs = useSigns({ reject: entry.reject, readBack, announced });
+  const signs = useSigns({ readBack, announced });
   const now = { entry, keys, wording, signs };
   const latest = useRef(now);
   useLayoutEffect(() => void (latest.current = now));
@@ -50,10 +50,13 @@ export const useConversation = ({ entry, keys, wording, announced }: Wiring): Co
       pend: (ring) => gone.current || latest.current.keys.pending.set(ring),
       tell: (call) => {
         const { entry, keys, wording, signs } = latest.current;
-        const unseen = gone.current && droppedWords(call.held, wording);
-        if (unseen) return entry.reject(unseen);
-        keys.asked.set(wordCall(call, wording).asked ?? null);
-        signs(call, wording);
+        const { asked = null, tone, outcome } = wordCall(call, wording);
+        keys.asked.set(gone.current ? null : asked);
+        if (!gone.current) return signs(call, wording);
+        // With no pane to show it on, whatever was not logged gets a message.
+        const lost =
+          droppedWords(call.held, wording) ?? (tone === "alarm" && !call.shots && outcome);
+        if (lost && logbook.running()) entry.reject(lost);
       },
     };
     return { conversation: openConversation(log, () => Date.now()), openShots };
@@ -84,13 +87,8 @@ export const useConversation = ({ entry, keys, wording, announced }: Wiring): Co
     return () => {
       stops.forEach((stop) => stop());
       gone.current = true;
-      // A waiting ring stays on the keypad. A question has nowhere left to show.
-      const { entry, keys, wording } = latest.current;
-      const { held } = conversation.lastCall();
-      const lost = held?.form === "question" && droppedWords(held, wording);
+      // A waiting ring stays on the keypad, and a question is dropped.
       conversation.interrupt();
-      keys.asked.set(null);
-      if (lost && logbook.running()) entry.reject(lost);
     };
   }, [conversation, logbook, openShots, readBack]);
 

@@ -8,15 +8,13 @@ import { scoresIn, withHour, wordCall, type Wording } from "./callWords";
 const QUIET_REPEAT_MS = 8000;
 
 type Outlets = {
-  reject(message: string): void;
   readBack(words: string): void;
   /** Says that a screen reader has been given something to read. */
   announced(): void;
 };
 
-/** Gives each outcome its buzz and its speech. Storing a shot has signs of its own. */
+/** Gives each outcome that the pane shows its buzz and its speech. Storing a shot has signs of its own. */
 export const useSigns = ({
-  reject,
   readBack,
   announced,
 }: Outlets): ((call: LastCall, wording: Wording) => void) => {
@@ -39,9 +37,9 @@ export const useSigns = ({
       const repeated =
         outcome === "notUnderstood" && Date.now() - lastRefused.current < QUIET_REPEAT_MS;
       lastRefused.current = Date.now();
-      if (repeated) buzz("reject");
-      else {
-        reject(words);
+      buzz("reject");
+      if (!repeated) {
+        announce(words);
         announced();
       }
     }
