@@ -20,7 +20,8 @@ type Part = {
   before: Standing;
   startedAt: number;
   endedAt: number;
-  result: "logged" | "asked" | "open" | "refused";
+  /** A `doubted` part was asked about for its words, and an `unlikely` one for its score. */
+  result: "logged" | "doubted" | "unlikely" | "open" | "refused";
 };
 
 /** All that voice entry remembers between utterances. */
@@ -47,8 +48,12 @@ const stepOf = ({ held, latest, ...turn }: Turn, parts: Part[] = []): Step => ({
   dialogue: { held, latest, parts },
 });
 
-const resultOf = ({ edit, outcome, held }: Turn): Part["result"] =>
-  edit ? "logged" : outcome !== "held" ? "refused" : held?.form === "question" ? "asked" : "open";
+const resultOf = ({ edit, outcome, held }: Turn, call: SpokenCall | undefined): Part["result"] => {
+  if (edit) return "logged";
+  if (outcome !== "held") return "refused";
+  if (hasScores(call) && call.doubt) return "doubted";
+  return held?.form === "question" ? "unlikely" : "open";
+};
 
 type Join = Verdict & { from: number; part: Part; takesBack: boolean };
 
@@ -76,7 +81,8 @@ const joinOf = (
       !oClock && (edits === 1 || hasScores(alone)),
     );
     const late = edits === 0 && pause > TENTH_MS;
-    const unsure = late || run.some(({ result }) => result === "asked");
+    const unsure =
+      late || run.some(({ result }) => result === "doubted" || (result === "unlikely" && !oClock));
 
     for (const glue of [" ", ", "]) {
       const joined = [...run.map((one) => one.words), words].join(glue);
@@ -110,7 +116,8 @@ export const hear = (
   const verdict = answers ? { words: best, call: alone } : weigh(texts, read);
   if (verdict.call?.kind === "hesitation") return undefined;
 
-  const needsMore = !alone || alone.kind === "oClock" || verdict.call?.kind === "direction";
+  const needsMore =
+    !alone || !verdict.call || alone.kind === "oClock" || verdict.call?.kind === "direction";
   const mayJoin = best.trim() !== "" && (needsMore || parts.at(-1)?.result === "refused");
   const join = mayJoin ? joinOf(parts, best, alone, timing.startedAt, setting) : undefined;
   const { words, call } = join ?? verdict;
@@ -137,7 +144,7 @@ export const hear = (
     before,
     startedAt,
     endedAt: timing.cutOff ? -Infinity : timing.endedAt,
-    result: resultOf(turn),
+    result: resultOf(turn, call),
   };
   const over =
     turn.outcome === "undo" ||

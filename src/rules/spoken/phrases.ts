@@ -13,10 +13,11 @@ export type Phrase = {
   head: Token;
 };
 
-/** Whether two numbers in a row could be something else: 17, 90, "a nine" or "two tens". */
+/** Whether two numbers in a row could be something else: 17, 90, "a nine", "two tens" or the one shot "ten X". */
 const runTogether = (first: Token, second: Token, decimal: boolean, words: Vocabulary): boolean => {
   if (second.gap === "pause" || second.miss) return false;
   if (second.gap === "none" || (first.article && !(first.alike && decimal))) return true;
+  if (second.innerTen && first.ring === 10) return true;
   if (second.ringNoun) return !first.ringNoun;
   if (first.figures && second.figures) return false;
   if (first.ring === 10) return (second.tenth ?? -1) >= (words.teensFrom ?? Infinity);
@@ -36,7 +37,8 @@ export const phrasesOf = (
     const [next, after] = rest;
     const last = phrases.at(-1);
     const undirected = last?.shot.bearing === undefined ? last : undefined;
-    if (undirected?.form === "bare" && runTogether(undirected.head, head, decimal, words)) return undefined;
+    if (undirected?.form === "bare" && runTogether(undirected.head, head, decimal, words))
+      return undefined;
     const tenths = (head.ring ?? 0) * 10;
 
     if (head.bearing !== undefined && undirected) {

@@ -108,7 +108,17 @@ test.each([
 test.each([
   ["en", ["", "...", "no", "point four", ".4", "-8", "minus eight", "8.75", "8.07"]],
   ["en", ["11", "110", "989", "8.700", "8.7.6", "9:15", "to", "oh", "thirteen o'clock"]],
-  ["en", ["eight point ten", "undo eight", "ten minutes left", "one hundred", "that was an eight"]],
+  [
+    "en",
+    [
+      "eight point ten",
+      "undo eight",
+      "ten minutes left",
+      "ten X",
+      "one hundred",
+      "that was an eight",
+    ],
+  ],
   ["de", ["dreizehn", "fünfzehn", "achtzehn Komma eins", "zwei Zehner"]],
   ["fr", ["dix-huit", "dix neuf", "dix 9", "dix-huit virgule un", "quatre-vingt-dix", "un neuf"]],
   ["es", ["diez y seis", "un nueve"]],

@@ -15,11 +15,15 @@ export type Scores = {
   corrects?: true;
   /** It is the word "miss", which no hesitation sounds like. */
   miss?: true;
-  /** Why it is only likely: `98` may be a series total, a guessed word may be chatter, and a faint call has no real number in it at all. */
-  doubt?: "joined" | "guessed" | "faint";
+  /**
+   * Why it is only likely. `joined` digits may be a series total, and a `guessed` word may be
+   * chatter. A `faint` call has no real number in it. A `misspelt` pair, such as "nice one", only
+   * backs up another hypothesis.
+   */
+  doubt?: "joined" | "guessed" | "faint" | "misspelt";
 };
 
-/** What an utterance means, taken alone. `tooFine` is a decimal in whole rings. */
+/** What an utterance means, taken alone. `tooFine` is a decimal in whole rings, and `oClock` begins with the end of an hour. */
 export type SpokenCall =
   | Scores
   | { kind: "direction"; bearing: number }
@@ -127,8 +131,8 @@ const readPlain = (plain: string, reading: Reading): SpokenCall | undefined => {
   if (rest.length === 0) {
     if (first.command) return { kind: first.command };
     if (first.bearing !== undefined) return { kind: "direction", bearing: first.bearing };
-    if (first.afterHour) return { kind: "oClock" };
   }
+  if (first.afterHour) return { kind: "oClock" };
   if (first.command !== "correction") return scoreCall(tokens, reading);
   const call = scoreCall(rest, reading);
   return hasScores(call) ? { ...call, corrects: true } : call;
@@ -136,7 +140,7 @@ const readPlain = (plain: string, reading: Reading): SpokenCall | undefined => {
 
 /** Only a good decimal score is picked out from among other words. */
 const standsOut = (call: SpokenCall | undefined): boolean =>
-  hasScores(call) &&
+  call?.kind === "shots" &&
   !call.doubt &&
   call.shots.length === 1 &&
   call.shots.every(({ tenths }) => tenths >= 70);
@@ -151,9 +155,9 @@ export const readCall = (transcript: string, reading: Reading): SpokenCall | und
 
   const { spellings, cores } = guessesAt(plain, reading.language);
   const read = (text: string): SpokenCall | undefined => readPlain(text, reading);
-  const guess = [
-    ...spellings.map(read),
-    ...(reading.decimal ? cores : []).map(read).filter(standsOut),
-  ].find((one) => one?.kind === "shots");
-  return hasScores(guess) ? { doubt: "guessed", ...guess } : undefined;
+  const spelling = spellings.map(read).find((one) => one?.kind === "shots");
+  const core = reading.decimal ? cores.map(read).find(standsOut) : undefined;
+  if (hasScores(spelling))
+    return { ...spelling, doubt: plain.split(" ").length > 2 ? "guessed" : "misspelt" };
+  return hasScores(core) ? { ...core, doubt: "guessed" } : undefined;
 };

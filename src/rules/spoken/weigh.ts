@@ -28,8 +28,8 @@ export const weigh = (
 
   const candidates = verdicts.filter((one): one is Candidate => one.call?.kind === "shots");
   const sure = candidates.filter(({ call }) => !call.doubt);
-  const choice = sure[0] ?? candidates[0];
-  if (!choice) return best;
+  const choice = sure[0] ?? candidates.find(({ call }) => call.doubt !== "misspelt");
+  if (!choice) return best.call?.kind === "shots" ? { ...best, call: undefined } : best;
   if (choice === best) {
     // A recogniser drops a number more readily than it invents one.
     const longer = sure.find(({ call }) => call.shots.length > choice.call.shots.length);
