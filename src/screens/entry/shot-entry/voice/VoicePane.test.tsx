@@ -71,7 +71,7 @@ test("a spoken undo takes a pending ring before it takes a shot", async () => {
   await press("Keys", "switch");
   await press("9");
   await say("undo");
-  expect(screen.getByTestId("pending", { includeHiddenElements: true })).toHaveTextContent(">_");
+  expect(screen.queryByTestId("pending")).toBeNull();
   expect(scores()).toEqual([10.4]);
 });
 
@@ -84,7 +84,7 @@ test("a spoken ring takes a keyed tenth, and a keyed ring a spoken one", async (
   await press("10");
   await say("two");
   expect(scores()).toEqual([9.4, 10.2]);
-  expect(screen.getByTestId("pending", { includeHiddenElements: true })).toHaveTextContent(">_");
+  expect(screen.queryByTestId("pending")).toBeNull();
 });
 
 test("a question is logged by a tap, dropped by Undo, and named when it gives way", async () => {
