@@ -79,4 +79,6 @@ test("in Corrections the chosen shot stays in view, and can be plotted again", a
   await page.getByTestId("face").tap();
   await expect(button(page, "Shot 7: X")).toBeVisible();
   await snap(page, "corrections-replotted");
+  // The touch that closed the face has not also chosen the shot beneath it.
+  await expect(button(page, "Cancel")).toBeHidden();
 });

@@ -30,6 +30,20 @@ export const useRunningSession = (live = true): RunningSession | undefined => {
   return useSyncExternalStore(live ? logbook.subscribe : unheard, logbook.running);
 };
 
+/** The newest finished session. Out of view, Finish does not wait for it to be found. */
+export const useLatestSession = (live: boolean): StoredSession | undefined => {
+  const { sessions } = useWorkspace();
+  const rows = useSyncExternalStore(live ? sessions.subscribe : unheard, sessions.list);
+  return useMemo(
+    () =>
+      rows.reduce<StoredSession | undefined>(
+        (latest, { data }) => (latest && latest.startedAt >= data.startedAt ? latest : data),
+        undefined,
+      ),
+    [rows],
+  );
+};
+
 export const usePreferences = (): [Preferences, (changes: Partial<Preferences>) => void] => {
   const { preferences } = useWorkspace();
   const change = useLocalChange();

@@ -164,6 +164,13 @@ test("two tabs build on each other's shots, and new shots' ids differ from phone
   expect(idOn(other)).not.toBe(idOn(first));
 });
 
+test("a shot that loses its place in the journal to another tab's gives way to that one", () => {
+  const { disk, add, scores } = started();
+  add(9);
+  disk.set("running/0", disk.get("running/0")!.replace('"tenths":90', '"tenths":80'));
+  expect(scores()).toEqual([80]);
+});
+
 test("a kill while a session is cleared away leaves none of its shots to the next", () => {
   for (let removals = 1; removals <= 3; removals++) {
     const { disk, logbook, add } = started();

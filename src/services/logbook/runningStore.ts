@@ -31,6 +31,7 @@ export const openRunningStore = (store: Store): RunningStore => {
   let snapshot: Snapshot | undefined;
   let running: RunningSession | undefined;
   let next = 0;
+  let lastPlayed: string | undefined;
 
   const hasMove = (number: number): boolean => store.get(moveKey(number)) !== undefined;
   const moveSlot = (number: number): Slot<Move> => openSlot(store, moveKey(number), moveSchema);
@@ -38,12 +39,13 @@ export const openRunningStore = (store: Store): RunningStore => {
   // The disk is asked each time, since another tab may have written to it.
   const get = (): RunningSession | undefined => {
     const found = head.get();
-    // A browser takes back a write that has failed, so the journal can also shrink.
-    const shrunk = next > (found?.nextMove ?? 0) && !hasMove(next - 1);
-    if (found !== snapshot || shrunk)
+    // A browser takes back a write that has failed, or that another tab made first.
+    const takenBack = next > (found?.nextMove ?? 0) && store.get(moveKey(next - 1)) !== lastPlayed;
+    if (found !== snapshot || takenBack)
       [snapshot, running, next] = [found, found, found?.nextMove ?? 0];
     for (; running && hasMove(next); next += 1) {
       const move = moveSlot(next).get();
+      lastPlayed = store.get(moveKey(next));
       running = move && applyMove(running, move);
     }
     return running;

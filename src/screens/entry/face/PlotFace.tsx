@@ -15,6 +15,7 @@ import type { Scoring } from "../../../rules/shots/scoring";
 import type { Position } from "../../../validation/records/session";
 import { Loupe, type LoupeHandle } from "./Loupe";
 import { useAiming } from "./useAiming";
+import { withoutClick } from "./withoutClick";
 
 type Hits = Omit<ComponentProps<typeof ShotGroup>, "size" | "discipline" | "span">;
 
@@ -64,11 +65,13 @@ const Room = ({
           </View>
         )}
         {size > 0 && (
-          <GestureDetector gesture={aiming}>
-            <View collapsable={false} testID="face">
-              <Picture discipline={discipline} span={span} size={size} />
-            </View>
-          </GestureDetector>
+          <View ref={withoutClick}>
+            <GestureDetector gesture={aiming}>
+              <View collapsable={false} testID="face">
+                <Picture discipline={discipline} span={span} size={size} />
+              </View>
+            </GestureDetector>
+          </View>
         )}
       </View>
       <Loupe ref={loupe} discipline={discipline} decimal={decimal} />

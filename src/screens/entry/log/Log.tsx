@@ -14,8 +14,8 @@ import {
 } from "../../../components";
 import {
   useAccountState,
+  useLatestSession,
   useRunningSession,
-  useSessionSummaries,
   useUndecidedSession,
   useWorkspace,
 } from "../../../hooks";
@@ -30,8 +30,9 @@ export const Log = (): ReactElement => {
   const { navigate } = useNavigation();
   const { logbook } = useWorkspace();
   const { expired } = useAccountState();
-  const running = useRunningSession(useIsFocused());
-  const [latest] = useSessionSummaries();
+  const focused = useIsFocused();
+  const running = useRunningSession(focused);
+  const latest = useLatestSession(focused);
   const undecided = useUndecidedSession();
   const unwrap = useLogged();
   const discardQuestion = useDiscardQuestion();

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ConfirmDialog, Fact, Screen, type TreeItem, TreeMenu } from "../../../components";
+import { ConfirmDialog, FactList, Screen, type TreeItem, TreeMenu } from "../../../components";
 import { useLocalChange, useWorkspace } from "../../../hooks";
 import { useFormat } from "../../../i18n/format";
 import { hasRoom, maySight } from "../../../rules/session/running";
@@ -81,11 +81,18 @@ export const SessionMenu = ({ navigation, route }: ScreenProps<"SessionMenu">): 
       navigation.popToTop();
   };
 
+  const progress = t("entry.progress", {
+    shot: session.shots.length,
+    planned: session.plannedShots,
+  });
+
   return (
     <Screen title={t("sessionMenu.title")}>
-      <Fact
-        label={format.dayAndTime(session.startedAt)}
-        value={format.result(summaryOf(session))}
+      <FactList
+        facts={[
+          { label: t("common.date"), value: format.dayAndTime(session.startedAt) },
+          { label: t("entry.total"), value: `${format.result(summaryOf(session))} · ${progress}` },
+        ]}
       />
       <TreeMenu title={t(`sessionName.${session.discipline}.${session.type}`)} items={items} />
       {asking && (
