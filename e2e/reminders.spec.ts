@@ -53,4 +53,10 @@ test("weekly practice fires on time, and once after the page was closed", async 
   await tap(page, "Reminders: On");
   await expect(shown(page, "Practice: 24 Jun 2026 19:30")).toBeVisible();
   expect(bodies).toHaveLength(2);
+
+  await page.evaluate("sessionStorage.permission = 'denied'");
+  await page.clock.setSystemTime(wednesday + 3 * WEEK + MINUTE);
+  await page.reload();
+  await expect(shown(page, /You may have missed:\sPractice · 24 Jun 2026 19:30/)).toBeVisible();
+  await snap(page, "reminders-missed");
 });

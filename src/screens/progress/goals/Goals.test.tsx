@@ -1,7 +1,14 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { system } from "expo-notifications";
 import { buildSession } from "../../../../testing/builders/sessionBuilders";
 import { buildGoal } from "../../../../testing/builders/progressBuilders";
-import { prepareApp, press, settle, type } from "../../../../testing/drivers/renderApp";
+import {
+  prepareApp,
+  prepareNewPhone,
+  press,
+  settle,
+  type,
+} from "../../../../testing/drivers/renderApp";
 
 test("a free user sets, meets and deletes a goal with no connection", async () => {
   const { open, stored, workspace, user, phone } = await prepareApp();
@@ -78,4 +85,46 @@ test("Save keeps a goal whose deletion arrived while its form was open", async (
   await settle();
   await stored().sync.run();
   expect(stored().goals.all()).toEqual([goal]);
+});
+
+test("the app reports a free user's badges and achieved goal to the server", async () => {
+  const { open, workspace, user, backend } = await prepareApp();
+  workspace.sessions.save(buildSession(Array(10).fill(10), { userId: user.id }));
+  workspace.goals.save(buildGoal({ userId: user.id }));
+  await open();
+  const rows = (table) => backend.db.selectFrom(table).selectAll().execute();
+  await waitFor(
+    async () =>
+      expect([await rows("goals"), await rows("badges")]).toMatchObject([
+        [{ achieved: 1 }],
+        { length: 3 },
+      ]),
+    { timeout: 20_000 },
+  );
+  await settle();
+});
+
+test("with no account, a goal, weekly practice and a programme all outlive a kill", async () => {
+  const { open } = await prepareNewPhone();
+  await open();
+  await press("Log without an account");
+  await type("Name", "Kim");
+  await press("Save");
+  await press("Goals");
+  await press("New goal");
+  await type("Target, at least", "600");
+  await press("Save");
+  await press("Back");
+  await press("Simulator");
+  await press("Start");
+  await press("Back");
+  await press("Settings", "tab");
+  await press("Reminders: On");
+  await press("Weekly practice: Off");
+  await press("Save");
+  await open();
+  expect(system.waiting.size).toBe(8);
+  expect(screen.getByRole("button", { name: /^Simulator, 1\d:\d\d, Prep/ })).toBeOnTheScreen();
+  await press("Goals");
+  expect(screen.getByRole("button", { name: /^600\.0 in 60 shots, Open/ })).toBeOnTheScreen();
 });
