@@ -88,3 +88,12 @@ describe("Export CSV", () => {
     },
   );
 });
+
+test("signing out from a server that has refused the token warns that it may cut the user off", async () => {
+  const { backend, open } = await prepareApp();
+  await backend.db.deleteFrom("tokens").execute();
+  await open();
+  await press("Settings", "tab");
+  await press("Sign out");
+  expect(screen.getByText(/^Sign in again first/)).toBeOnTheScreen();
+});
