@@ -86,7 +86,8 @@ export const editRunning = (
     ...running,
     session,
     stage: running.stage === "sighting" && !maySight({ session }) ? "shooting" : running.stage,
-    shift: running.shift + session.startedAt - running.session.startedAt,
+    // The next shots follow the date into the past, but never into the future.
+    shift: Math.min(0, running.shift + session.startedAt - running.session.startedAt),
     undo: undoCarriedOver(running.session, session, running.undo),
   };
 };

@@ -128,6 +128,16 @@ describe("an edit", () => {
     expect(times()).toEqual([1, 2, 3, 3].map((shot) => HOUR + shot * 40_000));
   });
 
+  test("that brings yesterday's session to today puts no later shot in the future", () => {
+    const { logbook, add, id, clock } = started();
+    add(9);
+    clock.time += 24 * HOUR;
+    logbook.goOn();
+    logbook.edit(id, { startedAt: clock.time - HOUR });
+    add(8);
+    expect(logbook.finish()).toMatchObject({ session: { finishedAt: clock.time } });
+  });
+
   test("takes inner tens along to the other discipline, and truncates to whole rings", () => {
     const { logbook, add, id } = started();
     const shots = () =>

@@ -35,7 +35,7 @@ export const runningSessionSchema = z.object({
   stage: stageSchema,
   /** True when the session is being logged after it was shot. */
   backdated: z.boolean(),
-  /** How far edits have moved the session's times from the phone's clock. */
+  /** How far edits have moved the session's times back from the phone's clock. */
   shift: z.int(),
   /** By the phone's clock, when it last had a shot or was taken up. */
   activeAt: instantSchema,

@@ -130,13 +130,12 @@ export const ShotEditor = ({ session, place, onDone }: Props): ReactElement => {
         </View>
         <TextTabs<Tab> tabs={tabs} value={tab} onChange={show} />
         <View className="flex-row items-center gap-1.5">
-          <KeypadPrompt decimal={decimal} keys={keys}>
-            <View className="flex-1 justify-center">
-              <AppText size="small" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1}>
-                {hints[pane]}
-              </AppText>
-            </View>
-          </KeypadPrompt>
+          <View className="h-12 flex-1 justify-center">
+            <AppText size="small" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1}>
+              {hints[pane]}
+            </AppText>
+            <KeypadPrompt covering decimal={decimal} keys={keys} />
+          </View>
           <Button label={t("common.cancel")} onPress={() => keys.press("undo")} />
         </View>
         {pane === "keypad" && <Keypad decimal={decimal} leftThumb={leftThumb} keys={keys} />}
