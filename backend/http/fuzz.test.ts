@@ -101,8 +101,8 @@ test("every text field refuses a text that fills the request, having checked onl
     const stop = await tourUpTo(place);
     const good = await stop.input();
     for (const [path, value] of fieldsOf(good)) {
-      const known = path[0] === "body" && path[1] in calls[name].body.shape;
-      if (!known || typeof value !== "string") continue;
+      const isText = path[0] === "body" && typeof value === "string";
+      if (!isText || !(path[1] in calls[name].body.shape)) continue;
       for (const filler of ["@", " ", "1"]) {
         const { statusCode } = await stop.send(withValue(good, path, filler.repeat(250_000)));
         answers.push([name, path.join("/"), statusCode]);

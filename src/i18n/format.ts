@@ -31,7 +31,8 @@ const createFormat = (language: string): Format => {
   const euros = new Intl.NumberFormat(locale, { style: "currency", currency: "EUR" });
   const days = new Intl.DateTimeFormat(locale, { year: "numeric", month: "short", day: "numeric" });
   const clock = { hour: "2-digit", minute: "2-digit", hourCycle: "h23" } as const;
-  const times = new Intl.DateTimeFormat(locale, clock);
+  // Making a formatter is slow, and a day board shows hundreds of times.
+  const clocks = new Map<string | undefined, Intl.DateTimeFormat>();
 
   const number: Format["number"] = (value, decimals = 0) => {
     const scale = 10 ** decimals;
@@ -40,8 +41,13 @@ const createFormat = (language: string): Format => {
   const score: Format["score"] = (tenths, decimal) => number(tenths / 10, decimal ? 1 : 0);
   const day: Format["day"] = (when) =>
     days.format(typeof when === "string" ? parseISO(when) : when);
-  const time: Format["time"] = (instant, timeZone) =>
-    (timeZone ? new Intl.DateTimeFormat(locale, { ...clock, timeZone }) : times).format(instant);
+  const time: Format["time"] = (instant, timeZone) => {
+    const times =
+      clocks.get(timeZone) ??
+      new Intl.DateTimeFormat(locale, timeZone ? { ...clock, timeZone } : clock);
+    clocks.set(timeZone, times);
+    return times.format(instant);
+  };
 
   return {
     number,
