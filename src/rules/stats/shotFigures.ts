@@ -27,6 +27,8 @@ type Fatigue = {
   first: number;
   last: number;
   change: number;
+  /** For figures that are rounded on a scale of their own. */
+  unroundedChange: number;
 };
 
 /** From the sessions that have two full series. */
@@ -43,6 +45,7 @@ export const fatigueOf = (sessions: readonly Fired[]): Fatigue | undefined => {
     first: averageOf(first, shots),
     last: averageOf(last, shots),
     change: averageOf(last - first, shots),
+    unroundedChange: (last - first) / shots / 10,
   };
 };
 

@@ -42,7 +42,7 @@ export const skillsOf = (sessions: readonly Fired[], decimal: boolean): Skills =
   return {
     accuracy: scaled(meanOfAny(points.flat()), 6, decimal ? 10.9 : 10),
     consistency: scaled(consistencyOf(sessions)?.average, 2, 0),
-    endurance: scaled(fatigueOf(sessions)?.change, WORST_LOSS, 0),
+    endurance: scaled(fatigueOf(sessions)?.unroundedChange, WORST_LOSS, 0),
     start: scaled(meanOfAny(openings), WORST_LOSS, 0),
     recovery: scaled(meanOfAny(sessions.flatMap(gapsAfterPoorShots)), WORST_LOSS, 0),
   };

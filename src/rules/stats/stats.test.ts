@@ -57,6 +57,12 @@ test("a skill without data is blank, not 0", () => {
   });
 });
 
+test("endurance is rounded once, not from the fatigue on show", () => {
+  // 3.7 points over two last series is 0.185 a shot, which shows as 0.19.
+  const sessions = [6.3, 10].map((last) => fired([...times(19, 10), last]));
+  expect(skillsOf(sessions, true).endurance).toBe(63);
+});
+
 test("start and recovery are measured against the session's own level", () => {
   // The mean is 9.6. The only poor shot is the 8, and a 9.5 follows it.
   const skills = skillsOf([fired([8, 9.5, 10, 10, 10, 9.7, 9.7, 9.7, 9.7, 9.7])], true);

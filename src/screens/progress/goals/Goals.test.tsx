@@ -9,6 +9,9 @@ import {
   settle,
   type,
 } from "../../../../testing/drivers/renderApp";
+import { speaker } from "../../../services/device/speaker";
+
+afterEach(() => speaker.hush());
 
 test("a free user sets, meets and deletes a goal with no connection", async () => {
   const { open, stored, workspace, user, phone } = await prepareApp();
