@@ -135,18 +135,20 @@ test("through any changes, undos and kills, the shots are those of a plain list"
   );
 });
 
-test("the sixtieth shot reads and writes no more than the first", () => {
+test("what a shot writes and reads does not grow with the session", () => {
   const { disk, add } = started({ plannedShots: 60 });
   const { get, set } = disk;
-  let traffic = 0;
-  disk.get = (key) => ((traffic += get(key)?.length ?? 0), get(key));
-  disk.set = (key, value) => ((traffic += value.length), set(key, value));
+  let cost = { read: 0, written: 0 };
+  disk.get = (key) => ((cost.read += get(key)?.length ?? 0), get(key));
+  disk.set = (key, value) => ((cost.written += value.length), set(key, value));
   const costs = Array.from({ length: 60 }, () => {
-    traffic = 0;
+    cost = { read: 0, written: 0 };
     add([1, 1]);
-    return traffic;
+    return cost;
   });
-  expect(costs[59] / costs[0]).toBeLessThan(1.02);
+  expect(costs[59].written / costs[0].written).toBeLessThan(1.02);
+  // From the second on, a shot also looks at the one before it.
+  expect(costs[59].read / costs[1].read).toBeLessThan(1.02);
 });
 
 test("two tabs build on each other's shots, and new shots' ids differ from phone to phone", () => {
