@@ -43,7 +43,8 @@ test("a whole session is logged by role and name alone, and each shot is announc
   expect(await said()).toEqual([
     "Key the ring first, then the tenth.",
     ...totals.map(
-      (total, index) => `Shot ${index + 1}: ${index < 5 ? 9.4 : 10.1}. Total ${total.toFixed(1)}.`,
+      (total, index) =>
+        `Shot ${index + 1}: ${index < 5 ? "9.4" : "10.1, 12 o'clock"}. Total ${total.toFixed(1)}.`,
     ),
   ]);
   await use(button(page, "Finish"));
