@@ -2,7 +2,8 @@ import { once } from "node:events";
 import { readdirSync, readFileSync } from "node:fs";
 import { createServer, request as forward } from "node:http";
 import type { AddressInfo } from "node:net";
-import { buildSession } from "../testing/builders/sessionBuilders";
+import { sessionPacking } from "../src/services/store/sessionPacking";
+import { buildHistory, buildSession } from "../testing/builders/sessionBuilders";
 import {
   addUser,
   button,
@@ -16,7 +17,7 @@ import {
   startSession,
   tap,
 } from "./support/steps";
-import { readStorage } from "./support/storeSessions";
+import { countStorage, readStorage, storageKey, writeStorage } from "./support/storeSessions";
 import { expect, signedInTest as test } from "./support/test";
 
 const totalsOnServer = async ({ api }) =>
@@ -210,4 +211,52 @@ test("deleting the account leaves nothing of it in the browser", async ({
   await expect(field(page, "Email")).toBeVisible();
   await expect.poll(async () => JSON.stringify(await readStorage(page))).not.toContain(user.id);
   await expect(user.api.getProfile()).rejects.toThrow("accountDeleted");
+});
+
+test("two tabs pull one history together, while one of them logs", async ({
+  page,
+  context,
+  backend,
+  user,
+}) => {
+  await startSession(page, "Pistol");
+  const second = await context.newPage();
+  await second.goto(backend.url);
+  await second.getByTestId("total").waitFor();
+  await context.setOffline(true);
+  for (const record of buildHistory(80, user.id))
+    await user.api.putSession({ params: { id: record.id }, body: { editedAt: 1, record } });
+  await page.bringToFront();
+  await context.setOffline(false);
+  await keyShots(page, Array(10).fill("9"));
+  await expect.poll(() => countStorage(page, storageKey(page, user.id, "session/"))).toBe(80);
+  for (const tab of [page, second]) await expect(tab.getByTestId("total")).toHaveText("90-0x");
+});
+
+test("two versions that do not fit together are shown, and one is chosen", async ({
+  page,
+  user,
+}) => {
+  const record = buildSession(Array(19).fill(9.5), { userId: user.id, plannedShots: 20 });
+  const withLast = (id: number, tenths: number) => ({
+    record: { ...record, shots: [...record.shots, { ...record.shots[0], id, tenths }] },
+    editedAt: id,
+    edits: { "*": 1, [id]: id },
+  });
+  await user.api.putSession({ params: { id: record.id }, body: withLast(100, 80) });
+  const { record: mine, ...dated } = withLast(200, 70);
+  const row = { id: mine.id, mark: "pending", ...dated, data: sessionPacking.pack(mine) };
+  await writeStorage(page, {
+    [storageKey(page, user.id, `session/${row.id}`)]: JSON.stringify(row),
+  });
+  await page.reload();
+  await button(page, "Choose a version").waitFor();
+  await snap(page, "log-two-versions");
+  await tap(page, "Choose a version");
+  await snap(page, "sync-two-versions");
+  await tap(page, "Keep this phone’s");
+  await snap(page, "sync-keep-question");
+  await page.getByRole("dialog").getByRole("button", { name: "Keep this phone’s" }).tap();
+  await expect(shown(page, "Status: Up to date")).toBeVisible();
+  expect(await totalsOnServer(user)).toEqual([1875]);
 });

@@ -4,13 +4,16 @@ import type { Db, Tables } from "../db/tables";
 import { found } from "../http/refusal";
 
 const shotRows = (session: Session, list: "shots" | "sighters"): Tables["shots"][] =>
-  session[list].map(({ position, ...shot }, index) => ({
-    ...shot,
+  session[list].map((shot, index) => ({
     sessionId: session.id,
+    id: shot.id,
     sighter: Number(list === "sighters"),
     index,
-    x: position?.x ?? null,
-    y: position?.y ?? null,
+    tenths: shot.tenths,
+    x: shot.position?.x ?? null,
+    y: shot.position?.y ?? null,
+    source: shot.source,
+    at: shot.at,
     innerTen: Number(shot.innerTen),
     estimated: Number(shot.estimated ?? false),
     sightsMoved: Number(shot.sightsMoved ?? false),

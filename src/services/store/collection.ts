@@ -30,6 +30,8 @@ export type LiveRow<S> = Row<S> & { data: S };
 export type Packing<T, S> = {
   name: string;
   schema: z.ZodType<S>;
+  /** A quick check that stands in for the schema when reading, where there are thousands. */
+  isWhole?(stored: S): boolean;
   idOf(record: T): string;
   pack(record: T): S;
   unpack(stored: S): T;
@@ -84,6 +86,8 @@ export const openCollection = <T, S>(
     data: packing.schema.nullable(),
     rival: z.object({ ...dated, data: packing.schema }).optional(),
   });
+  const isWhole = ({ id, mark, editedAt, data }: Partial<Row<S>>): boolean =>
+    Boolean(id && mark && editedAt && data && packing.isWhole?.(data));
   const slots = new Map<string, Slot<Row<S>>>();
   const records = new WeakMap<Row<S>, T>();
   const changes = createSignal();
@@ -94,7 +98,7 @@ export const openCollection = <T, S>(
   let everything: T[] | undefined;
 
   const slot = (id: string): Slot<Row<S>> => {
-    const found = slots.get(id) ?? openSlot(store, prefix + id, rowSchema);
+    const found = slots.get(id) ?? openSlot(store, prefix + id, rowSchema, isWhole);
     slots.set(id, found);
     return found;
   };

@@ -23,6 +23,8 @@ const storedSessionSchema = sessionSummarySchema.extend({
   sighters: packedShotsSchema,
 });
 
+const FIELDS = Object.keys(storedSessionSchema.shape);
+
 export type StoredSession = z.infer<typeof storedSessionSchema>;
 
 // A fifth source would run into the next flag.
@@ -71,6 +73,9 @@ const unpackShots = (packed: string, startedAt: number): Shot[] => {
 export const sessionPacking: Packing<Session, StoredSession> = {
   name: "session",
   schema: storedSessionSchema,
+  // Every session passed the schema when it was written, and damage tears its JSON.
+  isWhole: (stored) =>
+    Object.keys(stored).length === FIELDS.length && FIELDS.every((field) => field in stored),
   idOf: (session) => session.id,
   pack: (session) => ({
     ...summaryOf(session),

@@ -13,7 +13,13 @@ export type Slot<T> = {
   subscribe(listener: () => void): () => void;
 };
 
-export const openSlot = <T>(store: Store, key: string, schema: z.ZodType<T>): Slot<T> => {
+/** A value that `isWhole` vouches for is read without its schema. */
+export const openSlot = <T>(
+  store: Store,
+  key: string,
+  schema: z.ZodType<T>,
+  isWhole?: (value: Partial<T>) => boolean,
+): Slot<T> => {
   let seen: { text: string | undefined; value: T | undefined } = {
     text: undefined,
     value: undefined,
@@ -21,7 +27,8 @@ export const openSlot = <T>(store: Store, key: string, schema: z.ZodType<T>): Sl
 
   const parse = (text: string): T | undefined => {
     try {
-      return schema.parse(JSON.parse(text));
+      const value = JSON.parse(text);
+      return isWhole?.(value) ? value : schema.parse(value);
     } catch {
       // isUnreadable reports this, and setAside keeps the text.
       return undefined;

@@ -301,7 +301,10 @@ test("an unreadable row is set aside and pulled again; one that the server lacks
   const session = newSession();
   a.sessions.save(session);
   await a.sync.run();
+  const { data, ...stamp } = a.sessions.rows()[0];
   a.disk.values.set(`session/${session.id}`, "{torn").set(`session/${randomUUID()}`, "{lost");
+  const short = JSON.stringify({ ...stamp, data: { ...data, totalTenths: undefined } });
+  a.disk.values.set(`session/${randomUUID()}`, short);
   const relaunched = a.launch().workspace()!;
   await relaunched.sync.run();
   expect(relaunched.sessions.all()).toEqual([session]);

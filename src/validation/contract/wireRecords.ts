@@ -32,19 +32,19 @@ const restShotSchema = shotSchema.omit({ tenths: true, position: true }).extend(
 type RestShot = z.output<typeof restShotSchema>;
 
 const fromRest = ({ sessionId, index, score, x, y, ...shot }: RestShot): Shot => ({
-  ...shot,
   tenths: score,
   position: x === null || y === null ? null : positionFromMillimetres(x, y),
+  ...shot,
 });
 
 const toRest = (shots: Shot[], sessionId: string): RestShot[] =>
   shots.map(({ tenths, position, ...shot }, index) => ({
-    ...shot,
     sessionId,
     index,
     score: tenths,
     x: position && position.x / 100,
     y: position && position.y / 100,
+    ...shot,
   }));
 
 const totalOf = (shots: Shot[]): number => sum(shots.map((shot) => shot.tenths));
