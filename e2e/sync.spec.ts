@@ -253,6 +253,8 @@ test("two versions that do not fit together are shown, and one is chosen", async
   await button(page, "Choose a version").waitFor();
   await snap(page, "log-two-versions");
   await tap(page, "Choose a version");
+  for (const text of ["Shot 20: 7.0", "Shot 20: 8.0"])
+    await expect(shown(page, text)).toBeVisible();
   await snap(page, "sync-two-versions");
   await tap(page, "Keep this phone’s");
   await snap(page, "sync-keep-question");

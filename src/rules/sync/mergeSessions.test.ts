@@ -84,7 +84,7 @@ test.each<[string, Edit, Edit, number[] | undefined]>([
   });
   for (const merged of [mergeVersions(first, second), mergeVersions(second, first)]) {
     expect(scores(merged?.record)).toEqual(expected);
-    if (merged) expect([covers(merged, first), covers(merged, second)]).toEqual([true, true]);
+    expect([first, second].filter((version) => merged && !covers(merged, version))).toEqual([]);
   }
 });
 

@@ -103,7 +103,9 @@ const playSchedule = async (backend: TestBackend, seed: number, happened: Set<st
       const leftBehind = () => [...disks.keys()].filter((name) => name !== workspace.name);
       const bring = () =>
         absorb({ platform, closeWorkspace: () => {} } as any, workspace, leftBehind()).catch(
-          (error) => expect([error, life.writesLeft < 0]).toEqual([error, true]),
+          (error) => {
+            if (life.writesLeft >= 0) throw error;
+          },
         );
       return { life, leftBehind, bring, ...workspace };
     };

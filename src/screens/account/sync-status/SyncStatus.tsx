@@ -52,7 +52,9 @@ export const SyncStatus = ({ navigation }: ScreenProps<"SyncStatus">): ReactElem
         tone="caution"
         message={refused > 0 ? t("sync.refused", { count: refused }) : undefined}
       />
-      {undecided?.rival && <VersionChoice mine={undecided.data} theirs={undecided.rival.data} />}
+      {undecided?.rival && (
+        <VersionChoice key={undecided.id} mine={undecided.data} theirs={undecided.rival.data} />
+      )}
       <View className="gap-1">
         <Fact label={t("sync.status")} value={summary} />
         <Fact

@@ -4,26 +4,29 @@ import { View } from "react-native";
 import { AppText, Button, ConfirmButton, Section } from "../../../components";
 import { useLocalChange, useWorkspace } from "../../../hooks";
 import { useFormat } from "../../../i18n/format";
-import { seriesOf } from "../../../rules/shots/scoring";
 import { sessionPacking, type StoredSession } from "../../../services/store/sessionPacking";
 import { type Choice, choose } from "../../../services/sync/conflicts";
 
-type VersionProps = { title: string; session: StoredSession };
+type VersionProps = { title: string; session: StoredSession; other: StoredSession };
 
-const Version = ({ title, session }: VersionProps): ReactElement => {
+/** Lists only the shots that the other version lacks, or scores differently. */
+const Version = ({ title, session, other }: VersionProps): ReactElement => {
   const { t } = useTranslation();
   const format = useFormat();
   const name = t(`sessionName.${session.discipline}.${session.type}`);
+  const theirs = new Map(sessionPacking.unpack(other).shots.map(({ id, tenths }) => [id, tenths]));
+  const differing = sessionPacking.unpack(session).shots.flatMap(({ id, tenths }, index) => {
+    const score = format.score(tenths, session.decimal);
+    return theirs.get(id) === tenths
+      ? []
+      : t("corrections.name.shots", { number: index + 1, score });
+  });
   return (
     <Section title={title}>
       <AppText>{`${name} · ${format.result(session)}`}</AppText>
       <AppText>{`${format.dayAndTime(session.startedAt)} · ${t("common.shots", { count: session.shotCount })}`}</AppText>
-      {seriesOf(sessionPacking.unpack(session).shots).map((series) => (
-        <AppText key={series[0]?.id}>
-          {series.map((shot) => format.score(shot.tenths, session.decimal)).join("  ")}
-        </AppText>
-      ))}
-      {session.note !== "" && <AppText>{session.note}</AppText>}
+      {differing.length > 0 && <AppText>{differing.join(" · ")}</AppText>}
+      {session.note !== other.note && session.note !== "" && <AppText>{session.note}</AppText>}
     </Section>
   );
 };
@@ -41,8 +44,8 @@ export const VersionChoice = ({ mine, theirs }: Props): ReactElement => {
   return (
     <View className="gap-3">
       <AppText tone="caution">{`${t("sync.changedTwice")} ${t("sync.changedTwiceWhy")}`}</AppText>
-      <Version title={t("sync.thisPhone")} session={mine} />
-      <Version title={t("sync.otherPhone")} session={theirs} />
+      <Version title={t("sync.thisPhone")} session={mine} other={theirs} />
+      <Version title={t("sync.otherPhone")} session={theirs} other={mine} />
       <ConfirmButton
         label={t("sync.keepThis")}
         question={t("sync.dropQuestion")}
