@@ -46,6 +46,7 @@ export const VersionChoice = ({ mine, theirs }: Props): ReactElement => {
       <AppText tone="caution">{`${t("sync.changedTwice")} ${t("sync.changedTwiceWhy")}`}</AppText>
       <Version title={t("sync.thisPhone")} session={mine} other={theirs} />
       <Version title={t("sync.otherPhone")} session={theirs} other={mine} />
+      <Button label={t("sync.keepBoth")} onPress={keep("both")} />
       <ConfirmButton
         label={t("sync.keepThis")}
         question={t("sync.dropQuestion")}
@@ -56,7 +57,6 @@ export const VersionChoice = ({ mine, theirs }: Props): ReactElement => {
         question={t("sync.dropQuestion")}
         onPress={keep("theirs")}
       />
-      <Button label={t("sync.keepBoth")} onPress={keep("both")} />
     </View>
   );
 };
