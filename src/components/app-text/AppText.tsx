@@ -1,9 +1,9 @@
-import { Children, memo, type ReactElement, type ReactNode } from "react";
+import { Children, createContext, memo, type ReactElement, type ReactNode, use } from "react";
 import { Platform, Text, type TextProps, type TextStyle } from "react-native";
 import { i18n } from "../../i18n";
 import { fonts, type TextSize, textSizes } from "../../theme";
 import { withoutLigatures } from "./ligatures";
-import { type Script, scriptRuns } from "./scriptRuns";
+import { isLatin, type Script, scriptRuns } from "./scriptRuns";
 
 const SIZES: Record<TextSize, string> = {
   tiny: "text-tiny",
@@ -46,9 +46,8 @@ const fontOf = (script: Exclude<Script, "latin">, size: TextSize): TextStyle =>
     : { fontFamily: SYSTEM_FONT, fontSize: textSizes[size] * 0.78 };
 
 const inScripts = (text: string, size: TextSize): ReactNode => {
-  const runs = scriptRuns(text);
-  if (runs.every((run) => run.script === "latin")) return withoutLigatures(text);
-  return runs.map((run, index) =>
+  if (isLatin(text)) return withoutLigatures(text);
+  return scriptRuns(text).map((run, index) =>
     run.script === "latin" ? (
       withoutLigatures(run.text)
     ) : (
@@ -59,29 +58,41 @@ const inScripts = (text: string, size: TextSize): ReactNode => {
   );
 };
 
-const Words = ({
+/** A text's words reach it past its `Text`, which is costly to draw and seldom changes with them. */
+const Content = createContext<ReactNode>(null);
+const CurrentContent = (): ReactNode => use(Content);
+
+const Look = ({
   size = "body",
   points,
   tone = "normal",
   upper = false,
   className = "",
-  children,
   ...text
-}: Props): ReactElement => {
+}: Omit<Props, "children">): ReactElement => (
+  <Text
+    className={`font-console ${points ? "" : SIZES[size]} ${TONES[tone]} ${upper ? "uppercase" : ""} ${className}`}
+    lineBreakStrategyIOS="hangul-word"
+    {...(points && { allowFontScaling: false, style: { fontSize: points, lineHeight: points } })}
+    {...text}
+  >
+    <CurrentContent />
+  </Text>
+);
+
+const SteadyLook = memo(Look);
+
+const Words = ({ children, ...look }: Props): ReactElement => {
+  const { upper, size = "body" } = look;
   // A phone's textTransform does not know the app's language, and would lose the dot of a Turkish i.
   const dotted = (words: string): string =>
     upper && Platform.OS !== "web" && i18n.language === "tr" ? words.replaceAll("i", "İ") : words;
+  const drawn = (child: ReactNode): ReactNode =>
+    typeof child === "string" ? inScripts(dotted(child), size) : child;
   return (
-    <Text
-      className={`font-console ${points ? "" : SIZES[size]} ${TONES[tone]} ${upper ? "uppercase" : ""} ${className}`}
-      lineBreakStrategyIOS="hangul-word"
-      {...(points && { allowFontScaling: false, style: { fontSize: points, lineHeight: points } })}
-      {...text}
-    >
-      {Children.map(children, (child) =>
-        typeof child === "string" ? inScripts(dotted(child), size) : child,
-      )}
-    </Text>
+    <Content value={typeof children === "string" ? drawn(children) : Children.map(children, drawn)}>
+      <SteadyLook {...look} />
+    </Content>
   );
 };
 

@@ -4,6 +4,8 @@ export type Script = "latin" | "cyrillic" | "other";
 const RUNS =
   /([\u0400-\u052f]+)|([^\u0020-\u024f\u0400-\u052f\u1e00-\u1eff\u2010-\u2026\u202f\u20ac\u2212\n]+)/;
 
+export const isLatin = (text: string): boolean => !RUNS.test(text);
+
 /** Splits a text into stretches that one font can draw. */
 export const scriptRuns = (text: string): { script: Script; text: string }[] =>
   text

@@ -11,8 +11,8 @@ type Props = { sessionId: string; full: boolean; keys: KeypadState; points: numb
 
 /** Counts the shots that are logged, so that 60/60 only ever means done. */
 const Counter = ({ points }: Pick<Props, "points">): ReactElement => {
-  const { t } = useTranslation();
-  const { shots, plannedShots } = useLive().session;
+  const { session, t } = useLive();
+  const { shots, plannedShots } = session;
   return (
     <AppText
       testID="counter"

@@ -2,7 +2,6 @@ import { memo, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText, TapArea, wordCentre } from "../../../components";
-import { useFormat } from "../../../i18n/format";
 import { canBePlaced } from "../../../rules/shots/bearing";
 import { groupOf } from "../../../rules/shots/group";
 import { hitsInView } from "../../../rules/shots/hitsInView";
@@ -62,9 +61,7 @@ const Lines = memo(Words);
 
 /** What Undo has just done, or where the group lies, or else a hint. */
 export const GroupLine = ({ hint, directs, note, picked, entry }: Props): ReactElement => {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { session, list } = useLive();
+  const { session, list, t, format } = useLive();
   const undone = useCell(note);
   const pick = useCell(picked);
   const [directing, setDirecting] = useState(false);

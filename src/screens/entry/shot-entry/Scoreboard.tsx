@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText, type Tone } from "../../../components";
-import { useFormat } from "../../../i18n/format";
 import { countingSince } from "../../../rules/session/running";
 import { clockOf } from "../../../rules/shots/group";
 import { summaryOf, totalOf } from "../../../rules/shots/scoring";
@@ -17,8 +16,7 @@ type Props = { decimal: boolean; sighting: boolean; points: number };
 type FigureProps = { points: number; tone: Tone };
 
 const LastLabel = ({ tone }: { tone: "normal" | "caution" }): ReactElement => {
-  const { t } = useTranslation();
-  const { session, list } = useLive();
+  const { session, list, t } = useLive();
   const last = session[list].at(-1);
   return (
     <>
@@ -37,8 +35,7 @@ const LastLabel = ({ tone }: { tone: "normal" | "caution" }): ReactElement => {
 };
 
 const Last = (figure: FigureProps): ReactElement => {
-  const format = useFormat();
-  const { session, list } = useLive();
+  const { session, list, format } = useLive();
   const last = session[list].at(-1);
   return (
     <AppText {...figure} testID="last" className="-mt-1.5">
@@ -48,9 +45,8 @@ const Last = (figure: FigureProps): ReactElement => {
 };
 
 const Pace = (): ReactElement => {
-  const { t } = useTranslation();
-  const format = useFormat();
   const live = useLive();
+  const { t, format } = live;
   const { shots } = live.session;
   return (
     <>
@@ -64,11 +60,14 @@ const Pace = (): ReactElement => {
   );
 };
 
-const Total = (figure: FigureProps): ReactElement => (
-  <AppText {...figure} testID="total" className="-mt-1.5">
-    {useFormat().result(summaryOf(useLive().session))}
-  </AppText>
-);
+const Total = (figure: FigureProps): ReactElement => {
+  const { session, format } = useLive();
+  return (
+    <AppText {...figure} testID="total" className="-mt-1.5">
+      {format.result(summaryOf(session))}
+    </AppText>
+  );
+};
 
 /** The last shot and the total, readable at arm's length, and between them the average and the clock. */
 export const Scoreboard = ({ decimal, sighting, points }: Props): ReactElement => {

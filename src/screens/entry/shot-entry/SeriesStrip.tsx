@@ -1,9 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TapArea } from "../../../components";
-import { useFormat } from "../../../i18n/format";
 import { SERIES_LENGTH, seriesOf, totalOf } from "../../../rules/shots/scoring";
 import type { Shot } from "../../../validation/records/session";
 import { type Cell, useCell } from "../hooks/cell";
@@ -19,10 +17,8 @@ const HALF = SERIES_LENGTH / 2;
 
 /** The subtotals, and the shots of the current or the picked series; else the sighters. */
 export const SeriesStrip = ({ sizes, picked }: Props): ReactElement => {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const format = useFormat();
-  const { session, list } = useLive();
+  const { session, list, t, format } = useLive();
   const pick = useCell(picked);
   const { decimal, shots, sighters, plannedShots } = session;
   const scoresOf = (some: Shot[] = []): string[] =>

@@ -2,12 +2,12 @@ import { createContext, memo, type ReactElement, useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { AppText, DOUBLE_TAP_MS, TapArea, type Tone } from "../../../../components";
-import { useFormat } from "../../../../i18n/format";
 import { bearingOf, placed } from "../../../../rules/shots/bearing";
 import { scoresAround } from "../../../../rules/shots/plot";
 import { sameScore, type Score, type Scoring } from "../../../../rules/shots/scoring";
 import type { ShotInput } from "../../../../rules/shots/shotChanges";
 import type { Shot } from "../../../../validation/records/session";
+import { useLive } from "../live";
 import type { EntryActions } from "../pane";
 
 type Props = Scoring & { last: Shot | undefined; entry: EntryActions };
@@ -77,8 +77,7 @@ const Row = memo(Options);
 
 /** The scores around the last shot's. One tap moves it along its bearing to that score. */
 export const ExactScore = ({ last, entry, ...scoring }: Props): ReactElement => {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useLive();
   const count = useWindowDimensions().width >= ROOM_FOR_SEVEN ? 7 : 5;
   if (!last?.position)
     return (

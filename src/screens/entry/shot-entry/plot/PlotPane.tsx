@@ -1,7 +1,5 @@
 import { type ReactElement, useCallback, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { usePreferences } from "../../../../hooks";
-import { useFormat } from "../../../../i18n/format";
 import { clockOf } from "../../../../rules/shots/group";
 import { hitsInView } from "../../../../rules/shots/hitsInView";
 import { spanOf } from "../../../../rules/shots/plot";
@@ -10,6 +8,7 @@ import type { Position } from "../../../../validation/records/session";
 import { PlotFace } from "../../face/PlotFace";
 import { usePlotView } from "../../face/usePlotView";
 import { type Cell, useCell } from "../../hooks/cell";
+import { useLive } from "../live";
 import type { PaneProps } from "../pane";
 import { ExactScore } from "./ExactScore";
 import { PlotTools } from "./PlotTools";
@@ -17,8 +16,7 @@ import { PlotTools } from "./PlotTools";
 type Props = PaneProps & { picked: Cell<number | undefined> };
 
 export const PlotPane = ({ session, list, entry, picked }: Props): ReactElement => {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useLive();
   const [{ leftThumb }] = usePreferences();
   const [view] = usePlotView(session);
   const { id, type, discipline, decimal } = session;
