@@ -46,9 +46,14 @@ test("a real rifle match goes in with its directions in 120 touches, and reaches
   }
   await expect(page.getByTestId("total")).toHaveText("616.4");
   expect(await page.evaluate("touches")).toBe(120);
-  await expect(page.getByTestId("subtotals")).toHaveAccessibleName(
-    "Series subtotals: 102.3; 103.4; 102.9; 101.0; 102.4; 104.4",
-  );
+  await expect(page.getByTestId("subtotals").getByRole("switch")).toHaveText([
+    "102.3",
+    "103.4",
+    "102.9",
+    "101.0",
+    "102.4",
+    "104.4",
+  ]);
 
   await finishSession(page);
   await expect(shown(page, "616.4")).toBeVisible();

@@ -19,15 +19,22 @@ import { ModePane } from "./ModePane";
 import { modeOf, ModeTabs } from "./ModeTabs";
 import { Scoreboard } from "./Scoreboard";
 import { SeriesStrip } from "./SeriesStrip";
+import { Sighting } from "./Sighting";
 import { UndoButton } from "./UndoButton";
 import { useEntry } from "./useEntry";
 import { useFigureSizes } from "./useFigureSizes";
 
-type Props = { sessionId: string; decimal: boolean; sighting: boolean; full: boolean };
+type Props = {
+  sessionId: string;
+  decimal: boolean;
+  sighting: boolean;
+  empty: boolean;
+  full: boolean;
+};
 
 const styles = StyleSheet.create({ fill: { flex: 1, paddingHorizontal: 8, paddingBottom: 4 } });
 
-const Frame = ({ sessionId, decimal, sighting, full }: Props): ReactElement => {
+const Frame = ({ sessionId, decimal, sighting, empty, full }: Props): ReactElement => {
   useEffect(holdAwake, []);
   const { t } = useTranslation();
   const [preferences] = usePreferences();
@@ -62,7 +69,11 @@ const Frame = ({ sessionId, decimal, sighting, full }: Props): ReactElement => {
       <Animated.View style={[styles.fill, shake]}>
         <Scoreboard decimal={decimal} sighting={sighting} points={sizes.score} />
         <View className="z-10" style={{ height: stripHeight }}>
-          <SeriesStrip sizes={sizes} picked={picked} />
+          {sighting || empty ? (
+            <Sighting on={sighting} points={sizes.subtotal} />
+          ) : (
+            <SeriesStrip sizes={sizes} picked={picked} />
+          )}
           {focused && <FlashSpot height={stripHeight} />}
         </View>
         {full ? <FullRow keys={keys} /> : <ModeTabs />}

@@ -7,62 +7,65 @@ import type { Shot } from "../../../validation/records/session";
 import { type Cell, useCell } from "../hooks/cell";
 import { useLive } from "./live";
 import { ScoreCells } from "./ScoreCells";
-import { Sighting } from "./Sighting";
 import { Subtotal } from "./Subtotal";
 import type { FigureSizes } from "./useFigureSizes";
 
-type Props = { sizes: FigureSizes; picked: Cell<number | undefined> };
+type Picked = Cell<number | undefined>;
+type Props = { sizes: FigureSizes; picked: Picked };
+type PartProps = { points: number; picked: Picked };
 
 const HALF = SERIES_LENGTH / 2;
 
-/** The subtotals, and the shots of the current or the picked series; else the sighters. */
-export const SeriesStrip = ({ sizes, picked }: Props): ReactElement => {
-  const { navigate } = useNavigation();
-  const { session, list, t, format } = useLive();
+const shownOf = (series: Shot[][], pick: number | undefined): number =>
+  Math.min(pick ?? Infinity, series.length - 1);
+
+const Subtotals = ({ points, picked }: PartProps): ReactElement[] => {
+  const { session, format } = useLive();
   const pick = useCell(picked);
-  const { decimal, shots, sighters, plannedShots } = session;
-  const scoresOf = (some: Shot[] = []): string[] =>
-    some.map((shot) => format.bareShot(shot, decimal));
+  const series = seriesOf(session.shots);
+  const totals = series.map((some) => format.score(totalOf(some), session.decimal));
+  return Array.from({ length: Math.ceil(session.plannedShots / SERIES_LENGTH) }, (_, index) => (
+    <Subtotal
+      key={index}
+      series={index}
+      total={totals[index]}
+      shown={index === shownOf(series, pick)}
+      isPicked={index === pick}
+      picked={picked}
+      points={points}
+    />
+  ));
+};
 
-  if (list === "sighters" || shots.length === 0)
-    return (
-      <Sighting on={list === "sighters"} scores={scoresOf(sighters)} points={sizes.subtotal} />
-    );
-
-  const series = seriesOf(shots);
-  const shown = Math.min(pick ?? Infinity, series.length - 1);
-  const subtotals = series.map((some) => format.score(totalOf(some), decimal));
-  const scores = scoresOf(series[shown]);
+const Series = ({ points, picked }: PartProps): ReactElement => {
+  const { navigate } = useNavigation();
+  const { session, t, format } = useLive();
+  const series = seriesOf(session.shots);
+  const shots = series[shownOf(series, useCell(picked))] ?? [];
+  const scores = shots.map((shot) => format.bareShot(shot, session.decimal));
   return (
-    <>
-      <View
-        role="group"
-        testID="subtotals"
-        aria-label={t("entry.subtotals", { scores: subtotals.join("; ") })}
-        className="h-12 flex-row items-end"
-        style={{ marginTop: sizes.subtotal - 48 }}
-      >
-        {Array.from({ length: Math.ceil(plannedShots / SERIES_LENGTH) }, (_, index) => (
-          <Subtotal
-            key={index}
-            series={index}
-            total={subtotals[index]}
-            shown={index === shown}
-            isPicked={index === pick}
-            picked={picked}
-            points={sizes.subtotal}
-          />
-        ))}
-      </View>
-      <TapArea
-        role="button"
-        aria-label={t("entry.correctSeries", { scores: scores.join("; ") })}
-        onPress={() => navigate("Corrections", { sessionId: session.id })}
-        className="mt-0.5 flex-1 select-none justify-center border-2 border-faint active:bg-faint"
-      >
-        <ScoreCells scores={scores.slice(0, HALF)} count={HALF} points={sizes.shot} />
-        <ScoreCells scores={scores.slice(HALF)} count={HALF} points={sizes.shot} />
-      </TapArea>
-    </>
+    <TapArea
+      role="button"
+      aria-label={t("entry.correctSeries", { scores: scores.join("; ") })}
+      onPress={() => navigate("Corrections", { sessionId: session.id })}
+      className="mt-0.5 flex-1 select-none justify-center border-2 border-faint active:bg-faint"
+    >
+      <ScoreCells scores={scores.slice(0, HALF)} count={HALF} points={points} />
+      <ScoreCells scores={scores.slice(HALF)} count={HALF} points={points} />
+    </TapArea>
   );
 };
+
+/** The subtotals, and the shots of the current or the picked series. */
+export const SeriesStrip = ({ sizes, picked }: Props): ReactElement => (
+  <>
+    <View
+      testID="subtotals"
+      className="h-12 flex-row items-end"
+      style={{ marginTop: sizes.subtotal - 48 }}
+    >
+      <Subtotals points={sizes.subtotal} picked={picked} />
+    </View>
+    <Series points={sizes.shot} picked={picked} />
+  </>
+);

@@ -31,6 +31,7 @@ export const ShotEntry = ({ navigation }: ScreenProps<"ShotEntry">): ReactElemen
         sessionId={id}
         decimal={decimal}
         sighting={sighting}
+        empty={shots.length === 0}
         full={!sighting && shots.length >= plannedShots}
       />
     </LiveSession>

@@ -1,26 +1,27 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText, TapArea } from "../../../components";
 import { useWorkspace } from "../../../hooks";
 import { useLogged } from "../hooks/useLogged";
+import { useLive } from "./live";
 import { ScoreCells } from "./ScoreCells";
 
-type Props = { on: boolean; scores: string[]; points: number };
+type Props = { on: boolean; points: number };
 
 const SHOWN = 6;
 const LINE = { upper: true, numberOfLines: 1, maxFontSizeMultiplier: 1 } as const;
 
 /** The latest sighters, and the switch between them and the counted shots. */
-export const Sighting = ({ on, scores, points }: Props): ReactElement => {
-  const { t } = useTranslation();
+export const Sighting = ({ on, points }: Props): ReactElement => {
+  const { session, t, format } = useLive();
   const { logbook } = useWorkspace();
   const unwrap = useLogged();
+  const scores = session.sighters
+    .slice(-SHOWN)
+    .map((shot) => format.bareShot(shot, session.decimal));
   return (
     <View className="flex-1 justify-end">
-      {on && (
-        <ScoreCells scores={scores.slice(-SHOWN)} count={SHOWN} points={points} tone="caution" />
-      )}
+      {on && <ScoreCells scores={scores} count={SHOWN} points={points} tone="caution" />}
       <TapArea
         role="switch"
         aria-label={t("entry.sighters")}
