@@ -58,5 +58,5 @@ test("the phone apps ask only for what they use, and send no metrics", () => {
   });
   expect(ios.entitlements).toEqual({});
   expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
-  expect(config.plugins).toContainEqual(["expo-mlkit-ocr", { iosEngine: "vision" }]);
+  expect(config.plugins).toContain("./plugins/withVisionOnly");
 });
