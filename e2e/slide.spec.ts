@@ -96,6 +96,17 @@ test("a slide shows its hour and survives a kill; a smear, a mouse and Enter eac
   await expect(page.getByTestId("status")).toContainText("14.9 right");
 });
 
+test("the first tap after a flick counts", async ({ page }) => {
+  await startSession(page, "Pistol");
+  const finger = await fingerOn(page);
+  await finger.down(...(await centreOf(page, "9")));
+  await finger.drag(0, -36);
+  await finger.lift();
+  await expect(page.getByTestId("counter")).toHaveText("1/60");
+  await tap(page, "Undo");
+  await expect(page.getByTestId("counter")).toHaveText("0/60");
+});
+
 test("on the smallest phone every control has 48 pt, and Undo stays put", async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await startSession(page);

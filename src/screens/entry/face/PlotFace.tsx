@@ -13,9 +13,9 @@ import { GestureDetector } from "react-native-gesture-handler";
 import { ShotGroup } from "../../../components";
 import type { Scoring } from "../../../rules/shots/scoring";
 import type { Position } from "../../../validation/records/session";
+import { ownTouches } from "../hooks/ownTouches";
 import { Loupe, type LoupeHandle } from "./Loupe";
 import { useAiming } from "./useAiming";
-import { withoutClick } from "./withoutClick";
 
 type Hits = Omit<ComponentProps<typeof ShotGroup>, "size" | "discipline" | "span">;
 
@@ -65,7 +65,7 @@ const Room = ({
           </View>
         )}
         {size > 0 && (
-          <View ref={withoutClick}>
+          <View ref={ownTouches}>
             <GestureDetector gesture={aiming}>
               <View collapsable={false} testID="face">
                 <Picture discipline={discipline} span={span} size={size} />

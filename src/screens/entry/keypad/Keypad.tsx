@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useFormat } from "../../../i18n/format";
 import type { Key } from "../../../rules/shots/keypad";
+import { ownTouches } from "../hooks/ownTouches";
 import type { KeypadState } from "../hooks/useKeypad";
 import { ScoreKey } from "./ScoreKey";
 
@@ -37,6 +38,7 @@ const Keys = ({ decimal, leftThumb, sighting = false, keys }: Props): ReactEleme
   const labels: Partial<Record<Key, string>> = { ".": t("keypad.point"), X: t("keypad.innerTen") };
   return (
     <View
+      ref={ownTouches}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       className="min-h-[204px] flex-1 gap-1"
     >

@@ -51,8 +51,7 @@ export const ScoreKey = ({
     onSlide(undefined);
   };
   const release = (event: GestureResponderEvent): void => {
-    // A browser then makes no click of a touch, and moves no focus. A mouse's click still follows.
-    event.preventDefault();
+    // A mouse's click follows its release.
     justLifted.current = true;
     setTimeout(() => (justLifted.current = false));
     letGo();

@@ -44,7 +44,6 @@ const status = () => screen.getByTestId("status");
 const textOf = (testID: string) => screen.getByTestId(testID);
 const touchAt = (pageX: number, pageY: number) => ({
   nativeEvent: { pageX, pageY },
-  preventDefault: () => {},
 });
 const touchKey = (name: string, step: string, x = 0, y = 0) =>
   act(async () => screen.getByRole("button", { name }).props[`onResponder${step}`](touchAt(x, y)));

@@ -23,8 +23,8 @@ export const useFigureSizes = (): FigureSizes => {
       counter: size(32, 40, width / 9),
       // Ten characters, and the clock between them.
       score: size(48, 76, (width - 104) / 4),
-      // Six of five characters, a little apart.
-      subtotal: size(24, 30, width / 6 / 2.3),
+      // Six of five characters, a space apart.
+      subtotal: size(24, 30, width / 6 / 2.38),
       shot: size(24, 38, width / 5 / 2.1),
     };
   }, [tallness, width]);
