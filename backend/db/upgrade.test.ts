@@ -12,24 +12,24 @@ import { openDatabase } from "./openDatabase";
 const RELEASED = "004-range";
 const SAMPLE = readFileSync(join(__dirname, "samples", `${RELEASED}.sql`), "utf8");
 
-const sampleIn = (file: string) =>
-  new Sqlite(file).exec(`BEGIN; PRAGMA defer_foreign_keys = ON; ${SAMPLE} COMMIT`);
+const sampleIn = (file: string, sample = SAMPLE) =>
+  new Sqlite(file).exec(`BEGIN; PRAGMA defer_foreign_keys = ON; ${sample} COMMIT`);
 
-const releasedSqlite = async () => {
+const releasedSqlite = async (sample = SAMPLE) => {
   const folder = mkdtempSync(join(tmpdir(), "shot-log-"));
   const file = join(folder, "released.sqlite");
-  sampleIn(file).close();
+  sampleIn(file, sample).close();
   const drop = async () => rmSync(folder, { recursive: true });
   return { address: { file }, drop, driver: [Sqlite.prototype, "prepare"] };
 };
 
-const releasedPostgres = async () => {
+const releasedPostgres = async (sample = SAMPLE) => {
   const { url, drop } = await createPostgresDatabase();
   const pool = new Pool({ connectionString: url });
   const provider = { getMigrations: async () => migrations };
   const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
   await new Migrator({ db, provider }).migrateTo(RELEASED);
-  const inserts = SAMPLE.match(/^INSERT INTO "(?!kysely).*$/gm)!.join("\n");
+  const inserts = sample.match(/^INSERT INTO "(?!kysely).*$/gm)!.join("\n");
   await pool.query(`BEGIN; SET LOCAL session_replication_role = replica; ${inserts} COMMIT`);
   await db.destroy();
   return { address: { url }, drop, driver: [Client.prototype, "query"] };
@@ -71,3 +71,18 @@ test("the released database opens whole, after a kill at each statement of its u
   }
   expect(rows.shots[0]).toMatchObject({ estimated: 0, sightsMoved: 0 });
 }, 60_000);
+
+test("a booking that already stood on a closed day loses its reminder, on the phone too", async () => {
+  // The sample books 21 and 28 January 2030, and closes 25 December.
+  const sample = SAMPLE.replace("'2030-12-25'", "'2030-01-21'");
+  const released = await (POSTGRES_URL ? releasedPostgres : releasedSqlite)(sample);
+  const clock = jest.spyOn(Date, "now").mockReturnValue(Date.parse("2030-01-10"));
+  const db = await openDatabase(released.address);
+  clock.mockRestore();
+  const { bookings, reminders, changes } = await tableRows(db);
+  await db.destroy().then(released.drop);
+
+  const [closed, open] = bookings.sort((a, b) => a.start - b.start);
+  expect(reminders.filter(({ kind }) => kind === "booking")).toMatchObject([{ id: open.id }]);
+  expect(changes.find(({ recordId }) => recordId === closed.id)).toMatchObject({ deleted: 1 });
+});

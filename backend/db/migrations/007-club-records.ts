@@ -1,7 +1,10 @@
 import type { Migration } from "kysely";
+import { alignReminders } from "../../bookings/reminders";
+import type { Db } from "../tables";
 
 export const clubRecords: Migration = {
-  up: async ({ schema }) => {
+  up: async (db: Db) => {
+    const { schema } = db;
     await schema.dropIndex("clubsByFounder").execute();
     await schema.alterTable("clubs").dropColumn("founderId").execute();
     await schema.alterTable("bookings").addColumn("cancelledByClubAt", "bigint").execute();
@@ -12,5 +15,8 @@ export const clubRecords: Migration = {
       .on("entries")
       .columns(["competitionId", "startTime"])
       .execute();
+    // Earlier formats kept a booking's reminder when the range closed at its time.
+    for (const club of await db.selectFrom("clubs").selectAll().execute())
+      await alignReminders(db, club, Date.now());
   },
 };
