@@ -6,7 +6,8 @@ import type { Simulator } from "./simulator";
  * It acts once for each session and stage, so the shooter can still overrule it.
  */
 export const followProgramme = (simulator: Simulator, logbook: Logbook): (() => void) => {
-  let followed: string | undefined;
+  // A programme opens with sighting, so a session that outlived a kill has been through that.
+  let followed: string | undefined = `${logbook.running()?.session.id} sighting`;
   const follow = (): void => {
     const moment = simulator.moment();
     if (!moment) return void (followed = undefined);

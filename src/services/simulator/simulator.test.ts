@@ -220,12 +220,14 @@ test.each([
   },
 );
 
-test("the shooter can end sighters early", () => {
-  const { logbook, logShots } = begin("final");
+test("the shooter can end sighters early, and a kill does not bring them back", () => {
+  const { logbook, logShots, kill, launch } = begin("final");
   logShots();
   logbook.setStage("shooting");
   pass(60);
   expect(logbook.running()!.stage).toBe("shooting");
+  kill();
+  expect(launch().logbook.running()!.stage).toBe("shooting");
 });
 
 test("a programme that ended during a kill ends its session's sighters, and no later one's", () => {
