@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { FlatList, View } from "react-native";
 import { AppText, Card, Loaded, Notice } from "../../../components";
 import { useClubWords, useProfile, useRemote, useWorkspace } from "../../../hooks";
 import { useFormat } from "../../../i18n/format";
@@ -57,12 +57,12 @@ export const LaneGrid = ({ date }: Props): ReactElement => {
                 message={t("dayBoard.closedOn", { day: format.day(day) })}
               />
             ))}
-            <View className="border-t-2 border-faint">
-              {byLane(lanes, [...bookings, ...relayLanes]).map(({ lane, uses }) => (
-                <View
-                  key={lane}
-                  className="flex-row items-center gap-2 border-b-2 border-faint py-1"
-                >
+            <FlatList
+              key={date}
+              data={byLane(lanes, [...bookings, ...relayLanes])}
+              keyExtractor={({ lane }) => String(lane)}
+              renderItem={({ item: { lane, uses } }) => (
+                <View className="flex-row items-center gap-2 border-b-2 border-faint py-1">
                   <AppText
                     role="heading"
                     aria-level={2}
@@ -81,8 +81,11 @@ export const LaneGrid = ({ date }: Props): ReactElement => {
                     {uses.map(card)}
                   </View>
                 </View>
-              ))}
-            </View>
+              )}
+              windowSize={7}
+              tabIndex={0}
+              contentContainerClassName="pb-4"
+            />
           </>
         )}
       </Loaded>

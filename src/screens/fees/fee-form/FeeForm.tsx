@@ -14,9 +14,9 @@ export const FeeForm = ({ route, navigation }: ScreenProps<"FeeForm">): ReactEle
   const { api, sync, newId } = useWorkspace();
   const { today, memberName } = useClubWords();
   const { feeId } = route.params;
-  const fee = useRemote(["fee", feeId], async () =>
+  const { data: fee, error } = useRemote(["fee", feeId], async () =>
     feeId ? api.getFee({ params: { id: feeId } }) : null,
-  ).data;
+  );
   // A member's fee keeps its id, so that sending the form again charges nobody twice.
   const [ids] = useState(() => new Map<string, string>());
   const feeOf = (userId: string): { id: string; userId: string } => {
@@ -47,7 +47,7 @@ export const FeeForm = ({ route, navigation }: ScreenProps<"FeeForm">): ReactEle
     },
   });
   return (
-    <FormScreen {...submission} title={t("fees.one")}>
+    <FormScreen {...submission} error={submission.error ?? error} title={t("fees.one")}>
       {fee && <Fact label={t("range.member")} value={memberName(fee.userName)} />}
       <TextField label={t("fees.description")} {...useField(control, "description")} />
       <TextField

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import { memo, type ReactElement, useState } from "react";
 import type { Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { z } from "zod";
@@ -6,6 +6,7 @@ import { CheckRow, Loaded, Notice, Section } from "../../../components";
 import { useField, useRemote } from "../../../hooks";
 import type { Api } from "../../../services/api/api";
 import type { ClubMember } from "../../../validation/contract/clubs";
+import { PAGE_SIZE } from "../../../validation/contract/wire";
 import type { feeFormSchema } from "../../../validation/forms/rangeForms";
 
 type Props = {
@@ -23,10 +24,12 @@ const Members = ({ control }: Props): ReactElement => {
   const members = useRemote(["everyMember"], membersFrom);
   const { value, onChange, error } = useField(control, "userIds");
   const chosen = new Set(value);
+  const [shown, setShown] = useState(PAGE_SIZE);
+  const more = members.data?.[shown] && ((): void => setShown(shown + PAGE_SIZE));
   return (
     <Section title={t("members.title")}>
       <Notice message={error} />
-      <Loaded remote={members}>
+      <Loaded remote={{ ...members, more }}>
         {(list) => {
           // Each change starts from the list, and so drops anyone who has left meanwhile.
           const ids = list.map(({ userId }) => userId);
@@ -38,7 +41,7 @@ const Members = ({ control }: Props): ReactElement => {
                 checked={all}
                 onPress={() => onChange(all ? [] : ids)}
               />
-              {list.map(({ userId, name }) => (
+              {list.slice(0, shown).map(({ userId, name }) => (
                 <CheckRow
                   key={userId}
                   label={name}

@@ -1,5 +1,7 @@
 import { screen } from "@testing-library/react-native";
+import { saveFee } from "../../../../testing/builders/rangeBuilders";
 import { openClubApp } from "../../../../testing/drivers/openClubApp";
+import { reconnect } from "../../../../testing/drivers/rangeSteps";
 import { press, settle, type } from "../../../../testing/drivers/renderApp";
 
 test("an admin adds a fee as typed, edits it in the same form, and marks it paid", async () => {
@@ -45,4 +47,34 @@ test("one form charges every member, once though its reply is lost", async () =>
   expect(await screen.findAllByRole("button", { name: /€120.00, Season/ })).toHaveLength(2);
   await settle();
   expect((await user.api.listClubFees({ query: {} })).items).toHaveLength(2);
+});
+
+test("a large club is listed a page at a time, and All members still charges everyone", async () => {
+  const { backend, user } = await openClubApp("admin", "Club");
+  const code = (await user.api.getClub()).inviteCode!;
+  for (let more = 0; more < 100; more++)
+    await (await backend.addUser()).api.joinClub({ body: { code } });
+  await press("Fees");
+  await press("Add fee");
+  await type("Description", "Season");
+  await type("Amount in euros", "120");
+  await press("All members", "checkbox");
+  expect(screen.getAllByRole("checkbox", { checked: true })).toHaveLength(1 + 100);
+  await press("Show more");
+  expect(screen.getAllByRole("checkbox", { checked: true })).toHaveLength(1 + 102);
+  await press("Save");
+  await screen.findAllByText("€120.00");
+  expect(await backend.db.selectFrom("fees").select("id").execute()).toHaveLength(102);
+});
+
+test("the form of a fee that was deleted meanwhile says so", async () => {
+  const { user, athlete, phone } = await openClubApp("admin", "Club");
+  const params = await saveFee(user.api, { userId: athlete.id });
+  await press("Fees");
+  await press(/€12.50/);
+  await press("Edit");
+  await screen.findByLabelText("Amount in euros");
+  await user.api.deleteFee({ params });
+  await reconnect(phone);
+  expect(await screen.findByText(/no longer exists/)).toBeOnTheScreen();
 });
