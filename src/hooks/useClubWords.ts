@@ -39,7 +39,11 @@ export const useClubWords = (): ClubWords => {
   };
   const memberName: ClubWords["memberName"] = (name) => name ?? t("range.formerMember");
   const nameBooking = ({ userName, lane, start }: Booking): string =>
-    [memberName(userName), t("range.laneNumber", { lane }), format.dayAndTime(start)].join(" · ");
+    [
+      memberName(userName),
+      t("range.laneNumber", { lane }),
+      `${format.day(start)} ${times(start)}`,
+    ].join(" · ");
 
   return {
     today: wallTimeAt(zone ?? deviceZone(), now).date,

@@ -1,7 +1,7 @@
 import { lightFormat } from "date-fns/lightFormat";
 import { screen, waitFor } from "@testing-library/react-native";
 import { openClubApp } from "../../../../testing/drivers/openClubApp";
-import { bookLane, saveGun } from "../../../../testing/builders/rangeBuilders";
+import { bookLane, MONDAY, saveGun } from "../../../../testing/builders/rangeBuilders";
 import { holdCalls, reconnect, select } from "../../../../testing/drivers/rangeSteps";
 import { prepareApp, press, settle } from "../../../../testing/drivers/renderApp";
 
@@ -96,6 +96,17 @@ test("a booking that an admin cancelled says so, and cannot be opened", async ()
   await reconnect(phone);
   expect(await screen.findByText("An admin cancelled this booking.")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: /2060/ })).toBeNull();
+});
+
+test("a booking that shows as closed has lost its reminder on this phone", async () => {
+  const { user, stored } = await openClubApp("admin", "Club");
+  await bookLane(user.api);
+  await press("History", "tab");
+  await waitFor(() => expect(stored().reminders.all()).toHaveLength(1));
+  await user.api.saveTimetable({ body: { hours: [], closedDates: [MONDAY] } });
+  await press("Book", "tab");
+  await screen.findByText("The range is closed at this time.");
+  await waitFor(() => expect(stored().reminders.all()).toEqual([]));
 });
 
 test("a chosen gun that goes into service shows as Choose, and None then sends none", async () => {

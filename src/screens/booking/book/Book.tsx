@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AddButton, Button, EmptyLine, Screen, Section } from "../../../components";
 import { CancelSheet } from "../cancel-sheet/CancelSheet";
-import { useProfile } from "../../../hooks";
+import { useProfile, useSyncOnFocus } from "../../../hooks";
 import type { Booking } from "../../../validation/contract/bookings";
 import { BookingForm } from "./BookingForm";
 import { BookingList } from "./BookingList";
@@ -14,6 +14,8 @@ const MemberBook = (): ReactElement => {
   const [booking, setBooking] = useState(false);
   const [showPast, setShowPast] = useState(false);
   const [chosen, setChosen] = useState<Booking>();
+  // A booking that shows as cancelled or closed must not keep its reminder.
+  useSyncOnFocus();
   const foot = (
     <>
       <Button

@@ -28,3 +28,14 @@ test("the admin is told which bookings the new hours shut out", async () => {
     await screen.findByText(/at closed times.*O'Neil<\/b> · Lane 3 · 1 Mar 2060/s),
   ).toBeOnTheScreen();
 });
+
+test("on a phone in another zone, a shut-out booking is named with the club's time too", async () => {
+  const { athlete } = await openClubApp("admin", "Club", ({ db }) =>
+    db.updateTable("clubs").set({ timezone: "Pacific/Kiritimati" }).execute(),
+  );
+  await bookLane(athlete.api, { time: "12:00" });
+  await press("Timetable");
+  await press("Open hours");
+  await press("Save");
+  expect(await screen.findByText(/Lane 3 · .* \(club time 12:00\)$/)).toBeOnTheScreen();
+});

@@ -2,6 +2,8 @@ import { randomUUID } from "node:crypto";
 import { act, render, screen, waitFor } from "@testing-library/react-native";
 import { system } from "expo-notifications";
 import { Platform } from "react-native";
+import { bookLane } from "../../../../testing/builders/rangeBuilders";
+import { openClubApp } from "../../../../testing/drivers/openClubApp";
 import { prepareApp, press, settle } from "../../../../testing/drivers/renderApp";
 import { ServicesContext, SignedInContext } from "../../../hooks";
 import { formatFor } from "../../../i18n/format";
@@ -44,6 +46,15 @@ test("setting a weekly practice asks for the permission, and schedules it", asyn
   await press("Turn off");
   expect(stored().reminders.all()).toEqual([]);
   await waitFor(() => expect(stored().reminders.unsynced()).toEqual([]));
+});
+
+test("Coming up asks the server, and gives a booking's own time", async () => {
+  const { user } = await openClubApp("athlete", "Settings");
+  const [{ start }] = (await bookLane(user.api)).bookings;
+  await press("Reminders: On");
+  expect(
+    await screen.findByText(formatFor("en").dayAndTime(start), { exact: false }),
+  ).toBeOnTheScreen();
 });
 
 test("a refusal says where to change it", async () => {

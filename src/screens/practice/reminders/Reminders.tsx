@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyLine, Fact, flash, Screen, Section, TreeMenu } from "../../../components";
-import { usePreferences, useRecords, useWorkspace } from "../../../hooks";
+import { usePreferences, useRecords, useSyncOnFocus, useWorkspace } from "../../../hooks";
 import { useFormat } from "../../../i18n/format";
-import { unsentOf } from "../../../rules/reminders/plan";
+import { remindedTimeOf, unsentOf } from "../../../rules/reminders/plan";
 import { dueAt, practiceTimeOf } from "../../../rules/reminders/practice";
 import { openExactAlarmSettings } from "../../../services/device/openExactAlarmSettings";
 import { askToNotify } from "../../../services/reminders/permission";
@@ -18,6 +18,7 @@ export const Reminders = (): ReactElement => {
   const { reminders, now } = useWorkspace();
   const [{ remindersOn }, update] = usePreferences();
   const [editing, setEditing] = useState(false);
+  useSyncOnFocus();
   const unsent = unsentOf(useRecords(reminders));
   const somePractice = unsent.find(({ kind }) => kind === "practice");
   const practice = somePractice && practiceTimeOf(somePractice);
@@ -66,7 +67,7 @@ export const Reminders = (): ReactElement => {
             <Fact
               key={reminder.id}
               label={t(`reminders.kinds.${reminder.kind}`)}
-              value={format.dayAndTime(dueAt(reminder))}
+              value={format.dayAndTime(remindedTimeOf({ ...reminder, fireAt: dueAt(reminder) }))}
             />
           ))}
           {listed.length === 0 && <EmptyLine message={t("reminders.empty")} />}
