@@ -135,6 +135,7 @@ export const openAccount = (
       if (!profile) return;
       switchTo(null, { deleted, formerAccounts: afterSignOut(formerAccounts, profile) });
       await tokens.remove();
+      if (deleted) store.scrub();
       if (token === null || deleted) return;
       // Offline, the server cannot be told; the token is gone from the phone all the same.
       createApi({ serverUrl: url, transport, token: async () => token, onSignedOut: () => {} })

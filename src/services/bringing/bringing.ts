@@ -56,7 +56,8 @@ export const openBringing = (services: Services, target: Workspace): Bringing =>
       account.state.update({ offer: "accepted" });
       await absorb(services, target, sourceNames());
       opened.clear();
-      account.state.update({ offer: "settled" });
+      // The profile without an account goes with its logbook, or it would outlive a deletion.
+      account.state.update({ offer: "settled", soloProfile: null });
     },
   };
 };

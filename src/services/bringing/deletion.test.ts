@@ -1,15 +1,31 @@
 import { buildSession } from "../../../testing/builders/sessionBuilders";
-import { deleteElsewhere, signInAt } from "../../../testing/drivers/accountSteps";
+import { deleteElsewhere, goSolo, signInAt } from "../../../testing/drivers/accountSteps";
 import { startBackend } from "../../../testing/drivers/testBackend";
 import { createPhone } from "../../../testing/drivers/testPhone";
+import { memoryDisk } from "../../../testing/fakes/memoryDisk";
 import { SOLO_ID } from "../account/solo";
+import { openBringing } from "./bringing";
 import { openDeletion } from "./deletion";
+
+/** Like MMKV's file, it holds every value that it was given until it is scrubbed. */
+const appendingDisk = () => {
+  const disk = memoryDisk();
+  const file: string[] = [];
+  return {
+    ...disk,
+    file,
+    set: (key: string, value: string) => (file.push(value), disk.set(key, value)),
+    scrub: () => void file.splice(0),
+  };
+};
 
 /** A second phone, which holds one synced session. */
 const start = async () => {
   const backend = await startBackend();
   const user = await backend.addUser("Kim Private");
   const phone = createPhone(backend);
+  const device = appendingDisk();
+  phone.disks.set("device", device);
   const services = await phone.signIn(user.email);
   const workspace = services.workspace()!;
   const log = (score) => workspace.sessions.save(buildSession([score], { userId: user.id }));
@@ -25,6 +41,7 @@ const start = async () => {
     const all = JSON.stringify([
       [...phone.disks.values()].map((disk) => [...disk.values]),
       [...phone.secrets],
+      device.file,
     ]);
     return [user.id, user.email, user.name].filter((trace) => all.includes(trace));
   };
@@ -37,6 +54,15 @@ test("with nothing unsynced, the account is wiped unasked, at every address that
   expect(await (await hearOfDeletion()).settle()).toBeUndefined();
   expect(traces()).toEqual([]);
   expect(services.account.state.get()).toMatchObject({ profile: null, deleted: "reported" });
+});
+
+test("the name that was given without an account goes too, once its logbook was brought", async () => {
+  const { backend, user, services, hearOfDeletion, traces } = await start();
+  await goSolo(services);
+  await services.account.saveProfile({ name: user.name });
+  await openBringing(services, await signInAt(services, backend, user.email)).bring();
+  expect(await (await hearOfDeletion()).settle()).toBeUndefined();
+  expect(traces()).toEqual([]);
 });
 
 test.each(["its own store", "a declined offer"])(

@@ -34,6 +34,15 @@ test("the file is cut back once its last key is gone", () => {
   expect(clearAll).toHaveBeenCalledTimes(1);
 });
 
+test("a scrub compacts the file, overwrites a page beyond its values, and keeps them", () => {
+  const { disk, mmkv } = open();
+  const [trim, set] = [jest.spyOn(mmkv, "trim"), jest.spyOn(mmkv, "set")];
+  disk.scrub!();
+  expect(trim.mock.invocationCallOrder[0]).toBeLessThan(set.mock.invocationCallOrder[0]);
+  expect(String(set.mock.calls[0][1]).length).toBeGreaterThan(16_384);
+  expect(disk.keys().map(disk.get)).toEqual(["1", "2"]);
+});
+
 test("the stores that hold anything are listed, until they are wiped", () => {
   const { mmkv } = open();
   jest.mocked(createMMKV).mockReturnValue(mmkv);

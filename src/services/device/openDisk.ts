@@ -4,9 +4,14 @@ import type { Disk, WriteBehind } from "../store/disk";
 
 /** No phone has larger memory pages. */
 const PAGE_BYTES = 16_384;
+const BLANK_KEY = "blank";
 
 // By default MMKV answers one bad checksum by discarding the whole file.
 const openFile = (id: string): MMKV => createMMKV({ id, recoveryStrategy: "recover-on-error" });
+
+/** MMKV appends, and cuts its file only at a page's end, so old bytes lie beyond the last value. */
+const overwriteTheRest = (mmkv: MMKV): void =>
+  mmkv.set(BLANK_KEY, " ".repeat(PAGE_BYTES + 2 * mmkv.byteSize));
 
 export const openDisk = (name: string): Disk => {
   const mmkv = openFile(name);
@@ -20,6 +25,12 @@ export const openDisk = (name: string): Disk => {
       if (mmkv.length === 0) mmkv.clearAll();
     },
     keys: () => mmkv.getAllKeys(),
+    scrub: () => {
+      mmkv.trim();
+      overwriteTheRest(mmkv);
+      mmkv.remove(BLANK_KEY);
+      mmkv.trim();
+    },
   };
 };
 
@@ -35,8 +46,7 @@ export const diskNames = (): string[] => {
 export const wipeDisk = (name: string): void => {
   const mmkv = openFile(name);
   mmkv.clearAll();
-  // Clearing cuts the file back to its first page, and leaves that page's bytes as they were.
-  mmkv.set("blank", " ".repeat(PAGE_BYTES));
+  overwriteTheRest(mmkv);
   mmkv.clearAll();
 };
 

@@ -5,6 +5,8 @@ export type Disk = {
   set(key: string, value: string): void;
   remove(key: string): void;
   keys(): string[];
+  /** Overwrites the replaced and removed values that the disk's file still holds. */
+  scrub?(): void;
   /** Reports what another browser tab writes, and a write that was taken back. */
   onOutsideChange?(listener: (key: string) => void): void;
   /**

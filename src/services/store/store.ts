@@ -14,7 +14,7 @@ export class StoreError extends Error {
 export const isOtherTab = (error: unknown): boolean =>
   error instanceof StoreError && error.reason === "otherTab";
 
-export type Store = Omit<Disk, "onOutsideChange" | "durable"> & {
+export type Store = Required<Omit<Disk, "onOutsideChange" | "durable">> & {
   /** Call it straight after writing. It resolves once those writes are safe, or says why not. */
   durable(): Promise<void>;
   /** Calls back after each change, with its key. */
@@ -52,6 +52,7 @@ export const openStore = (disk: Disk): Store => {
     keys: () => disk.keys(),
     set: (key, value) => write(key, () => disk.set(key, value)),
     remove: (key) => write(key, () => disk.remove(key)),
+    scrub: () => onDisk(() => disk.scrub?.()),
     durable: async () => disk.durable?.(),
     watch,
     notify: (emit) => void (quiet ? heldBack.add(emit) : emit()),
