@@ -118,6 +118,18 @@ test("localStorage is emptied only once it is moved, and never replaces a newer 
   expect((await openTab()).held()).toEqual({ account: "new" });
 });
 
+test("a running session that has ended does not come back from localStorage, but a new session does", async () => {
+  const name = `${"0".repeat(36)}@server`;
+  const leave = (values: object) =>
+    Object.entries(values).forEach(([key, text]) => local.set(`${name}/${key}`, text));
+  leave({ format: "1", running: "old" });
+  const { disk } = await openTab(name);
+  disk.remove("running");
+  await disk.durable!();
+  leave({ format: "1", running: "old", "session/a": "new" });
+  expect((await openTab(name)).held()).toEqual({ format: "1", "session/a": "new" });
+});
+
 test("stores are listed, and one is wiped", async () => {
   const { disks, disk } = await openTab();
   for (const name of ["device", "a@b", "c@d"]) disks.openDisk(name).set("session/1", "x");

@@ -17,19 +17,28 @@ export const leaveForNextLaunch = (batches: Write[][]): void => {
 const keysLeft = (): string[] =>
   Array.from({ length: localStorage.length }, (_, index) => localStorage.key(index) ?? "").sort();
 
+const storeOf = (key: string): string => key.slice(0, key.indexOf("/"));
+
 /**
- * Moves into the database what localStorage holds. A kill can bring back what was moved before, so
- * nothing here replaces a newer value.
+ * A kill can put back into localStorage what was moved before, and has since been replaced or ended.
+ * So a store that is in the database already takes only the sessions that it lacks.
  */
+const moveReleased = async (database: BrowserDatabase, keys: string[]): Promise<void> => {
+  const lacking = (await database.read(keys)).filter(({ text }) => text === null);
+  const formats = await database.read([...new Set(keys.map((key) => `${storeOf(key)}/format`))]);
+  const moved = formats.filter(({ text }) => text !== null).map(({ key }) => storeOf(key));
+  await database.commit(
+    lacking
+      .filter(({ key }) => !moved.includes(storeOf(key)) || key.includes("/session/"))
+      .map(({ key }) => ({ key, before: null, text: localStorage.getItem(key) })),
+  );
+  for (const key of keys) localStorage.removeItem(key);
+};
+
+/** Moves into the database what localStorage holds. Nothing here replaces a newer value. */
 export const moveLeftovers = async (database: BrowserDatabase): Promise<void> => {
   const released = keysLeft().filter((key) => RELEASED_KEY.test(key));
-  if (released.length > 0) {
-    const lacking = (await database.read(released)).filter(({ text }) => text === null);
-    await database.commit(
-      lacking.map(({ key }) => ({ key, before: null, text: localStorage.getItem(key) })),
-    );
-    for (const key of released) localStorage.removeItem(key);
-  }
+  if (released.length > 0) await moveReleased(database, released);
   for (const key of keysLeft().filter((each) => each.startsWith(UNSAVED_PREFIX))) {
     for (const writes of JSON.parse(localStorage.getItem(key) ?? "[]") as Write[][]) {
       await database.commit(writes).catch((error) => {
