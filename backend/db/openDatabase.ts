@@ -1,6 +1,7 @@
 import Sqlite from "better-sqlite3";
 import { Kysely, Migrator, PostgresDialect, sql, SqliteDialect } from "kysely";
 import { Pool, TypeOverrides, types } from "pg";
+import { keepStatements } from "./keepStatements";
 import { migrations } from "./migrations";
 import type { Db, Tables } from "./tables";
 
@@ -10,7 +11,7 @@ const sqlite = (file: string): Db => {
   const database = new Sqlite(file);
   for (const setting of ["journal_mode = WAL", "synchronous = FULL", "foreign_keys = ON"])
     database.pragma(setting);
-  return new Kysely<Tables>({ dialect: new SqliteDialect({ database }) });
+  return new Kysely<Tables>({ dialect: new SqliteDialect({ database: keepStatements(database) }) });
 };
 
 const postgres = (connectionString: string): Db => {

@@ -1,4 +1,5 @@
 import type { FastifyInstance, FastifyRequest } from "fastify";
+import { z } from "zod";
 import type {
   RestCall,
   RestCallInput,
@@ -41,7 +42,7 @@ export const routeOn =
       schema: {
         ...(call.params && { params: call.params }),
         ...(call.query && { querystring: call.query }),
-        ...(call.body && { body: call.body }),
+        ...(call.body && { body: z.compile(call.body) }),
         response: { 200: call.response },
       },
       onRequest: async (request) => {
