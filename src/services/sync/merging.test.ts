@@ -58,6 +58,20 @@ test.each(["A", "B"])(
   },
 );
 
+test("a session that is continued takes in what another phone changes meanwhile", async () => {
+  const { id, a, b, settled } = await start();
+  a.correct(1, 10.1);
+  a.logbook.reopen(id);
+  a.logbook.add([shotInput(8.8)]);
+  b.logbook.change(id, { list: "shots", index: 1, remove: 1, insert: [] });
+  b.logbook.change(id, { list: "shots", index: 0, remove: 0, insert: [shotInput(7.7)] });
+  b.logbook.edit(id, { type: "match", plannedShots: 20 });
+  for (const phone of [b, a]) await phone.sync.run();
+  expect(a.logbook.finish().fault).toBeUndefined();
+  expect(await settled()).toEqual([[77, 101, 93, 88]]);
+  expect(a.sessions.get(id)).toMatchObject({ type: "match", plannedShots: 20 });
+});
+
 test("of one field the later edit wins, although the other phone edited last", async () => {
   const { id, a, b, settled } = await start();
   a.note("earlier");

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import * as network from "expo-network";
 import { buildSession } from "../../../../testing/builders/sessionBuilders";
-import { prepareApp, press, type } from "../../../../testing/drivers/renderApp";
+import { prepareApp, prepareNewPhone, press, type } from "../../../../testing/drivers/renderApp";
 
 const openWithUnsynced = async (fault) => {
   const app = await prepareApp();
@@ -22,6 +22,16 @@ test("offline, the status says what waits, and reconnecting sends it", async () 
   act(() => (network as any).reportNetwork(true));
   expect(await screen.findByText("Status: Up to date")).toBeVisible();
   expect((await user.api.listSessions({ query: {} })).items).toHaveLength(1);
+});
+
+test("the email is shown in its own script, and a plain address as unencrypted", async () => {
+  const { backend, phone, open } = await prepareNewPhone();
+  await phone.signIn((await backend.addUser("Kim", "kim@xn--mller-kva.de")).email);
+  await open();
+  await press("Settings", "tab");
+  await press(/^Sync: /);
+  expect(await screen.findByText("Email: kim@müller.de")).toBeVisible();
+  expect(screen.getByText("Server: http://backend.internal, unencrypted")).toBeVisible();
 });
 
 test("Sync now sends a refused session again", async () => {

@@ -6,6 +6,7 @@ import {
   useAccountState,
   useLocalChange,
   useProfile,
+  useServerName,
   useServices,
   useSyncStatus,
   useUndecidedSession,
@@ -14,6 +15,7 @@ import {
 } from "../../../hooks";
 import { useFormat } from "../../../i18n/format";
 import type { ScreenProps } from "../../../types/routes";
+import { shownEmail } from "../../../validation/forms/accountInput";
 import { VersionChoice } from "./VersionChoice";
 
 export const SyncStatus = ({ navigation }: ScreenProps<"SyncStatus">): ReactElement => {
@@ -23,6 +25,7 @@ export const SyncStatus = ({ navigation }: ScreenProps<"SyncStatus">): ReactElem
   const { sync } = useWorkspace();
   const { email } = useProfile();
   const { expired } = useAccountState();
+  const serverName = useServerName(account.serverUrl());
   const change = useLocalChange();
   const { summary, running, error, syncedAt, sessions, others, refused } = useSyncStatus();
   const undecided = useUndecidedSession();
@@ -65,8 +68,8 @@ export const SyncStatus = ({ navigation }: ScreenProps<"SyncStatus">): ReactElem
         <Fact label={t("sync.others")} value={format.number(others)} />
       </View>
       <View className="gap-1">
-        <Fact label={t("signIn.email")} value={email} />
-        <Fact label={t("signIn.server")} value={account.serverUrl()} />
+        <Fact label={t("signIn.email")} value={shownEmail(email)} />
+        <Fact label={t("signIn.server")} value={serverName} />
       </View>
       <AppText>{t("sync.explained")}</AppText>
     </Screen>
