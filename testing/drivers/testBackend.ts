@@ -6,7 +6,7 @@ import { createServer } from "../../backend/createServer";
 import { createMailer } from "../../backend/mail/mailer";
 import { createApi } from "../../src/services/api/api";
 import { createTransport } from "../fakes/standIn";
-import { openTestDatabase } from "./testDatabase";
+import { borrowDatabase } from "./borrowDatabase";
 
 export const SERVER_URL = "http://backend.internal";
 
@@ -18,7 +18,7 @@ afterEach(async () => {
 
 /** The real backend, in process, on an empty database. It closes when the test ends. */
 export const startBackend = async (environment = {}, address?: { file: string }) => {
-  const { db, drop } = await openTestDatabase(address);
+  const { db, giveBack } = await borrowDatabase(address);
   const codes = new Map<string, string>();
   const clock = { offset: 0, set: (instant: number) => (clock.offset = instant - Date.now()) };
   const now = () => Date.now() + clock.offset;
@@ -30,8 +30,7 @@ export const startBackend = async (environment = {}, address?: { file: string })
   const backend = { config, db, mailer: config.smtp ? createMailer(config) : recorder, now };
   const server = await createServer(backend);
   const close = async () => {
-    open.delete(close);
-    await server.close().then(drop);
+    if (open.delete(close)) await server.close().then(giveBack);
   };
   open.add(close);
 
