@@ -187,7 +187,7 @@ test("the phone's language is the first one, and no other is loaded", async ({
   await expect(button(page, starting(server))).toBeVisible();
   await expect(page.locator("html")).toHaveAttribute("lang", "tr");
   const loaded = (await Promise.all(scripts)).join();
-  expect(loaded.match(/leaveUnsaved"?:/g)).toHaveLength(1);
+  expect(loaded.match(/[{,]"?leaveUnsaved"?:/g)).toHaveLength(1);
 });
 
 signedInTest("Turkish upper case keeps the dot on its İ", async ({ page }) => {

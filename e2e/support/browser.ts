@@ -12,7 +12,11 @@ const executablePath =
 
 if (!executablePath) throw new Error("Put chromium on PATH, or set CHROMIUM_PATH");
 
-export const launchOptions = { executablePath, args: ["--disable-gpu", "--disable-quic"] };
+export const launchOptions = {
+  executablePath,
+  // With hinting, the headless shell rounds each letter's width, as no phone does.
+  args: ["--disable-gpu", "--disable-quic", "--font-render-hinting=none"],
+};
 
 export const PHONE = {
   viewport: { width: 360, height: 640 },

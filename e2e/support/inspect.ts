@@ -30,10 +30,15 @@ export const cutOffText = (page: Page) =>
       )
         continue;
 
+      const linesOf = ({ 0: part, index }: RegExpExecArray) => {
+        range.setStart(node, index);
+        range.setEnd(node, index + part.length);
+        return [...range.getClientRects()];
+      };
       // A space at the end of a line hangs over the edge without being cut off.
-      range.setStart(node, 0);
-      range.setEnd(node, text.trimEnd().length);
-      const { left, right } = range.getBoundingClientRect();
+      const inked = [...text.matchAll(/\S+/g)].flatMap(linesOf);
+      const left = Math.min(...inked.map((line) => line.left));
+      const right = Math.max(...inked.map((line) => line.right));
       const control = block
         .closest("button, [role=tab], [role=radio], [role=switch]")
         ?.getBoundingClientRect();
@@ -53,9 +58,7 @@ export const cutOffText = (page: Page) =>
         faults.push(`outside its control: ${text}`);
 
       for (const word of text.matchAll(/[\p{sc=Latin}\p{sc=Cyrillic}\p{sc=Devanagari}]{2,30}/gu)) {
-        range.setStart(node, word.index);
-        range.setEnd(node, word.index + word[0].length);
-        if (new Set([...range.getClientRects()].map(({ top }) => Math.round(top))).size > 1)
+        if (new Set(linesOf(word).map(({ top }) => Math.round(top))).size > 1)
           faults.push(`broken word: ${word[0]}`);
       }
     }
