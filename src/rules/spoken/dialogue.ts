@@ -1,4 +1,4 @@
-import { hasScores, readCall, type SpokenCall } from "./readCall";
+import { hasScores, mayGoOn, readCall, type SpokenCall } from "./readCall";
 import {
   asQuestion,
   DIRECTION_MS,
@@ -12,7 +12,7 @@ import {
   type Timing,
   type Turn,
 } from "./turn";
-import { type Verdict, weigh } from "./weigh";
+import { sameScores, type Verdict, weigh } from "./weigh";
 
 /** An utterance that later words may turn out to go on with, and what stood before it. */
 type Part = {
@@ -20,7 +20,7 @@ type Part = {
   before: Standing;
   startedAt: number;
   endedAt: number;
-  /** A `doubted` part was asked about for its words, and an `unlikely` one for its score. */
+  /** A `doubted` part was asked about for its words, and an `unlikely` one for its score or its place. */
   result: "logged" | "doubted" | "unlikely" | "open" | "refused";
 };
 
@@ -101,6 +101,29 @@ const joinOf = (
   return undefined;
 };
 
+/** "Seven", then "o'clock, nine": the logged seven was an hour, even where its own shot is out of reach. */
+const hourJoinOf = (parts: Part[], words: string, setting: Setting): Join | undefined => {
+  const from = parts.map(({ result }) => result).lastIndexOf("logged");
+  const part = parts[from];
+  if (!part) return undefined;
+  const joined = [...parts.slice(from).map((one) => one.words), words].join(" ");
+  const call = readCall(joined, { ...setting, afterDirection: true });
+  return hasScores(call)
+    ? { from, part, words: joined, call: { doubt: "guessed", ...call }, takesBack: true }
+    : undefined;
+};
+
+/** Numbers that were read by themselves are only likely, where they may belong to the words before. */
+const doubtedAfter = (part: Part | undefined, verdict: Verdict, setting: Setting): Verdict => {
+  const { words, call } = verdict;
+  if (!part || part.result === "logged" || !hasScores(call)) return verdict;
+  if (!mayGoOn(part.words, words, setting.language)) return verdict;
+  const own = readCall(words, setting);
+  return hasScores(own) && own.kind === call.kind && sameScores(own.shots, call.shots)
+    ? { words, call: { doubt: "guessed", ...call } }
+    : verdict;
+};
+
 /** Takes one utterance: a whole call, or any piece of one. A hesitation gives no step. */
 export const hear = (
   dialogue: Dialogue,
@@ -119,8 +142,12 @@ export const hear = (
   const needsMore =
     !alone || !verdict.call || alone.kind === "oClock" || verdict.call?.kind === "direction";
   const mayJoin = best.trim() !== "" && (needsMore || parts.at(-1)?.result === "refused");
-  const join = mayJoin ? joinOf(parts, best, alone, timing.startedAt, setting) : undefined;
-  const { words, call } = join ?? verdict;
+  const join = mayJoin
+    ? (joinOf(parts, best, alone, timing.startedAt, setting) ?? hourJoinOf(parts, best, setting))
+    : undefined;
+  const meant = join ?? verdict;
+  const earlier = parts.slice(0, join?.from);
+  const { words, call } = doubtedAfter(earlier.at(-1), meant, setting);
   const { before, startedAt } =
     join && call?.kind !== "tooFine"
       ? join.part
@@ -144,14 +171,14 @@ export const hear = (
     before,
     startedAt,
     endedAt: timing.cutOff ? -Infinity : timing.endedAt,
-    result: resultOf(turn, call),
+    result: resultOf(turn, meant.call),
   };
   const over =
     turn.outcome === "undo" ||
     turn.outcome === "dropped" ||
     answers ||
     (timing.cutOff && call?.kind === "ring");
-  const kept = over ? [] : [...parts.slice(0, join?.from), part].slice(-MOST_PARTS);
+  const kept = over ? [] : [...earlier, part].slice(-MOST_PARTS);
   return { ...stepOf(turn, kept), takesBack: join?.takesBack };
 };
 

@@ -36,6 +36,8 @@ export type Reading = {
   decimal: boolean;
   /** Reads the words as the rest of a call that began with this ring. */
   afterRing?: number;
+  /** Takes only words that begin with an earlier shot's direction, and reads what follows it. */
+  afterDirection?: boolean;
   /** Takes no sound-alike and guesses no word. */
   literal?: boolean;
 };
@@ -128,6 +130,8 @@ const readPlain = (plain: string, reading: Reading): SpokenCall | undefined => {
   if (!first) return { kind: "hesitation" };
   if (reading.afterRing !== undefined)
     return scoreCall(tokensAfter(reading.afterRing, tokens), reading);
+  if (reading.afterDirection)
+    return first.bearing === undefined ? undefined : scoreCall(rest, reading);
   if (rest.length === 0) {
     if (first.command) return { kind: first.command };
     if (first.bearing !== undefined) return { kind: "direction", bearing: first.bearing };
@@ -136,6 +140,14 @@ const readPlain = (plain: string, reading: Reading): SpokenCall | undefined => {
   if (first.command !== "correction") return scoreCall(tokens, reading);
   const call = scoreCall(rest, reading);
   return hasScores(call) ? { ...call, corrects: true } : call;
+};
+
+/** Whether `words` may begin with the tenth or the hour that `before` broke off at: "ten point", "four nine". */
+export const mayGoOn = (before: string, words: string, language: Language): boolean => {
+  const last = tokensOf(plainText(before), language)?.at(-1);
+  const [first, second] = tokensOf(plainText(words), language) ?? [];
+  const wanted = last?.point ? first?.tenth : last?.beforeHour && first?.hour;
+  return wanted !== undefined && !second?.point;
 };
 
 /** Only a good decimal score is picked out from among other words. */
@@ -151,7 +163,7 @@ export const readCall = (transcript: string, reading: Reading): SpokenCall | und
   const plain = plainText(transcript).replace(PAIR_AS_TIME, "$1.$2");
   if (plain === "") return undefined;
   const call = readPlain(plain, reading);
-  if (call || reading.literal) return call;
+  if (call || reading.literal || reading.afterDirection) return call;
 
   const { spellings, cores } = guessesAt(plain, reading.language);
   const read = (text: string): SpokenCall | undefined => readPlain(text, reading);

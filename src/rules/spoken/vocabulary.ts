@@ -42,7 +42,7 @@ export const VOCABULARIES: Record<Language, Vocabulary> = {
     point: "point|dot|decimal",
     miss: "miss",
     undo: "take it back|take that back|scratch that|undo|delete",
-    innerTen: "inner ten|inner 10|ex",
+    innerTen: "inner ten|inner 10|in a ten|in a 10|in her ten|in her 10|ex",
     correction: "correction|make that",
     yes: "yes|yes please|confirm",
     no: "no",

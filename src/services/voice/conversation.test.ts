@@ -46,6 +46,12 @@ test.each([
   [["nine", PAUSE, "pellets", PAUSE, "two"], "[2_]"],
   [["ten~"], ""],
   [["ten point~", PAUSE, "six", LONG], "[6?]"],
+  [["ten point", LONG, "four nine"], "[4.9?]"],
+  [["ten point", LONG, "four", PAUSE, "nine"], "[4.9?]"],
+  [["ten point", PAUSE, "four nine", LONG, "point eight"], "[10.4 9.8?]"],
+  [["ten point", PAUSE, "nine point eight"], "9.8"],
+  [["ten point", PAUSE, "ten four"], "10.4"],
+  [["ten", PAUSE, "nine eight"], "9.8"],
   [["ten point six~"], "10.6"],
   [["98"], "[9.8?]"],
   [["ninety-eight", "low left", "yes"], "9.8@225"],
@@ -83,6 +89,9 @@ test.each([
   [WHOLE, ["ten two", PAUSE, "o'clock", "undo"], ""],
   [{ ...WHOLE, room: 1 }, ["ten two", PAUSE, "o'clock"], "10@60"],
   [WHOLE, ["nine", LONG, "ten", PAUSE, "o'clock"], "9 [10?]"],
+  [WHOLE, ["nine", PAUSE, "seven", PAUSE, "o'clock, ten"], "9 [10?]"],
+  [WHOLE, ["nine", PAUSE, "seven", PAUSE, "o'clock ten twelve", LONG, "o'clock"], "9 [10@0?]"],
+  [{ ...WHOLE, language: "it" }, ["nove", LONG, "ore", PAUSE, "sei dieci"], "9 [6 10?]"],
   [WHOLE, ["ten two~"], "[10 2?]"],
   [WHOLE, ["nine point", PAUSE, "four"], ""],
   [WHOLE, ["nine", PAUSE, "point", PAUSE, "four"], "9"],
@@ -252,14 +261,14 @@ describe.each(LANGUAGES)("any call in %s", (language) => {
     );
   });
 
-  test("never logs a wrong shot, with any pause between any two words of one score", () => {
+  test("never logs a wrong shot, with any pause between any two words", () => {
     const pauses = fc.array(fc.option(anyPause, { nil: undefined, freq: 2 }), {
-      minLength: 8,
-      maxLength: 8,
+      minLength: 20,
+      maxLength: 20,
     });
     fc.assert(
-      fc.property(single, pauses, (call, gaps) => expectNoWrongShot(call, say(call, gaps))),
-      { numRuns: 120 },
+      fc.property(any, pauses, (call, gaps) => expectNoWrongShot(call, say(call, gaps))),
+      { numRuns: 240 },
     );
   });
 
