@@ -10,7 +10,12 @@ test("nothing changes before Save, a refusal says why, and losing tenths is aske
   await press("Pistol", "radio");
   expect(screen.getByText(/^The discipline cannot change/)).toBeOnTheScreen();
   for (const name of ["Rifle", "Match", "Whole rings", "4"]) await press(name, "radio");
+  await type("Planned shots", "5");
+  await press("Save");
+  // Under the field, and beside Save.
+  expect(await screen.findAllByText("Plan 10 to 60 shots.")).toHaveLength(2);
   await type("Planned shots", "40");
+  expect(screen.queryByText("Plan 10 to 60 shots.")).toBeNull();
   await press("Save");
   expect(await screen.findByText(/20\.2 becomes 19-1x/)).toBeOnTheScreen();
   expect(scores()).toEqual([10.4, 9.8]);
@@ -32,5 +37,8 @@ test("the form gives only what was changed, and takes no time in the future", ()
   expect(parse({ day: "2021-03-01" }).data).toEqual({
     startedAt: new Date(2021, 2, 1, 18, 30).getTime(),
   });
-  expect(parse({ day: "2999-01-01" }).error?.issues[0].message).toBe("pastTime");
+  expect(parse({ day: "2999-01-01" }).error?.issues).toMatchObject([
+    { path: ["day"], message: "pastTime" },
+  ]);
+  expect(parse({ time: "" }).error?.issues).toMatchObject([{ path: ["time"] }]);
 });

@@ -45,6 +45,10 @@ const EditForm = ({ session }: { session: Session }): ReactElement => {
   });
   const discipline = useField(control, "discipline");
   const decimal = useField(control, "decimal");
+  const day = useField(control, "day");
+  const time = useField(control, "time");
+  const planned = useField(control, "plannedShots");
+  const note = useField(control, "note");
 
   useEffect(
     () => subscribe({ formState: { values: true }, callback: () => setError(undefined) }),
@@ -63,20 +67,19 @@ const EditForm = ({ session }: { session: Session }): ReactElement => {
     ask(undefined);
     setDone(Object.keys(edit).length === 0 || Boolean(unwrap(logbook.edit(session.id, edit))));
   };
-  const save = handleSubmit(
-    (edit) => {
-      const result = editSession(session, edit);
-      if (typeof result !== "string" && dropsTenths(session, edit)) ask({ edit, result });
-      else store(edit);
-    },
-    () => setError(t("editSession.checkFields")),
-  );
+  const save = handleSubmit((edit) => {
+    const result = editSession(session, edit);
+    if (typeof result !== "string" && dropsTenths(session, edit)) ask({ edit, result });
+    else store(edit);
+  });
+  // The field at fault may be out of sight, so its error is said beside Save too.
+  const invalid = day.error ?? time.error ?? planned.error ?? note.error;
 
   return (
     <FormScreen
       title={t("editSession.title")}
       submit={() => void save()}
-      error={error}
+      error={error ?? invalid}
       unsaved={formState.isDirty && !done}
     >
       <Choice
@@ -97,17 +100,12 @@ const EditForm = ({ session }: { session: Session }): ReactElement => {
         error={refusal({ decimal: decimal.value })}
       />
       <FieldPair>
-        <DateTimeField mode="date" label={t("common.date")} {...useField(control, "day")} />
-        <DateTimeField mode="time" label={t("common.time")} {...useField(control, "time")} />
+        <DateTimeField mode="date" label={t("common.date")} {...day} />
+        <DateTimeField mode="time" label={t("common.time")} {...time} />
       </FieldPair>
-      <TextField
-        label={t("setup.planned")}
-        {...useField(control, "plannedShots")}
-        inputMode="numeric"
-        selectTextOnFocus
-      />
+      <TextField label={t("setup.planned")} {...planned} inputMode="numeric" selectTextOnFocus />
       <FeelingChoice {...useField(control, "feeling")} />
-      <TextField multiline label={t("debrief.note")} {...useField(control, "note")} />
+      <TextField multiline label={t("debrief.note")} {...note} />
       {asked && (
         <ConfirmDialog
           question={t("editSession.dropTenths", {

@@ -35,7 +35,9 @@ export const planFields = (
 export const pastInstant = (day: string, time: string, context: z.RefinementCtx): number => {
   const instant = parseISO(`${day}T${time}`).getTime();
   if (time !== "" && instant >= 0 && instant <= Date.now()) return instant;
-  context.addIssue({ code: "custom", path: ["time"], message: "pastTime" });
+  const midnight = parseISO(day).getTime();
+  const field = midnight >= 0 && midnight <= Date.now() ? "time" : "day";
+  context.addIssue({ code: "custom", path: [field], message: "pastTime" });
   return z.NEVER;
 };
 
