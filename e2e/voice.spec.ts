@@ -161,9 +161,12 @@ test("the pane fits small screens, with no control under 48 points", async ({ pa
     }
     expect(await cutOffText(page)).toEqual([]);
   };
-  // 568 is also what the system's bars leave of 640.
-  for (const width of [320, 360]) {
-    await page.setViewportSize({ width, height: 568 });
+  // What a status bar leaves of 320x568, and both bars of 360x640.
+  for (const [width, height] of [
+    [320, 544],
+    [360, 568],
+  ]) {
+    await page.setViewportSize({ width, height });
     await expectInReach();
     await expect(page.getByTestId("outcome")).toBeInViewport({ ratio: 1 });
     expect((await page.getByTestId("call").boundingBox())!.height).toBeGreaterThan(100);
@@ -210,7 +213,7 @@ test("synthesised speech, transcribed offline, is logged", async ({ page, backen
     ["ten point seven", "Logged", "20.1"],
     ["eleven point two", "Not understood", "20.1"],
     ["eight point six", "Logged", "28.7"],
-    ["take it back", "Undo", "20.1"],
+    ["take it back", "Shot 3 removed: 8.6", "20.1"],
     ["ten", "Now the tenth", "20.1"],
     ["three", "Logged", "30.4"],
   ]) {

@@ -15,7 +15,8 @@ export const talkingTo = ({ language = "en", decimal = true, shots = [], room = 
         return next.length <= room;
       },
       takeBack: undo,
-      undo,
+      undo: () => (undo() ? { kind: "several", count: 1 } : undefined),
+      sighting: () => false,
       pend: () => {},
       tell: (call) => told.push(call),
     },

@@ -1,3 +1,4 @@
+import type { Undone } from "../../rules/session/moves";
 import {
   confirm,
   type Dialogue,
@@ -21,11 +22,12 @@ import type { Audience } from "./listener";
 /** The latest call and what came of it. */
 export type LastCall = {
   words: string;
-  outcome?: Step["outcome"] | "underWay" | "notLogged" | "doubted";
+  outcome?: Step["outcome"] | "underWay" | "sighter" | "notLogged" | "notUndone" | "doubted";
   /** What it logged, or failed to. */
   shots?: CalledShot[];
   held?: Held;
   dropped?: Held;
+  undone?: Undone;
 };
 
 /** Where a conversation's calls go. */
@@ -35,7 +37,9 @@ export type CallLog = {
   edit(edit: NonNullable<Step["edit"]>): boolean;
   /** Takes back the latest edit, without a word. True once it is gone. */
   takeBack(): boolean;
-  undo(): void;
+  /** What it took back, if anything. */
+  undo(): Undone | undefined;
+  sighting(): boolean;
   /** Gives the keypad the ring that a keyed tenth would complete, or takes it away. */
   pend(ring: number | null): void;
   /** Each outcome, once. */
@@ -92,21 +96,27 @@ export const openConversation = (log: CallLog, now: () => number): Conversation 
     if (isSpokenRing(dialogue.held) && dialogue.held.until <= now()) timeUp();
   };
 
+  const shownAs = (outcome: Step["outcome"], undone?: Undone): LastCall["outcome"] => {
+    if (outcome === "undo" && !undone) return "notUndone";
+    return outcome === "logged" && log.sighting() ? "sighter" : outcome;
+  };
+
   const run = (
     { dialogue: next, outcome, edit, takesBack, dropped }: Step,
     words: string,
   ): void => {
     busy = true;
-    if (outcome === "undo") log.undo();
+    const undone = outcome === "undo" ? log.undo() : undefined;
     const failed = (takesBack && !log.takeBack()) || (edit && !log.edit(edit));
     const { held } = next;
     const [ring] = held?.form === "ring" && held.aim === "new" && !held.doubted ? held.shots : [];
     if (edit || held !== dialogue.held) log.pend(ring ? ring.tenths / 10 : null);
     settle(failed ? unlogged(next) : next, {
       words,
-      outcome: failed ? "notLogged" : outcome,
+      outcome: failed ? "notLogged" : shownAs(outcome, undone),
       shots: edit?.shots,
       dropped,
+      undone,
     });
   };
 

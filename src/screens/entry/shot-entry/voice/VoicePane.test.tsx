@@ -75,6 +75,30 @@ test("a spoken undo takes a pending ring before it takes a shot", async () => {
   expect(scores()).toEqual([10.4]);
 });
 
+test("the board says what a spoken undo took back, and that one took nothing", async () => {
+  await openVoice();
+  await say("10.4");
+  await say("take it back");
+  expect(screen.getByTestId("outcome")).toHaveTextContent("Shot 1 removed: 10.4");
+  await say("take it back");
+  expect(screen.getByTestId("outcome")).toHaveTextContent("Not undone");
+  expect(screen.getByText("There is nothing to undo.")).toBeOnTheScreen();
+});
+
+test("a sighter shows as one, and a spoken undo stops where sighting ended", async () => {
+  const { session } = await openVoice();
+  await press("Sighters", "switch");
+  await say("nine one, two o'clock");
+  expect(screen.getByTestId("outcome")).toHaveTextContent("Sighter, 2 o'clock");
+  await press("Sighters", "switch");
+  await say("take it back");
+  expect(screen.getByTestId("outcome")).toHaveTextContent("Not undone");
+  expect(screen.getByText("Undo stops where sighting begins or ends.")).toBeOnTheScreen();
+  await say("ten four");
+  expect(screen.getByTestId("outcome")).toHaveTextContent("Logged");
+  expect(session()).toMatchObject({ sighters: [{ tenths: 91 }], shots: [{ tenths: 104 }] });
+});
+
 test("a spoken ring takes a keyed tenth, and a keyed ring a spoken one", async () => {
   const { scores } = await openVoice();
   await say("nine");

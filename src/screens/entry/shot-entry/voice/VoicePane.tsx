@@ -7,6 +7,7 @@ import { useFormat } from "../../../../i18n/format";
 import { LANGUAGE_NAMES } from "../../../../i18n/languages";
 import { useCell } from "../../hooks/cell";
 import type { KeypadState } from "../../hooks/useKeypad";
+import { useUndoWords } from "../../hooks/useUndoWords";
 import { useVoiceGate } from "../../hooks/useVoiceGate";
 import type { EntryActions } from "../pane";
 import { CallBoard } from "./CallBoard";
@@ -35,7 +36,11 @@ const Pane = ({ decimal, entry, keys, keypad }: Props): ReactElement => {
   const [language, setLanguage] = useState(useLanguage()[0]);
   if (clearance && clearance.language !== language) setLanguage(clearance.language);
 
-  const wording = useMemo(() => ({ t, format, language, decimal }), [decimal, format, language, t]);
+  const { said } = useUndoWords();
+  const wording = useMemo(
+    () => ({ t, format, language, decimal, said }),
+    [decimal, format, language, said, t],
+  );
   const ownVoice = useOwnVoice();
   const conversation = useConversation({ entry, keys, wording, announced: ownVoice.announced });
   const { status, refusal, toggle } = useMicrophone({
@@ -63,7 +68,7 @@ const Pane = ({ decimal, entry, keys, keypad }: Props): ReactElement => {
   );
 
   return (
-    <View className="flex-1 gap-1">
+    <View className="flex-1">
       {refusal && !asking ? (
         <RefusalBanner refusal={refusal} language={language} gate={gate} />
       ) : (
@@ -94,6 +99,8 @@ const Pane = ({ decimal, entry, keys, keypad }: Props): ReactElement => {
           />
         </View>
       )}
+      {/* On the shortest phones this gap gives way, so that the keys need not. */}
+      <View className="h-1 shrink" />
       {board ? (
         <CallBoard conversation={conversation} wording={wording} closed={status === "paused"} />
       ) : (

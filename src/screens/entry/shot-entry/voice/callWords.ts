@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next";
 import type { Tone } from "../../../../components";
 import type { Format } from "../../../../i18n/format";
+import type { Undone } from "../../../../rules/session/moves";
 import { hourOf } from "../../../../rules/shots/bearing";
 import { examplesOf } from "../../../../rules/spoken/examples";
 import type { CalledShot } from "../../../../rules/spoken/phrases";
@@ -8,7 +9,13 @@ import type { Held } from "../../../../rules/spoken/turn";
 import type { LastCall } from "../../../../services/voice/conversation";
 import type { Language } from "../../../../validation/basics";
 
-export type Wording = { t: TFunction; format: Format; language: Language; decimal: boolean };
+export type Wording = {
+  t: TFunction;
+  format: Format;
+  language: Language;
+  decimal: boolean;
+  said(undone: Undone, decimal: boolean): string;
+};
 
 export type CallWords = {
   /** What reads from a metre: "10.4", "9._" or "9.8?". */
@@ -27,15 +34,21 @@ const TONES: Record<NonNullable<LastCall["outcome"]>, Tone> = {
   held: "caution",
   doubted: "caution",
   logged: "normal",
+  sighter: "caution",
   corrected: "normal",
   undo: "normal",
   dropped: "alarm",
   notLogged: "alarm",
+  notUndone: "alarm",
   notUnderstood: "alarm",
   wholeRings: "alarm",
   cutOff: "alarm",
   noShot: "alarm",
 };
+
+/** The log turned the call down, and has said why. */
+export const isTold = ({ outcome }: LastCall): boolean =>
+  outcome === "notLogged" || outcome === "notUndone";
 
 export const scoresIn = (shots: CalledShot[], { format, decimal }: Wording): string =>
   shots.map(({ tenths, innerTen = false }) => format.shot({ tenths, innerTen }, decimal)).join(" ");
@@ -64,14 +77,16 @@ export const droppedWords = (held: Held | undefined, wording: Wording): string |
     ? wording.t("voice.outcomes.dropped", { score: heldScores(held, wording) })
     : undefined;
 
-const outcomeOf = ({ outcome, held, shots, dropped }: LastCall, wording: Wording): string => {
+const outcomeOf = (call: LastCall, wording: Wording): string => {
+  const { outcome, held, shots, dropped, undone } = call;
   const { t, language, decimal } = wording;
   const examples = examplesOf(language);
+  if (undone) return wording.said(undone, decimal);
   if (outcome === "dropped") return droppedWords(dropped, wording) ?? t("voice.outcomes.notLogged");
-  if (outcome && outcome !== "held")
+  if (outcome && outcome !== "held" && outcome !== "undo")
     return withHour(
       t(`voice.outcomes.${outcome}`),
-      TONES[outcome] === "normal" ? shots : [],
+      TONES[outcome] === "alarm" ? [] : shots,
       wording,
     );
   if (!held) return t("voice.hint", { example: examples[decimal ? "decimal" : "wholeRings"] });

@@ -1,5 +1,6 @@
 import { useEffect, useLayoutEffect, useRef, useState } from "react";
 import { useWorkspace } from "../../../../hooks";
+import { nextUndo } from "../../../../rules/session/moves";
 import { openListOf } from "../../../../rules/session/running";
 import {
   type CallLog,
@@ -9,7 +10,7 @@ import {
 import type { Shot } from "../../../../validation/records/session";
 import type { KeypadState } from "../../hooks/useKeypad";
 import type { EntryActions } from "../pane";
-import { droppedWords, scoresIn, wordCall, type Wording } from "./callWords";
+import { droppedWords, isTold, scoresIn, wordCall, type Wording } from "./callWords";
 import { useReadBack } from "./useReadBack";
 import { useSigns } from "./useSigns";
 
@@ -46,7 +47,16 @@ export const useConversation = ({ entry, keys, wording, announced }: Wiring): Co
           : latest.current.entry.add(insert);
       },
       takeBack: () => logbook.undo().fault === undefined,
-      undo: () => latest.current.keys.press("undo"),
+      undo: () => {
+        const { entry, keys, wording } = latest.current;
+        const running = logbook.running();
+        const next = running && nextUndo(running, running.activeAt);
+        // The Undo key asks about this in a dialog, which no voice could answer.
+        if (next?.crosses) entry.reject(wording.t("entry.faults.crossesSighters"));
+        else keys.press("undo");
+        return logbook.running() === running ? undefined : next?.undone;
+      },
+      sighting: () => logbook.running()?.stage === "sighting",
       pend: (ring) => gone.current || latest.current.keys.pending.set(ring),
       tell: (call) => {
         const { entry, keys, wording, signs } = latest.current;
@@ -55,7 +65,7 @@ export const useConversation = ({ entry, keys, wording, announced }: Wiring): Co
         if (!gone.current) return signs(call, wording);
         // With no pane to show it on, whatever was not logged gets a message.
         const lost =
-          droppedWords(call.held, wording) ?? (tone === "alarm" && !call.shots && outcome);
+          droppedWords(call.held, wording) ?? (tone === "alarm" && !isTold(call) && outcome);
         if (lost && logbook.running()) entry.reject(lost);
       },
     };

@@ -2,7 +2,7 @@ import { useRef } from "react";
 import { announce } from "../../../../services/device/announce";
 import { buzz } from "../../../../services/device/buzz";
 import type { LastCall } from "../../../../services/voice/conversation";
-import { scoresIn, withHour, wordCall, type Wording } from "./callWords";
+import { isTold, scoresIn, withHour, wordCall, type Wording } from "./callWords";
 
 /** A screen reader says "Not understood" aloud. Were each one announced, it would hear itself for ever. */
 const QUIET_REPEAT_MS = 8000;
@@ -27,7 +27,7 @@ export const useSigns = ({
     const asksAnew = asked !== undefined && asked !== lastAsked.current;
     lastAsked.current = asked;
 
-    if (outcome === "notLogged") announced();
+    if (isTold(call)) announced();
     else if (shots) readBack(withHour(scoresIn(shots, wording), shots, wording));
     else if (outcome === "held") buzz("pending");
     else if (outcome === "dropped") {
