@@ -46,14 +46,15 @@ test("a real rifle match goes in with its directions in 120 touches, and reaches
   }
   await expect(page.getByTestId("total")).toHaveText("616.4");
   expect(await page.evaluate("touches")).toBe(120);
-  await expect(page.getByTestId("subtotals").getByRole("switch")).toHaveText([
-    "102.3",
-    "103.4",
-    "102.9",
-    "101.0",
-    "102.4",
-    "104.4",
-  ]);
+  for (const [index, total] of ["102.3", "103.4", "102.9", "101.0", "102.4", "104.4"].entries())
+    await expect(page.getByRole("switch").nth(index)).toHaveAccessibleName(
+      `Series ${index + 1} alone: ${total}`,
+    );
+  const lastSeries = rows.slice(50).map(({ score }) => score);
+  await expect(button(page, /^Correct a shot/)).toHaveAccessibleName(
+    `Correct a shot. This series: ${lastSeries.join(" ")}`,
+  );
+  await expect(page.getByRole("heading")).toHaveAccessibleName("Shots 60/60");
 
   await finishSession(page);
   await expect(shown(page, "616.4")).toBeVisible();

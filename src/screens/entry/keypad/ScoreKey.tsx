@@ -2,6 +2,7 @@ import { type ReactElement, useRef, useState } from "react";
 import { type GestureResponderEvent, View } from "react-native";
 import { AppText, tapCounts } from "../../../components";
 import { bearingOfSlide } from "../../../rules/shots/bearing";
+import { type Cell, createCell, useCell } from "../hooks/cell";
 
 type Props = {
   label: string;
@@ -14,10 +15,25 @@ type Props = {
   onSlide(bearing: number | undefined): void;
 };
 
+type InverseProps = Pick<Props, "caption" | "points"> & { down: Cell<boolean>; fill: string };
+
 const LOOKS = {
-  counting: { up: "border-phosphor", down: "border-phosphor bg-phosphor", tone: "normal" },
-  sighting: { up: "border-caution", down: "border-caution bg-caution", tone: "caution" },
+  counting: { outline: "border-phosphor", fill: "bg-phosphor", tone: "normal" },
+  sighting: { outline: "border-caution", fill: "bg-caution", tone: "caution" },
 } as const;
+
+/** Lies over a pressed key. Taking it away costs the shot's frame less than drawing the key again. */
+const Inverse = ({ down, fill, caption, points }: InverseProps): ReactElement | null =>
+  useCell(down) ? (
+    <View
+      aria-hidden
+      className={`pointer-events-none absolute inset-0 items-center justify-center ${fill}`}
+    >
+      <AppText points={points} tone="inverse">
+        {caption}
+      </AppText>
+    </View>
+  ) : null;
 
 const always = (): boolean => true;
 const never = (): boolean => false;
@@ -32,7 +48,7 @@ export const ScoreKey = ({
   onPress,
   onSlide,
 }: Props): ReactElement => {
-  const [down, setDown] = useState(false);
+  const [down] = useState(() => createCell(false));
   const from = useRef({ x: 0, y: 0 });
   const justLifted = useRef(false);
   const look = LOOKS[sighting ? "sighting" : "counting"];
@@ -44,10 +60,10 @@ export const ScoreKey = ({
     });
   const grant = ({ nativeEvent }: GestureResponderEvent): void => {
     from.current = { x: nativeEvent.pageX, y: nativeEvent.pageY };
-    setDown(true);
+    down.set(true);
   };
   const letGo = (): void => {
-    setDown(false);
+    down.set(false);
     onSlide(undefined);
   };
   const release = (event: GestureResponderEvent): void => {
@@ -77,11 +93,12 @@ export const ScoreKey = ({
       onResponderRelease={release}
       onResponderTerminate={letGo}
       {...clicks}
-      className={`min-h-12 flex-1 cursor-pointer touch-none select-none items-center justify-center border-2 ${down ? look.down : look.up}`}
+      className={`min-h-12 flex-1 cursor-pointer touch-none select-none items-center justify-center border-2 ${look.outline}`}
     >
-      <AppText points={points} tone={down ? "inverse" : look.tone}>
+      <AppText points={points} tone={look.tone}>
         {caption}
       </AppText>
+      <Inverse down={down} fill={look.fill} caption={caption} points={points} />
     </View>
   );
 };

@@ -5,25 +5,15 @@ import { View } from "react-native";
 import { AppText, BackButton, Button } from "../../../components";
 import type { KeypadState } from "../hooks/useKeypad";
 import { FinishButton } from "./FinishButton";
+import { LeadIn } from "./LeadIn";
 import { useLive } from "./live";
 
 type Props = { sessionId: string; full: boolean; keys: KeypadState; points: number };
 
 /** Counts the shots that are logged, so that 60/60 only ever means done. */
 const Counter = ({ points }: Pick<Props, "points">): ReactElement => {
-  const { session, t } = useLive();
-  const { shots, plannedShots } = session;
-  return (
-    <AppText
-      testID="counter"
-      role="heading"
-      aria-label={t("entry.progress", { shot: shots.length, planned: plannedShots })}
-      points={points}
-      className="grow"
-    >
-      {`${shots.length}/${plannedShots}`}
-    </AppText>
-  );
+  const { shots, plannedShots } = useLive().session;
+  return <AppText testID="counter" points={points}>{`${shots.length}/${plannedShots}`}</AppText>;
 };
 
 const Bar = ({ sessionId, full, keys, points }: Props): ReactElement => {
@@ -32,7 +22,10 @@ const Bar = ({ sessionId, full, keys, points }: Props): ReactElement => {
   return (
     <View className="flex-row items-center pr-2 pt-0.5">
       <BackButton onPress={goBack} />
-      <Counter points={points} />
+      <View accessible role="heading" className="grow">
+        <LeadIn words={t("read.figures.shots")} />
+        <Counter points={points} />
+      </View>
       <View className="shrink flex-row gap-1">
         <Button
           label={t("sessionMenu.title")}

@@ -1,12 +1,14 @@
 import { memo, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText, TapArea, wordCentre } from "../../../components";
+import { TapArea, wordCentre } from "../../../components";
 import { canBePlaced } from "../../../rules/shots/bearing";
 import { groupOf } from "../../../rules/shots/group";
 import { hitsInView } from "../../../rules/shots/hitsInView";
 import { DirectionSheet } from "../dial/DirectionSheet";
 import { type Cell, useCell } from "../hooks/cell";
+import { Caption, Captions } from "./Caption";
+import { LeadIn } from "./LeadIn";
 import { useLive } from "./live";
 import type { EntryActions } from "./pane";
 
@@ -20,40 +22,28 @@ type Props = {
   entry: EntryActions;
 };
 
-type LinesProps = { loud?: string; quiet?: string; onDirect?(open: true): void };
+type LinesProps = { loud: boolean; quiet: boolean; onDirect?(open: true): void };
 
 const LINE = { size: "small", maxFontSizeMultiplier: 1 } as const;
 
 const Words = ({ loud, quiet, onDirect }: LinesProps): ReactElement => {
   const { t } = useTranslation();
   const lines = (
-    <>
-      {loud !== undefined && (
-        <AppText {...LINE} size="body" numberOfLines={quiet ? 1 : 2}>
-          {loud}
-        </AppText>
-      )}
-      {quiet !== undefined && (
-        <AppText {...LINE} tone="muted" numberOfLines={loud ? 1 : 2}>
-          {quiet}
-        </AppText>
-      )}
-    </>
+    <View testID="status" className="flex-1 justify-center">
+      {loud && <Caption {...LINE} index={0} size="body" numberOfLines={quiet ? 1 : 2} />}
+      {quiet && <Caption {...LINE} index={1} tone="muted" numberOfLines={loud ? 1 : 2} />}
+    </View>
   );
-  return onDirect ? (
+  if (!onDirect) return lines;
+  return (
     <TapArea
-      testID="status"
       role="button"
-      aria-label={[t("keypad.giveDirection"), loud, loud && quiet].filter(Boolean).join(". ")}
       onPress={() => onDirect(true)}
-      className="flex-1 select-none justify-center active:bg-faint"
+      className="flex-1 select-none active:bg-faint"
     >
+      <LeadIn words={t("keypad.giveDirection")} />
       {lines}
     </TapArea>
-  ) : (
-    <View testID="status" className="flex-1 justify-center">
-      {lines}
-    </View>
   );
 };
 
@@ -84,7 +74,13 @@ export const GroupLine = ({ hint, directs, note, picked, entry }: Props): ReactE
 
   return (
     <>
-      <Lines loud={loud} quiet={quiet} onDirect={directable ? setDirecting : undefined} />
+      <Captions value={[loud, quiet]}>
+        <Lines
+          loud={Boolean(loud)}
+          quiet={Boolean(quiet)}
+          onDirect={directable ? setDirecting : undefined}
+        />
+      </Captions>
       {directing && directable && (
         <DirectionSheet
           shot={t(`corrections.name.${list}`, {

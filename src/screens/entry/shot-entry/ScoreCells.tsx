@@ -1,26 +1,21 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
-import { AppText, type Tone } from "../../../components";
+import type { Tone } from "../../../components";
+import { Caption } from "./Caption";
 
-type Props = { scores: string[]; count: number; points: number; tone?: Tone };
+type Props = { from?: number; count: number; points: number; tone?: Tone };
 
-const Cells = ({ scores, count, points, tone }: Props): ReactElement => (
-  <View className="flex-row">
-    {Array.from({ length: count }, (_, index) => (
-      <AppText
-        key={index}
+/** A row of equal cells, for `count` of the captions around it. */
+export const ScoreCells = ({ from = 0, count, points, tone }: Props): ReactElement => (
+  <View className="flex-row" style={{ height: points }}>
+    {Array.from({ length: count }, (_, cell) => (
+      <Caption
+        key={cell}
+        index={from + cell}
         points={points}
-        tone={index < scores.length ? tone : "muted"}
+        tone={tone}
         className="flex-1 text-center"
-      >
-        {scores[index] ?? "-"}
-      </AppText>
+      />
     ))}
   </View>
 );
-
-const unchanged = ({ scores: a, ...before }: Props, { scores: b, ...after }: Props): boolean =>
-  [...a, ...Object.values(before)].join() === [...b, ...Object.values(after)].join();
-
-/** A row of `count` equal cells, with a dash in those that have no score yet. */
-export const ScoreCells = memo(Cells, unchanged);

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { AppText, TapArea } from "../../../components";
 import { useWorkspace } from "../../../hooks";
 import { useLogged } from "../hooks/useLogged";
+import { Captions } from "./Caption";
 import { useLive } from "./live";
 import { ScoreCells } from "./ScoreCells";
 
@@ -21,7 +22,11 @@ export const Sighting = ({ on, points }: Props): ReactElement => {
     .map((shot) => format.bareShot(shot, session.decimal));
   return (
     <View className="flex-1 justify-end">
-      {on && <ScoreCells scores={scores} count={SHOWN} points={points} tone="caution" />}
+      {on && (
+        <Captions value={scores}>
+          <ScoreCells count={SHOWN} points={points} tone="caution" />
+        </Captions>
+      )}
       <TapArea
         role="switch"
         aria-label={t("entry.sighters")}
@@ -40,7 +45,9 @@ export const Sighting = ({ on, points }: Props): ReactElement => {
           tone={on ? "inverse" : "normal"}
           className={on ? "-mb-0.5" : ""}
         >
-          {t(on ? "entry.endSighters" : "entry.beginSighters")}
+          {t(
+            on ? "entry.endSighters" : scores.length > 0 ? "entry.sighters" : "entry.beginSighters",
+          )}
         </AppText>
       </TapArea>
     </View>

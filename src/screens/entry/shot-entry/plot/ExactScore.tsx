@@ -1,12 +1,13 @@
-import { createContext, memo, type ReactElement, useContext } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
-import { AppText, DOUBLE_TAP_MS, TapArea, type Tone } from "../../../../components";
+import { AppText, DOUBLE_TAP_MS, TapArea } from "../../../../components";
 import { bearingOf, placed } from "../../../../rules/shots/bearing";
 import { scoresAround } from "../../../../rules/shots/plot";
 import { sameScore, type Score, type Scoring } from "../../../../rules/shots/scoring";
 import type { ShotInput } from "../../../../rules/shots/shotChanges";
 import type { Shot } from "../../../../validation/records/session";
+import { Caption, Captions } from "../Caption";
 import { useLive } from "../live";
 import type { EntryActions } from "../pane";
 
@@ -26,18 +27,6 @@ const rescored = (
   const moved = position && !estimated && placed(scoring, score, bearingOf(position));
   return moved ? { source, position: moved } : { source, ...score };
 };
-
-/** The row's captions. They change with every shot, and the controls around them do not. */
-const Captions = createContext<string[]>([]);
-
-const Caption = ({
-  index,
-  ...text
-}: {
-  index: number;
-  points: number;
-  tone: Tone;
-}): ReactElement => <AppText {...text}>{useContext(Captions)[index]}</AppText>;
 
 const Options = ({ count, current, entry, ...scoring }: RowProps): ReactElement => {
   const { t } = useTranslation();
