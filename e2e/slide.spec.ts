@@ -29,7 +29,7 @@ test("a real rifle match goes in with its directions in 120 touches, and reaches
   const finger = await fingerOn(page);
   const keys = [];
   for (let key = 0; key <= 10; key++) keys.push(await centreOf(page, String(key)));
-  await unhurried(page, ...(keys[10] as [number, number]));
+  await unhurried(page);
   await page.evaluate("touches = 0; addEventListener('touchstart', () => touches++, true)");
 
   for (const [index, { score, x_mm, y_mm }] of rows.entries()) {

@@ -14,8 +14,14 @@ if (!executablePath) throw new Error("Put chromium on PATH, or set CHROMIUM_PATH
 
 export const launchOptions = {
   executablePath,
-  // With hinting, the headless shell rounds each letter's width, as no phone does.
-  args: ["--disable-gpu", "--disable-quic", "--font-render-hinting=none"],
+  args: [
+    "--disable-gpu",
+    "--disable-quic",
+    // With hinting, the headless shell rounds each letter's width, as no phone does.
+    "--font-render-hinting=none",
+    // It also kills a page that asks about on-device speech. Tests of voice script their own.
+    "--disable-blink-features=OnDeviceWebSpeechAvailable",
+  ],
 };
 
 export const PHONE = {

@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { touched, unhurried } from "./taps";
+import { unhurried } from "./taps";
 
 /** One finger on the page, placed and dragged in points. */
 export const fingerOn = async (page: Page) => {
@@ -8,12 +8,11 @@ export const fingerOn = async (page: Page) => {
   const send = (type, touchPoints) =>
     devtools.send("Input.dispatchTouchEvent", { type, touchPoints });
   return {
-    /** A `hurried` touch does not wait for a double tap's time to pass. */
+    /** A `hurried` touch may be the second half of a double tap. */
     down: async (x: number, y: number, hurried = false) => {
       point = { x, y };
-      if (!hurried) await unhurried(page, x, y);
+      if (!hurried) await unhurried(page);
       await send("touchStart", [point]);
-      touched(page, x, y);
     },
     drag: (x: number, y: number) =>
       send("touchMove", [(point = { x: point.x + x, y: point.y + y })]),

@@ -4,6 +4,8 @@ import type { Page } from "@playwright/test";
 /** What axe-core rates as serious or critical. */
 export const accessibilityFaults = async (page: Page) => {
   const { violations } = await new AxeBuilder({ page })
+    // The app has no frames, for whose sake axe would otherwise open a second page.
+    .setLegacyMode()
     .options({ resultTypes: ["violations"] })
     .analyze();
   return violations

@@ -3,7 +3,7 @@ import { expect, type Page } from "@playwright/test";
 import { createApi } from "../../src/services/api/api";
 import type { BackendProcess } from "./backendProcess";
 import { accessibilityFaults, cutOffText } from "./inspect";
-import { touched, unhurried } from "./taps";
+import { unhurried } from "./taps";
 
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole("button", { name, exact: true });
@@ -65,11 +65,8 @@ export const keyShots = async (page: Page, scores: string[]) => {
     const box = (await button(page, names[key] ?? key).boundingBox())!;
     centres.set(key, [box.x + box.width / 2, box.y + box.height / 2]);
   }
-  for (const [index, key] of keys.entries()) {
-    if (index === 0) await unhurried(page, ...centres.get(key)!);
-    await page.touchscreen.tap(...centres.get(key)!);
-    touched(page, ...centres.get(key)!);
-  }
+  await unhurried(page);
+  for (const key of keys) await page.touchscreen.tap(...centres.get(key)!);
   return keys.length;
 };
 

@@ -1,38 +1,38 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import type { Locator, Page } from "@playwright/test";
-import { DOUBLE_TAP_MS, DOUBLE_TAP_POINTS } from "../../src/components/tap-area/doubleTap";
+import { DOUBLE_TAP_MS } from "../../src/components/tap-area/doubleTap";
 
-const latest = new WeakMap<Page, { x: number; y: number; at: number }>();
-
-export const touched = (page: Page, x: number, y: number) =>
-  void latest.set(page, { x, y, at: performance.now() });
-
-/** Waits until a touch here is not the second half of a double tap. */
-export const unhurried = async (page: Page, x: number, y: number) => {
-  const last = latest.get(page);
-  if (last && Math.hypot(x - last.x, y - last.y) < 2 * DOUBLE_TAP_POINTS)
-    await sleep(Math.max(0, last.at + DOUBLE_TAP_MS - performance.now()));
-};
-
-const centreOf = async (control: Locator) => {
-  await control.scrollIntoViewIfNeeded();
-  const { x, y, width, height } = (await control.boundingBox())!;
-  return [x + width / 2, y + height / 2] as const;
-};
+/**
+ * Makes sure that the next touch is not the second half of a double tap. In place of waiting, the
+ * page stamps the start of each later touch or click that much later.
+ */
+export const unhurried = (page: Page) =>
+  page
+    .evaluate((pause) => {
+      const own = window as { pausedMs?: number };
+      if (own.pausedMs === undefined)
+        for (const type of ["touchstart", "mousedown"])
+          addEventListener(
+            type,
+            (event) =>
+              Object.defineProperty(event, "timeStamp", { value: event.timeStamp + own.pausedMs! }),
+            true,
+          );
+      own.pausedMs = (own.pausedMs ?? 0) + pause;
+    }, DOUBLE_TAP_MS)
+    // A page that is being replaced leaves no touch behind.
+    .catch(() => {});
 
 let paced = false;
 
-/** A test taps faster than a hand, so each locator's `tap` and `click` is made to wait its turn. */
+/** A test taps faster than a hand, so each locator's `tap` and `click` is made unhurried. */
 export const paceTaps = (page: Page) => {
   const locators = Object.getPrototypeOf(page.locator("body"));
   for (const action of paced ? [] : ["tap", "click"]) {
     const act = locators[action];
     locators[action] = async function (this: Locator, options) {
-      await act.call(this, { ...options, trial: true });
-      const centre = await centreOf(this);
-      await unhurried(this.page(), ...centre);
+      await unhurried(this.page());
       await act.call(this, options);
-      touched(this.page(), ...centre);
     };
   }
   paced = true;
@@ -49,8 +49,8 @@ export const doubleTap = async (
 ) => {
   const page = control.page();
   await control.tap({ trial: true });
-  const [x, y] = await centreOf(control);
-  await unhurried(page, x, y);
+  const box = (await control.boundingBox())!;
+  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
   const devtools = await page.context().newCDPSession(page);
   const tapAt = async (ms: number) => {
     const timestamp = ms / 1000;
@@ -69,7 +69,6 @@ export const doubleTap = async (
   await tapAt(first);
   await Promise.all([changed(), sleep(200)]);
   await tapAt(first + 200);
-  touched(page, x, y);
   // Whatever the second tap would do has then been done.
   await sleep(300);
 };
