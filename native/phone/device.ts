@@ -11,6 +11,12 @@ export type Device = {
 };
 
 export const SIZES = {
+  "320x568 with a status bar": {
+    width: 320,
+    height: 568,
+    bars: { top: 24, bottom: 0 },
+    fontScale: 1,
+  },
   "360x640 with system bars": {
     width: 360,
     height: 640,
