@@ -1,4 +1,5 @@
 import { button, field, openTab, shown, snap, tap } from "./support/steps";
+import { readStorage } from "./support/storeSessions";
 import { expect, signedInTest as test } from "./support/test";
 
 // Chromium shows no notifications without a desktop.
@@ -48,15 +49,21 @@ test("weekly practice fires on time, and once after the page was closed", async 
   await page.clock.setSystemTime(wednesday + 2 * WEEK + MINUTE);
   await page.goto(backend.url);
   await expect.poll(() => bodies.length).toBe(2);
+  // The notification shows before it is marked as sent.
+  await expect
+    .poll(async () => JSON.stringify(await readStorage(page)))
+    .not.toContain("2026-06-17T19:30");
   await page.reload();
   await openTab(page, "Settings");
   await tap(page, "Reminders: On");
   await expect(shown(page, "Practice: 24 Jun 2026 19:30")).toBeVisible();
   expect(bodies).toHaveLength(2);
 
-  await page.evaluate("sessionStorage.permission = 'denied'");
+  await page.goto("about:blank");
+  await page.addInitScript("sessionStorage.permission = 'denied'");
   await page.clock.setSystemTime(wednesday + 3 * WEEK + MINUTE);
-  await page.reload();
+  await page.goto(backend.url);
   await expect(shown(page, /You may have missed:\sPractice · 24 Jun 2026 19:30/)).toBeVisible();
+  expect(bodies).toHaveLength(2);
   await snap(page, "reminders-missed");
 });
