@@ -19,9 +19,10 @@ export const shotLogCommand = () => {
 export const spawnBackend = async (
   environment: Record<string, string> = {},
   words: string[] = [],
+  command = shotLogCommand(),
 ) => {
   const dataDir = environment.DATA_DIR ?? mkdtempSync(join(tmpdir(), "shot-log-"));
-  const child = spawn(process.execPath, [shotLogCommand(), ...words], {
+  const child = spawn(process.execPath, [command, ...words], {
     env: { PATH: process.env.PATH, PORT: "0", DATA_DIR: dataDir, ...environment },
     stdio: ["ignore", "pipe", "inherit"],
   });

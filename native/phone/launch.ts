@@ -20,19 +20,23 @@ const AS_HERMES = `
 `;
 const ERROR_LEVEL = 3;
 
-const bundleOf = ({ os }: Device) => {
-  const folder = `dist/phones/_expo/static/js/${os}`;
+/** The release bundle of the checkout in `root`, with each module counting itself as it runs. */
+const bundleOf = ({ os }: Device, root: string) => {
+  const folder = `${root}/dist/phones/_expo/static/js/${os}`;
   const name = readdirSync(folder).find((file) => /^index.*\.js$/.test(file));
-  return readFileSync(`${folder}/${name}`, "utf8");
+  return readFileSync(`${folder}/${name}`, "utf8").replace(
+    /^__d\(function .*\{$/gm,
+    "$& modulesRun++;",
+  );
 };
 
 /** Starts the release bundle on a device, under a clock that moves only in `wait`. */
-export const launch = async (device: Device, globals = {}) => {
+export const launch = async (device: Device, { globals = {}, root = "." } = {}) => {
   const yoga = await (await import("yoga-layout/load")).loadYoga();
   const clock = createClock(Date.now(), 100_000);
   const started = clock.now;
   const errors: string[] = [];
-  const global = createContext({ ...globals });
+  const global = createContext({ modulesRun: 0, ...globals });
   // Worklets copies only objects that were made in the app's own realm.
   const emptyObject = runInContext("() => ({})", global);
   const later = (work: () => void) => void clock.setTimeout(work, 1);
@@ -84,7 +88,7 @@ export const launch = async (device: Device, globals = {}) => {
     }),
   });
   runInContext(AS_HERMES, global);
-  runInContext(bundleOf(device), global, { filename: `${device.os}.bundle` });
+  runInContext(bundleOf(device, root), global, { filename: `${device.os}.bundle` });
 
   /** Lets time pass, and fails on anything that the app threw or logged as an error. */
   const wait = async (ms: number) => {
@@ -101,6 +105,7 @@ export const launch = async (device: Device, globals = {}) => {
     wait,
     now: () => clock.now - started,
     frameOf: ({ tag }) => frames.get(tag)!,
+    modulesRun: (): number => global.modulesRun,
     speech: global.expo.modules.ExpoSpeechRecognition,
   };
 };
