@@ -73,6 +73,18 @@ module.exports = [
     },
   },
   {
+    files: ["src/{components,hooks,screens}/index.ts"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "ExportAllDeclaration",
+          message: "Name each export. `export *` runs its module at launch, used or not.",
+        },
+      ],
+    },
+  },
+  {
     // These screens hold transcripts and photos, and could take the client from the workspace.
     files: ["src/screens/entry/shot-entry/{voice,scan}/*"],
     ignores: tests,

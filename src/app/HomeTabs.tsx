@@ -8,14 +8,14 @@ import { Book, Club, History, Log, Settings, Stats, Today } from "../screens";
 import type { TabName } from "../types/routes";
 import { needingAccount } from "./needingAccount";
 
-const TABS: Record<TabName, ComponentType> = {
-  Log,
-  History,
-  Stats: needingAccount(Stats, "tabs.Stats.name", "paid"),
-  Today,
-  Book: needingAccount(Book, "tabs.Book.name", "club"),
-  Club: needingAccount(Club, "tabs.Club.name", "club"),
-  Settings,
+const TABS: Record<TabName, () => ComponentType> = {
+  Log: () => Log,
+  History: () => History,
+  Stats: needingAccount(() => Stats, "tabs.Stats.name", "paid"),
+  Today: () => Today,
+  Book: needingAccount(() => Book, "tabs.Book.name", "club"),
+  Club: needingAccount(() => Club, "tabs.Club.name", "club"),
+  Settings: () => Settings,
 };
 
 const Tabs = createBottomTabNavigator<Record<TabName, undefined>>();
@@ -46,7 +46,7 @@ export const HomeTabs = (): ReactElement => {
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} />}>
       {names.map((name) => (
-        <Tabs.Screen key={name} name={name} component={TABS[name]} />
+        <Tabs.Screen key={name} name={name} getComponent={TABS[name]} />
       ))}
     </Tabs.Navigator>
   );

@@ -7,7 +7,7 @@ import { Navigation, Stack } from "./Navigation";
 import { STACK_SCREENS, type StackRoute } from "./stackScreens";
 
 const screenOf = <Name extends StackRoute>(name: Name): ReactElement => (
-  <Stack.Screen key={name} name={name} component={STACK_SCREENS[name]} />
+  <Stack.Screen key={name} name={name} getComponent={STACK_SCREENS[name]} />
 );
 
 /** After a kill, the app reopens where the running session or a sign-in was. */

@@ -6,13 +6,14 @@ import { NeedsAccount } from "../screens";
 
 /** The same screen for a signed-in user, and a request to sign in for one with no account. */
 export const needingAccount = <Props extends object>(
-  Screen: ComponentType<Props>,
+  getScreen: () => ComponentType<Props>,
   title: ParseKeys,
   feature: ComponentProps<typeof NeedsAccount>["feature"],
-): ComponentType<Props> => {
+): (() => ComponentType<Props>) => {
   const Guarded = (props: Props): ReactElement => {
     const { t } = useTranslation();
+    const Screen = getScreen();
     return useSolo() ? <NeedsAccount title={t(title)} feature={feature} /> : <Screen {...props} />;
   };
-  return Guarded;
+  return () => Guarded;
 };

@@ -1,19 +1,35 @@
-export * from "./useAction";
-export * from "./useBringing";
-export * from "./useClubWords";
-export * from "./useField";
-export * from "./useLaneOptions";
-export * from "./useLanguage";
-export * from "./useLocalChange";
-export * from "./useOptions";
-export * from "./usePaidAccess";
-export * from "./useRecordId";
-export * from "./useRemote";
-export * from "./useServerForm";
-export * from "./useServerName";
-export * from "./useServices";
-export * from "./useSimulator";
-export * from "./useStored";
-export * from "./useSyncOnFocus";
-export * from "./useSyncStatus";
-export * from "./wordError";
+export { type Action, useAction } from "./useAction";
+export { useBringing } from "./useBringing";
+export { useClubWords } from "./useClubWords";
+export { useField } from "./useField";
+export { useLaneOptions } from "./useLaneOptions";
+export { useLanguage } from "./useLanguage";
+export { useLocalChange } from "./useLocalChange";
+export { useOptions } from "./useOptions";
+export { usePaidAccess } from "./usePaidAccess";
+export { useRecordId } from "./useRecordId";
+export { useRemote, useRemoteList } from "./useRemote";
+export { useServerForm } from "./useServerForm";
+export { useServerName } from "./useServerName";
+export {
+  ServicesContext,
+  SignedInContext,
+  useServices,
+  useWorkspace,
+  useProfile,
+  useSolo,
+  useAccountState,
+} from "./useServices";
+export { useSimulator, useMoment } from "./useSimulator";
+export {
+  useRecord,
+  useRecords,
+  useSessionSummaries,
+  unheard,
+  useRunningSession,
+  useLatestSession,
+  usePreferences,
+} from "./useStored";
+export { useSyncOnFocus } from "./useSyncOnFocus";
+export { useUndecidedSession, useSyncStatus } from "./useSyncStatus";
+export { wordError } from "./wordError";
