@@ -1,5 +1,6 @@
 import { z } from "zod";
 import type { Dated } from "../../rules/sync/versions";
+import { inSteps } from "../../utils/inSteps";
 import { editsSchema } from "../../validation/records/edits";
 import { createSignal } from "./signal";
 import { openSlot, type Slot } from "./slot";
@@ -47,6 +48,8 @@ export type Collection<T, S = T> = {
   list(): readonly LiveRow<S>[];
   /** Stores the user's change, marked as pending. */
   save(record: T): void;
+  /** Stores new records as pending, all or none, and resolves once they would outlast a power cut. */
+  addAll(records: readonly T[], onProgress: (done: number) => void): Promise<void>;
   delete(id: string): void;
   row(id: string): Row<S> | undefined;
   /** What the server does not have yet, deletions included. */
@@ -149,6 +152,22 @@ export const openCollection = <T, S>(
         .map(recordOf)
         .filter((record) => record !== undefined)),
     save: (record) => edit(packing.idOf(record), record),
+    addAll: async (added, onProgress) => {
+      const texts = new Map<string, string>();
+      await inSteps(added, (part) => {
+        for (const record of part) {
+          const id = packing.idOf(record);
+          const row: Row<S> = { id, mark: "pending", editedAt: now(), data: packing.pack(record) };
+          texts.set(prefix + id, JSON.stringify(z.encode(rowSchema, row)));
+        }
+        onProgress(texts.size);
+      });
+      for (const key of texts.keys()) if (store.get(key) !== undefined) texts.delete(key);
+      store.quietly(() => store.setAll(texts));
+      await store.durable().finally(store.release);
+      store.checkpoint();
+      userEdits.emit();
+    },
     delete: (id) => edit(id),
     row: (id) => slot(id).get(),
     rows: readable,

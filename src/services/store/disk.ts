@@ -5,6 +5,13 @@ export type Disk = {
   set(key: string, value: string): void;
   remove(key: string): void;
   keys(): string[];
+  /** Stores every value or none. A disk that writes behind does that for each task's writes anyway. */
+  setAll?(values: ReadonlyMap<string, string>): void;
+  /**
+   * Makes every write so far outlast a power cut. Its time grows with the history, so keep it off a
+   * shot's way. Where the disk is too full for it, the writes stay, and the next one tries again.
+   */
+  checkpoint?(): void;
   /** Overwrites the replaced and removed values that the disk's file still holds. */
   scrub?(): void;
   /** Reports what another browser tab writes, and a write that was taken back. */

@@ -52,6 +52,13 @@ export const openStore = (disk: Disk): Store => {
     keys: () => disk.keys(),
     set: (key, value) => write(key, () => disk.set(key, value)),
     remove: (key) => write(key, () => disk.remove(key)),
+    setAll: (values) => {
+      onDisk(() =>
+        disk.setAll ? disk.setAll(values) : values.forEach((value, key) => disk.set(key, value)),
+      );
+      for (const key of values.keys()) announce(key);
+    },
+    checkpoint: () => disk.checkpoint?.(),
     scrub: () => onDisk(() => disk.scrub?.()),
     durable: async () => disk.durable?.(),
     watch,
