@@ -32,4 +32,5 @@ export {
 } from "./useStored";
 export { useSyncOnFocus } from "./useSyncOnFocus";
 export { useUndecidedSession, useSyncStatus } from "./useSyncStatus";
+export { useWholeHistory } from "./useWholeHistory";
 export { wordError } from "./wordError";

@@ -38,8 +38,8 @@ export const openWorkspace = (
   const records = openRecords(store, () => now() + progress.get().clockOffset);
   const api = account.apiFor(account.serverUrl(), userId);
   const { refreshProfile } = account;
-  const sync = openSync({ store, records, progress, api, now, refreshProfile });
-  if (userId === SOLO_ID) void sync.close();
+  const hasAccount = userId !== SOLO_ID;
+  const sync = openSync({ store, records, progress, api, hasAccount, now, refreshProfile });
   return {
     ...records,
     name,

@@ -54,7 +54,13 @@ export const storePage = async (
       if (changes.length > 0) progress.update({ seen: cursor });
       if (grows) store.set(RESERVE_KEY, ROOM_FOR_LOGGING);
       for (const change of changes) storeChange(records, change);
-      progress.update({ cursor, seen: cursor, backlog, ...(!more && { syncedAt: serverTime }) });
+      progress.update({
+        cursor,
+        seen: cursor,
+        backlog,
+        more,
+        ...(!more && { syncedAt: serverTime }),
+      });
     });
   } finally {
     if (grows) await writeQuietly(store, () => store.remove(RESERVE_KEY));

@@ -5,7 +5,7 @@ import { ApiError } from "../api/failure";
 import { collectionOf, type Records } from "../store/records";
 import { createSignal } from "../store/signal";
 import type { Store } from "../store/store";
-import type { Progress } from "./progress";
+import { isIncomplete, type Progress } from "./progress";
 import { pull } from "./pull";
 import { push } from "./push";
 import { RESERVE_KEY } from "./storePage";
@@ -16,6 +16,8 @@ export type SyncState = {
   /** Why the last run stopped short. */
   error: unknown;
   syncedAt: number | null;
+  /** The account's history has not all arrived on this phone. */
+  incomplete: boolean;
 };
 
 export type Sync = {
@@ -36,6 +38,8 @@ type Needs = {
   records: Records;
   progress: Progress;
   api: Api;
+  /** Without one, nothing runs. */
+  hasAccount: boolean;
   now(): number;
   refreshProfile(): Promise<void>;
 };
@@ -50,16 +54,22 @@ const REDRAW_EVERY_MS = 1000;
 const needsSignIn = (error: unknown): boolean =>
   error instanceof ApiError && error.failure.kind === "refused" && error.failure.status === 401;
 
-export const openSync = ({ refreshProfile, ...needs }: Needs): Sync => {
+export const openSync = ({ hasAccount, refreshProfile, ...needs }: Needs): Sync => {
   const { store, records, progress } = needs;
   const uploaded = UPLOADED_KINDS.map((kind) => collectionOf(records, kind));
   const stateChanges = createSignal();
   const runEnds = createSignal<unknown>();
   const delivered = new Set<string>();
-  let state: SyncState = { running: false, error: undefined, syncedAt: progress.get().syncedAt };
   let latest = Promise.resolve();
   let waiting = false;
-  let closed = false;
+  let closed = !hasAccount;
+  const stateOf = (running: boolean, error?: unknown): SyncState => ({
+    running,
+    error,
+    syncedAt: progress.get().syncedAt,
+    incomplete: hasAccount && isIncomplete(progress),
+  });
+  let state = stateOf(false);
   // A kill while a page is being stored leaves this behind.
   store.remove(RESERVE_KEY);
 
@@ -70,7 +80,7 @@ export const openSync = ({ refreshProfile, ...needs }: Needs): Sync => {
       stateChanges.emit();
     });
   const report = (running: boolean, error: unknown): void => {
-    state = { running, error, syncedAt: progress.get().syncedAt };
+    state = stateOf(running, error);
     redraw();
   };
   const dropOrphanedVerdicts = (): Promise<unknown> =>
