@@ -85,4 +85,4 @@ export const syncCalls = {
   },
 } as const satisfies Record<string, RestCall>;
 
-export const syncRefusals = {} as const;
+export const syncRefusals = { changedSince: 409, accountFull: 409 } as const;
