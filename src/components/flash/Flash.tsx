@@ -8,6 +8,14 @@ const SHOWN_MS = 4000;
 /** A message this new came with the change of screen, as "Saved" does, and is for the next one. */
 const FRESH_MS = 400;
 
+const LOOKS = {
+  danger: { outline: "border-alarm", tone: "alarm" },
+  warning: { outline: "border-caution", tone: "caution" },
+  success: { outline: "border-phosphor", tone: "normal" },
+} as const;
+
+type Kind = keyof typeof LOOKS;
+
 const underTitle = createRef<FlashMessage>();
 const spot = createRef<FlashMessage>();
 let shownAt: number | undefined;
@@ -16,18 +24,10 @@ const Strip = ({
   message,
   style,
 }: MessageComponentProps & { style?: StyleProp<ViewStyle> }): ReactElement => {
-  const alarm = message.type === "danger";
+  const { outline, tone } = LOOKS[message.type as Kind];
   return (
-    <View
-      style={style}
-      className={`min-h-14 justify-center border-2 bg-ground px-2 ${alarm ? "border-alarm" : "border-phosphor"}`}
-    >
-      <AppText
-        role="alert"
-        tone={alarm ? "alarm" : "normal"}
-        maxFontSizeMultiplier={1.3}
-        className="text-center"
-      >
+    <View style={style} className={`min-h-14 justify-center border-2 bg-ground px-2 ${outline}`}>
+      <AppText role="alert" tone={tone} maxFontSizeMultiplier={1.3} className="text-center">
         {message.message}
       </AppText>
     </View>
@@ -58,7 +58,7 @@ export const FlashSpot = ({ height }: { height: number }): ReactElement => (
   </View>
 );
 
-export const flash = (message: string, type: "danger" | "success" = "danger"): void => {
+export const flash = (message: string, type: Kind = "danger"): void => {
   shownAt = performance.now();
   (spot.current ?? underTitle.current)?.showMessage({ message, type });
   AccessibilityInfo.announceForAccessibility(message);

@@ -6,7 +6,12 @@ export type Key = (typeof DIGIT_KEYS)[number] | "10" | "." | "X" | "undo" | "typ
 /** Nothing, a 1 that may yet become 10, or a ring that waits for its tenth. */
 export type Pending = null | "one" | number;
 
-export type KeyFault = "ringFirst" | "tenthExpected" | "outOfRange" | "tenthLeftOut";
+export const ringOf = (pending: Pending): number | null => (pending === "one" ? 1 : pending);
+
+/** A tenth follows its ring within seconds, and the next shot takes twice this long at least. */
+export const RING_WAIT_MS = 15_000;
+
+export type KeyFault = "ringFirst" | "ringWaits" | "tenthExpected" | "outOfRange" | "tenthLeftOut";
 
 export type Pressed = {
   pending: Pending;
@@ -46,8 +51,18 @@ const pressWhole = (pending: Pending, key: ScoreKey): Pressed => {
   return key === "X" ? { pending: null, shot: { tenths: 100, innerTen: true } } : ring(Number(key));
 };
 
-/** Whole rings take one press, and decimals two: the ring, then the tenth. */
-export const pressKey = (decimal: boolean, pending: Pending, key: Key): Pressed => {
+/**
+ * Whole rings take one press, and decimals two: the ring, then the tenth. A digit does not complete
+ * an `overdue` ring, since it may as well begin the next shot.
+ */
+export const pressKey = (
+  decimal: boolean,
+  pending: Pending,
+  key: Key,
+  overdue = false,
+): Pressed => {
   if (key === "undo") return pending === null ? { pending, undo: true } : { pending: null };
-  return decimal ? pressDecimal(pending, key) : pressWhole(pending, key);
+  const pressed = decimal ? pressDecimal(pending, key) : pressWhole(pending, key);
+  const mayBeginAShot = key !== "." && key !== "enter";
+  return overdue && mayBeginAShot && !pressed.fault ? { pending, fault: "ringWaits" } : pressed;
 };

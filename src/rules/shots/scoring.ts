@@ -61,6 +61,10 @@ export const scoreAt = ({ discipline, decimal }: Scoring, position: Position): S
   };
 };
 
+/** The outermost ring scores 1.0, and anything beyond it 0. */
+export const noTargetGives = ({ tenths }: Pick<Score, "tenths">): boolean =>
+  tenths > 0 && tenths < 10;
+
 export type ScoreFault = "outOfRange" | "wholeRingsOnly";
 
 /** Checks a score that has no position. A whole ten is inner only where the shooter says so. */

@@ -3,6 +3,7 @@ import * as Haptics from "expo-haptics";
 const PATTERNS = {
   accept: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Heavy),
   pending: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
+  caution: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
   reject: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
   tick: () => Haptics.selectionAsync(),
 };

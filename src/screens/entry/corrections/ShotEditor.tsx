@@ -1,8 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import Animated from "react-native-reanimated";
+import { Animated, StyleSheet, View } from "react-native";
 import { AppText, Button, ConfirmButton, flash, TextTabs } from "../../../components";
 import { usePreferences, useWorkspace } from "../../../hooks";
 import { useFormat } from "../../../i18n/format";
@@ -55,14 +54,14 @@ export const ShotEditor = ({ session, place, onDone }: Props): ReactElement => {
       score: named ? format.shot(named, decimal) : "-",
     });
   const name = nameOf(shot);
-  const settle = (logged: Logged, word: (changed: Session) => string): void => {
+  const settle = (logged: Logged, word: (changed: Session) => string, caution?: string): void => {
     const changed = unwrap(logged);
     if (!changed) return;
-    buzz("accept");
-    flash(word(changed), "success");
+    buzz(caution ? "caution" : "accept");
+    flash(caution ?? word(changed), caution ? "warning" : "success");
     onDone();
   };
-  const put = (input: ShotInput): void =>
+  const put = (input: ShotInput, caution?: string): void =>
     settle(
       logbook.change(session.id, { ...place, remove: replaced ? 1 : 0, insert: [input] }),
       (changed) => {
@@ -70,6 +69,7 @@ export const ShotEditor = ({ session, place, onDone }: Props): ReactElement => {
         const clock = saved?.position && t("plot.clock", { clock: clockOf(saved.position) });
         return t("corrections.saved", { shot: [nameOf(saved), clock].filter(Boolean).join(", ") });
       },
+      caution,
     );
   const remove = (): void =>
     settle(logbook.change(session.id, { ...place, remove: 1, insert: [] }), () =>

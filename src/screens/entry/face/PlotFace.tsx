@@ -9,7 +9,7 @@ import {
   useState,
 } from "react";
 import { View } from "react-native";
-import { GestureDetector } from "react-native-gesture-handler";
+import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import { ShotGroup } from "../../../components";
 import type { Scoring } from "../../../rules/shots/scoring";
 import type { Position } from "../../../validation/records/session";
@@ -66,11 +66,13 @@ const Room = ({
         )}
         {size > 0 && (
           <View ref={ownTouches}>
-            <GestureDetector gesture={aiming}>
-              <View collapsable={false} testID="face">
-                <Picture discipline={discipline} span={span} size={size} />
-              </View>
-            </GestureDetector>
+            <GestureHandlerRootView style={{ width: size, height: size }}>
+              <GestureDetector gesture={aiming}>
+                <View collapsable={false} testID="face">
+                  <Picture discipline={discipline} span={span} size={size} />
+                </View>
+              </GestureDetector>
+            </GestureHandlerRootView>
           </View>
         )}
       </View>

@@ -1,25 +1,6 @@
 import { useSyncExternalStore } from "react";
-import { createSignal } from "../../../services/store/signal";
+import { type Cell, createCell } from "../../../services/keypad/cell";
 
-/** A value outside React's state: two presses can come before one render, and few parts show it. */
-export type Cell<T> = {
-  get(): T;
-  set(next: T): void;
-  subscribe(listener: () => void): () => void;
-};
-
-export const createCell = <T>(first: T): Cell<T> => {
-  const { emit, subscribe } = createSignal();
-  let value = first;
-  return {
-    subscribe,
-    get: () => value,
-    set: (next) => {
-      if (next === value) return;
-      value = next;
-      emit();
-    },
-  };
-};
+export { type Cell, createCell };
 
 export const useCell = <T>({ subscribe, get }: Cell<T>): T => useSyncExternalStore(subscribe, get);

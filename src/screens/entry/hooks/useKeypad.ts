@@ -1,40 +1,25 @@
 import { useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { canBePlaced, hourOf } from "../../../rules/shots/bearing";
-import { DIGIT_KEYS, type Key, type Pending, pressKey } from "../../../rules/shots/keypad";
+import { useWorkspace } from "../../../hooks";
+import { useFormat } from "../../../i18n/format";
+import { DIGIT_KEYS, type Key } from "../../../rules/shots/keypad";
 import type { ShotInput } from "../../../rules/shots/shotChanges";
 import { buzz } from "../../../services/device/buzz";
 import { onHardwareKey } from "../../../services/device/hardwareKeys";
+import { type KeypadState, openKeypad } from "../../../services/keypad/keypad";
+import { openWaiting } from "../../../services/keypad/waiting";
 import { toAsciiDigits } from "../../../utils/typedNumbers";
-import { type Cell, createCell } from "./cell";
+
+export type { KeypadState };
 
 type Wiring = {
   decimal: boolean;
   /** Whether a hardware keyboard types into this keypad now. */
   listening: boolean;
-  onShot(shot: ShotInput): void;
+  /** `caution` says why the shot may not be the one that was meant. */
+  onShot(shot: ShotInput, caution?: string): void;
   onUndo(): void;
   onReject(message: string): void;
-};
-
-/** The shot that lifting the finger would log. */
-type Slide = { tenths: number; innerTen: boolean; hour: number };
-
-type Cells = {
-  pending: Cell<Pending>;
-  slide: Cell<Slide | null>;
-  /** A spoken score, as shown, that waits for a yes. Finish asks about it, as about a ring. */
-  asked: Cell<string | null>;
-};
-
-export type KeypadState = Cells & {
-  /** The bearing counts only on a key that completes a shot. */
-  press(key: Key, bearing?: number): void;
-  /** Shows where a finger that is still down has slid; no bearing ends that. */
-  aim(key: Key, bearing: number | undefined): void;
-  clear(): void;
-  /** Lets the handler take Undo first, which it does by returning true. */
-  beforeUndo(handler: () => boolean): () => void;
 };
 
 const HARDWARE_KEYS: Record<string, Key> = {
@@ -56,43 +41,26 @@ export const useKeypad = ({
   onReject,
 }: Wiring): KeypadState => {
   const { t } = useTranslation();
-  const [{ cells, undoTakers }] = useState(() => ({
-    cells: {
-      pending: createCell<Pending>(null),
-      slide: createCell<Slide | null>(null),
-      asked: createCell<string | null>(null),
-    },
-    undoTakers: new Set<() => boolean>(),
-  }));
+  const format = useFormat();
+  const { now } = useWorkspace();
+  const [waiting] = useState(() => openWaiting(now));
+  useEffect(() => () => waiting.pending.set(null), [waiting]);
 
-  const keys = useMemo((): KeypadState => {
-    const { pending, slide } = cells;
-    return {
-      ...cells,
-      press: (key, bearing) => {
-        if (key === "undo" && [...undoTakers].some((take) => take())) return;
-        const { pending: next, shot, fault, undo } = pressKey(decimal, pending.get(), key);
-        pending.set(next);
-        if (shot) onShot({ ...shot, bearing, source: "keypad" });
-        if (undo) onUndo();
-        if (fault) onReject(t(`entry.faults.${fault}`));
-        if (!shot && !undo && !fault) buzz("pending");
-      },
-      aim: (key, bearing) => {
-        const { shot } = pressKey(decimal, pending.get(), key);
-        if (bearing === undefined || !shot || !canBePlaced(shot)) return slide.set(null);
-        const hour = hourOf(bearing);
-        if (hour === slide.get()?.hour) return;
-        buzz("tick");
-        slide.set({ innerTen: false, ...shot, hour });
-      },
-      clear: () => pending.set(null),
-      beforeUndo: (handler) => {
-        undoTakers.add(handler);
-        return () => void undoTakers.delete(handler);
-      },
-    };
-  }, [cells, decimal, onShot, onUndo, onReject, t, undoTakers]);
+  const keys = useMemo(
+    () =>
+      openKeypad(waiting, {
+        decimal,
+        onShot: (shot, doubt) =>
+          onShot(
+            shot,
+            doubt && t(`keypad.doubts.${doubt}`, { score: format.score(shot.tenths, decimal) }),
+          ),
+        onUndo,
+        onFault: (fault, ring) => onReject(t(`entry.faults.${fault}`, { ring })),
+        buzz,
+      }),
+    [decimal, format, onShot, onUndo, onReject, t, waiting],
+  );
   const { pending, press } = keys;
 
   useEffect(() => {

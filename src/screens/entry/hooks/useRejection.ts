@@ -1,30 +1,30 @@
-import { useCallback } from "react";
-import type { ViewStyle } from "react-native";
-import {
-  type AnimatedStyle,
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from "react-native-reanimated";
+import { useState } from "react";
+import { AccessibilityInfo, Animated, Platform, type ViewStyle } from "react-native";
 import { flash } from "../../../components";
 import { buzz } from "../../../services/device/buzz";
 
-const SWINGS = [-10, 10, -6, 6, 0];
+type Rejection = { reject(message: string): void; shake: Animated.WithAnimatedObject<ViewStyle> };
 
-/** A rejection buzzes, says why, and shakes the view that takes `shake`, unless motion is reduced. */
-export const useRejection = (): {
-  reject(message: string): void;
-  shake: AnimatedStyle<ViewStyle>;
-} => {
-  const offset = useSharedValue(0);
-  const reject = useCallback(
-    (message: string) => {
+const SWINGS = [-10, 10, -6, 6, 0];
+const SWING = { duration: 50, useNativeDriver: Platform.OS !== "web" };
+
+const createRejection = (): Rejection => {
+  const offset = new Animated.Value(0);
+  const swing = (reduced: boolean): void => {
+    if (!reduced)
+      Animated.sequence(
+        SWINGS.map((toValue) => Animated.timing(offset, { ...SWING, toValue })),
+      ).start();
+  };
+  return {
+    reject: (message) => {
       buzz("reject");
       flash(message);
-      offset.set(withSequence(...SWINGS.map((to) => withTiming(to, { duration: 50 }))));
+      void AccessibilityInfo.isReduceMotionEnabled().then(swing);
     },
-    [offset],
-  );
-  return { reject, shake: useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] })) };
+    shake: { transform: [{ translateX: offset }] },
+  };
 };
+
+/** A rejection buzzes, says why, and shakes the view that takes `shake`, unless motion is reduced. */
+export const useRejection = (): Rejection => useState(createRejection)[0];

@@ -21,6 +21,7 @@ export const KeypadPrompt = ({ decimal, keys, covering = false }: Props): ReactE
   const format = useFormat();
   const pending = useCell(keys.pending);
   const slide = useCell(keys.slide);
+  const late = useCell(keys.late);
   const idle = pending === null && !slide;
   if (idle && covering) return null;
 
@@ -30,9 +31,14 @@ export const KeypadPrompt = ({ decimal, keys, covering = false }: Props): ReactE
   const words = (): [keyed: string, hint: string] => {
     if (slide) return [format.shot(slide, decimal), t("plot.clock", { clock: slide.hour })];
     if (pending === null) return [">_", t("keypad.hints.ring")];
+    const gap = late ? "?" : "_";
     if (pending === "one")
-      return ["1_", t(`keypad.hints.${decimal ? "afterOne" : "afterTypedOne"}`)];
-    return [`${pending}${format.decimalMark}_`, t(`keypad.hints.${tooHigh ? "tooHigh" : "tenth"}`)];
+      return [`1${gap}`, t(`keypad.hints.${decimal ? "afterOne" : "afterTypedOne"}`)];
+    const asks = late ? "whichTenth" : "tenth";
+    return [
+      `${pending}${format.decimalMark}${gap}`,
+      t(`keypad.hints.${tooHigh ? "tooHigh" : asks}`),
+    ];
   };
   const [keyed, hint] = words();
 

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { memo, type ReactElement, useCallback, useSyncExternalStore } from "react";
+import { memo, type ReactElement, useCallback, useEffect, useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "../../../components";
 import { useWorkspace } from "../../../hooks";
@@ -28,13 +28,15 @@ const useLeftOpen = (): RunningSession | undefined => {
   });
 };
 
-const Question = (): ReactElement | null => {
+/** `onAsk` drops what was half entered hours ago, so that no second question follows this one. */
+const Question = ({ onAsk }: { onAsk(): void }): ReactElement | null => {
   const { t } = useTranslation();
   const format = useFormat();
   const { navigate, goBack } = useNavigation();
   const { logbook } = useWorkspace();
   const unwrap = useLogged();
   const session = useLeftOpen()?.session;
+  useEffect(() => void (session && onAsk()), [onAsk, session]);
   if (!useIsFocused() || !session) return null;
 
   const counted = session.shots.length > 0;

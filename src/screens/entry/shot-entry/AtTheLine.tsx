@@ -1,8 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
-import { memo, type ReactElement, useCallback, useEffect } from "react";
+import { memo, type ReactElement, useCallback, useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import Animated from "react-native-reanimated";
+import { Animated, StyleSheet, View } from "react-native";
 import { Backdrop, FlashSpot } from "../../../components";
 import { usePreferences } from "../../../hooks";
 import type { ShotInput } from "../../../rules/shots/shotChanges";
@@ -16,11 +15,12 @@ import { EntryBar } from "./EntryBar";
 import { FullRow } from "./FullRow";
 import { GroupLine } from "./GroupLine";
 import { ModePane } from "./ModePane";
-import { modeOf, ModeTabs } from "./ModeTabs";
+import { modeOf, ModeTabs, showsKeys } from "./ModeTabs";
 import { Scoreboard } from "./Scoreboard";
 import { SeriesStrip } from "./SeriesStrip";
 import { Sighting } from "./Sighting";
 import { UndoButton } from "./UndoButton";
+import { UnloggedQuestion } from "./UnloggedQuestion";
 import { useEntry } from "./useEntry";
 import { useFigureSizes } from "./useFigureSizes";
 
@@ -42,21 +42,26 @@ const Frame = ({ sessionId, decimal, sighting, empty, full }: Props): ReactEleme
   const sizes = useFigureSizes();
   const stripHeight = sizes.subtotal + 2 * sizes.shot + 6;
   const mode = modeOf(preferences);
-  const hasKeys = mode === "keypad" || mode === "voice";
+  const hasKeys = showsKeys(mode);
 
   const { reject, shake } = useRejection();
   const { entry, note, picked, forget, crossing, undoAcross } = useEntry(sessionId, reject);
   const keys = useKeypad({
     decimal,
     listening: focused && hasKeys,
-    onShot: useCallback((shot: ShotInput) => entry.add([shot]), [entry]),
+    onShot: useCallback((shot: ShotInput, caution?: string) => entry.add([shot], caution), [entry]),
     onUndo: entry.undo,
     onReject: reject,
   });
   useEffect(() => keys.pending.subscribe(forget), [forget, keys]);
   useEffect(forget, [focused, forget, sighting]);
-  // A ring left pending behind a shot from another mode would spoil the next one keyed.
-  useEffect(() => (hasKeys ? undefined : keys.clear()), [hasKeys, keys]);
+  const { settle } = keys;
+  // The shooter's own changes have asked first. The simulator's and another tab's cannot.
+  const dropWaiting = useEffectEvent(() => {
+    const ring = keys.clear();
+    if (ring !== null) reject(t("entry.unlogged.dropped", { ring }));
+  });
+  useEffect(() => dropWaiting(), [decimal, hasKeys, sighting]);
 
   const keypad = (
     <Keypad decimal={decimal} leftThumb={preferences.leftThumb} sighting={sighting} keys={keys} />
@@ -70,13 +75,13 @@ const Frame = ({ sessionId, decimal, sighting, empty, full }: Props): ReactEleme
         <Scoreboard decimal={decimal} sighting={sighting} points={sizes.score} />
         <View className="z-10" style={{ height: stripHeight }}>
           {sighting || empty ? (
-            <Sighting on={sighting} points={sizes.subtotal} />
+            <Sighting on={sighting} points={sizes.subtotal} settle={settle} />
           ) : (
-            <SeriesStrip sizes={sizes} picked={picked} />
+            <SeriesStrip sizes={sizes} picked={picked} settle={settle} />
           )}
           {focused && <FlashSpot height={stripHeight} />}
         </View>
-        {full ? <FullRow keys={keys} /> : <ModeTabs />}
+        {full ? <FullRow keys={keys} /> : <ModeTabs settle={settle} />}
         <View className="flex-row items-center gap-1 py-0.5 pl-1">
           <View className="h-12 flex-1">
             <GroupLine
@@ -98,7 +103,8 @@ const Frame = ({ sessionId, decimal, sighting, empty, full }: Props): ReactEleme
           )}
         </View>
       </Animated.View>
-      <LeftOpenQuestion />
+      <UnloggedQuestion keys={keys} />
+      <LeftOpenQuestion onAsk={keys.clear} />
     </Backdrop>
   );
 };

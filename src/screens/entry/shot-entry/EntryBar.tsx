@@ -30,7 +30,7 @@ const Bar = ({ sessionId, full, keys, points }: Props): ReactElement => {
         <Button
           label={t("sessionMenu.title")}
           size="small"
-          onPress={() => navigate("SessionMenu", { sessionId })}
+          onPress={() => keys.settle(() => navigate("SessionMenu", { sessionId }))}
         />
         {!full && <FinishButton keys={keys} />}
       </View>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { TextTabs } from "../../../components";
 import { usePreferences } from "../../../hooks";
 import type { Preferences } from "../../../validation/records/preferences";
+import type { KeypadState } from "../hooks/useKeypad";
 
 const MODES = ["keypad", "voice", "plot", "scan"] as const;
 
@@ -13,14 +14,19 @@ const modesOf = ({ scanEnabled }: Preferences): Preferences["entryMode"][] =>
 export const modeOf = (preferences: Preferences): Preferences["entryMode"] =>
   modesOf(preferences).includes(preferences.entryMode) ? preferences.entryMode : "keypad";
 
-const Tabs = (): ReactElement => {
+export const showsKeys = (mode: Preferences["entryMode"]): boolean =>
+  mode === "keypad" || mode === "voice";
+
+const Tabs = ({ settle }: Pick<KeypadState, "settle">): ReactElement => {
   const { t } = useTranslation();
   const [preferences, update] = usePreferences();
   return (
     <TextTabs
       tabs={modesOf(preferences).map((value) => ({ value, label: t(`entry.modes.${value}`) }))}
       value={modeOf(preferences)}
-      onChange={(entryMode) => update({ entryMode })}
+      onChange={(entryMode) =>
+        showsKeys(entryMode) ? update({ entryMode }) : settle(() => update({ entryMode }))
+      }
     />
   );
 };

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { AppText, type Tone } from "../../../components";
 import { countingSince } from "../../../rules/session/running";
 import { clockOf } from "../../../rules/shots/group";
-import { summaryOf, totalOf } from "../../../rules/shots/scoring";
+import { noTargetGives, summaryOf, totalOf } from "../../../rules/shots/scoring";
 import { colors } from "../../../theme";
 import { Arrow } from "../keypad/Arrow";
 import { useLive } from "./live";
@@ -34,11 +34,16 @@ const LastLabel = ({ tone }: { tone: "normal" | "caution" }): ReactElement => {
   );
 };
 
-const Last = (figure: FigureProps): ReactElement => {
+const Last = ({ points, tone }: FigureProps): ReactElement => {
   const { session, list, format } = useLive();
   const last = session[list].at(-1);
   return (
-    <AppText {...figure} testID="last" className="-mt-1.5">
+    <AppText
+      points={points}
+      tone={last && noTargetGives(last) ? "caution" : tone}
+      testID="last"
+      className="-mt-1.5"
+    >
       {last ? format.shot(last, session.decimal) : "-"}
     </AppText>
   );

@@ -3,20 +3,21 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { TapArea } from "../../../components";
 import { SERIES_LENGTH } from "../../../rules/shots/scoring";
+import type { KeypadState } from "../hooks/useKeypad";
 import { LeadIn } from "./LeadIn";
 import { ScoreCells } from "./ScoreCells";
 
-type Props = { sessionId: string; points: number };
+type Props = Pick<KeypadState, "settle"> & { sessionId: string; points: number };
 
 const HALF = SERIES_LENGTH / 2;
 
-const Shots = ({ sessionId, points }: Props): ReactElement => {
+const Shots = ({ sessionId, points, settle }: Props): ReactElement => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   return (
     <TapArea
       role="button"
-      onPress={() => navigate("Corrections", { sessionId })}
+      onPress={() => settle(() => navigate("Corrections", { sessionId }))}
       className="mt-0.5 flex-1 select-none justify-center border-2 border-faint active:bg-faint"
     >
       <LeadIn words={t("entry.correctSeries")} />

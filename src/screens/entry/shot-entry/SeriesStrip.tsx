@@ -1,16 +1,17 @@
 import type { ReactElement } from "react";
 import { SERIES_LENGTH, seriesOf, totalOf } from "../../../rules/shots/scoring";
 import { type Cell, useCell } from "../hooks/cell";
+import type { KeypadState } from "../hooks/useKeypad";
 import { Captions } from "./Caption";
 import { useLive } from "./live";
 import { SeriesShots } from "./SeriesShots";
 import { Subtotals } from "./Subtotals";
 import type { FigureSizes } from "./useFigureSizes";
 
-type Props = { sizes: FigureSizes; picked: Cell<number | undefined> };
+type Props = Pick<KeypadState, "settle"> & { sizes: FigureSizes; picked: Cell<number | undefined> };
 
 /** The subtotals, and the shots of the current or the picked series. */
-export const SeriesStrip = ({ sizes, picked }: Props): ReactElement => {
+export const SeriesStrip = ({ sizes, picked, settle }: Props): ReactElement => {
   const { session, format } = useLive();
   const pick = useCell(picked);
   const { id, decimal, shots, plannedShots } = session;
@@ -29,7 +30,7 @@ export const SeriesStrip = ({ sizes, picked }: Props): ReactElement => {
         />
       </Captions>
       <Captions value={(series[shown] ?? []).map((shot) => format.bareShot(shot, decimal))}>
-        <SeriesShots sessionId={id} points={sizes.shot} />
+        <SeriesShots sessionId={id} points={sizes.shot} settle={settle} />
       </Captions>
     </>
   );

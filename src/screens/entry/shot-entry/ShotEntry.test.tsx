@@ -24,20 +24,22 @@ test("a shot is stored, shown and announced once, and each outcome has its own h
   expect(error.mock.calls).toEqual([["error"]]);
 });
 
-test("Finish asks about a pending ring", async () => {
-  await atTheLine([9.5]);
-  await key("9", "Finish");
-  expect(screen.getByText("The 9 is not logged yet. Finish without it?")).toBeOnTheScreen();
-});
-
-test("a shot from another mode drops the pending ring", async () => {
+test("every change asks about a waiting ring, and the next shot is then as keyed", async () => {
   const { scores } = await atTheLine([]);
+  const asks = async (name, role, answer, question = "Go on") => {
+    await press(name, role);
+    expect(screen.getByText(`The 9 is not logged yet. ${question} without it?`)).toBeOnTheScreen();
+    await press(answer);
+  };
+  await press("Sighters", "switch");
   await key("9");
-  await press("Plot", "tab");
-  await key("Miss");
-  await press("Keypad", "tab");
-  await key("8", "4");
-  expect(scores()).toEqual([0, 8.4]);
+  await asks("Sighters", "switch", "Go on");
+  await key("9", "8", "9");
+  expect(scores()).toEqual([9.8]);
+  await asks("Finish", "button", "Cancel", "Finish");
+  for (const name of ["Back", "Session", /^Correct a shot/]) await asks(name, "button", "Cancel");
+  await asks("Plot", "tab", "Go on");
+  expect(screen.queryByTestId("pending")).toBeNull();
 });
 
 const status = () => screen.getByTestId("status");

@@ -2,18 +2,19 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { AppText, TapArea } from "../../../components";
 import { useWorkspace } from "../../../hooks";
+import type { KeypadState } from "../hooks/useKeypad";
 import { useLogged } from "../hooks/useLogged";
 import { Captions } from "./Caption";
 import { useLive } from "./live";
 import { ScoreCells } from "./ScoreCells";
 
-type Props = { on: boolean; points: number };
+type Props = Pick<KeypadState, "settle"> & { on: boolean; points: number };
 
 const SHOWN = 6;
 const LINE = { upper: true, numberOfLines: 1, maxFontSizeMultiplier: 1 } as const;
 
 /** The latest sighters, and the switch between them and the counted shots. */
-export const Sighting = ({ on, points }: Props): ReactElement => {
+export const Sighting = ({ on, points, settle }: Props): ReactElement => {
   const { session, t, format } = useLive();
   const { logbook } = useWorkspace();
   const unwrap = useLogged();
@@ -31,7 +32,7 @@ export const Sighting = ({ on, points }: Props): ReactElement => {
         role="switch"
         aria-label={t("entry.sighters")}
         aria-checked={on}
-        onPress={() => unwrap(logbook.setStage(on ? "shooting" : "sighting"))}
+        onPress={() => settle(() => unwrap(logbook.setStage(on ? "shooting" : "sighting")))}
         className={`min-h-12 select-none items-center justify-center border-2 ${on ? "grow border-caution bg-caution active:opacity-60" : "border-faint active:bg-faint"}`}
       >
         {on && (

@@ -4,8 +4,8 @@ import type { Session, Shot } from "../../../validation/records/session";
 
 /** Each call stores first, then buzzes and announces, or shakes and says why. They never change identity. */
 export type EntryActions = {
-  /** All of the shots or none; true once they are on disk. */
-  add(shots: ShotInput[]): boolean;
+  /** All of the shots or none; true once they are on disk. A `caution` then shows. */
+  add(shots: ShotInput[], caution?: string): boolean;
   /** Several changes are one step for Undo. */
   change(change: ShotChange | ShotChange[]): boolean;
   /** Corrects the last shot as it is stored, which may be newer than the one on screen. */

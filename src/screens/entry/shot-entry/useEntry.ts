@@ -1,6 +1,6 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { clearFlash } from "../../../components";
+import { clearFlash, flash } from "../../../components";
 import { useWorkspace } from "../../../hooks";
 import { useFormat } from "../../../i18n/format";
 import { openListOf } from "../../../rules/session/running";
@@ -53,7 +53,7 @@ export const useEntry = (sessionId: string, reject: (message: string) => void): 
   return useMemo(() => {
     const totalIn = ({ shots, decimal }: Session): string => format.score(totalOf(shots), decimal);
 
-    const confirm = (logged: Logged): boolean => {
+    const confirm = (logged: Logged, caution?: string): boolean => {
       const session = unwrap(logged);
       const running = logbook.running();
       if (!session || !running) return false;
@@ -65,7 +65,7 @@ export const useEntry = (sessionId: string, reject: (message: string) => void): 
       ];
       clearFlash();
       passing.forget();
-      buzz("accept");
+      buzz(caution ? "caution" : "accept");
       announce(
         t(`entry.announce.${list}`, {
           number: session[list].length,
@@ -73,6 +73,7 @@ export const useEntry = (sessionId: string, reject: (message: string) => void): 
           total: totalIn(session),
         }),
       );
+      if (caution) flash(caution, "warning");
       return true;
     };
 
@@ -91,7 +92,7 @@ export const useEntry = (sessionId: string, reject: (message: string) => void): 
     };
 
     const entry: EntryActions = {
-      add: (shots) => confirm(logbook.add(shots)),
+      add: (shots, caution) => confirm(logbook.add(shots), caution),
       change: (change) => confirm(logbook.change(sessionId, change)),
       amendLast: (amend) => {
         const running = logbook.running();
