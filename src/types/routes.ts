@@ -42,7 +42,7 @@ export type Routes = GateRoutes & {
   Members: undefined;
   ClubScoreboard: undefined;
   ClubPlan: undefined;
-  Athlete: { userId: string };
+  Athlete: { userId: string; discipline?: SessionPlan["discipline"] };
   AthleteSession: { sessionId: string };
   VerdictEditor: { sessionId: string };
   Timetable: undefined;
