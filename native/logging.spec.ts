@@ -4,11 +4,16 @@ import { launch } from "./phone/launch";
 import { userOf } from "./phone/user";
 
 for (const os of ["android", "ios"] as const) {
-  test(`${os}: shots by keypad, slide, plot and voice outlast two kills`, async () => {
+  test(`${os}: shots by two thumbs, slide, plot and voice outlast two kills`, async () => {
     const device = newDevice(os);
     let user = userOf(await launch(device));
     await user.startSession();
-    await user.key("10", "4", "9");
+    await user.overlap(os, ["10", "2"], 0);
+    await user.key("9", "7");
+    expect(user.find("total").text).toBe("19.9");
+    await user.key("Undo", "Undo");
+    await user.overlap(os, ["10", "4"], 1);
+    await user.key("9");
     await user.tap("8", [40, 0]);
     expect(user.find("total").text).toBe("20.2");
 

@@ -55,6 +55,11 @@ export const createFabric = ({ emptyObject, frameOf, onCommit }: Needs) => {
   };
   const measureInWindow = (node: object, reply) =>
     measure(node, (_x, _y, width, height, x, y) => reply(x, y, width, height));
+  const getBoundingClientRect = (node: object) => {
+    let box;
+    measureInWindow(node, (...sides) => (box = sides));
+    return box;
+  };
   const manager = standIn({
     createNode: (tag, name, _root, props, fiber) =>
       nodeOf(new NativeView(tag, name, fiber, props ?? {})),
@@ -76,6 +81,12 @@ export const createFabric = ({ emptyObject, frameOf, onCommit }: Needs) => {
     unstable_IdleEventPriority: 3,
     unstable_getCurrentEventPriority: () => 0,
   });
-  const dom = { linkRootNode: () => ({}), getChildNodes: () => [], measure, measureInWindow };
+  const dom = {
+    linkRootNode: () => ({}),
+    getChildNodes: () => [],
+    measure,
+    measureInWindow,
+    getBoundingClientRect,
+  };
   return Object.assign(fabric, { manager, dom });
 };

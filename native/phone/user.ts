@@ -22,34 +22,47 @@ export const userOf = ({ fabric, gestures, wait, now, frameOf, speech }: Launche
     return view;
   };
 
-  /** A touch in the middle of a control, which slides by `dx` and `dy` before it lifts. */
-  const tap = async (name: Name, [dx, dy] = [0, 0]) => {
-    const view = find(name);
+  const touchOn = (view: NativeView, identifier = 0, [dx, dy] = [0, 0]) => {
     const { x, y, width, height } = frameOf(view);
-    const centre = { x: width / 2, y: height / 2 };
-    const send = async (event: string, moved: number) => {
-      const [locationX, locationY] = [centre.x + moved * dx, centre.y + moved * dy];
-      const touch = {
-        identifier: 0,
-        target: view.tag,
-        timestamp: now(),
-        locationX,
-        locationY,
-        pageX: x + locationX,
-        pageY: y + locationY,
-      };
-      fabric.dispatch(view.fiber, event, {
-        ...touch,
-        changedTouches: [touch],
-        touches: event === "topTouchEnd" ? [] : [touch],
-      });
-      await wait(30);
-    };
-    gestures.down(view.tag, centre);
-    await send("topTouchStart", 0);
-    if (dx || dy) await send("topTouchMove", 1);
-    await send("topTouchEnd", 1);
-    gestures.up(view.tag, centre);
+    const [locationX, locationY] = [width / 2 + dx, height / 2 + dy];
+    return { identifier, locationX, locationY, pageX: x + locationX, pageY: y + locationY };
+  };
+  type Finger = { to: NativeView; touch: ReturnType<typeof touchOn> };
+  /** Reports what one finger has done, with all that are down afterwards. */
+  const send = async (event: string, changed: Finger, down: Finger[]) => {
+    const report = ({ to, touch }: Finger) => ({ ...touch, target: to.tag, timestamp: now() });
+    fabric.dispatch(changed.to.fiber, event, {
+      ...report(changed),
+      changedTouches: [report(changed)],
+      touches: down.map(report),
+    });
+    await wait(30);
+  };
+
+  /** A touch in the middle of a control, which slides by `slide` before it lifts. */
+  const tap = async (name: Name, slide?: [dx: number, dy: number]) => {
+    const to = find(name);
+    const [landed, slid] = [touchOn(to), touchOn(to, 0, slide)].map((touch) => ({ to, touch }));
+    const centre = { x: landed.touch.locationX, y: landed.touch.locationY };
+    gestures.down(to.tag, centre);
+    await send("topTouchStart", landed, [landed]);
+    if (slide) await send("topTouchMove", slid, [slid]);
+    await send("topTouchEnd", slid, []);
+    gestures.up(to.tag, centre);
+    await wait(PAUSE_MS);
+  };
+
+  /** The second key goes down before the first has lifted. Android reports both to the first's view. */
+  const overlap = async (os: string, keys: [string, string], liftsFirst: 0 | 1) => {
+    const views = keys.map(find);
+    const thumbs = views.map((view, id) => ({
+      to: os === "android" ? views[0] : view,
+      touch: touchOn(view, id),
+    }));
+    await send("topTouchStart", thumbs[0], [thumbs[0]]);
+    await send("topTouchStart", thumbs[1], thumbs);
+    await send("topTouchEnd", thumbs[liftsFirst], [thumbs[1 - liftsFirst]]);
+    await send("topTouchEnd", thumbs[1 - liftsFirst], []);
     await wait(PAUSE_MS);
   };
 
@@ -61,6 +74,7 @@ export const userOf = ({ fabric, gestures, wait, now, frameOf, speech }: Launche
   return {
     find,
     tap,
+    overlap,
     key: async (...keys: string[]) => {
       for (const key of keys) await tap(key);
     },

@@ -1,11 +1,12 @@
-import { memo, type ReactElement, useId, useState } from "react";
+import { memo, type ReactElement, useEffect, useId, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useFormat } from "../../../i18n/format";
 import type { Key } from "../../../rules/shots/keypad";
+import { followFingers } from "../../../services/keypad/fingers";
 import { ownTouches } from "../hooks/ownTouches";
 import type { KeypadState } from "../hooks/useKeypad";
-import { ScoreKey } from "./ScoreKey";
+import { type Pad, ScoreKey } from "./ScoreKey";
 
 type Props = {
   decimal: boolean;
@@ -24,6 +25,9 @@ const Keys = ({ decimal, leftThumb, sighting = false, keys }: Props): ReactEleme
   const { t } = useTranslation();
   const { decimalMark } = useFormat();
   const group = useId();
+  const [fingers] = useState(followFingers);
+  const frame = useRef<View>(null);
+  useEffect(() => ownTouches?.(frame.current), []);
   const [height, setHeight] = useState(0);
   const points = Math.round(
     Math.min(LARGEST_DIGIT, Math.max(SMALLEST_DIGIT, height * DIGIT_SHARE)),
@@ -36,9 +40,16 @@ const Keys = ({ decimal, leftThumb, sighting = false, keys }: Props): ReactEleme
     leftThumb ? bottom.reverse() : bottom,
   ];
   const labels: Partial<Record<Key, string>> = { ".": t("keypad.point"), X: t("keypad.innerTen") };
+  const keyAt: Pad["keyAt"] = ({ x, y }) => {
+    const box = frame.current?.getBoundingClientRect();
+    if (!box) return undefined;
+    const row = rows[Math.floor((rows.length * (y - box.y)) / box.height)];
+    return row?.[Math.floor((row.length * (x - box.x)) / box.width)];
+  };
+  const pad = { press: keys.press, aim: keys.aim, fingers, group, keyAt };
   return (
     <View
-      ref={ownTouches}
+      ref={frame}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       className="min-h-[204px] flex-1 gap-1"
     >
@@ -51,9 +62,9 @@ const Keys = ({ decimal, leftThumb, sighting = false, keys }: Props): ReactEleme
               caption={key === "." ? decimalMark : key}
               points={points}
               sighting={sighting}
-              group={group}
-              onPress={(bearing) => keys.press(key, bearing)}
-              onSlide={(bearing) => keys.aim(key, bearing)}
+              value={key}
+              pad={pad}
+              onPress={() => keys.press(key)}
             />
           ))}
         </View>

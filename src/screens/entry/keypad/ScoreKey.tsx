@@ -1,21 +1,35 @@
-import { type ReactElement, useRef, useState } from "react";
-import { type GestureResponderEvent, View } from "react-native";
+import { type ReactElement, useSyncExternalStore } from "react";
+import { type GestureResponderEvent, View, type ViewProps } from "react-native";
 import { AppText, tapCounts } from "../../../components";
-import { bearingOfSlide } from "../../../rules/shots/bearing";
-import { type Cell, createCell, useCell } from "../hooks/cell";
+import type { Point } from "../../../rules/shots/bearing";
+import type { Key } from "../../../rules/shots/keypad";
+import type { Fingers } from "../../../services/keypad/fingers";
+import type { KeypadState } from "../hooks/useKeypad";
+import { keyTouches } from "./keyTouches";
+
+/** What the keys of one keypad share. */
+export type Pad = Pick<KeypadState, "press" | "aim"> & {
+  fingers: Fingers;
+  /** Makes quick taps on the keys all count. */
+  group: string;
+  keyAt(point: Point): Key | undefined;
+};
 
 type Props = {
+  value: Key;
   label: string;
   caption: string;
   points: number;
   sighting: boolean;
-  /** The keys of one keypad share it, so that quick taps on them all count. */
-  group: string;
-  onPress(bearing?: number): void;
-  onSlide(bearing: number | undefined): void;
+  pad: Pad;
+  /** A press without a touch. */
+  onPress(): void;
 };
 
-type InverseProps = Pick<Props, "caption" | "points"> & { down: Cell<boolean>; fill: string };
+type InverseProps = Pick<Props, "value" | "caption" | "points"> & {
+  fingers: Fingers;
+  fill: string;
+};
 
 const LOOKS = {
   counting: { outline: "border-phosphor", fill: "bg-phosphor", tone: "normal" },
@@ -23,8 +37,8 @@ const LOOKS = {
 } as const;
 
 /** Lies over a pressed key. Taking it away costs the shot's frame less than drawing the key again. */
-const Inverse = ({ down, fill, caption, points }: InverseProps): ReactElement | null =>
-  useCell(down) ? (
+const Inverse = ({ fingers, value, fill, caption, points }: InverseProps): ReactElement | null =>
+  useSyncExternalStore(fingers.subscribe, () => fingers.isDown(value)) ? (
     <View
       aria-hidden
       className={`pointer-events-none absolute inset-0 items-center justify-center ${fill}`}
@@ -35,48 +49,47 @@ const Inverse = ({ down, fill, caption, points }: InverseProps): ReactElement | 
     </View>
   ) : null;
 
-const always = (): boolean => true;
-const never = (): boolean => false;
+/** A mouse's click follows its release. */
+let justLifted = false;
+
+const touchesOn = (value: Key, { fingers, group, keyAt, press, aim }: Pad): ViewProps =>
+  keyTouches({
+    land: (id, at, astray) => {
+      const key = astray ? keyAt(at) : value;
+      if (key) fingers.land(id, at, key);
+    },
+    slide: (id, to) => {
+      const stroke = fingers.slide(id, to);
+      if (stroke) aim(stroke.key, stroke.bearing);
+    },
+    lift: (id, at) => {
+      justLifted = true;
+      setTimeout(() => (justLifted = false));
+      aim(value, undefined);
+      for (const { key, bearing } of fingers.lift(id, at))
+        if (tapCounts(group)) press(key, bearing);
+    },
+    cancel: (id) => {
+      fingers.cancel(id);
+      aim(value, undefined);
+    },
+  });
 
 /** A key that holds the touch wherever it slides, and acts as the finger lifts. */
 export const ScoreKey = ({
+  value,
   label,
   caption,
   points,
   sighting,
-  group,
+  pad,
   onPress,
-  onSlide,
 }: Props): ReactElement => {
-  const [down] = useState(() => createCell(false));
-  const from = useRef({ x: 0, y: 0 });
-  const justLifted = useRef(false);
   const look = LOOKS[sighting ? "sighting" : "counting"];
-
-  const bearingAt = ({ nativeEvent }: GestureResponderEvent): number | undefined =>
-    bearingOfSlide({
-      x: nativeEvent.pageX - from.current.x,
-      y: nativeEvent.pageY - from.current.y,
-    });
-  const grant = ({ nativeEvent }: GestureResponderEvent): void => {
-    from.current = { x: nativeEvent.pageX, y: nativeEvent.pageY };
-    down.set(true);
-  };
-  const letGo = (): void => {
-    down.set(false);
-    onSlide(undefined);
-  };
-  const release = (event: GestureResponderEvent): void => {
-    // A mouse's click follows its release.
-    justLifted.current = true;
-    setTimeout(() => (justLifted.current = false));
-    letGo();
-    if (tapCounts(group)) onPress(bearingAt(event));
-  };
   // TalkBack, a browser's screen reader and a keyboard's Enter click without touching.
   const clicks = {
     onClick: ({ nativeEvent }: GestureResponderEvent): void => {
-      if (!justLifted.current && !Object.hasOwn(nativeEvent, "pointerType")) onPress();
+      if (!justLifted && !Object.hasOwn(nativeEvent, "pointerType")) onPress();
     },
   };
 
@@ -86,19 +99,20 @@ export const ScoreKey = ({
       focusable
       role="button"
       aria-label={label}
-      onStartShouldSetResponder={always}
-      onResponderTerminationRequest={never}
-      onResponderGrant={grant}
-      onResponderMove={(event) => onSlide(bearingAt(event))}
-      onResponderRelease={release}
-      onResponderTerminate={letGo}
+      {...touchesOn(value, pad)}
       {...clicks}
       className={`min-h-12 flex-1 cursor-pointer touch-none select-none items-center justify-center border-2 ${look.outline}`}
     >
       <AppText points={points} tone={look.tone}>
         {caption}
       </AppText>
-      <Inverse down={down} fill={look.fill} caption={caption} points={points} />
+      <Inverse
+        fingers={pad.fingers}
+        value={value}
+        fill={look.fill}
+        caption={caption}
+        points={points}
+      />
     </View>
   );
 };
