@@ -2,6 +2,7 @@ export { type Action, useAction } from "./useAction";
 export { useBringing } from "./useBringing";
 export { useClubWords } from "./useClubWords";
 export { useField } from "./useField";
+export { useHistoryReach } from "./useHistoryReach";
 export { useLaneOptions } from "./useLaneOptions";
 export { useLanguage } from "./useLanguage";
 export { useLocalChange } from "./useLocalChange";
@@ -22,6 +23,7 @@ export {
 } from "./useServices";
 export { useSimulator, useMoment } from "./useSimulator";
 export {
+  useContinuedSession,
   useRecord,
   useRecords,
   useSessionSummaries,

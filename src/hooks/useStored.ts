@@ -1,8 +1,10 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useMemo, useSyncExternalStore } from "react";
 import type { Collection } from "../services/store/collection";
-import type { StoredSession } from "../services/store/sessionPacking";
+import { sessionPacking, type StoredSession } from "../services/store/sessionPacking";
 import type { Preferences } from "../validation/records/preferences";
 import type { RunningSession } from "../validation/records/runningSession";
+import type { Session } from "../validation/records/session";
 import { useLocalChange } from "./useLocalChange";
 import { useWorkspace } from "./useServices";
 
@@ -12,16 +14,6 @@ export const useRecord = <T, S>(collection: Collection<T, S>, id: string): T | u
 export const useRecords = <T, S>(collection: Collection<T, S>): readonly T[] =>
   useSyncExternalStore(collection.subscribe, collection.all);
 
-/** The finished sessions, newest first, with their shots still packed. */
-export const useSessionSummaries = (): StoredSession[] => {
-  const { sessions } = useWorkspace();
-  const rows = useSyncExternalStore(sessions.subscribe, sessions.list);
-  return useMemo(
-    () => rows.map((row) => row.data).sort((a, b) => b.startedAt - a.startedAt),
-    [rows],
-  );
-};
-
 export const unheard = (): (() => void) => () => {};
 
 /** A screen that is out of view passes `live` as false, so that a shot does not redraw it. */
@@ -30,17 +22,41 @@ export const useRunningSession = (live = true): RunningSession | undefined => {
   return useSyncExternalStore(live ? logbook.subscribe : unheard, logbook.running);
 };
 
-/** The newest finished session. Out of view, Finish does not wait for it to be found. */
-export const useLatestSession = (live: boolean): StoredSession | undefined => {
+/** A finished session that is running again. It shows in place of its finished copy. */
+export const useContinuedSession = (): Session | undefined => {
+  const running = useRunningSession(useIsFocused());
+  return running?.reopened && running.session.shots.length > 0 ? running.session : undefined;
+};
+
+/** The finished sessions and a continued one, newest first, with their shots still packed. */
+export const useSessionSummaries = (): StoredSession[] => {
+  const { sessions } = useWorkspace();
+  const rows = useSyncExternalStore(sessions.subscribe, sessions.list);
+  const continued = useContinuedSession();
+  return useMemo(
+    () =>
+      rows
+        .map(({ id, data }) => (id === continued?.id ? sessionPacking.pack(continued) : data))
+        .sort((a, b) => b.startedAt - a.startedAt),
+    [continued, rows],
+  );
+};
+
+/** The newest finished session that `fits`. Out of view, Finish does not wait for it to be found. */
+export const useLatestSession = (
+  live: boolean,
+  fits?: (session: StoredSession) => boolean,
+): StoredSession | undefined => {
   const { sessions } = useWorkspace();
   const rows = useSyncExternalStore(live ? sessions.subscribe : unheard, sessions.list);
   return useMemo(
     () =>
       rows.reduce<StoredSession | undefined>(
-        (latest, { data }) => (latest && latest.startedAt >= data.startedAt ? latest : data),
+        (latest, { data }) =>
+          (latest && latest.startedAt >= data.startedAt) || fits?.(data) === false ? latest : data,
         undefined,
       ),
-    [rows],
+    [fits, rows],
   );
 };
 

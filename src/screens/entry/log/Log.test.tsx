@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { press } from "../../../../testing/drivers/renderApp";
+import { buildSession } from "../../../../testing/builders/sessionBuilders";
+import { prepareApp, press } from "../../../../testing/drivers/renderApp";
 import { atTheLine } from "../../../../testing/drivers/atTheLine";
 
 test("discarding the running session asks first", async () => {
@@ -11,4 +12,16 @@ test("discarding the running session asks first", async () => {
   fireEvent.press(screen.getAllByRole("button", { name: "Discard" }).at(-1)!);
   expect(scores()).toBeUndefined();
   expect(screen.getByText("No sessions yet — start your first")).toBeOnTheScreen();
+});
+
+test("a free user's Log reaches back no further than History", async () => {
+  const { workspace, open } = await prepareApp();
+  const startedAt = Date.now() - 50 * 86_400_000;
+  workspace.sessions.put(buildSession([9], { userId: workspace.userId, startedAt }), {
+    mark: "synced",
+    editedAt: startedAt,
+  });
+  await open();
+  expect(await screen.findByText(/in the last 30 days/)).toBeOnTheScreen();
+  expect(screen.queryByText("Latest")).toBeNull();
 });

@@ -1,11 +1,12 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import {
   AddButton,
   Button,
   ConfirmButton,
   EmptyLine,
+  Loaded,
   Notice,
   Screen,
   Section,
@@ -14,13 +15,16 @@ import {
 } from "../../../components";
 import {
   useAccountState,
+  useHistoryReach,
   useLatestSession,
   useRunningSession,
   useUndecidedSession,
+  useWholeHistory,
   useWorkspace,
 } from "../../../hooks";
 import { useDiscardQuestion } from "../hooks/useDiscardQuestion";
 import { useLogged } from "../hooks/useLogged";
+import { FREE_HISTORY_DAYS } from "../../../rules/club/paidAccess";
 import { summaryOf } from "../../../rules/shots/scoring";
 import { MissedReminders } from "./MissedReminders";
 import { RunningProgramme } from "./RunningProgramme";
@@ -28,11 +32,17 @@ import { RunningProgramme } from "./RunningProgramme";
 export const Log = (): ReactElement => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { logbook } = useWorkspace();
+  const { logbook, sessions } = useWorkspace();
   const { expired } = useAccountState();
   const focused = useIsFocused();
   const running = useRunningSession(focused);
-  const latest = useLatestSession(focused);
+  const { isOpen } = useHistoryReach();
+  const runningId = running?.session.id;
+  const latest = useLatestSession(
+    focused,
+    useCallback((session) => session.id !== runningId && isOpen(session), [isOpen, runningId]),
+  );
+  const history = useWholeHistory();
   const undecided = useUndecidedSession();
   const unwrap = useLogged();
   const discardQuestion = useDiscardQuestion();
@@ -83,7 +93,20 @@ export const Log = (): ReactElement => {
           />
         </Section>
       )}
-      {!running && !latest && <EmptyLine message={t("common.noSessions")} />}
+      <Loaded remote={history}>
+        {() =>
+          !running &&
+          !latest && (
+            <EmptyLine
+              message={
+                sessions.list().length > 0
+                  ? t("history.noneRecent", { days: FREE_HISTORY_DAYS })
+                  : t("common.noSessions")
+              }
+            />
+          )
+        }
+      </Loaded>
       <TreeMenu
         title={t("log.practice")}
         items={[

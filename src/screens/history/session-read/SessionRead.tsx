@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, EmptyLine, ReadView, Screen } from "../../../components";
+import { Button, EmptyLine, Notice, ReadView, Screen } from "../../../components";
 import { useRecords, useRunningSession, useSyncOnFocus, useWorkspace } from "../../../hooks";
 import type { ScreenProps } from "../../../types/routes";
 import { type Session, sessionPlanSchema } from "../../../validation/records/session";
@@ -51,6 +51,13 @@ export const SessionRead = ({ navigation, route }: ScreenProps<"SessionRead">): 
         </>
       }
     >
+      {session.status === "active" && (
+        <Notice
+          tone="caution"
+          message={t("log.running")}
+          action={{ label: t("log.continue"), onPress: () => navigation.replace("ShotEntry") }}
+        />
+      )}
       <ReadView
         session={session}
         read={session.read}

@@ -22,19 +22,22 @@ export const AccountMenu = (): ReactElement => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { account } = useServices();
-  const { api, logbook } = useWorkspace();
+  const { api, logbook, sessions } = useWorkspace();
   const { name } = useProfile();
   const { expired } = useAccountState();
   const solo = useSolo();
   const paid = usePaidAccess();
-  const { summary, sessions } = useSyncStatus();
+  const { summary } = useSyncStatus();
   const offer = useOffer();
   const exportCsv = useExport();
   const [asked, setAsked] = useState<Question>();
   const serverName = useServerName(account.serverUrl());
 
   const askToSignOut = (): void => {
-    const count = sessions + (logbook.running() ? 1 : 0);
+    // A continued session is both running and stored.
+    const count = new Set(
+      [...sessions.unsynced(), logbook.running()?.session].flatMap((session) => session?.id ?? []),
+    ).size;
     const question = count > 0 ? t("signOut.unsynced", { count }) : t("signOut.question");
     setAsked({
       question: expired ? `${t("signOut.expired")}\n\n${question}` : question,
