@@ -7,6 +7,8 @@ import type {
   UndoStep,
 } from "../../validation/records/runningSession";
 import type { Session, Shot } from "../../validation/records/session";
+import { sameScore } from "../shots/scoring";
+import type { ShotPlace } from "../shots/shotChanges";
 import { isLeftOpen, maySight } from "./running";
 import { applySplices } from "./steps";
 
@@ -14,7 +16,12 @@ const UNDO_DEPTH = 300;
 
 /** What an Undo does, in the shooter's terms. `number` counts from 1. */
 export type Undone =
-  | { kind: "added" | "corrected" | "deleted"; list: ShotList; number: number; shot: Shot }
+  | {
+      kind: "added" | "corrected" | "directed" | "deleted";
+      list: ShotList;
+      number: number;
+      shot: Shot;
+    }
   | { kind: "several"; count: number }
   | { kind: "sights" | "countStart" };
 
@@ -24,7 +31,10 @@ const takenBack = (before: Session, { splices }: UndoStep): Session => {
   return { ...session, plannedShots: Math.max(session.plannedShots, session.shots.length) };
 };
 
-export const applyMove = (running: RunningSession, { step, ...state }: Move): RunningSession => {
+export const applyMove = (
+  running: RunningSession,
+  { step, joins, ...state }: Move,
+): RunningSession => {
   const { session, undo, stage } = running;
   if (!step) {
     const last = undo.at(-1);
@@ -38,7 +48,7 @@ export const applyMove = (running: RunningSession, { step, ...state }: Move): Ru
     ...running,
     ...state,
     session: applied.session,
-    undo: [...undo.slice(1 - UNDO_DEPTH), back],
+    undo: joins ? undo : [...undo.slice(1 - UNDO_DEPTH), back],
   };
 };
 
@@ -55,6 +65,17 @@ export const stepMove = (running: RunningSession, step: Step, now: number): Move
   return { step, stage: ended ? "shooting" : running.stage, activeAt: activity(running, now) };
 };
 
+/** Whether the latest change logged or corrected this shot, so that its Undo replaces the shot whole. */
+export const justLogged = ({ undo }: RunningSession, { list, index }: ShotPlace): boolean => {
+  const last = undo.at(-1);
+  return (
+    last?.kind === "shots" &&
+    last.splices.some(
+      (back) => back.list === list && back.index <= index && index < back.index + back.remove,
+    )
+  );
+};
+
 const describe = (session: Session, { kind, splices }: UndoStep): Undone => {
   if (kind !== "shots") return { kind };
   const [first, second] = splices;
@@ -66,8 +87,11 @@ const describe = (session: Session, { kind, splices }: UndoStep): Undone => {
   );
   const shot = first && (first.insert[0] ?? session[first.list][first.index]);
   if (count !== 1 || !first || !shot) return { kind: "several", count };
+  const present = session[first.list][first.index] ?? shot;
+  const moved = sameScore(session, present, shot) && (present.position ?? shot.position);
+  const change = moved ? "directed" : "corrected";
   return {
-    kind: first.insert.length === 0 ? "added" : first.remove === 0 ? "deleted" : "corrected",
+    kind: first.insert.length === 0 ? "added" : first.remove === 0 ? "deleted" : change,
     list: first.list,
     number: first.index + 1,
     shot,

@@ -4,6 +4,8 @@ import type { Session } from "../../validation/records/session";
 import { SERIES_LENGTH } from "../shots/scoring";
 
 export const LEFT_OPEN_MS = 6 * 3_600_000;
+/** A longer pause between two shots of a continued session ends a sitting. */
+const BREAK_MS = 30 * 60_000;
 
 /** The list that new shots go to. */
 export const openListOf = ({ stage }: RunningSession): ShotList =>
@@ -56,29 +58,42 @@ export const atStage = (
   const counting = running.session.shots.length > 0;
   if (stage === "sighting" && !maySight(running)) return "sightersOver";
   if (stage === "debrief" && !counting) return "needsAShot";
-  return { ...running, stage, countingFrom: counting ? running.countingFrom : now };
+  return {
+    ...running,
+    stage,
+    fromSighting: running.stage === "sighting",
+    countingFrom: counting ? running.countingFrom : now,
+  };
 };
 
-/** A session left open, taken up again. With nothing counted yet, it is today's. */
-export const goneOn = (running: RunningSession, now: number): RunningSession => {
-  const { session, countingFrom, activeAt } = running;
-  return session.shots.length > 0
-    ? { ...running, activeAt: now, countingFrom: countingFrom + now - activeAt }
-    : {
-        ...running,
-        session: { ...session, startedAt: shotTime(running, now) },
-        activeAt: now,
-        countingFrom: now,
-      };
+/** The stage that Back from the debrief leads to. */
+export const stageAtTheLine = ({ stage, fromSighting }: RunningSession): Stage => {
+  if (stage !== "debrief") return stage;
+  return fromSighting ? "sighting" : "shooting";
 };
+
+/** A session left open, taken up for a new sitting. With nothing counted yet, it is today's. */
+export const goneOn = (running: RunningSession, now: number): RunningSession => {
+  const { session } = running;
+  return {
+    ...running,
+    session: session.shots.length > 0 ? session : { ...session, startedAt: shotTime(running, now) },
+    activeAt: now,
+    countingFrom: now,
+  };
+};
+
+/** The first of the shots that lead up to now without a break, or else now. */
+const sittingSince = ({ shots }: Session, now: number): number =>
+  shots.reduceRight((since, { at }) => (at < since && since - at <= BREAK_MS ? at : since), now);
 
 export const reopened = (base: Session, spareId: string, now: number): RunningSession => {
-  const times = base.shots.map(({ at }) => at);
-  // Only a session that was logged afterwards takes no time.
-  const backdated = base.finishedAt === base.startedAt;
+  // A session that was logged afterwards takes only the milliseconds that keep its sighters in order.
+  const backdated =
+    (base.finishedAt ?? now) - base.startedAt <= base.sighters.length + base.shots.length;
   return {
     ...begun({ ...base, status: "active", finishedAt: null }, backdated, now),
-    countingFrom: now - (Math.max(...times) - Math.min(...times)),
+    countingFrom: sittingSince(base, now),
     reopened: { base, spareId },
   };
 };

@@ -1,5 +1,5 @@
 import { LIMITS } from "../../validation/basics";
-import type { Splice, Step } from "../../validation/records/runningSession";
+import type { ShotList, Splice, Step } from "../../validation/records/runningSession";
 import type { Session, Shot } from "../../validation/records/session";
 import {
   applySplice,
@@ -32,6 +32,13 @@ const marking = (session: Session, { list, index }: ShotPlace, moved: boolean): 
   return [{ list, index, remove: 1, insert: [moved ? { ...plain, sightsMoved: true } : plain] }];
 };
 
+/**
+ * Only their times order sighters among counted shots, and a tie puts the sighter first. So a new
+ * shot's follows the others', also where the session is logged afterwards or the clock was set back.
+ */
+const firedAt = ({ shots, sighters }: Session, list: ShotList, now: number): number =>
+  Math.max(now, sighters.at(-1)?.at ?? 0, (shots.at(-1)?.at ?? -1) + Number(list === "sighters"));
+
 /** Several changes as one step, each made to the result of the one before. */
 export const shotsStep = (
   before: Session,
@@ -47,7 +54,7 @@ export const shotsStep = (
     const changed = changeShots(
       session,
       change,
-      session[list][index + remove]?.at ?? now,
+      session[list][index + remove]?.at ?? firedAt(session, list, now),
       drawId(),
     );
     if (typeof changed === "string") return changed;

@@ -4,9 +4,12 @@ import type { Position, Session, Shot } from "../../validation/records/session";
 import { bearingOf, placed } from "./bearing";
 import { sameScore, type Score, scoreAt, type ScoreFault, scoreOf, type Scoring } from "./scoring";
 
-/** A shot as any entry mode hands it over: a place on the face, or a score and perhaps its bearing. */
+/**
+ * A shot as any entry mode hands it over: a place on the face, or a score and perhaps its bearing.
+ * A null bearing takes away that of the shot that it corrects.
+ */
 export type ShotInput = { source: Shot["source"] } & (
-  { position: Position } | { tenths: number; innerTen?: boolean; bearing?: number }
+  { position: Position } | { tenths: number; innerTen?: boolean; bearing?: number | null }
 );
 
 export type ShotChange = ShotPlace & { remove: number; insert: ShotInput[] };
@@ -47,7 +50,7 @@ const hitOf = (scoring: Scoring, input: ShotInput, corrected?: Shot): Hit | Scor
       return { tenths, innerTen, position, ...(estimated && { estimated }) };
     bearing = bearingOf(position);
   }
-  const position = bearing === undefined ? undefined : placed(scoring, score, bearing);
+  const position = typeof bearing === "number" && placed(scoring, score, bearing);
   return position ? { ...score, position, estimated: true } : { ...score, position: null };
 };
 

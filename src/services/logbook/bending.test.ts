@@ -2,6 +2,7 @@ import fc from "fast-check";
 import { shotInput } from "../../../testing/builders/sessionBuilders";
 import { launch, PLAN, started } from "../../../testing/drivers/testLogbook";
 import { countingSince, finished } from "../../rules/session/running";
+import { clockOf } from "../../rules/shots/group";
 import { sessionFault } from "../../rules/shots/sessionFault";
 
 const HOUR = 3_600_000;
@@ -28,6 +29,22 @@ describe("undo", () => {
       { undone: { kind: "corrected", number: 3, shot: { tenths: 103 } } },
       { undone: { kind: "added", number: 3, shot: { tenths: 103 } } },
     ]);
+  });
+
+  test("takes a shot back with the direction that was called after it, and no other", () => {
+    const { logbook, add, id, disk, clock } = started();
+    add(9.1);
+    add(9.4);
+    logbook.direct(90);
+    expect(launch(disk, clock).logbook.undo()).toMatchObject({
+      undone: { kind: "added", shot: { tenths: 94, estimated: true } },
+    });
+    logbook.markSights(id);
+    logbook.direct(90);
+    expect(logbook.undo()).toMatchObject({
+      undone: { kind: "directed" },
+      session: { shots: [{ position: null, sightsMoved: true }] },
+    });
   });
 
   test("crosses neither the end nor the start of sighting unasked", () => {
@@ -108,6 +125,20 @@ test("sighters that were never ended are counted at their place, within the plan
   expect(logbook.moveCountStart(id, { list: "shots", index: 7 })).toEqual({ fault: "needsAShot" });
 });
 
+test("a session that is logged afterwards counts a sighter in firing order too, and stays on its day", () => {
+  const { logbook, add, id, scores } = started({ shotAt: HOUR });
+  add(7, 8);
+  logbook.setStage("sighting");
+  add(5);
+  logbook.setStage("shooting");
+  add(6);
+  logbook.moveCountStart(id, { list: "sighters", index: 0 });
+  expect(scores()).toEqual([70, 80, 50, 60]);
+  logbook.finish();
+  logbook.reopen(id);
+  expect(logbook.running()!.backdated).toBe(true);
+});
+
 describe("an edit", () => {
   test("moves every time with the date, also those of later and restored shots", () => {
     const { logbook, add, id, clock, sessions } = started();
@@ -157,6 +188,26 @@ describe("an edit", () => {
     ]);
   });
 
+  test("takes directions along to the other target", () => {
+    const { logbook, id } = started();
+    logbook.add([{ source: "keypad", tenths: 103, bearing: 210 }]);
+    const { session } = logbook.edit(id, { discipline: "pistol" }) as any;
+    expect(session.shots).toMatchObject([{ tenths: 103, innerTen: false, estimated: true }]);
+    expect([clockOf(session.shots[0].position), sessionFault(finished(session))]).toEqual([
+      7,
+      undefined,
+    ]);
+  });
+
+  test("makes decimals of whole rings while nothing is counted", () => {
+    const { logbook, add, id, scores } = started({ decimal: false });
+    logbook.setStage("sighting");
+    add(9, [3, 0]);
+    logbook.add([{ source: "keypad", tenths: 100, innerTen: true, bearing: 90 }]);
+    expect(logbook.edit(id, { decimal: true }).fault).toBeUndefined();
+    expect(scores("sighters")).toEqual([90, 98, 102]);
+  });
+
   test("is refused where it would invent or drop something", () => {
     const { logbook, add, id } = started({ plannedShots: 20 });
     logbook.edit(id, { decimal: false });
@@ -181,7 +232,7 @@ test("a full session takes ten more shots, up to 60", () => {
   ]);
 });
 
-test("a session left open takes no shot until it is taken up, and its clock skips the gap", () => {
+test("a session left open takes no shot until it is taken up, and its clock starts anew", () => {
   const { logbook, add, clock, id } = started();
   logbook.setStage("sighting");
   add(8);
@@ -199,7 +250,7 @@ test("a session left open takes no shot until it is taken up, and its clock skip
   next.clock.time += 20 * HOUR;
   next.logbook.goOn();
   next.add(7);
-  expect(next.clock.time - countingSince(next.logbook.running()!)!).toBe(80_000);
+  expect(next.clock.time - countingSince(next.logbook.running()!)!).toBe(40_000);
 });
 
 describe("a reopened session", () => {
@@ -221,6 +272,19 @@ describe("a reopened session", () => {
     const { logbook, sessions } = launch(disk, clock);
     logbook.finish();
     expect(sessions.list()).toMatchObject([{ data: { totalTenths: 240 } }]);
+  });
+
+  test("counts the minutes of this sitting", () => {
+    const { logbook, add, id, clock } = reopened();
+    const elapsedAfter = (pause) => {
+      logbook.finish();
+      clock.time += pause;
+      logbook.reopen(id);
+      return clock.time - countingSince(logbook.running()!)!;
+    };
+    expect([elapsedAfter(60_000), elapsedAfter(48 * HOUR)]).toEqual([100_000, 0]);
+    add(6);
+    expect(elapsedAfter(60_000)).toBe(60_000);
   });
 
   test("needs room, and no other session running", () => {
@@ -279,7 +343,7 @@ test("whatever is done to a session, it is the same after a kill and fit to be f
     },
     { requiredKeys: [] },
   );
-  const act = fc.record({ kind: fc.nat(11), shot, place, edit, flag: fc.boolean() });
+  const act = fc.record({ kind: fc.nat(12), shot, place, edit, flag: fc.boolean() });
   fc.assert(
     fc.property(fc.array(act, { maxLength: 40, size: "max" }), (acts) => {
       const { logbook, add, id, disk, clock } = started();
@@ -297,6 +361,7 @@ test("whatever is done to a session, it is the same after a kill and fit to be f
           () => logbook.markSights(id, true, flag ? place : undefined),
           () => logbook.moveCountStart(id, place),
           () => logbook.edit(id, edit),
+          () => logbook.direct(90 * place.index),
           () => flag && logbook.finish().fault === undefined && logbook.reopen(id),
         ][kind]();
         const running = logbook.running();

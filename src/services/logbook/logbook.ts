@@ -1,5 +1,5 @@
 import { editRunning, editSession, type SessionEdit } from "../../rules/session/editSession";
-import { nextUndo, stepMove, type Undone } from "../../rules/session/moves";
+import { justLogged, nextUndo, stepMove, type Undone } from "../../rules/session/moves";
 import {
   atStage,
   begun,
@@ -10,6 +10,7 @@ import {
   openListOf,
   reopened,
   shotTime,
+  stageAtTheLine,
 } from "../../rules/session/running";
 import {
   applySplices,
@@ -39,6 +40,8 @@ export type Logbook = {
   start(plan: SessionPlan & { hand: Hand; shotAt?: number }): Logged;
   /** Appends to the running session, as sighters while it is in that stage. */
   add(shots: ShotInput[]): Logged;
+  /** Gives the last shot a direction. Where it was just logged, one Undo takes back both. */
+  direct(bearing: number): Logged;
   /** Corrects, inserts or deletes shots. Several changes are made in turn, as one undo step. */
   change(sessionId: string, change: ShotChange | ShotChange[]): Logged;
   /** Marks the sights as moved now, or after a given shot; `moved` false takes the mark away. */
@@ -50,6 +53,7 @@ export type Logbook = {
   edit(sessionId: string, edit: SessionEdit): Logged;
   debrief(answers: Pick<SessionEdit, "feeling" | "note">): Logged;
   setStage(stage: Stage): Logged;
+  leaveDebrief(): Logged;
   addMoreShots(): Logged;
   /** Takes up a session that was left open. */
   goOn(): Logged;
@@ -88,6 +92,8 @@ export const openLogbook = ({ store, sessions, userId, now, newId }: Needs): Log
     stored.append(move);
     return stored.get()?.session ?? "noSession";
   };
+  const enter = (current: RunningSession, stage: Stage): Outcome =>
+    stage === current.stage ? current.session : keep(atStage(current, stage, now()));
   const save = (session: Outcome): Outcome => {
     if (typeof session === "string") return session;
     if (session.shots.length === 0) return "needsAShot";
@@ -111,10 +117,16 @@ export const openLogbook = ({ store, sessions, userId, now, newId }: Needs): Log
       const session = sessions.get(id);
       return session ? ifFinished(session) : "noSession";
     });
-  const stepRunning = (current: RunningSession, make: MakeStep): Outcome => {
+  const stepRunning = (
+    current: RunningSession,
+    make: MakeStep,
+    how?: Pick<Move, "joins">,
+  ): Outcome => {
     const step = make(current.session, shotTime(current, now()));
     if (typeof step === "string") return step;
-    return step.splices.length > 0 ? play(stepMove(current, step, now())) : current.session;
+    return step.splices.length > 0
+      ? play({ ...stepMove(current, step, now()), ...how })
+      : current.session;
   };
   const takeStep = (id: string, make: MakeStep): Logged =>
     onEither(
@@ -153,6 +165,20 @@ export const openLogbook = ({ store, sessions, userId, now, newId }: Needs): Log
         const change = { list, index: current.session[list].length, remove: 0, insert };
         return stepRunning(current, (session, at) => shotsStep(session, [change], at, drawId));
       }),
+    direct: (bearing) =>
+      whileRunning((current) => {
+        const list = openListOf(current);
+        const last = current.session[list].at(-1);
+        if (!last) return "noShotYet";
+        const { tenths, innerTen, source } = last;
+        const place = { list, index: current.session[list].length - 1 };
+        const change = { ...place, remove: 1, insert: [{ tenths, innerTen, source, bearing }] };
+        return stepRunning(
+          current,
+          (session, at) => shotsStep(session, [change], at, drawId),
+          justLogged(current, place) ? { joins: true } : {},
+        );
+      }),
     change: (id, change) =>
       takeStep(id, (session, at) => shotsStep(session, [change].flat(), at, drawId)),
     markSights: (id, moved = true, after) =>
@@ -173,10 +199,8 @@ export const openLogbook = ({ store, sessions, userId, now, newId }: Needs): Log
         (session) => save(editSession(session, edit)),
       ),
     debrief: (answers) => whileRunning((current) => keep(editRunning(current, answers))),
-    setStage: (stage) =>
-      whileRunning((current) =>
-        stage === current.stage ? current.session : keep(atStage(current, stage, now())),
-      ),
+    setStage: (stage) => whileRunning((current) => enter(current, stage)),
+    leaveDebrief: () => whileRunning((current) => enter(current, stageAtTheLine(current))),
     addMoreShots: () =>
       whileRunning((current) => {
         const more = moreShots(current.session);
@@ -187,7 +211,9 @@ export const openLogbook = ({ store, sessions, userId, now, newId }: Needs): Log
     finish: () =>
       whileRunning((current) => {
         const outcome = save(toFile(sessions, current));
-        if (typeof outcome !== "string") stored.clear();
+        if (typeof outcome === "string") return outcome;
+        stored.clear();
+        store.checkpoint();
         return outcome;
       }),
     reopen: (id) =>

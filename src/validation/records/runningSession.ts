@@ -26,6 +26,8 @@ const undoStepSchema = stepSchema.extend({
 /** One entry of the running session's journal: a step, or with none an Undo. */
 export const moveSchema = z.object({
   step: stepSchema.nullable(),
+  /** The step is part of the one before, and is taken back with it. */
+  joins: z.literal(true).optional(),
   stage: stageSchema,
   activeAt: instantSchema,
 });
@@ -33,13 +35,15 @@ export const moveSchema = z.object({
 export const runningSessionSchema = z.object({
   session: sessionSchema,
   stage: stageSchema,
+  /** The debrief was reached from the sighters, and Back leads there. */
+  fromSighting: z.boolean().optional(),
   /** True when the session is being logged after it was shot. */
   backdated: z.boolean(),
   /** How far edits have moved the session's times back from the phone's clock. */
   shift: z.int(),
   /** By the phone's clock, when it last had a shot or was taken up. */
   activeAt: instantSchema,
-  /** By the phone's clock, when counting began, moved on by any time that it lay closed. */
+  /** By the phone's clock, when counting began in this sitting. */
   countingFrom: z.int(),
   /** What takes back each change, the latest last. Its splices apply from last to first. */
   undo: z.array(undoStepSchema),

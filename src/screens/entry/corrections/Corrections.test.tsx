@@ -40,6 +40,7 @@ test("any shot takes a direction and the sights' mark, and the count can start a
   await more("Shot 2: 9.8");
   for (const name of ["Sighters up to here", "Confirm"]) await press(name);
   expect(scores()).toEqual([10.1]);
+  expect(screen.getByText("Sights moved after sighter 2")).toBeOnTheScreen();
   await more("Sighter 2: 9.8");
   for (const name of ["Count from here", "Confirm"]) await press(name);
   expect(scores()).toEqual([9.8, 10.1]);

@@ -41,7 +41,7 @@ export const ShotActions = ({
 
   const markSights = (): void =>
     onLogged(logbook.markSights(session.id, !sightsMoved, place), () =>
-      sightsMoved ? t("undone.sights") : t("corrections.sightsAfter", { number }),
+      sightsMoved ? t("undone.sights") : t(`corrections.sightsAfter.${place.list}`, { number }),
     );
   const moveCountStart = (): void => {
     close();

@@ -84,7 +84,7 @@ export const ShotGrid = ({
         .filter(({ shot }) => shot.sightsMoved)
         .map(({ shot, number }) => (
           <AppText key={shot.id} size="small" tone="caution">
-            {t("corrections.sightsAfter", { number })}
+            {t(`corrections.sightsAfter.${list}`, { number })}
           </AppText>
         ))}
     </Section>

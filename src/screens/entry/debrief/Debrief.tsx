@@ -18,7 +18,7 @@ export const Debrief = ({ navigation }: ScreenProps<"Debrief">): ReactElement =>
   const note = useNoteDraft();
 
   useEffect(
-    () => navigation.addListener("beforeRemove", () => void logbook.setStage("shooting")),
+    () => navigation.addListener("beforeRemove", () => void logbook.leaveDebrief()),
     [logbook, navigation],
   );
 

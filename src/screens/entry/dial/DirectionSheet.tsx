@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText, Sheet, TapArea } from "../../../components";
+import { AppText, Button, Sheet, TapArea } from "../../../components";
 import { bearingOfHour } from "../../../rules/shots/bearing";
 
 type Props = {
   /** Names the shot, as "Shot 3: 10.4" does. */
   shot: string;
-  onChoose(bearing: number): void;
+  onChoose(bearing: number | null): void;
   onClose(): void;
 };
 
@@ -16,12 +16,12 @@ const RADIUS = 120;
 const BUTTON = 48;
 const SIDE = 2 * RADIUS + BUTTON;
 
-/** The twelve hours, as on a clock. It gives a shot its direction without a slide. */
+/** The twelve hours, as on a clock. It gives a shot its direction without a slide, or none. */
 export const DirectionSheet = ({ shot, onChoose, onClose }: Props): ReactElement => {
   const { t } = useTranslation();
-  const choose = (hour: number): void => {
+  const choose = (hour: number | null): void => {
     onClose();
-    onChoose(bearingOfHour(hour));
+    onChoose(hour === null ? null : bearingOfHour(hour));
   };
   return (
     <Sheet title={t("keypad.direction")} onClose={onClose}>
@@ -50,6 +50,7 @@ export const DirectionSheet = ({ shot, onChoose, onClose }: Props): ReactElement
           </TapArea>
         ))}
       </View>
+      <Button label={t("common.none")} onPress={() => choose(null)} />
     </Sheet>
   );
 };

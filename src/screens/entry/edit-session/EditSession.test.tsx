@@ -4,7 +4,7 @@ import { atTheLine } from "../../../../testing/drivers/atTheLine";
 import { press, type } from "../../../../testing/drivers/renderApp";
 import { editFields, editFormSchema } from "./editForm";
 
-test("nothing changes before Save, a refusal says why, and losing tenths is asked about", async () => {
+test("nothing changes before Save, a refusal says why, losing tenths is asked about, and Setup follows", async () => {
   const { stored, scores } = await atTheLine([10.4, [3, 0]]);
   for (const name of ["Session", "Edit session"]) await press(name);
   await press("Pistol", "radio");
@@ -27,6 +27,12 @@ test("nothing changes before Save, a refusal says why, and losing tenths is aske
     feeling: 4,
   });
   expect(screen.queryByRole("button", { name: "Save" })).toBeNull();
+  expect(stored().preferences.get().lastPlan).toEqual({
+    discipline: "rifle",
+    type: "match",
+    plannedShots: 40,
+    decimal: false,
+  });
 });
 
 test("the form gives only what was changed, and takes no time in the future", () => {

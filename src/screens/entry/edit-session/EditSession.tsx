@@ -11,7 +11,13 @@ import {
   FormScreen,
   TextField,
 } from "../../../components";
-import { useField, useOptions, useWorkspace } from "../../../hooks";
+import {
+  useField,
+  useLatestSession,
+  useOptions,
+  usePreferences,
+  useWorkspace,
+} from "../../../hooks";
 import { useFormat } from "../../../i18n/format";
 import {
   dropsTenths,
@@ -21,7 +27,7 @@ import {
 } from "../../../rules/session/editSession";
 import { summaryOf } from "../../../rules/shots/scoring";
 import type { ScreenProps } from "../../../types/routes";
-import type { Session } from "../../../validation/records/session";
+import { type Session, sessionPlanSchema } from "../../../validation/records/session";
 import { FeelingChoice } from "../debrief/FeelingChoice";
 import { useLogged } from "../hooks/useLogged";
 import { useSession } from "../hooks/useSession";
@@ -34,6 +40,8 @@ const EditForm = ({ session }: { session: Session }): ReactElement => {
   const navigation = useNavigation();
   const { logbook } = useWorkspace();
   const { disciplines, sessionTypes, scorings } = useOptions();
+  const [, update] = usePreferences();
+  const latest = useLatestSession(false);
   const [opened] = useState(session);
   const [error, setError] = useState<string>();
   const [asked, ask] = useState<{ edit: SessionEdit; result: Session }>();
@@ -65,7 +73,14 @@ const EditForm = ({ session }: { session: Session }): ReactElement => {
   };
   const store = (edit: SessionEdit): void => {
     ask(undefined);
-    setDone(Object.keys(edit).length === 0 || Boolean(unwrap(logbook.edit(session.id, edit))));
+    const edited =
+      Object.keys(edit).length === 0 ? session : unwrap(logbook.edit(session.id, edit));
+    if (!edited) return;
+    // Setup offers what the last session really was, and not what it began as by mistake.
+    const replanned = Object.keys(sessionPlanSchema.shape).some((field) => field in edit);
+    if (replanned && edited.id === (logbook.running()?.session ?? latest)?.id)
+      update({ lastPlan: sessionPlanSchema.parse(edited) });
+    setDone(true);
   };
   const save = handleSubmit((edit) => {
     const result = editSession(session, edit);

@@ -2,6 +2,7 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../../i18n/format";
 import { nextUndo, type Undone } from "../../../rules/session/moves";
+import { clockOf } from "../../../rules/shots/group";
 import type { RunningSession } from "../../../validation/records/runningSession";
 
 type UndoWords = {
@@ -20,8 +21,14 @@ export const useUndoWords = (): UndoWords => {
         return t("undone.several", { shots: t("common.shots", { count: undone.count }) });
       if (!("shot" in undone)) return t(`undone.${undone.kind}`);
       const { kind, list, number, shot } = undone;
-      const score = format.bareShot(shot, decimal);
-      return t(`undone.${kind}`, { shot: t(`undone.name.${list}`, { number }), score });
+      const name = t(`undone.name.${list}`, { number });
+      if (kind !== "directed")
+        return t(`undone.${kind}`, { shot: name, score: format.bareShot(shot, decimal) });
+      if (!shot.position) return t("undone.directed", { shot: name });
+      return t("undone.corrected", {
+        shot: name,
+        score: t("plot.clock", { clock: clockOf(shot.position) }),
+      });
     };
     const question: UndoWords["question"] = (running) => {
       const next = nextUndo(running, running.activeAt);

@@ -45,7 +45,10 @@ const Frame = ({ sessionId, decimal, sighting, empty, full }: Props): ReactEleme
   const hasKeys = showsKeys(mode);
 
   const { reject, shake } = useRejection();
-  const { entry, note, picked, forget, crossing, undoAcross } = useEntry(sessionId, reject);
+  const { entry, note, picked, refused, forget, crossing, undoAcross } = useEntry(
+    sessionId,
+    reject,
+  );
   const keys = useKeypad({
     decimal,
     listening: focused && hasKeys,
@@ -99,7 +102,14 @@ const Frame = ({ sessionId, decimal, sighting, empty, full }: Props): ReactEleme
           {mode === "keypad" ? (
             keypad
           ) : (
-            <ModePane mode={mode} entry={entry} picked={picked} keys={keys} keypad={keypad} />
+            <ModePane
+              mode={mode}
+              entry={entry}
+              picked={picked}
+              refused={refused}
+              keys={keys}
+              keypad={keypad}
+            />
           )}
         </View>
       </Animated.View>

@@ -4,7 +4,7 @@ import * as Haptics from "expo-haptics";
 import { AccessibilityInfo } from "react-native";
 import { atTheLine } from "../../../../testing/drivers/atTheLine";
 
-const key = async (...names: string[]) => {
+const key = async (...names: (string | RegExp)[]) => {
   for (const name of names) await press(name);
 };
 
@@ -22,6 +22,11 @@ test("a shot is stored, shown and announced once, and each outcome has its own h
   ]);
   expect(impact.mock.calls).toEqual([["light"], ["heavy"]]);
   expect(error.mock.calls).toEqual([["error"]]);
+
+  await key("0", "4");
+  expect(scores()).toEqual([9.5, 10.4, 0.4]);
+  expect(screen.getByText(/^0\.4 is logged, but no target gives that/)).toBeOnTheScreen();
+  expect(error.mock.lastCall).toEqual(["warning"]);
 });
 
 test("every change asks about a waiting ring, and the next shot is then as keyed", async () => {
@@ -44,25 +49,25 @@ test("every change asks about a waiting ring, and the next shot is then as keyed
 
 const status = () => screen.getByTestId("status");
 const textOf = (testID: string) => screen.getByTestId(testID);
-const touchAt = (pageX: number, pageY: number) => ({
-  nativeEvent: { pageX, pageY },
-});
-const touchKey = (name: string, step: string, x = 0, y = 0) =>
-  act(async () => screen.getByRole("button", { name }).props[`onResponder${step}`](touchAt(x, y)));
+const touchKey = (name: string, step: string, pageX = 0, pageY = 0) => {
+  const touches = [{ identifier: 0, pageX, pageY }];
+  const event = { nativeEvent: { touches, changedTouches: touches } };
+  return act(async () => screen.getByRole("button", { name }).props[`onTouch${step}`](event));
+};
 
 test("a slide off the last key shows its hour, and logs the key first pressed on that bearing", async () => {
   const { stored } = await atTheLine([]);
   expect(status()).toHaveTextContent("Slide off the last key, towards the hit.");
-  await touchKey("10", "Grant");
-  await touchKey("10", "Release", -60, 0);
-  await touchKey("4", "Grant");
+  await touchKey("10", "Start");
+  await touchKey("10", "End", -60, 0);
+  await touchKey("4", "Start");
   await touchKey("4", "Move", 90, 0);
   expect(textOf("pending")).toHaveTextContent("10.4");
   expect(textOf("prompt")).toHaveTextContent("3 o'clock");
-  await touchKey("4", "Release", 90, 0);
+  await touchKey("4", "End", 90, 0);
   await key("9");
-  await touchKey("9", "Grant");
-  await touchKey("9", "Release", 15, 15);
+  await touchKey("9", "Start");
+  await touchKey("9", "End", 15, 15);
   expect(stored().logbook.running()!.session.shots).toMatchObject([
     { tenths: 104, position: { x: 138, y: 0 }, estimated: true },
     { tenths: 99, position: null },
@@ -72,21 +77,27 @@ test("a slide off the last key shows its hour, and logs the key first pressed on
 
 test("a touch that the system takes away logs nothing, and a screen reader's click counts", async () => {
   const { scores } = await atTheLine([], { decimal: false });
-  await touchKey("9", "Grant");
+  await touchKey("9", "Start");
   await touchKey("9", "Move", 40, 0);
-  await touchKey("9", "Terminate");
+  await touchKey("9", "Cancel");
   expect(screen.queryByTestId("pending")).toBeNull();
   fireEvent(screen.getByRole("button", { name: "8" }), "click", { nativeEvent: {} });
   expect(scores()).toEqual([8]);
 });
 
-test("the last shot can be given a direction without a slide", async () => {
+test("the last shot can be given a direction without a slide, or none, and Undo says so", async () => {
   const { stored } = await atTheLine([9.5]);
   await press(/^Give the last shot a direction/);
   await key("6 o'clock");
   expect(stored().logbook.running()!.session.shots).toMatchObject([
     { tenths: 95, position: { x: 0, y: -363 }, estimated: true },
   ]);
+  await key(/^Give the last shot a direction/, "None");
+  expect(stored().logbook.running()!.session.shots[0].position).toBeNull();
+  await key("Undo");
+  expect(status()).toHaveTextContent("Shot 1 back to 6 o'clock");
+  await key("Undo");
+  expect(status()).toHaveTextContent("Shot 1: direction removed");
 });
 
 test("in Plot, one tap makes the score exact, the hit stays measured, and Undo says what it undid", async () => {
@@ -97,6 +108,20 @@ test("in Plot, one tap makes the score exact, the hit stays measured, and Undo s
   expect([shot.tenths, shot.position, shot.estimated]).toEqual([101, { x: 0, y: 213 }, undefined]);
   await key("Undo");
   expect(status()).toHaveTextContent("Shot 1 back to 10.3");
+});
+
+test("in whole rings, By numbers adds a ring or an X, and a refused shot's score goes to no other", async () => {
+  const { scores } = await atTheLine(Array(9).fill(9), { decimal: false });
+  await press("Plot", "tab");
+  await key("Plot by numbers");
+  expect(screen.queryByRole("slider", { name: "Tenth" })).toBeNull();
+  await press("Inner ten", "switch");
+  await key("Add X at 12 o'clock");
+  expect(screen.getByRole("radio", { name: "8" })).toBeOnTheScreen();
+  await key("Plot by numbers", "Add 10 at 12 o'clock");
+  expect(screen.getByText("That shot was not logged.")).toBeOnTheScreen();
+  expect(screen.queryByRole("radio", { name: "8" })).toBeNull();
+  expect(scores()!.slice(9)).toEqual([10]);
 });
 
 test("a subtotal picks its series, until the next shot", async () => {

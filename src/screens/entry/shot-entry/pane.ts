@@ -6,6 +6,8 @@ import type { Session, Shot } from "../../../validation/records/session";
 export type EntryActions = {
   /** All of the shots or none; true once they are on disk. A `caution` then shows. */
   add(shots: ShotInput[], caution?: string): boolean;
+  /** Gives the shot just logged its direction. One Undo takes back both. */
+  direct(bearing: number): boolean;
   /** Several changes are one step for Undo. */
   change(change: ShotChange | ShotChange[]): boolean;
   /** Corrects the last shot as it is stored, which may be newer than the one on screen. */

@@ -21,6 +21,8 @@ export type Passing = {
   note: Cell<string | undefined>;
   /** The series that shows alone. */
   picked: Cell<number | undefined>;
+  /** The latest shot was refused, so the last one in the log is an earlier one. */
+  refused: Cell<boolean>;
   forget(): void;
 };
 
@@ -34,11 +36,13 @@ export type Entry = Passing & {
 const createPassing = (): Passing => {
   const note = createCell<string | undefined>(undefined);
   const picked = createCell<number | undefined>(undefined);
+  const refused = createCell(false);
   const forget = (): void => {
     note.set(undefined);
     picked.set(undefined);
+    refused.set(false);
   };
-  return { note, picked, forget };
+  return { note, picked, refused, forget };
 };
 
 export const useEntry = (sessionId: string, reject: (message: string) => void): Entry => {
@@ -92,7 +96,12 @@ export const useEntry = (sessionId: string, reject: (message: string) => void): 
     };
 
     const entry: EntryActions = {
-      add: (shots, caution) => confirm(logbook.add(shots), caution),
+      add: (shots, caution) => {
+        const logged = confirm(logbook.add(shots), caution);
+        passing.refused.set(!logged);
+        return logged;
+      },
+      direct: (bearing) => confirm(logbook.direct(bearing)),
       change: (change) => confirm(logbook.change(sessionId, change)),
       amendLast: (amend) => {
         const running = logbook.running();

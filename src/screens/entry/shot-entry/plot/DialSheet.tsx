@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Button, Sheet } from "../../../../components";
 import { useFormat } from "../../../../i18n/format";
 import { bearingOfHour } from "../../../../rules/shots/bearing";
-import { type Scoring, TARGETS, wholeRings } from "../../../../rules/shots/scoring";
+import type { Scoring } from "../../../../rules/shots/scoring";
 import type { ShotInput } from "../../../../rules/shots/shotChanges";
 import { Dial } from "../../dial/Dial";
 
@@ -16,22 +16,30 @@ export const DialSheet = ({ discipline, decimal, onAdd, onClose }: Props): React
   const [ring, setRing] = useState(10);
   const [tenth, setTenth] = useState(0);
   const [clock, setClock] = useState(12);
-  const tenths = ring * 10 + tenth;
+  const [inner, setInner] = useState(false);
+  const score = { tenths: ring * 10 + tenth, innerTen: inner && ring === 10 };
   const add = (): void => {
     onClose();
-    onAdd({
-      source: "plot",
-      tenths: decimal ? tenths : wholeRings(tenths),
-      innerTen: tenths >= TARGETS[discipline].innerTenTenths,
-      bearing: bearingOfHour(clock),
-    });
+    onAdd({ ...score, source: "plot", bearing: bearingOfHour(clock) });
   };
   return (
     <Sheet title={t("plot.byNumbers")} onClose={onClose}>
       <Dial label={t("plot.ring")} value={ring} onChange={setRing} min={1} max={10} />
-      <Dial label={t("plot.tenth")} value={tenth} onChange={setTenth} min={0} max={9} />
+      {decimal ? (
+        <Dial label={t("plot.tenth")} value={tenth} onChange={setTenth} min={0} max={9} />
+      ) : (
+        <Button
+          label={t("keypad.innerTen")}
+          on={score.innerTen}
+          disabled={ring < 10}
+          onPress={() => setInner(!inner)}
+        />
+      )}
       <Dial label={t("plot.direction")} value={clock} onChange={setClock} min={1} max={12} />
-      <Button label={t("plot.add", { score: format.score(tenths, true), clock })} onPress={add} />
+      <Button
+        label={t("plot.add", { score: format.bareShot(score, decimal), clock })}
+        onPress={add}
+      />
     </Sheet>
   );
 };

@@ -11,7 +11,12 @@ import { Caption, Captions } from "../Caption";
 import { useLive } from "../live";
 import type { EntryActions } from "../pane";
 
-type Props = Scoring & { last: Shot | undefined; entry: EntryActions };
+type Props = Scoring & {
+  last: Shot | undefined;
+  /** The latest shot was not logged. Its exact score must not go to the one before. */
+  refused: boolean;
+  entry: EntryActions;
+};
 
 type RowProps = Scoring & { count: number; current: number; entry: EntryActions };
 
@@ -65,14 +70,14 @@ const Options = ({ count, current, entry, ...scoring }: RowProps): ReactElement 
 const Row = memo(Options);
 
 /** The scores around the last shot's. One tap moves it along its bearing to that score. */
-export const ExactScore = ({ last, entry, ...scoring }: Props): ReactElement => {
+export const ExactScore = ({ last, refused, entry, ...scoring }: Props): ReactElement => {
   const { t, format } = useLive();
   const count = useWindowDimensions().width >= ROOM_FOR_SEVEN ? 7 : 5;
-  if (!last?.position)
+  if (refused || !last?.position)
     return (
       <View className="mt-0.5 h-[52px] justify-center border-y-2 border-faint">
         <AppText size="small" tone="muted" maxFontSizeMultiplier={1} className="text-center">
-          {t("plot.thenExact")}
+          {t(refused ? "plot.notLogged" : "plot.thenExact")}
         </AppText>
       </View>
     );

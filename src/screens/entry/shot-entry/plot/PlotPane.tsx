@@ -13,9 +13,9 @@ import type { PaneProps } from "../pane";
 import { ExactScore } from "./ExactScore";
 import { PlotTools } from "./PlotTools";
 
-type Props = PaneProps & { picked: Cell<number | undefined> };
+type Props = PaneProps & { picked: Cell<number | undefined>; refused: Cell<boolean> };
 
-export const PlotPane = ({ session, list, entry, picked }: Props): ReactElement => {
+export const PlotPane = ({ session, list, entry, picked, refused }: Props): ReactElement => {
   const { t, format } = useLive();
   const [{ leftThumb }] = usePreferences();
   const [view] = usePlotView(session);
@@ -47,7 +47,7 @@ export const PlotPane = ({ session, list, entry, picked }: Props): ReactElement 
         tools={tools}
         toolsOnTheRight={leftThumb}
       />
-      <ExactScore {...scoring} last={last} entry={entry} />
+      <ExactScore {...scoring} last={last} refused={useCell(refused)} entry={entry} />
     </>
   );
 };
