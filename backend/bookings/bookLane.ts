@@ -7,6 +7,8 @@ import type { Db } from "../db/tables";
 import type { ClubRow } from "../db/tables/clubs";
 import { findGun } from "../guns/findGun";
 import { Refusal } from "../http/refusal";
+import { isAmong } from "../http/seen";
+import { dropReminders } from "../sync/reminders";
 import { type BookingRow, bookingsOf, heldDuring } from "./queries";
 import { remindOf } from "./reminders";
 import { loadTimetable } from "./timetable";
@@ -44,13 +46,30 @@ const refuseFaults = async (
   if (fault) throw new Refusal(fault.code, { dates: fault.dates });
 };
 
-/** Books the whole series or none of it. A repeated request gets what the first one made. */
-export const bookLane = async (transaction: Db, order: Order): Promise<BookingRow[]> => {
-  const earlier = await madeBy(transaction, order);
-  if (earlier.length > 0) return earlier;
+const takeBack = async (transaction: Db, earlier: BookingRow[], now: number): Promise<void> => {
+  if (earlier.some(({ end }) => end <= now)) throw new Refusal("bookingOver");
+  const ids = earlier.map(({ id }) => id);
+  await dropReminders(transaction, ids, now);
+  await transaction.deleteFrom("bookings").where("id", "in", ids).execute();
+};
 
+/**
+ * Books the whole series or none of it. A request that repeats an id gets what the first one made,
+ * or replaces that if it asks for something else.
+ */
+export const bookLane = async (transaction: Db, order: Order): Promise<BookingRow[]> => {
   const { club, userId, request, now } = order;
   const slots = weeklySlots(club.timezone, request);
+  const earlier = await madeBy(transaction, order);
+  const wanted = slots.map(({ start, end }) => ({
+    start,
+    end,
+    lane: request.lane,
+    gunId: request.gunId,
+  }));
+  if (earlier.length === slots.length && earlier.every((row) => isAmong(row, wanted)))
+    return earlier;
+  if (earlier.length > 0) await takeBack(transaction, earlier, now);
   await refuseFaults(transaction, order, slots);
 
   const rows = slots.map(({ start, end }, week) => ({

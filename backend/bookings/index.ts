@@ -11,8 +11,8 @@ import { bookLane } from "./bookLane";
 import { cancelBookings } from "./cancelBookings";
 import { clashesWithTimetable, flagClashes } from "./clashes";
 import { bookingsOf, heldDuring } from "./queries";
-import { alignReminders } from "./reminders";
-import { loadTimetable, replaceTimetable } from "./timetable";
+import { saveTimetable } from "./saveTimetable";
+import { loadTimetable } from "./timetable";
 
 export const bookings: Resource = ({ route, db, now }) => {
   route(calls.getTimetable, async ({ caller }) => {
@@ -27,8 +27,7 @@ export const bookings: Resource = ({ route, db, now }) => {
 
   route(calls.saveTimetable, ({ caller, body }) =>
     takeTurn(db, caller, async (transaction, club) => {
-      const timetable = await replaceTimetable(transaction, club.id, body);
-      await alignReminders(transaction, club, now());
+      const timetable = await saveTimetable(transaction, club, body, now());
       return {
         ...timetable,
         clashes: await clashesWithTimetable(transaction, club, timetable, now()),

@@ -6,12 +6,14 @@ import { changePlan } from "../billing/changePlan";
 import { hasOpenInvoice } from "../billing/invoices";
 import type { ClubRow } from "../db/tables/clubs";
 import type { Resource } from "../http/route";
+import { isAmong } from "../http/seen";
 import { createClub, joinClub, newInviteCode } from "./enterClub";
 import { leaveClub } from "./leaveClub";
 import { loadClubRow } from "./loadClubRow";
 import { members } from "./members";
 import { saveClub } from "./saveClub";
 import { scoreboard } from "./scoreboard";
+import { takeTurn } from "./takeTurn";
 import { updateClub } from "./updateClub";
 
 export const clubs: Resource = (backend) => {
@@ -46,9 +48,14 @@ export const clubs: Resource = (backend) => {
     shownTo(caller.role, await saveClub(backend, caller.clubId, body)),
   );
 
-  route(calls.renewInviteCode, async ({ caller }) =>
-    shownTo(caller.role, await updateClub(db, caller.clubId, { inviteCode: newInviteCode() })),
-  );
+  route(calls.renewInviteCode, async ({ caller, body }) => {
+    const renewed = await takeTurn(db, caller, async (transaction, club) =>
+      isAmong(club, body?.seen ?? [club])
+        ? updateClub(transaction, club.id, { inviteCode: newInviteCode() })
+        : club,
+    );
+    return shownTo(caller.role, renewed);
+  });
 
   route(calls.startTrial, async ({ caller }) =>
     shownTo(caller.role, await changePlan(backend, caller.clubId, "trial")),

@@ -1,19 +1,16 @@
-import type { ClubInput } from "../../src/validation/forms/clubInput";
+import type { ClubSave } from "../../src/validation/contract/clubs";
 import type { Backend } from "../backend";
 import { alignReminders } from "../bookings/reminders";
 import type { ClubRow } from "../db/tables/clubs";
 import { Refusal } from "../http/refusal";
+import { mergeSave } from "../http/seen";
 import { lockClub } from "./lockClub";
 import { updateClub } from "./updateClub";
 
 /** Refuses to take away a lane that a booking or an open competition counts on. */
-export const saveClub = (
-  { db, now }: Backend,
-  clubId: string,
-  input: ClubInput,
-): Promise<ClubRow> =>
+export const saveClub = ({ db, now }: Backend, clubId: string, save: ClubSave): Promise<ClubRow> =>
   db.transaction().execute(async (transaction) => {
-    await lockClub(transaction, clubId);
+    const input = mergeSave(await lockClub(transaction, clubId), save);
     const competitions = transaction
       .selectFrom("competitions")
       .select("id")

@@ -10,8 +10,7 @@ import { loadVerdicts } from "../sync/verdicts";
 import { findAthlete, findShooterOf } from "./findAthlete";
 import { loadRecord } from "./loadRecord";
 import { loadWatched } from "./loadWatched";
-import { saveVerdict } from "./saveVerdict";
-import { withdrawVerdict } from "./withdrawVerdict";
+import { saveVerdict, withdrawVerdict } from "./verdicts";
 
 export const coaching: Resource = (backend) => {
   const { route, db, now } = backend;
@@ -42,9 +41,10 @@ export const coaching: Resource = (backend) => {
   });
 
   route(calls.reviewSession, async ({ caller, params }) => {
-    await findShooterOf(db, caller.clubId, params.id);
+    const { name } = await findShooterOf(db, caller.clubId, params.id);
     const [session] = await loadSessions(db, [params.id]);
     return {
+      athleteName: name,
       session: await withRead(db, found(session)),
       verdicts: await loadVerdicts(db, [params.id], "sessionId"),
     };
@@ -52,8 +52,8 @@ export const coaching: Resource = (backend) => {
 
   route(calls.saveVerdict, ({ caller, body }) => saveVerdict(backend, caller, body));
 
-  route(calls.withdrawVerdict, async ({ caller, params }) => {
-    await withdrawVerdict(backend, caller, params.id);
+  route(calls.withdrawVerdict, async ({ caller, params, body }) => {
+    await withdrawVerdict(backend, caller, params.id, body?.seen);
     return {};
   });
 };

@@ -1,11 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { LIMITS } from "../../src/validation/basics";
-import type { Competition, CompetitionInput } from "../../src/validation/contract/competitions";
+import type { Competition, CompetitionSave } from "../../src/validation/contract/competitions";
 import { isInClub } from "../clubs/takeTurn";
 import type { Db } from "../db/tables";
 import type { ClubRow } from "../db/tables/clubs";
 import { Refusal } from "../http/refusal";
-import { findCompetition } from "./queries";
+import { mergeSave } from "../http/seen";
+import { competitionsOf, findCompetition } from "./queries";
 
 export const requireDraft = ({ status }: Competition): void => {
   if (status !== "draft") throw new Refusal("notDraft");
@@ -20,8 +21,10 @@ export const saveDraft = async (
   transaction: Db,
   club: ClubRow,
   id: string,
-  input: CompetitionInput,
+  save: CompetitionSave,
 ): Promise<Competition> => {
+  const held = await competitionsOf(transaction, club.id).where("id", "=", id).executeTakeFirst();
+  const input = mergeSave(held, save);
   await transaction
     .insertInto("competitions")
     .values({ ...input, id, clubId: club.id, status: "draft" })

@@ -84,7 +84,7 @@ export const competitions: Resource = ({ route, db, now }) => {
   );
 
   route(calls.seedCompetition, (call) =>
-    write(call, (...held) => seed(...held, now())).then(withClashes),
+    write(call, (...held) => seed(...held, { ...call.body, now: now() })).then(withClashes),
   );
 
   route(calls.unseedCompetition, (call) => write(call, unseed));
@@ -94,10 +94,9 @@ export const competitions: Resource = ({ route, db, now }) => {
   );
 
   route(calls.saveEntryTotal, (call) =>
-    write(call, async (transaction, competition) => {
-      await saveTotal(transaction, competition, { id: call.params.entryId, ...call.body });
-      return {};
-    }),
+    write(call, (transaction, competition) =>
+      saveTotal(transaction, competition, call.params.entryId, call.body),
+    ),
   );
 
   route(calls.closeCompetition, (call) => write(call, close));

@@ -2,12 +2,14 @@ import type {
   Competition,
   CompetitionEntry,
   EntryOrder,
+  TotalSave,
 } from "../../src/validation/contract/competitions";
 import type { Page } from "../../src/validation/contract/wire";
 import type { Member } from "../accounts/tokens";
 import { fetchPage } from "../db/fetchPage";
 import type { Db } from "../db/tables";
 import { found, Refusal } from "../http/refusal";
+import { mergeSave } from "../http/seen";
 import { findCompetition, moveTo } from "./queries";
 
 export const requireNoResults = ({ status, totals }: Competition): void => {
@@ -57,20 +59,23 @@ export const listEntries = async (
 export const saveTotal = async (
   transaction: Db,
   competition: Competition,
-  { id, total }: Pick<CompetitionEntry, "id" | "total">,
-): Promise<void> => {
+  id: string,
+  save: TotalSave,
+): Promise<Pick<CompetitionEntry, "total">> => {
   if (competition.status === "draft") throw new Refusal("notSeeded");
   if (competition.status === "closed") throw new Refusal("competitionClosed");
-  found(
+  const held = found(
     await transaction
-      .updateTable("entries")
-      .set({ total })
+      .selectFrom("entries")
+      .select("total")
       .where((row) => row.and({ id, competitionId: competition.id }))
-      .returning("id")
       .executeTakeFirst(),
   );
+  const result = mergeSave(held, save);
+  await transaction.updateTable("entries").set(result).where("id", "=", id).execute();
   const { totals } = await findCompetition(transaction, competition.clubId, competition.id);
   await moveTo(transaction, competition, totals > 0 ? "live" : "seeded");
+  return result;
 };
 
 export const close = (transaction: Db, competition: Competition): Promise<Competition> => {

@@ -1,7 +1,9 @@
 import { laneClash } from "../../src/rules/range/booking";
 import { instantAt, isSkipped, spanOver } from "../../src/rules/range/clubTime";
+import { openingTimes } from "../../src/rules/range/openingTimes";
 import { RELAY_MS, seedRelays } from "../../src/rules/range/seeding";
 import type { Competition } from "../../src/validation/contract/competitions";
+import { loadTimetable } from "../bookings/timetable";
 import { currentMembers } from "../clubs/currentMembers";
 import type { Db } from "../db/tables";
 import type { ClubRow } from "../db/tables/clubs";
@@ -16,7 +18,7 @@ export const seed = async (
   transaction: Db,
   competition: Competition,
   club: ClubRow,
-  now: number,
+  { now, askFirst }: { now: number; askFirst?: boolean },
 ): Promise<Competition> => {
   requireDraft(competition);
   requireLanes(club, competition.relaySize);
@@ -37,6 +39,10 @@ export const seed = async (
   const taken = await relayLanesDuring(transaction, club.id, spanOver(wanted), now);
   const rival = taken.find((held) => wanted.some((place) => laneClash(place, held)));
   if (rival) throw new Refusal("relaysClash", { name: rival.competitionName });
+  if (askFirst) {
+    const { covers } = openingTimes(club.timezone, await loadTimetable(transaction, club.id));
+    if (!wanted.every(covers)) throw new Refusal("relaysWhileClosed");
+  }
 
   // Every row exists, so this is one statement that updates each with its own values.
   await transaction

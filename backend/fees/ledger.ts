@@ -1,7 +1,7 @@
 import type { SelectQueryBuilder } from "kysely";
 import { wallTimeAt } from "../../src/rules/range/clubTime";
 import { awaitsPayment, feeReference, feeReminderAt, feeStatus } from "../../src/rules/range/fees";
-import type { Charge, Fee, FeeInput } from "../../src/validation/contract/fees";
+import type { Charge, Charged, Fee, FeeSave } from "../../src/validation/contract/fees";
 import type { Page } from "../../src/validation/contract/wire";
 import { currentMembers } from "../clubs/currentMembers";
 import { isInClub } from "../clubs/takeTurn";
@@ -9,7 +9,9 @@ import { fetchPage } from "../db/fetchPage";
 import type { Db, Tables } from "../db/tables";
 import type { ClubRow } from "../db/tables/clubs";
 import { found, Refusal } from "../http/refusal";
+import { mergeSave } from "../http/seen";
 import { dropReminders, putReminder } from "../sync/reminders";
+import { planCharge } from "./planCharge";
 
 type Row = Tables["fees"] & Pick<Fee, "userName">;
 type Payment = Partial<Pick<Row, "paymentRef" | "reportedAt" | "paidAt">>;
@@ -18,10 +20,10 @@ type Payment = Partial<Pick<Row, "paymentRef" | "reportedAt" | "paidAt">>;
 export type Ledger = {
   list(offset: number | undefined, userId?: string): Promise<Page<Fee>>;
   find(id: string, userId?: string): Promise<Fee>;
-  save(id: string, input: FeeInput): Promise<Fee>;
-  charge(charge: Charge): Promise<void>;
+  save(id: string, fee: FeeSave): Promise<Fee>;
+  charge(charge: Charge): Promise<Charged>;
   recordPayment(id: string, payment: Payment): Promise<Fee>;
-  remove(id: string): Promise<void>;
+  remove(fee: Fee): Promise<void>;
 };
 
 export const openLedger = (db: Db, club: ClubRow, now: number): Ledger => {
@@ -61,9 +63,10 @@ export const openLedger = (db: Db, club: ClubRow, now: number): Ledger => {
     return fee;
   };
 
-  const save: Ledger["save"] = async (id, input) => {
+  const save: Ledger["save"] = async (id, fee) => {
     const held = await rowsOf().where("id", "=", id).executeTakeFirst();
     if (held?.paidAt) throw new Refusal("feePaid");
+    const input = mergeSave(held, fee);
     const sameMember = held?.userId === input.userId;
     if (!sameMember && !(await isInClub(db, club.id, input.userId))) throw new Refusal("notInClub");
     // A member's report is of the amount that they were asked for.
@@ -79,9 +82,29 @@ export const openLedger = (db: Db, club: ClubRow, now: number): Ledger => {
     return sameDebt && held.dueDate === input.dueDate ? find(id) : withReminder(id);
   };
 
+  const remove: Ledger["remove"] = async ({ id }) => {
+    await dropReminders(db, [id], now);
+    await db.deleteFrom("fees").where("id", "=", id).execute();
+  };
+
+  const addAll = async ({ fees, description, amountCents, dueDate }: Charge): Promise<void> => {
+    const members = await currentMembers(db, club.id).select("userId").execute();
+    const inClub = new Set(members.map(({ userId }) => userId));
+    if (fees.some(({ userId }) => !inClub.has(userId))) throw new Refusal("notInClub");
+    const added = await db
+      .insertInto("fees")
+      .values(fees.map((fee) => ({ ...fee, description, amountCents, dueDate, clubId: club.id })))
+      .onConflict((conflict) => conflict.column("id").doNothing())
+      .returning("id")
+      .execute();
+    if (added.length < fees.length) throw new Refusal("notFound");
+    for (const { id, userId } of fees) await remind(id, userId, dueDate);
+  };
+
   return {
     find,
     save,
+    remove,
 
     list: async (offset, userId) => {
       const { items, next } = await fetchPage(
@@ -96,33 +119,27 @@ export const openLedger = (db: Db, club: ClubRow, now: number): Ledger => {
       return { items: items.map(feeOf), next };
     },
 
-    charge: async ({ fees, ...terms }) => {
-      const members = await currentMembers(db, club.id).select("userId").execute();
-      const inClub = new Set(members.map(({ userId }) => userId));
-      if (fees.some(({ userId }) => !inClub.has(userId))) throw new Refusal("notInClub");
-      const added = await db
-        .insertInto("fees")
-        .values(fees.map((fee) => ({ ...terms, ...fee, clubId: club.id })))
-        .onConflict((conflict) => conflict.column("id").doNothing())
-        .returning("id")
+    charge: async (charge) => {
+      const { fees, dropped = [], seen, ...terms } = charge;
+      const ids = [...fees.map(({ id }) => id), ...dropped];
+      const earlier = await rowsOf().where("id", "in", ids).execute();
+      const others = await rowsOf()
+        .where((row) => row.and({ amountCents: terms.amountCents, dueDate: terms.dueDate }))
+        .where("id", "not in", ids)
         .execute();
-      const fresh = new Set(added.map(({ id }) => id));
-      // The others are from an earlier try, whose reply was lost.
-      for (const { id, userId } of fees)
-        await (fresh.delete(id)
-          ? remind(id, userId, terms.dueDate)
-          : save(id, { ...terms, userId }));
+      const plan = planCharge(charge, earlier.map(feeOf), others.map(feeOf));
+      if (plan.add.length > 0) await addAll({ ...terms, fees: plan.add });
+      for (const { id, userId } of plan.amend) await save(id, { ...terms, userId });
+      for (const fee of plan.remove) await remove(fee);
+      return {
+        leftOut: plan.leftOut.map(({ userName }) => userName),
+        kept: plan.kept.map(({ userName }) => userName),
+      };
     },
 
     recordPayment: async (id, payment) => {
       await db.updateTable("fees").set(payment).where("id", "=", id).execute();
       return withReminder(id);
-    },
-
-    remove: async (id) => {
-      if ((await find(id)).status === "paid") throw new Refusal("feePaid");
-      await dropReminders(db, [id], now);
-      await db.deleteFrom("fees").where("id", "=", id).execute();
     },
   };
 };

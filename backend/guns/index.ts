@@ -8,6 +8,7 @@ import type { Tables } from "../db/tables";
 import { found, Refusal } from "../http/refusal";
 import type { Resource } from "../http/route";
 import { findGun } from "./findGun";
+import { saveGun } from "./saveGun";
 
 export const guns: Resource = ({ route, db, now }) => {
   const gunsOf = (clubId: string): SelectQueryBuilder<Tables, "guns", Tables["guns"]> =>
@@ -28,16 +29,7 @@ export const guns: Resource = ({ route, db, now }) => {
   route(calls.getGun, ({ caller, params }) => findGun(db, caller.clubId, params.id));
 
   route(calls.saveGun, ({ caller, params: { id }, body }) =>
-    takeTurn(db, caller, async (transaction, club) => {
-      await transaction
-        .insertInto("guns")
-        .values({ ...body, id, clubId: club.id })
-        .onConflict((conflict) =>
-          conflict.column("id").doUpdateSet(body).where("guns.clubId", "=", club.id),
-        )
-        .execute();
-      return findGun(transaction, club.id, id);
-    }),
+    takeTurn(db, caller, (transaction, club) => saveGun(transaction, club.id, id, body)),
   );
 
   route(calls.listMaintenance, async ({ caller, params, query }) => {

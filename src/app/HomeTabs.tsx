@@ -6,6 +6,7 @@ import { TextTabs } from "../components";
 import { useProfile } from "../hooks";
 import { Book, Club, History, Log, Settings, Stats, Today } from "../screens";
 import type { TabName } from "../types/routes";
+import { MembershipNews } from "./MembershipNews";
 import { needingAccount } from "./needingAccount";
 
 const TABS: Record<TabName, () => ComponentType> = {
@@ -23,8 +24,10 @@ const Tabs = createBottomTabNavigator<Record<TabName, undefined>>();
 const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactElement => {
   const { t } = useTranslation();
   const names = state.routeNames as TabName[];
+  const current = state.routes[state.index]?.name ?? "Log";
   return (
     <View className="bg-ground" style={{ paddingBottom: insets.bottom }}>
+      <MembershipNews onClubTab={current === "Club"} />
       <TextTabs
         rule="above"
         size="tab"
@@ -33,7 +36,7 @@ const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactElement 
           label: t(`tabs.${name}.name`),
           short: t(`tabs.${name}.short`),
         }))}
-        value={state.routes[state.index]?.name ?? "Log"}
+        value={current}
         onChange={(name) => navigation.navigate(name)}
       />
     </View>

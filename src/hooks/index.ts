@@ -1,5 +1,6 @@
-export { type Action, useAction } from "./useAction";
+export { type Action, latestError, useAction, useLostReply } from "./useAction";
 export { useBringing } from "./useBringing";
+export { useChosen } from "./useChosen";
 export { useClubWords } from "./useClubWords";
 export { useField } from "./useField";
 export { useHistoryReach } from "./useHistoryReach";

@@ -19,6 +19,7 @@ export const useField = <Values extends FieldValues, Name extends FieldPath<Valu
   return {
     value: field.value,
     onChange: field.onChange,
+    anchor: field.ref,
     error: code && t(`invalid.${code}`, { defaultValue: t("invalid.other"), nsSeparator: false }),
   };
 };

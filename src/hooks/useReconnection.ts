@@ -1,13 +1,10 @@
 import { NavigationContext } from "@react-navigation/native";
 import { useContext, useEffect } from "react";
-import { ApiError } from "../services/api/failure";
+import { isUnanswered } from "../services/api/failure";
 import { onChanceToConnect } from "../services/device/onChanceToConnect";
 import { SignedInContext } from "./useServices";
 
 const PROBE_MS = 5000;
-
-const isUnanswered = (error: unknown): boolean =>
-  error instanceof ApiError && error.failure.kind !== "refused";
 
 /**
  * After a call that the server did not answer, calls back once it answers again. It has to ask,

@@ -1,26 +1,25 @@
 import { useIsFocused } from "@react-navigation/native";
-import { type QueryKey, useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-query";
+import {
+  type InfiniteData,
+  type QueryKey,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from "@tanstack/react-query";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import type { Api } from "../services/api/api";
-import type { Remote } from "../types/remote";
+import { deniesAccess } from "../services/api/failure";
+import type { AmendableRemote, Remote } from "../types/remote";
 import type { Page } from "../validation/contract/wire";
 import { useReconnection } from "./useReconnection";
 import { useProfile, useWorkspace } from "./useServices";
 import { wordError } from "./wordError";
 
-type Options = { refreshEveryMs?: number };
-
-type Fetching = { queryKey: QueryKey; enabled: boolean; refetchInterval: number | undefined };
-
 /** What was fetched in one club or role is never shown in another. */
-const useFetching = (key: QueryKey, { refreshEveryMs }: Options): Fetching => {
+const useFetching = (key: QueryKey): { queryKey: QueryKey; enabled: boolean } => {
   const { clubId, role } = useProfile();
-  return {
-    queryKey: [clubId, role, ...key],
-    enabled: useIsFocused(),
-    refetchInterval: refreshEveryMs,
-  };
+  return { queryKey: [clubId, role, ...key], enabled: useIsFocused() };
 };
 
 /** A screen shows one notice for all its failed calls, so Retry repeats them all. */
@@ -29,29 +28,39 @@ const useFailure = (failure: Error | null): Omit<Remote<never>, "data"> => {
   const client = useQueryClient();
   const retry = useCallback(() => void client.invalidateQueries(), [client]);
   useReconnection(failure, retry);
-  return { error: failure ? wordError(t, failure) : undefined, retry };
+  return {
+    error: failure ? wordError(t, failure) : undefined,
+    denied: deniesAccess(failure),
+    retry,
+  };
 };
 
-/** Server data, fetched whenever its screen comes into view and after every action. */
+/** Server data, kept fresh while its screen is in view and fetched again after every action. */
 export const useRemote = <T>(
   key: QueryKey,
   fetch: (api: Api) => Promise<T>,
-  options: Options = {},
-): Remote<T> => {
+): AmendableRemote<T> => {
   const { api } = useWorkspace();
-  const { data, error } = useQuery({ ...useFetching(key, options), queryFn: () => fetch(api) });
-  return { data, ...useFailure(error) };
+  const client = useQueryClient();
+  const fetching = useFetching(key);
+  const { data, error } = useQuery({ ...fetching, queryFn: () => fetch(api) });
+  return {
+    data,
+    ...useFailure(error),
+    amend: (change) => client.setQueryData<T>(fetching.queryKey, (held) => held && change(held)),
+  };
 };
 
-/** The same for a paged list. */
+/** The same for a paged list, which is amended a page at a time. */
 export const useRemoteList = <T>(
   key: QueryKey,
   fetch: (api: Api, offset: number) => Promise<Page<T>>,
-  options: Options = {},
-): Remote<T[]> => {
+): AmendableRemote<T[]> => {
   const { api } = useWorkspace();
+  const client = useQueryClient();
+  const fetching = useFetching(key);
   const { data, error, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    ...useFetching(key, options),
+    ...fetching,
     queryFn: ({ pageParam }) => fetch(api, pageParam),
     initialPageParam: 0,
     getNextPageParam: (page) => page.next,
@@ -60,5 +69,14 @@ export const useRemoteList = <T>(
     data: data?.pages.flatMap((page) => page.items),
     ...useFailure(error),
     more: hasNextPage ? () => void fetchNextPage() : undefined,
+    amend: (change) =>
+      client.setQueryData<InfiniteData<Page<T>>>(
+        fetching.queryKey,
+        (held) =>
+          held && {
+            ...held,
+            pages: held.pages.map((page) => ({ ...page, items: change(page.items) })),
+          },
+      ),
   };
 };

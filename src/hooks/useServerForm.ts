@@ -1,48 +1,102 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useState } from "react";
 import { type Control, type FieldValues, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import type { z } from "zod";
+import { isRefusal } from "../services/api/failure";
 import type { Submission } from "../types/submission";
+import { type Seen, VERSIONS_SEEN } from "../validation/contract/seen";
 import { useAction } from "./useAction";
 
-type Setup<Input, Output, Reply> = {
+const QUOTED_LENGTH = 160;
+
+type Setup<Input, Output, Reply, Stored> = {
   schema: z.ZodType<Output, Input>;
-  /** What the fields start with. A later change reaches only those that the user has not edited. */
+  /** What the fields show until the user edits one. */
   values: NoInfer<Input>;
-  /** The record as the server has it now. Only the fields that the user edited replace its own. */
-  latest?: () => Promise<Partial<NoInfer<Output>>>;
-  send(output: Output): Promise<Reply>;
+  /** For a form that can edit a record, which `values` then come from. */
+  record?: {
+    /** As last fetched: null if there is none, and undefined while that is not known. */
+    stored: Stored | null | undefined;
+    /** Words it, for a user whose save would replace someone else's change. */
+    describe(stored: Stored): string;
+  };
+  send(output: Output, guards: { seen: Seen<NoInfer<Stored>>; askFirst: boolean }): Promise<Reply>;
   onSaved?(reply: Reply): void;
 };
 
 type ServerForm<Input extends FieldValues, Output> = {
   control: Control<Input, unknown, Output>;
-  submission: Submission;
+  submission: Submission & { error: string | undefined; startedAt: number };
   failure: Error | null;
 };
 
-/** A form that is saved on the server. A refusal or a lost connection keeps what was typed. */
-export const useServerForm = <Input extends FieldValues, Output extends object, Reply>({
+const same = (one: unknown, other: unknown): boolean =>
+  JSON.stringify(one) === JSON.stringify(other);
+
+const shortened = (text: string): string => {
+  const letters = [...text.replace(/\s+/g, " ")];
+  return letters.slice(0, QUOTED_LENGTH).join("") + (letters.length > QUOTED_LENGTH ? "…" : "");
+};
+
+/**
+ * A form that is saved on the server. A refusal or a lost connection keeps what was typed. It tells
+ * the server which versions its user has `seen`, so that it replaces no change made meanwhile.
+ */
+export const useServerForm = <
+  Input extends FieldValues,
+  Output extends object,
+  Reply,
+  Stored extends object = Output,
+>({
   schema,
   values,
-  latest,
+  record,
   send,
   onSaved,
-}: Setup<Input, Output, Reply>): ServerForm<Input, Output> => {
+}: Setup<Input, Output, Reply, Stored>): ServerForm<Input, Output> => {
+  const { t } = useTranslation();
+  const latest = { values, stored: record ? record.stored : null };
+  const [shown, setShown] = useState(latest);
   const { control, handleSubmit, formState } = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema),
-    values,
+    values: shown.values,
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
-  const edited = Object.keys(formState.dirtyFields);
-  const save = async (output: Output): Promise<Reply> => {
-    const edits = Object.entries(output).filter(([name]) => edited.includes(name));
-    return send({ ...output, ...(await latest?.()), ...Object.fromEntries(edits) });
+  const { run, busy, error, failure, question, unanswered, startedAt } = useAction(
+    ({ output, seen }: { output: Output; seen: Seen<Stored> }, askFirst) =>
+      send(output, { seen, askFirst }),
+    onSaved,
+  );
+
+  const edited = Object.keys(formState.dirtyFields).length > 0;
+  const overtaken = isRefusal(failure, "changedMeanwhile");
+  // Once the user has begun, a newer version counts as seen only when a refusal has shown it.
+  const follows = overtaken || !(edited || busy || unanswered.length > 0);
+  if (follows && latest.stored !== undefined && !same(shown, latest)) setShown(latest);
+
+  const [sentOver, setSentOver] = useState(shown);
+  const overwrites = overtaken && shown !== sentOver;
+  const theirs = (shown.stored && record?.describe(shown.stored)) || t("common.none");
+
+  const save = (output: Output): void => {
+    const tries = new Map(unanswered.map((sent) => [JSON.stringify(sent.output), sent.output]));
+    const seen = [shown.stored ?? null, ...[...tries.values()].slice(1 - VERSIONS_SEEN)];
+    setSentOver(shown);
+    run({ output, seen: seen as Seen<Stored> });
   };
-  const { run, busy, error, failure } = useAction(save, onSaved);
-  const submit = (): void => void handleSubmit((output) => run(output))();
+
   return {
     control,
     failure,
-    submission: { submit, busy, error, unsaved: edited.length > 0 && !busy },
+    submission: {
+      submit: () => void handleSubmit(save)(),
+      busy,
+      error: overwrites ? `${error}\n${t("common.nowSaved", { value: shortened(theirs) })}` : error,
+      unsaved: edited && !busy,
+      overwrites,
+      question,
+      startedAt,
+    },
   };
 };

@@ -1,3 +1,10 @@
+export type Question = {
+  question: string;
+  confirmLabel: string;
+  onConfirm(): void;
+  onCancel(): void;
+};
+
 /** What a form's frame needs in order to save it. */
 export type Submission = {
   submit(): void;
@@ -6,4 +13,8 @@ export type Submission = {
   error?: string;
   /** True while the form holds typing that is neither saved nor being saved. */
   unsaved: boolean;
+  /** Saving now replaces someone else's change, which `error` shows. */
+  overwrites?: boolean;
+  /** What the user must confirm before the form is saved. */
+  question?: Question;
 };

@@ -22,7 +22,7 @@ export const bookLane = (api: Api, fields = {}) =>
 export const saveGun = (api: Api, { id = randomUUID(), ...fields }: any = {}) =>
   api.saveGun({
     params: { id },
-    body: { label: "Walther 1", kind: "rifle", serial: "KBA1234", status: "ok", ...fields },
+    body: { label: "Walther 1", kind: "rifle", serial: id.slice(0, 8), status: "ok", ...fields },
   });
 
 export const logMaintenance = async (api: Api, gun: { id: string }, fields = {}) => {

@@ -7,6 +7,7 @@ import { shots } from "./005-shots";
 import { signIn } from "./006-sign-in";
 import { clubRecords } from "./007-club-records";
 import { practice } from "./008-practice";
+import { removals } from "./009-removals";
 
 /** The database's format version is the last of these. A released one never changes. */
 export const migrations: Record<string, Migration> = {
@@ -18,4 +19,5 @@ export const migrations: Record<string, Migration> = {
   "006-sign-in": signIn,
   "007-club-records": clubRecords,
   "008-practice": practice,
+  "009-removals": removals,
 };

@@ -19,6 +19,8 @@ export type ClubTables = {
     role: Role;
     joinedAt: number;
     leftAt: number | null;
+    /** For a member whom an admin removed: the invite code of that time, which no longer admits them. */
+    barredCode: string | null;
   };
   invoices: {
     id: string;

@@ -1,4 +1,6 @@
 import type { ReactElement } from "react";
+import { ActivityIndicator } from "react-native";
+import { colors } from "../../theme";
 import { AppText } from "../app-text/AppText";
 import { TapArea } from "../tap-area/TapArea";
 
@@ -27,6 +29,7 @@ export const CheckRow = ({ label, checked, mark, busy, onPress }: Props): ReactE
       <AppText size="large" tone={tone} className="min-w-0 flex-1">
         {label}
       </AppText>
+      {busy && <ActivityIndicator aria-hidden color={checked ? colors.ground : colors.phosphor} />}
       {checked && mark ? (
         <AppText upper tone={tone}>
           {mark}

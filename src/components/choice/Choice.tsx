@@ -8,8 +8,15 @@ import { TapArea } from "../tap-area/TapArea";
 type Props<T> = FieldProps<T> & { options: readonly Option<T>[] };
 
 /** One of a few, side by side, with the chosen one in inverse video. */
-export const Choice = <T,>({ label, value, onChange, error, options }: Props<T>): ReactElement => (
-  <FieldFrame label={label} error={error}>
+export const Choice = <T,>({
+  label,
+  value,
+  onChange,
+  error,
+  anchor,
+  options,
+}: Props<T>): ReactElement => (
+  <FieldFrame label={label} error={error} anchor={anchor}>
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
       {options.map((option) => {
         const chosen = option.value === value;

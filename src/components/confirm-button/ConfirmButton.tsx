@@ -7,22 +7,25 @@ type Props = ComponentProps<typeof Button> & {
   question: string | undefined;
 };
 
-/** A button that asks before it acts. */
+/** A button that asks before it acts, and then acts on what the screen showed when it asked. */
 export const ConfirmButton = ({ question, onPress, ...button }: Props): ReactElement => {
-  const [asking, setAsking] = useState(false);
-  const confirm = (): void => {
-    setAsking(false);
-    onPress();
-  };
+  const [asked, setAsked] = useState<{ question: string; onPress(): void }>();
+  const close = (): void => setAsked(undefined);
   return (
     <>
-      <Button {...button} onPress={question === undefined ? onPress : () => setAsking(true)} />
-      {asking && question !== undefined && (
+      <Button
+        {...button}
+        onPress={question === undefined ? onPress : () => setAsked({ question, onPress })}
+      />
+      {asked && (
         <ConfirmDialog
-          question={question}
+          question={asked.question}
           confirmLabel={button.label}
-          onConfirm={confirm}
-          onCancel={() => setAsking(false)}
+          onConfirm={() => {
+            close();
+            asked.onPress();
+          }}
+          onCancel={close}
         />
       )}
     </>

@@ -18,6 +18,7 @@ export const DateTimeField = ({
   value,
   onChange,
   error,
+  anchor,
   mode,
 }: DateTimeProps): ReactElement => {
   const { t, i18n } = useTranslation();
@@ -31,7 +32,7 @@ export const DateTimeField = ({
       value === "" ? new Date() : parseISO(mode === "date" ? value : `2001-01-15T${value}`),
     );
   return (
-    <FieldFrame label={label} error={error}>
+    <FieldFrame label={label} error={error} anchor={anchor}>
       <PromptLine>
         <TapArea
           role="button"

@@ -9,9 +9,10 @@ export const DateTimeField = ({
   value,
   onChange,
   error,
+  anchor,
   mode,
 }: DateTimeProps): ReactElement => (
-  <FieldFrame label={label} error={error}>
+  <FieldFrame label={label} error={error} anchor={anchor}>
     <PromptLine>
       <input
         type={mode}

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Submission } from "../../types/submission";
 import { Button } from "../button/Button";
+import { ConfirmDialog } from "../confirm-dialog/ConfirmDialog";
 import { LeaveGuard } from "../leave-guard/LeaveGuard";
 import { Notice } from "../notice/Notice";
 import { Screen } from "../screen/Screen";
@@ -23,7 +24,7 @@ export const FormScreen = ({ title, beside, children, ...form }: Props): ReactEl
       <View className="flex-row gap-2">
         {beside}
         <Button
-          label={t("common.save")}
+          label={t(form.overwrites ? "common.saveAnyway" : "common.save")}
           busy={form.busy}
           onPress={form.submit}
           className="flex-1"
@@ -34,6 +35,7 @@ export const FormScreen = ({ title, beside, children, ...form }: Props): ReactEl
   return (
     <Screen title={title} foot={foot}>
       {children}
+      {form.question && <ConfirmDialog {...form.question} />}
       <LeaveGuard when={form.unsaved} />
     </Screen>
   );

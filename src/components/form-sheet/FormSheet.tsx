@@ -22,6 +22,8 @@ export const FormSheet = ({
   busy,
   error,
   unsaved,
+  overwrites,
+  question,
   children,
 }: Props): ReactElement => {
   const { t } = useTranslation();
@@ -38,7 +40,12 @@ export const FormSheet = ({
     <Sheet title={title} busy={busy} onClose={unsaved ? () => setAsking(true) : onClose}>
       {children}
       <Notice message={error} />
-      <Button label={submitLabel ?? t("common.save")} busy={busy} onPress={submit} />
+      <Button
+        label={submitLabel ?? t(overwrites ? "common.saveAnyway" : "common.save")}
+        busy={busy}
+        onPress={submit}
+      />
+      {question && <ConfirmDialog {...question} />}
     </Sheet>
   );
 };

@@ -3,19 +3,19 @@ import { useTranslation } from "react-i18next";
 import type { Remote } from "../../types/remote";
 import { Button } from "../button/Button";
 import { EmptyLine } from "../empty-line/EmptyLine";
-import { Notice } from "../notice/Notice";
+import { PinnedNotice } from "../notice/PinnedNotice";
 
 type Props<T> = { remote: Remote<T>; children(data: T): ReactNode };
 
 /** Server data with its loading line, its error with Retry, and a button for the next page. */
 export const Loaded = <T,>({
-  remote: { data, error, retry, more },
+  remote: { data, error, denied, retry, more },
   children,
 }: Props<T>): ReactElement => {
   const { t } = useTranslation();
   return (
     <>
-      <Notice message={error} action={{ label: t("common.retry"), onPress: retry }} />
+      <PinnedNotice message={error} retry={denied ? undefined : retry} />
       {data === undefined ? !error && <EmptyLine message={t("common.loading")} /> : children(data)}
       {more && <Button label={t("common.more")} onPress={more} />}
     </>

@@ -7,6 +7,7 @@ import {
   useState,
 } from "react";
 import { Modal, Platform, View } from "react-native";
+import { ScreenContext } from "../screen/ScreenContext";
 import { noteTouch } from "../tap-area/doubleTap";
 
 type Props = { label: string; onClose(): void; children: ReactNode };
@@ -52,7 +53,7 @@ export const Overlay = ({ label, onClose, children }: Props): ReactElement => {
           onStartShouldSetResponderCapture={noteTouch}
           className="flex-1"
         >
-          {children}
+          <ScreenContext value={null}>{children}</ScreenContext>
         </View>
       </OverlayDepth>
     </Modal>

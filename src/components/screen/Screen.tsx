@@ -1,8 +1,10 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useNavigation, useNavigationState, useRoute } from "@react-navigation/native";
-import { type ReactElement, type ReactNode, useContext, useRef } from "react";
+import { type ReactElement, type ReactNode, useContext, useRef, useState } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { PinnedNotice } from "../notice/PinnedNotice";
 import { Backdrop } from "./Backdrop";
+import { type Pin, ScreenContext } from "./ScreenContext";
 import { TitleBar } from "./TitleBar";
 
 type Props = {
@@ -35,9 +37,24 @@ export const Screen = ({
 }: Props): ReactElement => {
   const navigation = useNavigation();
   const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const [pins, setPins] = useState<Pin[]>([]);
+  const [frame] = useState(() => ({
+    pin: (pin: Pin) => {
+      setPins((others) => [...others, pin]);
+      return () => setPins((all) => all.filter((other) => other !== pin));
+    },
+    scrollTo: (part: View) =>
+      content.current &&
+      part.measureLayout(content.current, (_x, y) =>
+        scroller.current?.scrollTo({ y, animated: false }),
+      ),
+  }));
   const { key } = useRoute();
   const inTab = useContext(BottomTabBarHeightContext) !== undefined;
   const first = useNavigationState((state) => state.routes[0]?.key === key);
+  const newest = pins.at(-1);
+  const parts = <ScreenContext value={frame}>{children}</ScreenContext>;
   return (
     <Backdrop aboveTabs={inTab}>
       <KeyboardAvoidingView behavior="padding" className="flex-1">
@@ -48,7 +65,7 @@ export const Screen = ({
           onBack={onBack ?? (inTab || first ? undefined : navigation.goBack)}
         />
         {fixed ? (
-          <View className="flex-1 px-4">{children}</View>
+          <View className="flex-1 px-4">{parts}</View>
         ) : (
           <ScrollView
             ref={scroller}
@@ -59,8 +76,15 @@ export const Screen = ({
             tabIndex={0}
             className="flex-1"
           >
-            <View className="gap-4 px-4 pb-4 pt-2">{children}</View>
+            <View ref={content} collapsable={false} className="gap-4 px-4 pb-4 pt-2">
+              {parts}
+            </View>
           </ScrollView>
+        )}
+        {newest && (
+          <View className="px-4 py-2">
+            <PinnedNotice {...newest} />
+          </View>
         )}
         {foot ? <View className="flex-row gap-2 px-4 pb-4 pt-2">{foot}</View> : null}
       </KeyboardAvoidingView>

@@ -32,6 +32,7 @@ export const SelectField = <T,>({
   value,
   onChange,
   error,
+  anchor,
   options: offered,
 }: Props<T>): ReactElement => {
   const { t } = useTranslation();
@@ -39,7 +40,7 @@ export const SelectField = <T,>({
     ? offered
     : [{ value, label: t("common.choose") }, ...offered];
   return (
-    <FieldFrame label={label} error={error}>
+    <FieldFrame label={label} error={error} anchor={anchor}>
       <View className="border-2 border-phosphor">
         <Picker
           accessibilityLabel={label}

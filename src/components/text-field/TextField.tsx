@@ -8,8 +8,15 @@ import { PromptLine } from "../field-frame/PromptLine";
 type Props = FieldProps<string> &
   Omit<TextInputProps, "value" | "onChange" | "onChangeText" | "style">;
 
-export const TextField = ({ label, value, onChange, error, ...input }: Props): ReactElement => (
-  <FieldFrame label={label} error={error}>
+export const TextField = ({
+  label,
+  value,
+  onChange,
+  error,
+  anchor,
+  ...input
+}: Props): ReactElement => (
+  <FieldFrame label={label} error={error} anchor={anchor}>
     <PromptLine>
       <TextInput
         aria-label={label}

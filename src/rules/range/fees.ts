@@ -23,3 +23,12 @@ export const awaitsPayment = ({ reportedAt, paidAt }: Payment): boolean =>
 
 export const awaitsConfirmation = ({ reportedAt, paidAt }: Payment): boolean =>
   reportedAt !== null && paidAt === null;
+
+/** What an admin must have seen of a fee, to change or remove the record of its payment. */
+export const paymentOf = (fee: {
+  paidAt: number | null;
+  paymentRef: string | null;
+}): { paid: boolean; paymentRef: string | null } => ({
+  paid: fee.paidAt !== null,
+  paymentRef: fee.paymentRef,
+});

@@ -33,3 +33,14 @@ export const failureOf = (error: unknown): Failure => {
     details: refusal.details,
   };
 };
+
+export const isRefusal = (error: unknown, ...codes: RefusalCode[]): boolean =>
+  error instanceof ApiError &&
+  error.failure.kind === "refused" &&
+  codes.includes(error.failure.code);
+
+/** Nobody can tell from such a failure whether the server carried the call out. */
+export const isUnanswered = (error: unknown): boolean =>
+  error instanceof ApiError && error.failure.kind !== "refused";
+
+export const deniesAccess = (error: unknown): boolean => isRefusal(error, "forbidden", "notFound");

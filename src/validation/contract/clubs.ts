@@ -2,6 +2,7 @@ import { z } from "zod";
 import { disciplineSchema, idSchema, planStatusSchema, roleSchema } from "../basics";
 import { clubInputSchema, inviteCodeSchema } from "../forms/clubInput";
 import type { RestCall } from "./restCall";
+import { seenOf } from "./seen";
 import { coachingCalls } from "./coaching";
 import { emptyReply, idParams, pageOf, pageQuery, wireInstant, wireTenths } from "./wire";
 
@@ -21,6 +22,12 @@ const clubSchema = z.object({
   subscribedFrom: wireInstant.nullable(),
   subscribedUntil: wireInstant.nullable(),
 });
+
+const clubSaveSchema = clubInputSchema.extend({
+  seen: seenOf(clubSchema.pick({ name: true, lanes: true, timezone: true })),
+});
+
+export const roleChangeSchema = z.object({ role: roleSchema });
 
 const memberSchema = z.object({
   id: idSchema,
@@ -42,6 +49,7 @@ const clubStandingSchema = z.object({
 });
 
 export type ClubRecord = z.output<typeof clubSchema>;
+export type ClubSave = z.output<typeof clubSaveSchema>;
 export type ClubMember = z.output<typeof memberSchema>;
 
 export const clubCalls = {
@@ -51,7 +59,7 @@ export const clubCalls = {
     path: "/clubs",
     summary: "Create a club, and become its owner and admin",
     access: "user",
-    body: clubInputSchema,
+    body: clubSaveSchema,
     response: clubSchema,
   },
   joinClub: {
@@ -81,14 +89,15 @@ export const clubCalls = {
     path: "/club",
     summary: "Set the club's name, lanes and time zone",
     access: "admin",
-    body: clubInputSchema,
+    body: clubSaveSchema,
     response: clubSchema,
   },
   renewInviteCode: {
     method: "POST",
     path: "/club/invite-code",
-    summary: "Replace the invite code",
+    summary: "Replace the invite code, unless the one seen has been replaced already",
     access: "admin",
+    body: z.object({ seen: seenOf(z.object({ inviteCode: z.string() })) }).nullish(),
     response: clubSchema,
   },
   startTrial: {
@@ -112,8 +121,8 @@ export const clubCalls = {
     summary: "Set the role of the member with this user id",
     access: "admin",
     params: idParams,
-    body: z.object({ role: roleSchema }),
-    response: emptyReply,
+    body: roleChangeSchema.extend({ seen: seenOf(roleChangeSchema) }),
+    response: roleChangeSchema,
   },
   removeMember: {
     method: "DELETE",
@@ -136,6 +145,7 @@ export const clubCalls = {
 export const clubRefusals = {
   unknownInvite: 404,
   alreadyInClub: 409,
+  removedFromClub: 409,
   lanesInUse: 409,
   lastAdmin: 409,
   ownerStays: 409,

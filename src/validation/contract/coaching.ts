@@ -2,6 +2,7 @@ import { z } from "zod";
 import { disciplineSchema, idSchema, requiredTextSchema } from "../basics";
 import { timezoneSchema } from "../forms/clubInput";
 import type { RestCall } from "./restCall";
+import { seenOf } from "./seen";
 import { emptyReply, idParams, pageOf, pageQuery, wireInstant, wireTenths } from "./wire";
 import { wireSessionSummary, wireSessionWithRead, wireVerdict } from "./wireRecords";
 
@@ -26,6 +27,17 @@ const reasonSchema = z.discriminatedUnion("code", [
   z.object({ code: z.literal("first"), discipline: disciplineSchema }),
   z.object({ code: z.literal("inactive"), lastSessionAt: wireInstant.nullable() }),
 ]);
+
+const seenVerdict = seenOf(z.object({ text: z.string() }));
+
+const verdictSaveSchema = z.object({
+  id: idSchema,
+  sessionId: idSchema,
+  text: requiredTextSchema,
+  seen: seenVerdict,
+});
+
+export type VerdictSave = z.output<typeof verdictSaveSchema>;
 
 export const coachingCalls = {
   listToday: {
@@ -63,14 +75,18 @@ export const coachingCalls = {
     summary: "Read a current member's session with its verdicts",
     access: "coach",
     params: idParams,
-    response: z.object({ session: wireSessionWithRead, verdicts: z.array(wireVerdict) }),
+    response: z.object({
+      athleteName: z.string(),
+      session: wireSessionWithRead,
+      verdicts: z.array(wireVerdict),
+    }),
   },
   saveVerdict: {
     method: "POST",
     path: "/verdicts",
-    summary: "Write a verdict on a current member's session, or reword one's own",
+    summary: "Write or reword the caller's one verdict on a current member's session",
     access: "coach",
-    body: z.object({ id: idSchema, sessionId: idSchema, text: requiredTextSchema }),
+    body: verdictSaveSchema,
     response: wireVerdict,
   },
   withdrawVerdict: {
@@ -79,6 +95,7 @@ export const coachingCalls = {
     summary: "Withdraw one's own verdict on a current member's session",
     access: "coach",
     params: idParams,
+    body: z.object({ seen: seenVerdict }).nullish(),
     response: emptyReply,
   },
 } as const satisfies Record<string, RestCall>;

@@ -3,6 +3,7 @@ import { disciplineSchema, idSchema, nameSchema } from "../basics";
 import { clubDateSchema, clubTimeSchema, laneSchema, memberNameSchema } from "../rangeBasics";
 import { clashesSchema } from "./bookings";
 import type { RestCall } from "./restCall";
+import { seenOf } from "./seen";
 import { emptyReply, idParams, pageOf, pageQuery, wireInstant, wireTenths } from "./wire";
 
 export const competitionInputSchema = z.object({
@@ -21,6 +22,10 @@ const competitionSchema = competitionInputSchema.extend({
   entrants: z.int(),
   /** How many of them have a total. */
   totals: z.int(),
+});
+
+const competitionSaveSchema = competitionInputSchema.extend({
+  seen: seenOf(competitionInputSchema.extend({ name: z.string() })),
 });
 
 const withClashesSchema = competitionSchema.extend({ clashes: clashesSchema });
@@ -45,10 +50,14 @@ const entrySchema = z.object({
   rank: z.int().nullable(),
 });
 
+const totalSchema = entrySchema.pick({ total: true });
+const totalSaveSchema = totalSchema.extend({ seen: seenOf(totalSchema) });
+
 const entryOrderSchema = z.enum(["relay", "rank"]);
 const entrantParams = idParams.extend({ userId: idSchema });
 
-export type CompetitionInput = z.output<typeof competitionInputSchema>;
+export type CompetitionSave = z.output<typeof competitionSaveSchema>;
+export type TotalSave = z.output<typeof totalSaveSchema>;
 export type Competition = z.output<typeof competitionSchema>;
 export type CompetitionWithClashes = z.output<typeof withClashesSchema>;
 export type CompetitionEntry = z.output<typeof entrySchema>;
@@ -77,7 +86,7 @@ export const competitionCalls = {
     summary: "Create a competition, or change a draft",
     access: "admin",
     params: idParams,
-    body: competitionInputSchema,
+    body: competitionSaveSchema,
     response: competitionSchema,
   },
   deleteCompetition: {
@@ -112,6 +121,7 @@ export const competitionCalls = {
     summary: "Give every entrant of a draft a relay, a lane and a start time",
     access: "admin",
     params: idParams,
+    body: z.object({ askFirst: z.boolean().optional() }).nullish(),
     response: withClashesSchema,
   },
   unseedCompetition: {
@@ -137,8 +147,8 @@ export const competitionCalls = {
     summary: "Set or clear an entrant's total",
     access: "coach",
     params: idParams.extend({ entryId: idSchema }),
-    body: z.object({ total: wireTenths.nullable() }),
-    response: emptyReply,
+    body: totalSaveSchema,
+    response: totalSchema,
   },
   closeCompetition: {
     method: "POST",
@@ -159,4 +169,5 @@ export const competitionRefusals = {
   tooManyEntrants: 409,
   relayTooLarge: 409,
   relaysClash: 409,
+  relaysWhileClosed: 409,
 } as const;

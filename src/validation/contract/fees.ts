@@ -2,6 +2,7 @@ import { z } from "zod";
 import { idSchema, longTextSchema, nameSchema } from "../basics";
 import { clubDateSchema, memberNameSchema, RANGE_LIMITS } from "../rangeBasics";
 import type { RestCall } from "./restCall";
+import { seenOf } from "./seen";
 import { emptyReply, idParams, pageOf, pageQuery, wireInstant } from "./wire";
 
 const amountSchema = z.int().min(1).max(RANGE_LIMITS.feeCents);
@@ -14,16 +15,34 @@ const feeInputSchema = z.object({
   dueDate: clubDateSchema,
 });
 
-const chargeSchema = feeInputSchema.omit({ userId: true }).extend({
+const seenTerms = seenOf(
+  feeInputSchema.extend({ userId: idSchema.nullable(), description: z.string().nullable() }),
+);
+
+const feeSaveSchema = feeInputSchema.extend({ seen: seenTerms });
+
+const chargeSchema = feeSaveSchema.omit({ userId: true }).extend({
   /** The id of each new fee, and whom it is for. */
   fees: z
     .array(z.object({ id: idSchema, userId: idSchema }))
     .min(1)
     .max(RANGE_LIMITS.feesAtOnce),
+  /** The ids of fees that an unanswered try may have added, and that are no longer wanted. */
+  dropped: z.array(idSchema).max(RANGE_LIMITS.feesAtOnce).optional(),
+});
+
+/** The members, by name, for whom a charge did not do as it said. */
+const chargedSchema = z.object({
+  /** They have a fee with this description, amount and date already. */
+  leftOut: z.array(memberNameSchema),
+  /** Their fee from an earlier try was reported, paid or changed meanwhile. */
+  kept: z.array(memberNameSchema),
 });
 
 /** The amount that the caller saw. It is refused if the fee has changed since. */
-const seenSchema = z.object({ amountCents: amountSchema.optional() });
+const shownAmountSchema = z.object({ amountCents: amountSchema.optional() });
+
+const seenPayment = seenOf(z.object({ paid: z.boolean(), paymentRef: z.string().nullable() }));
 
 const feeSchema = feeInputSchema.extend({
   id: idSchema,
@@ -43,7 +62,8 @@ const feeSchema = feeInputSchema.extend({
 
 export const feeInstructionsSchema = z.object({ text: longTextSchema.trim() });
 
-export type FeeInput = z.output<typeof feeInputSchema>;
+export type FeeSave = z.output<typeof feeSaveSchema>;
+export type Charged = z.output<typeof chargedSchema>;
 export type Charge = z.output<typeof chargeSchema>;
 export type Fee = z.output<typeof feeSchema>;
 
@@ -76,8 +96,8 @@ export const feeCalls = {
     path: "/fees/instructions",
     summary: "Set how the club wants to be paid",
     access: "admin",
-    body: feeInstructionsSchema,
-    response: emptyReply,
+    body: feeInstructionsSchema.extend({ seen: seenOf(z.object({ text: z.string() })) }),
+    response: feeInstructionsSchema,
   },
   getFee: {
     method: "GET",
@@ -90,10 +110,10 @@ export const feeCalls = {
   chargeMembers: {
     method: "POST",
     path: "/fees",
-    summary: "Add the same fee for several members, for all of them or none",
+    summary: "Add the same fee for several members, but for those who have it already",
     access: "admin",
     body: chargeSchema,
-    response: emptyReply,
+    response: chargedSchema,
   },
   saveFee: {
     method: "PUT",
@@ -101,7 +121,7 @@ export const feeCalls = {
     summary: "Add a fee, or change an unpaid one",
     access: "admin",
     params: idParams,
-    body: feeInputSchema,
+    body: feeSaveSchema,
     response: feeSchema,
   },
   deleteFee: {
@@ -110,6 +130,7 @@ export const feeCalls = {
     summary: "Delete an unpaid fee",
     access: "admin",
     params: idParams,
+    body: z.object({ seen: seenPayment }).nullish(),
     response: emptyReply,
   },
   reportFeePaid: {
@@ -118,7 +139,7 @@ export const feeCalls = {
     summary: "Report one's own fee as paid, for an admin to confirm",
     access: "member",
     params: idParams,
-    body: seenSchema.nullish(),
+    body: shownAmountSchema.nullish(),
     response: feeSchema,
   },
   markFee: {
@@ -127,7 +148,11 @@ export const feeCalls = {
     summary: "Mark a fee paid or unpaid",
     access: "admin",
     params: idParams,
-    body: seenSchema.extend({ paid: z.boolean(), paymentRef: nameSchema.optional() }),
+    body: shownAmountSchema.extend({
+      paid: z.boolean(),
+      paymentRef: nameSchema.optional(),
+      seen: seenPayment,
+    }),
     response: feeSchema,
   },
 } as const satisfies Record<string, RestCall>;

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { disciplineSchema, idSchema, nameSchema, requiredTextSchema } from "../basics";
 import { clubDateSchema, memberNameSchema } from "../rangeBasics";
 import type { RestCall } from "./restCall";
+import { seenOf } from "./seen";
 import { emptyReply, idParams, pageOf, pageQuery } from "./wire";
 
 export const gunInputSchema = z.object({
@@ -65,7 +66,7 @@ export const gunCalls = {
     summary: "Add or change a gun",
     access: "admin",
     params: idParams,
-    body: gunInputSchema,
+    body: gunInputSchema.extend({ seen: seenOf(gunSchema.omit({ id: true, clubId: true })) }),
     response: gunSchema,
   },
   listMaintenance: {
@@ -96,4 +97,4 @@ export const gunCalls = {
   },
 } as const satisfies Record<string, RestCall>;
 
-export const gunRefusals = { futureDate: 409 } as const;
+export const gunRefusals = { futureDate: 409, serialTaken: 409 } as const;

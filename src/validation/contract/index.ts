@@ -19,6 +19,7 @@ export const REFUSALS = {
   signedOut: 401,
   forbidden: 403,
   notFound: 404,
+  changedMeanwhile: 409,
   tooLarge: 413,
   ...accountRefusals,
   ...syncRefusals,

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { clubDateSchema, clubTimeSchema, RANGE_LIMITS } from "../rangeBasics";
 import { clashesSchema } from "./bookings";
 import type { RestCall } from "./restCall";
+import { seenOf } from "./seen";
 
 /** `weekday` is 1 for Monday to 7 for Sunday. Closing at 00:00 is closing at the end of the day. */
 export const openingSchema = z
@@ -11,9 +12,14 @@ export const openingSchema = z
     error: "closesFirst",
   });
 
-const timetableSchema = z.object({
+export const timetableSchema = z.object({
   hours: z.array(openingSchema).max(RANGE_LIMITS.openingTimes),
   closedDates: z.array(clubDateSchema).max(RANGE_LIMITS.closedDates),
+});
+
+const timetableSaveSchema = timetableSchema.extend({
+  seen: seenOf(timetableSchema),
+  askFirst: z.boolean().optional(),
 });
 
 /** `clashes` are the coming bookings that it leaves outside the open hours. Only admins get them. */
@@ -21,6 +27,7 @@ const withClashesSchema = timetableSchema.extend({ clashes: clashesSchema });
 
 export type Opening = z.output<typeof openingSchema>;
 export type Timetable = z.output<typeof timetableSchema>;
+export type TimetableSave = z.output<typeof timetableSaveSchema>;
 
 export const timetableCalls = {
   getTimetable: {
@@ -35,7 +42,9 @@ export const timetableCalls = {
     path: "/timetable",
     summary: "Replace the weekly open hours and the closed dates",
     access: "admin",
-    body: timetableSchema,
+    body: timetableSaveSchema,
     response: withClashesSchema,
   },
 } as const satisfies Record<string, RestCall>;
+
+export const timetableRefusals = { shutsOutBookings: 409, opensAlways: 409 } as const;

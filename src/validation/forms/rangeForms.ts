@@ -4,7 +4,7 @@ import { clubDateSchema, RANGE_LIMITS } from "../rangeBasics";
 import { typedNumberSchema } from "./typedNumber";
 
 export const feeFormSchema = z.object({
-  userIds: z.array(idSchema).min(1, "feeMember").max(RANGE_LIMITS.feesAtOnce, "feeTooMany"),
+  userId: idSchema,
   description: nameSchema,
   amountCents: typedNumberSchema({
     places: 2,
@@ -14,6 +14,10 @@ export const feeFormSchema = z.object({
     euros: true,
   }),
   dueDate: clubDateSchema,
+});
+
+export const chargeFormSchema = feeFormSchema.omit({ userId: true }).extend({
+  userIds: z.array(idSchema).min(1, "feeMember").max(RANGE_LIMITS.feesAtOnce, "feeTooMany"),
 });
 
 export const paymentFormSchema = z.object({ paymentRef: nameSchema });

@@ -2,9 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AddButton, Button, EmptyLine, Screen, Section } from "../../../components";
-import { CancelSheet } from "../cancel-sheet/CancelSheet";
-import { useProfile, useSyncOnFocus } from "../../../hooks";
-import type { Booking } from "../../../validation/contract/bookings";
+import { useProfile } from "../../../hooks";
 import { BookingForm } from "./BookingForm";
 import { BookingList } from "./BookingList";
 
@@ -13,9 +11,6 @@ const MemberBook = (): ReactElement => {
   const navigation = useNavigation();
   const [booking, setBooking] = useState(false);
   const [showPast, setShowPast] = useState(false);
-  const [chosen, setChosen] = useState<Booking>();
-  // A booking that shows as cancelled or closed must not keep its reminder.
-  useSyncOnFocus();
   const foot = (
     <>
       <Button
@@ -29,12 +24,11 @@ const MemberBook = (): ReactElement => {
   return (
     <Screen title={t("tabs.Book.name")} foot={foot}>
       <Section title={t("bookings.upcoming")}>
-        <BookingList when="upcoming" onOpen={setChosen} />
+        <BookingList when="upcoming" />
       </Section>
       <Button label={t("bookings.past")} on={showPast} onPress={() => setShowPast(!showPast)} />
       {showPast && <BookingList when="past" />}
       {booking && <BookingForm onClose={() => setBooking(false)} />}
-      {chosen && <CancelSheet booking={chosen} onClose={() => setChosen(undefined)} />}
     </Screen>
   );
 };

@@ -13,6 +13,7 @@ import {
   useField,
   useLaneOptions,
   useProfile,
+  useRecordId,
   useRemoteList,
   useServerForm,
   useWorkspace,
@@ -37,12 +38,11 @@ const refusedDates = (error: Error | null): string[] => {
 export const BookingForm = ({ onClose }: Props): ReactElement => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { api, sync, now, newId } = useWorkspace();
+  const { api, now } = useWorkspace();
   const { zoneNote } = useClubWords();
   const zone = useProfile().club?.timezone ?? deviceZone();
   const [nextHour] = useState(() => wallTimeAt(zone, now() + 60 * MINUTE));
-  // Sending the same booking again repeats its id, so that it cannot clash with itself.
-  const [ids] = useState(() => new Map<string, string>());
+  const id = useRecordId();
   const guns = useRemoteList(["bookableGuns"], (api, offset) =>
     api.listBookableGuns({ query: { offset } }),
   );
@@ -56,15 +56,8 @@ export const BookingForm = ({ onClose }: Props): ReactElement => {
       gunId: null,
       weeks: 1,
     },
-    send: (booking) => {
-      const id = ids.get(JSON.stringify(booking)) ?? newId();
-      ids.set(JSON.stringify(booking), id);
-      return api.bookLane({ body: { ...booking, id } });
-    },
-    onSaved: () => {
-      onClose();
-      void sync.run();
-    },
+    send: (booking) => api.bookLane({ body: { ...booking, id } }),
+    onSaved: onClose,
   });
   const weeks = useField(control, "weeks");
   const dates = weeks.value !== 1 && refusedDates(failure).map(format.day).join(", ");

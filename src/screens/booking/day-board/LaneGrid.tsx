@@ -1,8 +1,8 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 import { AppText, Card, Loaded, Notice } from "../../../components";
-import { useClubWords, useProfile, useRemote, useWorkspace } from "../../../hooks";
+import { useChosen, useClubWords, useProfile, useRemote, useWorkspace } from "../../../hooks";
 import { useFormat } from "../../../i18n/format";
 import { byLane } from "../../../rules/range/board";
 import { deviceZone } from "../../../utils/deviceZone";
@@ -17,12 +17,10 @@ export const LaneGrid = ({ date }: Props): ReactElement => {
   const { id, role } = useProfile();
   const { now } = useWorkspace();
   const { times, memberName, gunNeeded, bookingFlag } = useClubWords();
-  const [chosen, setChosen] = useState<Booking>();
-  const board = useRemote(
-    ["dayBoard", date],
-    (api) => api.getDayBoard({ query: { date, timezone: deviceZone() } }),
-    { refreshEveryMs: 30_000 },
+  const board = useRemote(["dayBoard", date], (api) =>
+    api.getDayBoard({ query: { date, timezone: deviceZone() } }),
   );
+  const [chosen, setChosen] = useChosen(board.data?.bookings);
   const canCancel = ({ userId, end }: Booking): boolean =>
     end > now() && (userId === id || role === "admin");
 

@@ -4,14 +4,14 @@ import { DateTimeField, FormSheet } from "../../../components";
 import { useClubWords, useField, useServerForm } from "../../../hooks";
 import { closedDateFormSchema } from "../../../validation/forms/rangeForms";
 
-type Props = { send(closed: { date: string }): Promise<unknown>; onClose(): void };
+type Props = { add(date: string, askFirst: boolean): Promise<unknown>; onClose(): void };
 
-export const ClosedDateForm = ({ send, onClose }: Props): ReactElement => {
+export const ClosedDateForm = ({ add, onClose }: Props): ReactElement => {
   const { t } = useTranslation();
   const { control, submission } = useServerForm({
     schema: closedDateFormSchema,
     values: { date: useClubWords().today },
-    send,
+    send: ({ date }, { askFirst }) => add(date, askFirst),
     onSaved: onClose,
   });
   return (

@@ -5,14 +5,14 @@ import { useField, useServerForm } from "../../../hooks";
 import { type Opening, openingSchema } from "../../../validation/contract/timetable";
 import { useWeekdays } from "./useWeekdays";
 
-type Props = { send(opening: Opening): Promise<unknown>; onClose(): void };
+type Props = { add(opening: Opening, askFirst: boolean): Promise<unknown>; onClose(): void };
 
-export const OpeningForm = ({ send, onClose }: Props): ReactElement => {
+export const OpeningForm = ({ add, onClose }: Props): ReactElement => {
   const { t } = useTranslation();
   const { control, submission } = useServerForm({
     schema: openingSchema,
     values: { weekday: 1, opens: "17:00", closes: "21:00" },
-    send,
+    send: (opening, { askFirst }) => add(opening, askFirst),
     onSaved: onClose,
   });
   return (

@@ -7,6 +7,7 @@ import { deviceZone } from "../../../utils/deviceZone";
 import { LIMITS } from "../../../validation/basics";
 import { clubInputSchema } from "../../../validation/forms/clubInput";
 import { typedNumberSchema } from "../../../validation/forms/typedNumber";
+import { useClub } from "../hooks/useClub";
 
 const formSchema = clubInputSchema.extend({
   lanes: typedNumberSchema({ places: 0, min: 1, max: LIMITS.lanes, outOfRange: "clubLanes" }),
@@ -18,6 +19,8 @@ export const ClubForm = ({ navigation }: ScreenProps<"ClubForm">): ReactElement 
   const { api } = useWorkspace();
   const { club } = useProfile();
   const { account } = useServices();
+  // It keeps the profile's copy of the club fresh.
+  useClub();
   const save = club ? api.saveClub : api.createClub;
   const { control, submission } = useServerForm({
     schema: formSchema,
@@ -26,8 +29,12 @@ export const ClubForm = ({ navigation }: ScreenProps<"ClubForm">): ReactElement 
       lanes: String(club?.lanes ?? ""),
       timezone: club?.timezone ?? deviceZone(),
     },
-    latest: club ? () => api.getClub() : undefined,
-    send: (body) => save({ body }).finally(account.refreshProfile),
+    record: {
+      stored: club,
+      describe: ({ name, lanes, timezone }) => [name, lanes, timezone].join(" · "),
+    },
+    send: (details, { seen }) =>
+      save({ body: { ...details, seen } }).finally(account.refreshProfile),
     onSaved: () => navigation.goBack(),
   });
 

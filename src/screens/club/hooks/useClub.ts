@@ -1,11 +1,11 @@
-import type { Remote } from "../../../types/remote";
+import type { AmendableRemote } from "../../../types/remote";
 import type { ClubRecord } from "../../../validation/contract/clubs";
 import { type Action, useAction } from "../../../hooks/useAction";
 import { useRemote } from "../../../hooks/useRemote";
 import { useServices } from "../../../hooks/useServices";
 
 /** The user's club, or null. The profile is refreshed too, since an admin may have changed it. */
-export const useClub = (): Remote<ClubRecord | null> => {
+export const useClub = (): AmendableRemote<ClubRecord | null> => {
   const { account } = useServices();
   return useRemote(["club"], async (api) => {
     await account.refreshProfile();

@@ -1,15 +1,20 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText, ConfirmButton, Notice } from "../../../components";
-import { useAction, useWorkspace } from "../../../hooks";
+import { AppText, ConfirmButton, PinnedNotice } from "../../../components";
+import { useAction, useLostReply, useWorkspace } from "../../../hooks";
+import type { ClubRecord } from "../../../validation/contract/clubs";
 
-type Props = { code: string };
+type Props = { code: string; onRenewed(club: ClubRecord): void };
 
-export const Invitation = ({ code }: Props): ReactElement => {
+export const Invitation = ({ code, onRenewed }: Props): ReactElement => {
   const { t } = useTranslation();
   const { api } = useWorkspace();
-  const renew = useAction(() => api.renewInviteCode());
+  const renew = useAction(
+    (inviteCode: string) => api.renewInviteCode({ body: { seen: [{ inviteCode }] } }),
+    onRenewed,
+  );
+  useLostReply(renew, !renew.unanswered.includes(code));
   return (
     <View className="gap-2">
       <AppText>{t("members.invite")}</AppText>
@@ -21,10 +26,10 @@ export const Invitation = ({ code }: Props): ReactElement => {
           label={t("members.renew")}
           question={t("members.renewQuestion")}
           busy={renew.busy}
-          onPress={renew.run}
+          onPress={() => renew.run(code)}
         />
       </View>
-      <Notice message={renew.error} />
+      <PinnedNotice message={renew.error} />
     </View>
   );
 };

@@ -1,30 +1,51 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText, Button, Choice, ConfirmButton, Notice, Sheet } from "../../../components";
-import { useAction, useWorkspace } from "../../../hooks";
-import { useClubAction } from "../hooks/useClub";
+import { latestError, useAction, useField, useServerForm, useWorkspace } from "../../../hooks";
 import { roleSchema } from "../../../validation/basics";
-import type { ClubMember } from "../../../validation/contract/clubs";
+import { type ClubMember, roleChangeSchema } from "../../../validation/contract/clubs";
 
-type Props = { member: ClubMember; owner: boolean; onSessions(): void; onClose(): void };
+type Props = {
+  member: ClubMember;
+  owner: boolean;
+  onSessions(): void;
+  /** With nothing for a member who was removed. */
+  onChanged(member?: ClubMember): void;
+  onClose(): void;
+};
 
-export const MemberSheet = ({ member, owner, onSessions, onClose }: Props): ReactElement => {
+export const MemberSheet = ({
+  member,
+  owner,
+  onSessions,
+  onChanged,
+  onClose,
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const { api, userId } = useWorkspace();
-  const [role, setRole] = useState(member.role);
   const params = { id: member.userId };
-  const save = useClubAction(() => api.setMemberRole({ params, body: { role } }), onClose);
-  const remove = useAction(() => api.removeMember({ params }), onClose);
-  const handsOver = owner && member.userId === userId && role !== "admin";
+  const { control, submission } = useServerForm({
+    schema: roleChangeSchema,
+    values: { role: member.role },
+    record: { stored: member, describe: ({ role }) => t(`role.${role}`) },
+    send: (change, { seen }) => api.setMemberRole({ params, body: { ...change, seen } }),
+    onSaved: (saved) => onChanged({ ...member, ...saved }),
+  });
+  const role = useField(control, "role");
+  const remove = useAction(
+    () => api.removeMember({ params }),
+    () => onChanged(),
+  );
+  const self = member.userId === userId;
   const roles = roleSchema.options.map((value) => ({ value, label: t(`role.${value}`) }));
 
   return (
-    <Sheet title={t("members.member")} busy={save.busy || remove.busy} onClose={onClose}>
+    <Sheet title={t("members.member")} busy={submission.busy || remove.busy} onClose={onClose}>
       <AppText size="large">{member.name}</AppText>
       <View className="flex-row gap-2">
         <Button label={t("coaching.sessions")} onPress={onSessions} className="flex-1" />
-        {member.userId !== userId && (
+        {!self && !owner && (
           <ConfirmButton
             label={t("members.remove")}
             question={t("members.removeQuestion", { name: member.name })}
@@ -34,14 +55,20 @@ export const MemberSheet = ({ member, owner, onSessions, onClose }: Props): Reac
           />
         )}
       </View>
-      <Choice label={t("members.role")} value={role} onChange={setRole} options={roles} />
-      <Notice message={save.error ?? remove.error} />
-      <ConfirmButton
-        label={t("common.save")}
-        question={handsOver ? t("club.handOver") : undefined}
-        busy={save.busy}
-        onPress={save.run}
-      />
+      {owner && !self ? (
+        <AppText>{t("refusals.ownerStays")}</AppText>
+      ) : (
+        <>
+          <Choice label={t("members.role")} {...role} options={roles} />
+          <Notice message={latestError(submission, remove)} />
+          <ConfirmButton
+            label={t(submission.overwrites ? "common.saveAnyway" : "common.save")}
+            question={owner && role.value !== "admin" ? t("club.handOver") : undefined}
+            busy={submission.busy}
+            onPress={submission.submit}
+          />
+        </>
+      )}
     </Sheet>
   );
 };

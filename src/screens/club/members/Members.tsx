@@ -1,7 +1,7 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Loaded, Screen } from "../../../components";
-import { useProfile, useRemoteList } from "../../../hooks";
+import { useChosen, useProfile, useRemoteList } from "../../../hooks";
 import { useFormat } from "../../../i18n/format";
 import type { ScreenProps } from "../../../types/routes";
 import type { ClubMember } from "../../../validation/contract/clubs";
@@ -13,11 +13,11 @@ export const Members = ({ navigation }: ScreenProps<"Members">): ReactElement =>
   const { t } = useTranslation();
   const format = useFormat();
   const { role } = useProfile();
-  const club = useClub().data;
+  const { data: club, amend } = useClub();
   const members = useRemoteList(["members"], (api, offset) =>
     api.listMembers({ query: { offset } }),
   );
-  const [chosen, setChosen] = useState<ClubMember>();
+  const [chosen, setChosen] = useChosen(members.data);
   const openSessions = ({ userId }: ClubMember): void => {
     setChosen(undefined);
     navigation.navigate("Athlete", { userId });
@@ -26,7 +26,9 @@ export const Members = ({ navigation }: ScreenProps<"Members">): ReactElement =>
 
   return (
     <Screen title={t("members.title")}>
-      {role === "admin" && club?.inviteCode ? <Invitation code={club.inviteCode} /> : null}
+      {role === "admin" && club?.inviteCode ? (
+        <Invitation code={club.inviteCode} onRenewed={(renewed) => amend(() => renewed)} />
+      ) : null}
       <Loaded remote={members}>
         {(list) =>
           list.map((member) => (
@@ -43,11 +45,17 @@ export const Members = ({ navigation }: ScreenProps<"Members">): ReactElement =>
           ))
         }
       </Loaded>
-      {chosen && (
+      {role === "admin" && chosen && (
         <MemberSheet
           member={chosen}
           owner={chosen.userId === club?.ownerId}
           onSessions={() => openSessions(chosen)}
+          onChanged={(changed) => {
+            members.amend((list) =>
+              list.flatMap((member) => (member.id === chosen.id ? (changed ?? []) : member)),
+            );
+            setChosen(undefined);
+          }}
           onClose={() => setChosen(undefined)}
         />
       )}

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Loaded, ReadView, Screen } from "../../../components";
+import { Button, Fact, Loaded, ReadView, Screen } from "../../../components";
 import { useReview } from "../hooks/useReview";
 import type { ScreenProps } from "../../../types/routes";
 
@@ -17,13 +17,14 @@ export const AthleteSession = ({
       foot={
         review.data && (
           <Button
-            label={t(review.data.own ? "coaching.edit" : "coaching.write")}
+            label={t(review.own ? "coaching.edit" : "coaching.write")}
             onPress={() => navigation.navigate("VerdictEditor", route.params)}
             className="flex-1"
           />
         )
       }
     >
+      {review.data && <Fact label={t("role.athlete")} value={review.data.athleteName} />}
       <Loaded remote={review}>
         {(loaded) => (
           <ReadView

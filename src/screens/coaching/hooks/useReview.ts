@@ -1,16 +1,19 @@
-import type { Remote } from "../../../types/remote";
-import type { SessionWithRead } from "../../../validation/records/sessionRead";
-import type { Verdict } from "../../../validation/records/verdict";
 import { useRemote } from "../../../hooks/useRemote";
 import { useWorkspace } from "../../../hooks/useServices";
+import { ownVerdict } from "../../../rules/club/ownVerdict";
+import type { AmendableRemote } from "../../../types/remote";
+import type { calls } from "../../../validation/contract";
+import type { RestCallOutput } from "../../../validation/contract/restCall";
+import type { Verdict } from "../../../validation/records/verdict";
 
-type Review = { session: SessionWithRead; verdicts: Verdict[]; own: Verdict | undefined };
+type Review = AmendableRemote<RestCallOutput<typeof calls.reviewSession>> & {
+  /** Null if this coach has written none. */
+  own: Verdict | null | undefined;
+};
 
 /** A member's session as a coach sees it, with the verdict that this coach wrote. */
-export const useReview = (id: string): Remote<Review> => {
+export const useReview = (id: string): Review => {
   const { userId } = useWorkspace();
-  return useRemote(["review", id], async (api) => {
-    const review = await api.reviewSession({ params: { id } });
-    return { ...review, own: review.verdicts.find(({ coachId }) => coachId === userId) };
-  });
+  const review = useRemote(["review", id], (api) => api.reviewSession({ params: { id } }));
+  return { ...review, own: review.data && (ownVerdict(review.data.verdicts, userId) ?? null) };
 };

@@ -5,6 +5,7 @@ import {
   AppText,
   Button,
   ConfirmButton,
+  ConfirmDialog,
   FactList,
   Loaded,
   Notice,
@@ -12,7 +13,14 @@ import {
   Screen,
   Section,
 } from "../../../components";
-import { useAction, useClubWords, useProfile, useWorkspace } from "../../../hooks";
+import {
+  latestError,
+  useAction,
+  useClubWords,
+  useLostReply,
+  useProfile,
+  useWorkspace,
+} from "../../../hooks";
 import { useCompetition, useEntries } from "../hooks/useCompetition";
 import { useFormat } from "../../../i18n/format";
 import type { ScreenProps } from "../../../types/routes";
@@ -30,19 +38,26 @@ export const CompetitionDetails = ({
   const competition = useCompetition(params.id);
   const entries = useEntries(params.id, "relay");
   const openScoreboard = (): void => navigation.navigate("LiveScoreboard", route.params);
-  const seeding = useAction(api.seedCompetition, openScoreboard);
+  const seeding = useAction(
+    (_: void, askFirst) => api.seedCompetition({ params, body: { askFirst } }),
+    openScoreboard,
+  );
   const unseeding = useAction(api.unseedCompetition);
   const removal = useAction(api.deleteCompetition, () => navigation.goBack());
   const amend = (screen: "Entrants" | "CompetitionForm"): void => {
-    seeding.reset();
+    for (const action of [seeding, unseeding, removal]) action.reset();
     navigation.navigate(screen, route.params);
   };
   const status = competition.data?.status;
   const drafting = admin && status === "draft";
+  useLostReply(seeding, status !== undefined && status !== "draft", openScoreboard);
+  useLostReply(unseeding, status === "draft");
+  useLostReply(removal, competition.denied === true, navigation.goBack);
 
   const foot = status && (
     <View className="flex-1 gap-2">
-      <Notice message={seeding.error ?? unseeding.error ?? removal.error} />
+      <Notice message={latestError(seeding, unseeding, removal)} />
+      {seeding.question && <ConfirmDialog {...seeding.question} />}
       {status !== "draft" && (
         <Button label={t("competitions.scoreboard")} onPress={openScoreboard} />
       )}
@@ -56,7 +71,7 @@ export const CompetitionDetails = ({
           <Button
             label={t("competitions.seed")}
             busy={seeding.busy}
-            onPress={() => seeding.run({ params })}
+            onPress={seeding.run}
             className="flex-1"
           />
         </View>
@@ -107,6 +122,7 @@ export const CompetitionDetails = ({
                 )}
               </View>
             )}
+            {admin && status === "live" && <AppText>{t("competitions.heldByTotals")}</AppText>}
             <Section title={t("competitions.entrants")}>
               <RemoteList remote={entries} empty={t("competitions.noEntrants")}>
                 {({ userName }) => <AppText>{memberName(userName)}</AppText>}

@@ -19,6 +19,7 @@ import {
   useServerForm,
   useWorkspace,
 } from "../../../hooks";
+import { useFormat } from "../../../i18n/format";
 import type { ScreenProps } from "../../../types/routes";
 import { competitionInputSchema } from "../../../validation/contract/competitions";
 
@@ -27,6 +28,7 @@ export const CompetitionForm = ({
   navigation,
 }: ScreenProps<"CompetitionForm">): ReactElement => {
   const { t } = useTranslation();
+  const format = useFormat();
   const { api } = useWorkspace();
   const { today, zoneNote } = useClubWords();
   const lanes = useLaneOptions();
@@ -44,12 +46,17 @@ export const CompetitionForm = ({
       discipline: "rifle",
       relaySize: lanes.length,
     },
-    latest: competitionId ? () => api.getCompetition({ params }) : undefined,
-    send: (body) => api.saveCompetition({ params, body }),
-    onSaved: ({ id }) =>
-      competitionId
-        ? navigation.goBack()
-        : navigation.replace("CompetitionDetails", { competitionId: id }),
+    record: {
+      stored: held.data,
+      describe: ({ name, date, firstStart, discipline, relaySize }) =>
+        [name, format.day(date), firstStart, t(`discipline.${discipline}`), relaySize].join(" · "),
+    },
+    send: (fields, { seen }) => api.saveCompetition({ params, body: { ...fields, seen } }),
+    onSaved: (saved) => {
+      held.amend(() => ({ ...saved, clashes: [] }));
+      if (competitionId) navigation.goBack();
+      else navigation.replace("CompetitionDetails", { competitionId: saved.id });
+    },
   });
   return (
     <FormScreen {...submission} title={t("competitions.one")}>

@@ -11,6 +11,10 @@ export const Entrants = ({ route, navigation }: ScreenProps<"Entrants">): ReactE
   const candidates = useRemoteList(["candidates", id], (api, offset) =>
     api.listCandidates({ params: { id }, query: { offset } }),
   );
+  const show = (changed: NonNullable<typeof candidates.data>[number]): void =>
+    candidates.amend((list) =>
+      list.map((member) => (member.userId === changed.userId ? changed : member)),
+    );
   const foot = (
     <Button label={t("competitions.done")} onPress={() => navigation.goBack()} className="flex-1" />
   );
@@ -19,7 +23,14 @@ export const Entrants = ({ route, navigation }: ScreenProps<"Entrants">): ReactE
       <AppText>{t("competitions.registerHint")}</AppText>
       <Loaded remote={candidates}>
         {(members) =>
-          members.map((member) => <Candidate key={member.userId} competitionId={id} {...member} />)
+          members.map((member) => (
+            <Candidate
+              key={member.userId}
+              competitionId={id}
+              {...member}
+              onChanged={(registered) => show({ ...member, registered })}
+            />
+          ))
         }
       </Loaded>
     </Screen>

@@ -83,7 +83,19 @@ export const LiveScoreboard = ({ route }: ScreenProps<"LiveScoreboard">): ReactE
           )
         }
       </Loaded>
-      {scoring && <TotalForm entry={scoring} onClose={() => setScoring(undefined)} />}
+      {scoring && (
+        <TotalForm
+          // A new rank can take the entry off the pages that are loaded.
+          entry={entries.data?.find((entry) => entry.id === scoring.id) ?? scoring}
+          onSaved={(saved) => {
+            entries.amend((list) =>
+              list.map((entry) => (entry.id === scoring.id ? { ...entry, ...saved } : entry)),
+            );
+            setScoring(undefined);
+          }}
+          onClose={() => setScoring(undefined)}
+        />
+      )}
     </Screen>
   );
 };

@@ -3,33 +3,34 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button, ConfirmButton, Notice } from "../../../components";
-import { useAction, useWorkspace } from "../../../hooks";
-import { awaitsPayment } from "../../../rules/range/fees";
+import { type Action, latestError, useAction, useLostReply, useWorkspace } from "../../../hooks";
+import { awaitsPayment, paymentOf } from "../../../rules/range/fees";
 import type { Fee } from "../../../validation/contract/fees";
 import { PaymentForm } from "./PaymentForm";
 
-type Props = { fee: Fee };
+type Props = { fee: Fee; removal: Action<Fee>; onChanged(fee: Fee): void };
 
-export const AdminActions = ({ fee }: Props): ReactElement => {
+export const AdminActions = ({ fee, removal, onChanged }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { api, sync } = useWorkspace();
+  const { api } = useWorkspace();
   const [marking, setMarking] = useState(false);
   const params = { id: fee.id };
-  const reopen = useAction(api.markFee, () => void sync.run());
-  const removal = useAction(api.deleteFee, () => {
-    navigation.goBack();
-    void sync.run();
-  });
+  const reopen = useAction(api.markFee, onChanged);
+  useLostReply(reopen, awaitsPayment(fee), () => onChanged(fee));
+  const moveOn = (next: () => void): void => {
+    for (const action of [reopen, removal]) action.reset();
+    next();
+  };
   return (
     <View className="flex-1 gap-2">
-      <Notice message={reopen.error ?? removal.error} />
+      <Notice message={latestError(reopen, removal)} />
       {!awaitsPayment(fee) && (
         <ConfirmButton
           label={t("fees.markUnpaid")}
           question={t("fees.unpaidQuestion")}
           busy={reopen.busy}
-          onPress={() => reopen.run({ params, body: { paid: false } })}
+          onPress={() => reopen.run({ params, body: { paid: false, seen: [paymentOf(fee)] } })}
         />
       )}
       {fee.status !== "paid" && (
@@ -39,21 +40,21 @@ export const AdminActions = ({ fee }: Props): ReactElement => {
               label={t("common.delete")}
               question={t("fees.deleteQuestion")}
               busy={removal.busy}
-              onPress={() => removal.run({ params })}
+              onPress={() => removal.run(fee)}
               className="flex-1"
             />
             {fee.userId !== null && (
               <Button
                 label={t("common.edit")}
-                onPress={() => navigation.navigate("FeeForm", { feeId: fee.id })}
+                onPress={() => moveOn(() => navigation.navigate("FeeForm", { feeId: fee.id }))}
                 className="flex-1"
               />
             )}
           </View>
-          <Button label={t("fees.markPaid")} onPress={() => setMarking(true)} />
+          <Button label={t("fees.markPaid")} onPress={() => moveOn(() => setMarking(true))} />
         </>
       )}
-      {marking && <PaymentForm fee={fee} onClose={() => setMarking(false)} />}
+      {marking && <PaymentForm fee={fee} onChanged={onChanged} onClose={() => setMarking(false)} />}
     </View>
   );
 };

@@ -6,12 +6,12 @@ import { useAction, useWorkspace } from "../../../hooks";
 import { useFormat } from "../../../i18n/format";
 import type { Fee } from "../../../validation/contract/fees";
 
-type Props = { fee: Fee };
+type Props = { fee: Fee; onChanged(fee: Fee): void };
 
-export const ReportPaid = ({ fee }: Props): ReactElement => {
+export const ReportPaid = ({ fee, onChanged }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { api, sync } = useWorkspace();
-  const report = useAction(api.reportFeePaid, () => void sync.run());
+  const { api } = useWorkspace();
+  const report = useAction(api.reportFeePaid, onChanged);
   return (
     <View className="flex-1 gap-2">
       <Notice message={report.error} />

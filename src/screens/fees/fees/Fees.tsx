@@ -12,7 +12,8 @@ export const Fees = ({ navigation }: ScreenProps<"Fees">): ReactElement => {
   const format = useFormat();
   const { memberName } = useClubWords();
   const admin = useProfile().role === "admin";
-  const [everyone, setEveryone] = useState(admin);
+  const [chosenTab, setEveryone] = useState(true);
+  const everyone = admin && chosenTab;
   const [instructing, setInstructing] = useState(false);
   const fees = useRemoteList(["fees", everyone], (api, offset) =>
     (everyone ? api.listClubFees : api.listFees)({ query: { offset } }),

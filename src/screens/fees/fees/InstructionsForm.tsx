@@ -13,8 +13,12 @@ export const InstructionsForm = ({ onClose }: Props): ReactElement => {
   const { control, submission } = useServerForm({
     schema: feeInstructionsSchema,
     values: held.data ?? { text: "" },
-    send: (body) => api.saveFeeInstructions({ body }),
-    onSaved: onClose,
+    record: { stored: held.data, describe: ({ text }) => text },
+    send: ({ text }, { seen }) => api.saveFeeInstructions({ body: { text, seen } }),
+    onSaved: (saved) => {
+      held.amend(() => saved);
+      onClose();
+    },
   });
   const text = useField(control, "text");
   return (

@@ -10,10 +10,9 @@ import {
   Screen,
   Section,
 } from "../../../components";
-import { useClubWords, useProfile, useRemote, useRemoteList } from "../../../hooks";
+import { useChosen, useClubWords, useProfile, useRemote, useRemoteList } from "../../../hooks";
 import { useFormat } from "../../../i18n/format";
 import type { ScreenProps } from "../../../types/routes";
-import type { Maintenance } from "../../../validation/contract/guns";
 import { MaintenanceForm } from "./MaintenanceForm";
 import { MaintenanceSheet } from "./MaintenanceSheet";
 
@@ -24,11 +23,11 @@ export const GunDetails = ({ route, navigation }: ScreenProps<"GunDetails">): Re
   const { gunId } = route.params;
   const params = { id: gunId };
   const [logging, setLogging] = useState(false);
-  const [chosen, setChosen] = useState<Maintenance>();
   const gun = useRemote(["gun", gunId], (api) => api.getGun({ params }));
   const log = useRemoteList(["maintenance", gunId], (api, offset) =>
     api.listMaintenance({ params, query: { offset } }),
   );
+  const [chosen, setChosen] = useChosen(log.data);
   const { id: myId, role } = useProfile();
   const admin = role === "admin";
   const foot = gun.data && (

@@ -23,9 +23,16 @@ export const GunForm = ({ route, navigation }: ScreenProps<"GunForm">): ReactEle
   const { control, submission } = useServerForm({
     schema: gunInputSchema,
     values: gun.data ?? NEW_GUN,
-    latest: gunId ? () => api.getGun({ params }) : undefined,
-    send: (body) => api.saveGun({ params, body }),
-    onSaved: () => navigation.goBack(),
+    record: {
+      stored: gun.data,
+      describe: ({ label, kind, serial, status }) =>
+        [label, t(`discipline.${kind}`), serial, t(`guns.status.${status}`)].join(" · "),
+    },
+    send: (fields, { seen }) => api.saveGun({ params, body: { ...fields, seen } }),
+    onSaved: (saved) => {
+      gun.amend(() => saved);
+      navigation.goBack();
+    },
   });
   const statuses = gunInputSchema.shape.status.options.map((value) => ({
     value,
