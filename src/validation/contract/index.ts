@@ -20,6 +20,8 @@ export const REFUSALS = {
   forbidden: 403,
   notFound: 404,
   changedMeanwhile: 409,
+  clubFull: 409,
+  clubShareUsed: 409,
   tooLarge: 413,
   ...accountRefusals,
   ...syncRefusals,
