@@ -2,11 +2,12 @@ import { memoryDisk } from "../../../testing/fakes/memoryDisk";
 import type { Platform } from "../platform";
 import { createServices } from "../services";
 import { readFromLog } from "./readFromLog";
-import sample from "./format-1.sample.json";
+import format1 from "./format-1.sample.json";
+import format2 from "./format-2.sample.json";
 import { upgrade } from "./upgrade";
 
-// The sample is what phones hold. Never write it anew: a change that breaks it needs an upgrade.
-const sampleDisks = (changes = {}) =>
+// The samples are what phones hold. Never write one anew: a change that breaks it needs an upgrade.
+const sampleDisks = (sample: object, changes = {}) =>
   Object.fromEntries(
     Object.entries(sample).map(([name, values]) => [name, memoryDisk({ ...values, ...changes })]),
   );
@@ -73,7 +74,7 @@ const expectEveryRecord = (services) => {
 test("a store in format 1 opens with every record, wherever a kill cuts its upgrade short", () => {
   let writes = 0;
   for (let killed = true; killed; writes++) {
-    const disks = sampleDisks();
+    const disks = sampleDisks(format1);
     killed = killedAfter(writes, disks, (dying) => open(dying).workspace());
     expectEveryRecord(open(disks));
     for (const disk of Object.values(disks)) {
@@ -83,6 +84,29 @@ test("a store in format 1 opens with every record, wherever a kill cuts its upgr
     }
   }
   expect(writes).toBeGreaterThan(8);
+});
+
+test("a store in format 2 opens with every session, and replays the running one's journal", () => {
+  const { sessions, logbook, preferences } = open(sampleDisks(format2)).workspace()!;
+  const tenths = (shots) => shots.map((shot) => shot.tenths);
+  expect(sessions.rows().map(({ mark, data }) => [mark, data?.totalTenths])).toEqual([
+    ["synced", 982],
+    ["pending", 370],
+    ["pending", undefined],
+  ]);
+  const [match] = sessions.all();
+  expect(tenths(match.shots)).toEqual([104, 97, 68, 109, 100, 101, 99, 102, 103, 99, 0]);
+  expect([match.shots[5].estimated, match.sighters[1].sightsMoved]).toEqual([true, true]);
+  expect(preferences.get().leftThumb).toBe(true);
+
+  const { session, stage } = logbook.running()!;
+  expect([stage, tenths(session.sighters)]).toEqual(["shooting", [88, 94]]);
+  expect(tenths(session.shots)).toEqual([105, 101, 98, 91]);
+  expect(session.shots[2]).toMatchObject({ estimated: true, sightsMoved: true });
+  logbook.undo();
+  logbook.undo();
+  logbook.finish();
+  expect(tenths(sessions.get(session.id)!.shots)).toEqual([106, 101, 98]);
 });
 
 test("each part converts each value once, through two kills, and spares a damaged one", () => {
@@ -116,5 +140,5 @@ test("each part converts each value once, through two kills, and spares a damage
 });
 
 test("a store in a newer format is refused", () => {
-  expect(() => open(sampleDisks({ format: "3" }))).toThrow("newerFormat");
+  expect(() => open(sampleDisks(format2, { format: "3" }))).toThrow("newerFormat");
 });
