@@ -1,5 +1,15 @@
-import { execFileSync } from "node:child_process";
-import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from "node:fs";
+import { execFileSync, spawnSync } from "node:child_process";
+import {
+  cpSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  symlinkSync,
+  writeFileSync,
+} from "node:fs";
 import { tmpdir } from "node:os";
 import { join, relative, resolve } from "node:path";
 import { expect, test } from "@playwright/test";
@@ -44,10 +54,13 @@ test("the native configuration launches, reaches a club's server and sends nothi
   ]);
 });
 
-test("generating the projects a second time changes nothing", () => {
+test("the generated projects carry the log to a new phone and can be signed, also when generated again", () => {
   const root = mkdtempSync(join(tmpdir(), "shot-log-"));
-  for (const path of ["app.json", "package.json", "assets", "plugins", "src/i18n/locales"])
+  for (const path of ["package.json", "assets", "plugins", "src/i18n/locales"])
     cpSync(path, join(root, path), { recursive: true });
+  const app = JSON.parse(readFileSync("app.json", "utf8"));
+  app.expo.ios.appleTeamId = "ABCDE12345";
+  writeFileSync(join(root, "app.json"), JSON.stringify(app));
   symlinkSync(resolve("node_modules"), join(root, "node_modules"));
   const generate = () => {
     expo(root, "prebuild", "--no-install", "--no-clean");
@@ -65,6 +78,20 @@ test("generating the projects a second time changes nothing", () => {
   const [first, second] = [generate(), generate()];
   rmSync(root, { recursive: true });
   expect(first["ios/Podfile"]).toMatch(/^ENV\['EXPO_MLKIT_OCR_DISABLE_MLKIT'\] = '1'\n/);
+  expect(first["ios/ShotLog.xcodeproj/project.pbxproj"]).not.toContain("DEVELOPMENT_TEAM");
+  const gradle = first["android/app/build.gradle"];
+  expect(gradle.match(/signingConfig signingConfigs\.\w+/g)).toEqual(
+    Array(2).fill("signingConfig signingConfigs.debug"),
+  );
+  expect(gradle).toMatch(/\nandroid.signingConfigs.debug.storeFile = .+SHOT_LOG_ANDROID_KEY/);
+  const manifest = first["android/app/src/main/AndroidManifest.xml"];
+  expect(manifest).not.toContain("secure_store");
+  const [, name] = /dataExtractionRules="@(.+?)"/.exec(manifest)!;
+  const [cloud, transfer] =
+    first[`android/app/src/main/res/${name}.xml`].split("<device-transfer>");
+  expect(cloud).toContain('<exclude domain="file" path="." />');
+  expect(cloud).not.toContain("<include");
+  expect(transfer.match(/<include.*/g)).toEqual(['<include domain="file" path="mmkv" />']);
   expect(Object.keys(second)).toEqual(Object.keys(first));
   for (const path in first) expect.soft(second[path], path).toBe(first[path]);
 });
@@ -76,4 +103,47 @@ test("the installed Nitro needs nothing that iOS 16 lacks", () => {
   );
   expect(header).toContain("std::current_exception()");
   expect(header).not.toContain("make_exception_ptr(");
+});
+
+test("Android's speech engine outlives its activity, and each patched library is built from source", () => {
+  expect(
+    readFileSync(
+      "node_modules/expo-speech/android/src/main/java/expo/modules/speech/SpeechModule.kt",
+      "utf8",
+    ),
+  ).not.toContain("OnActivityDestroys");
+  const prebuilt = readdirSync("patches")
+    .map((patch) => patch.split("+")[0])
+    .filter((name) => readdirSync(`node_modules/${name}`).includes("local-maven-repo"));
+  const { autolinking } = JSON.parse(readFileSync("package.json", "utf8")).expo;
+  expect(autolinking.android.buildFromSource).toEqual(expect.arrayContaining(prebuilt));
+});
+
+test("Android gets one private key, and an installed app is updated with the key that it has", () => {
+  const home = mkdtempSync(join(tmpdir(), "shot-log-"));
+  const key = join(home, ".shot-log/android.keystore");
+  mkdirSync(join(home, "bin"));
+  writeFileSync(join(home, "bin/keytool"), '#!/bin/sh\nfor last; do :; done; echo key >>"$last"', {
+    mode: 0o755,
+  });
+  const installOver = (installed: string) => {
+    const phone = `if (!process.env.SHOT_LOG_ANDROID_KEY.endsWith("${installed}")) throw "INSTALL_FAILED_UPDATE_INCOMPATIBLE"`;
+    const script = `import("./scripts/android-key.mjs").then((it) => it.installSigned("-e", ${JSON.stringify(phone)}))`;
+    return spawnSync(process.execPath, ["-e", script], {
+      env: { HOME: home, JAVA_HOME: home } as any,
+      encoding: "utf8",
+    });
+  };
+
+  expect(installOver(key)).toMatchObject({
+    status: 0,
+    stdout: expect.stringContaining(`copy of ${key}`),
+  });
+  expect(installOver("android/app/debug.keystore").status).toBe(0);
+  expect(installOver("lost.keystore")).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining("Do not uninstall"),
+  });
+  expect([readFileSync(key, "utf8"), statSync(key).mode & 0o777]).toEqual(["key\n", 0o600]);
+  rmSync(home, { recursive: true });
 });

@@ -1,5 +1,6 @@
 import { readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+import { installSigned } from "./android-key.mjs";
 import "./install-missing.mjs";
 import { ROOT, runNode } from "./root.mjs";
 
@@ -28,4 +29,5 @@ runNode("scripts/expo.mjs", "prebuild", "--platform", platform, "--no-install", 
 process.off("exit", restore);
 restore();
 
-runNode("scripts/expo.mjs", `run:${platform}`, ...defaults, ...options);
+const install = platform === "android" ? installSigned : runNode;
+await install("scripts/expo.mjs", `run:${platform}`, ...defaults, ...options);
