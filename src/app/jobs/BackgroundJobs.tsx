@@ -1,4 +1,5 @@
 import { useAwards } from "./useAwards";
+import { useLastingStorage } from "./useLastingStorage";
 import { usePhotoSweep } from "./usePhotoSweep";
 import { useProgramme } from "./useProgramme";
 import { useReminderAlarms } from "./useReminderAlarms";
@@ -11,5 +12,6 @@ export const BackgroundJobs = (): null => {
   useReminderAlarms();
   usePhotoSweep();
   useProgramme();
+  useLastingStorage();
   return null;
 };
