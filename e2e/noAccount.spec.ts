@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import { parse } from "csv-parse/sync";
+import Papa from "papaparse";
 import {
   addUser,
   button,
@@ -23,16 +23,29 @@ test("offline and with no account, a match is logged, read and exported, and lat
   context,
   backend,
 }) => {
+  // As in an iPhone's Safari.
+  await page.addInitScript(
+    "navigator.standalone = false; navigator.storage.persist = async () => (window.kept = true)",
+  );
   await page.goto(backend.url);
+  const devtools = await context.newCDPSession(page);
+  expect(await devtools.send("Page.getAppManifest")).toMatchObject({
+    errors: [],
+    data: expect.stringContaining("standalone"),
+  });
   await page.waitForFunction(() => navigator.serviceWorker.controller);
   await context.setOffline(true);
   await page.reload();
   await tap(page, "Log without an account");
+  await snap(page, "home-screen-advice");
+  await tap(page, "Log here");
   await field(page, "Name").fill("Kim");
   await tap(page, "Save");
   await startSession(page, "Match", "10");
   await keyShots(page, SCORES);
+  expect(await page.evaluate("window.kept")).toBeUndefined();
   await finishSession(page);
+  expect(await page.evaluate("window.kept")).toBe(true);
   await expect(shown(page, "Key shots")).toBeVisible();
 
   await page.reload();
@@ -44,11 +57,16 @@ test("offline and with no account, a match is logged, read and exported, and lat
   await snap(page, "settings-solo");
   const download = page.waitForEvent("download");
   await tap(page, "Export CSV");
-  const rows = parse<Record<string, string>>(readFileSync(await (await download).path()), {
-    bom: true,
-    columns: true,
-  });
+  const file = await (await download).path();
+  const rows = Papa.parse<Record<string, string>>(readFileSync(file, "utf8").trim(), {
+    header: true,
+  }).data;
   expect(rows.map((row) => Number(row.score))).toEqual(SCORES.map(Number));
+  const chooser = page.waitForEvent("filechooser");
+  await tap(page, "Import CSV");
+  await (await chooser).setFiles(file);
+  await expect(shown(page, "Sessions: 0")).toBeVisible();
+  await tap(page, "Close");
 
   await context.setOffline(false);
   const user = await addUser(backend);

@@ -130,7 +130,7 @@ test("Android gets one private key, and an installed app is updated with the key
     const phone = `if (!process.env.SHOT_LOG_ANDROID_KEY.endsWith("${installed}")) throw "INSTALL_FAILED_UPDATE_INCOMPATIBLE"`;
     const script = `import("./scripts/android-key.mjs").then((it) => it.installSigned("-e", ${JSON.stringify(phone)}))`;
     return spawnSync(process.execPath, ["-e", script], {
-      env: { HOME: home, JAVA_HOME: home } as any,
+      env: { HOME: home, JAVA_HOME: home },
       encoding: "utf8",
     });
   };

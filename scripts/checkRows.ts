@@ -1,32 +1,30 @@
 import { readFileSync } from "node:fs";
-import { parse } from "csv-parse/sync";
+import { plainWord, readTable } from "../src/services/import/readTable";
+import { Refusal } from "../src/services/import/refusal";
 
 export type Row = Record<string, string>;
 
 type NumberedRow = { record: Row; info: { lines: number } };
 
 const readRows = (file: string | undefined, columns: string[]): NumberedRow[] => {
-  if (file === undefined) throw new Error(`Name a CSV file with the columns ${columns.join(", ")}`);
-  const text = readFileSync(file, "utf8");
-  const rows = parse<NumberedRow, Row>(text, {
-    bom: true,
-    info: true,
-    trim: true,
-    skip_empty_lines: true,
-    skip_records_with_empty_values: true,
-    record_delimiter: ["\r\n", "\n", "\r"],
-    // The header has no free text, so its separator is the file's.
-    delimiter: /[,;\t]/.exec(text)?.[0] ?? ",",
-    columns: (header: string[]) => {
-      const names = header.map((name) => name.toLowerCase());
-      const missing = columns.filter((column) => !names.includes(column));
-      if (missing.length > 0)
-        throw new Error(`The first line lacks the columns ${missing.join(", ")}`);
-      return names;
-    },
-  });
+  if (file === undefined) throw new Refusal("columns");
+  const { names, parts } = readTable(readFileSync(file, "utf8"), (header) =>
+    columns.every((column) => header.includes(plainWord(column))),
+  );
+  const keys = names.map((name) => columns.find((column) => plainWord(column) === name) ?? name);
+  const rows = [...parts].flatMap((part) => part.rows);
   if (rows.length === 0) throw new Error(`${file} has no rows`);
-  return rows;
+  return rows.map(({ number, cells }) => ({
+    record: Object.fromEntries(keys.map((key, index) => [key, cells[index]?.trim() ?? ""])),
+    info: { lines: number },
+  }));
+};
+
+const explain = (error: Error, columns: string[]): string => {
+  if (!(error instanceof Refusal)) return error.message;
+  return error.fault === "cells"
+    ? `line ${error.place.row}: its separators or quotes do not fit the header`
+    : `Name a UTF-8 CSV file with the columns ${columns.join(", ")}`;
 };
 
 /** Runs a check on the CSV named on the command line. It exits with 1 on a miss, and 2 on a bad file. */
@@ -34,7 +32,7 @@ export const withRows = (columns: string[], passes: (rows: NumberedRow[]) => boo
   try {
     process.exitCode = passes(readRows(process.argv[2], columns)) ? 0 : 1;
   } catch (error) {
-    console.error((error as Error).message);
+    console.error(explain(error as Error, columns));
     process.exitCode = 2;
   }
 };

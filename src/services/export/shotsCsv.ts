@@ -1,5 +1,5 @@
-import { formatISO } from "date-fns/formatISO";
-import { unparse } from "papaparse";
+import Papa from "papaparse";
+import { SERIES_LENGTH } from "../../rules/shots/scoring";
 import type { Session, Shot } from "../../validation/records/session";
 
 const COLUMNS = [
@@ -21,36 +21,90 @@ const COLUMNS = [
   "source",
   "feeling",
   "note",
+  "series",
+  "hand",
+  "planned_shots",
+  "time_utc",
+  "started_utc",
+  "finished_utc",
 ];
 
-/** What a spreadsheet would run as a formula, or turn into a number or a date. */
-const NOT_TAKEN_AS_TEXT = /^\s*[=+\-@＝＋－＠]|^[\t\r]|^[\d\s.,:/%-]+$/;
+/**
+ * What a spreadsheet would run as a formula, or turn into a number, a date or a truth value. Such
+ * a note gets an apostrophe in front, and so does one that would seem to have got it.
+ */
+const NOT_TAKEN_AS_TEXT =
+  /^'*(?:\s*[=+\-@＝＋－＠]|[\t\r]|[\d\s.,:/%-]+(?:e\d+|[ap]m)?$|(?:true|false)$)/i;
 
 /** Without it, Excel reads the file in the system's old code page. */
 const BYTE_ORDER_MARK = "\ufeff";
 
-const cells = (values: unknown[]): string =>
-  unparse([values], { escapeFormulae: NOT_TAKEN_AS_TEXT });
+const noteCell = (note: string): string =>
+  note && Papa.unparse([[note]], { quotes: true, escapeFormulae: NOT_TAKEN_AS_TEXT });
 
-export const CSV_HEAD = `${BYTE_ORDER_MARK}${cells(COLUMNS)}\r\n`;
+export const unescapeNote = (cell: string): string =>
+  cell.startsWith("'") && NOT_TAKEN_AS_TEXT.test(cell) ? cell.slice(1) : cell;
 
-/** None of these needs quoting, and checking each for it was most of a long export's time. */
-const shotCells = (shot: Shot, index: number, sighter: boolean): string => {
-  const { at, tenths, innerTen, position, estimated = false, sightsMoved = false, source } = shot;
-  const place = position ? `${position.x / 100},${position.y / 100}` : ",";
-  return `${sighter},${index + 1},${formatISO(at)},${tenths / 10},${innerTen},${place},${estimated},${sightsMoved},${source}`;
+/** Spreadsheets leave this as text, so it comes back from them exact. */
+const utcTime = (at: number | null): string => (at === null ? "" : new Date(at).toISOString());
+
+/** Spreadsheets of every region take this as a date. */
+const localTime = (at: number): string => {
+  const text = utcTime(at - new Date(at).getTimezoneOffset() * 60_000);
+  return `${text.slice(0, 10)} ${text.slice(11, 19)}`;
 };
 
-/** A row for each shot, sighters first. The note, which can be long, is on the first row only. */
-export const csvRowsOf = (session: Session): string => {
-  const { id, startedAt, discipline, type, decimal, status, feeling, note } = session;
-  const scoring = decimal ? "decimal" : "whole";
-  const head = cells([id, formatISO(startedAt), discipline, type, scoring, status]);
-  const [firstTail, tail] = [cells([feeling, note]), cells([feeling, null])];
-  return [
-    ...session.sighters.map((shot, index) => shotCells(shot, index, true)),
-    ...session.shots.map((shot, index) => shotCells(shot, index, false)),
-  ]
-    .map((shot, row) => `${head},${shot},${row === 0 ? firstTail : tail}\r\n`)
-    .join("");
+type ShotsCsv = {
+  head: string;
+  /** A row for each shot, sighters first. The note and the exact start and end are on the first. */
+  rowsOf(session: Session): string;
+};
+
+/** Only the note is checked for quoting: checking every cell takes most of a long export's time. */
+export const shotsCsv = (decimalComma: boolean): ShotsCsv => {
+  const line = (cells: unknown[]): string => cells.join(decimalComma ? ";" : ",");
+  // Quoted, since LibreOffice offers to split at commas and semicolons alike.
+  const number = (value: number): string | number =>
+    decimalComma && !Number.isInteger(value) ? `"${String(value).replace(".", ",")}"` : value;
+  const shotCells = (shot: Shot): string => {
+    const { at, tenths, innerTen, position, estimated = false, sightsMoved = false, source } = shot;
+    const [x, y] = position ? [number(position.x / 100), number(position.y / 100)] : [];
+    return line([
+      localTime(at),
+      number(tenths / 10),
+      innerTen,
+      x,
+      y,
+      estimated,
+      sightsMoved,
+      source,
+    ]);
+  };
+
+  return {
+    head: `${BYTE_ORDER_MARK}${line(COLUMNS)}\r\n`,
+    rowsOf: (session) => {
+      const { id, startedAt, discipline, type, status, feeling, hand, sighters } = session;
+      const scoring = session.decimal ? "decimal" : "whole";
+      const head = line([id, localTime(startedAt), discipline, type, scoring, status]);
+      const once = [noteCell(session.note), utcTime(startedAt), utcTime(session.finishedAt)];
+      return [...sighters, ...session.shots]
+        .map((shot, row) => {
+          const sighter = row < sighters.length;
+          const place = row + 1 - (sighter ? 0 : sighters.length);
+          const series = sighter ? "" : Math.ceil(place / SERIES_LENGTH);
+          const [note, started, finished] = row === 0 ? once : [];
+          const tail = line([
+            series,
+            hand,
+            session.plannedShots,
+            utcTime(shot.at),
+            started,
+            finished,
+          ]);
+          return `${line([head, sighter, place, shotCells(shot), feeling, note, tail])}\r\n`;
+        })
+        .join("");
+    },
+  };
 };

@@ -103,7 +103,7 @@ export const openFilePair = (openFile: OpenFile, id: string, copyId: string): Fi
     keys: () => keysOf(main),
     isEmpty: () => main.length === 0,
     checkpoint: () => {
-      if (changed.size > 0) checkpoint();
+      if (changed.size > 0 || generationOf(main) !== generationOf(copy)) checkpoint();
     },
     setAll: (values) => {
       checkpoint();

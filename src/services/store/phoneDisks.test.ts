@@ -75,7 +75,10 @@ test("through any kills and cuts, a store opens as it once was, and no earlier t
   return fc.assert(
     fc.asyncProperty(fc.nat(), fc.array(run, { minLength: 3 }), async (seed, runs) => {
       const phone = mmkvFiles(seed);
-      let allowed = ["[]"];
+      const fresh = launch(phone).platform.openDisk(MINE);
+      fresh.set("a", "");
+      fresh.checkpoint();
+      let allowed = [contentOf(fresh)];
       for (const { calls, steps, cut } of [...runs, { calls: [], steps: Infinity, cut: false }]) {
         await stoppedAfter(steps, phone, () => {
           const disk = launch(phone).platform.openDisk(MINE);

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { idSchema, languageSchema } from "../basics";
+import { idSchema, instantSchema, languageSchema } from "../basics";
 import { sessionPlanSchema } from "./session";
 
 export const PLOT_VIEWS = ["whole", "seven", "nine", "close"] as const;
@@ -18,6 +18,8 @@ export const preferencesSchema = z.object({
   voiceLanguage: languageSchema.nullable().default(null),
   readBack: z.boolean().default(false),
   remindersOn: z.boolean().default(true),
+  /** When the whole log was last saved to a file. */
+  exportedAt: instantSchema.nullable().default(null),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;

@@ -22,3 +22,5 @@ export class Directory {
     for (const file of files) if (file.startsWith(this.uri)) files.delete(file);
   }
 }
+
+export const File = {};

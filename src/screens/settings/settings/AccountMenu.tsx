@@ -14,6 +14,7 @@ import {
   wordError,
 } from "../../../hooks";
 import { useExport } from "./useExport";
+import { useImport } from "./useImport";
 import { useOffer } from "./useOffer";
 
 type Question = { question: string; confirmLabel: string; act(): Promise<unknown> };
@@ -30,6 +31,7 @@ export const AccountMenu = (): ReactElement => {
   const { summary } = useSyncStatus();
   const offer = useOffer();
   const exportCsv = useExport();
+  const [importCsv, importPreview] = useImport();
   const [asked, setAsked] = useState<Question>();
   const serverName = useServerName(account.serverUrl());
 
@@ -82,11 +84,13 @@ export const AccountMenu = (): ReactElement => {
             onPress: () => navigate("Subscription"),
           },
           exportCsv,
+          importCsv,
           ...(solo
             ? [{ label: t("signIn.submit"), onPress: () => navigate("SignInAgain") }]
             : signedIn),
         ]}
       />
+      {importPreview}
       {asked && (
         <ConfirmDialog
           question={asked.question}

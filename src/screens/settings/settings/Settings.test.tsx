@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { Directory } from "expo-file-system";
+import { Directory, File } from "expo-file-system";
 import { buildSession } from "../../../../testing/builders/sessionBuilders";
 import { prepareApp, press, settle } from "../../../../testing/drivers/renderApp";
 
@@ -57,20 +57,40 @@ describe("Export CSV", () => {
     await press("Settings", "tab");
     await press("Export CSV");
     await settle();
+    return workspace;
   };
   const folderWith = (file) => async () => ({
     createFile: (name, type) => Object.assign(file, { name, type }),
   });
 
-  test("writes into the folder that the user picks", async () => {
+  test("writes into the folder that the user picks, and Import CSV brings a wiped log back", async () => {
     const file = { write: jest.fn() };
-    await exportInto(folderWith(file));
+    const { sessions } = await exportInto(folderWith(file));
     expect(screen.getByText("Sessions exported: 1")).toBeOnTheScreen();
     expect(file).toMatchObject({
       name: expect.stringMatching(/^shot-log-.+\.csv$/),
       type: "text/csv",
     });
     expect(file.write).toHaveBeenCalledWith(expect.stringContaining(",9.5,"));
+
+    const importText = async (text) => {
+      Object.assign(File, {
+        pickFileAsync: async () => ({ result: { size: 1, text: async () => text } }),
+      });
+      await press("Import CSV");
+    };
+    const [[text]] = file.write.mock.calls;
+    const [{ id, ...before }] = sessions.all();
+    act(() => sessions.delete(id));
+    await importText(text.replace(",9.5,", ",11,"));
+    await screen.findByText("Row 2: “11” is not a shot's score from 0 to 10.9.");
+    await press("Close");
+    await importText(text);
+    await screen.findByText("Shots: 1");
+    await press("Add");
+    await screen.findByText("Sessions added: 1");
+    expect(sessions.all().at(-1)).toMatchObject({ ...before, shots: [{ tenths: 95 }] });
+    await settle();
   });
 
   test("says so when the write fails, and leaves no half file", async () => {

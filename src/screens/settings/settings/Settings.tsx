@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText, Screen, SelectField, Sheet, TreeMenu } from "../../../components";
+import { Screen, SelectField, Sheet, TreeMenu } from "../../../components";
 import { useLanguage, usePreferences, useServices, useSolo } from "../../../hooks";
 import { useVoiceLanguage } from "../../../hooks/useVoiceLanguage";
 import { LANGUAGE_NAMES, LANGUAGE_OPTIONS } from "../../../i18n/languages";
 import type { Language } from "../../../validation/basics";
 import { AccountMenu } from "./AccountMenu";
+import { OnlyCopy } from "./OnlyCopy";
 
 export const Settings = (): ReactElement => {
   const { t } = useTranslation();
@@ -26,7 +27,7 @@ export const Settings = (): ReactElement => {
     <Screen title={t("tabs.Settings.name")}>
       {solo && (
         <>
-          <AppText tone="caution">{t("solo.phoneOnly")}</AppText>
+          <OnlyCopy />
           <AccountMenu />
         </>
       )}

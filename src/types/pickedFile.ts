@@ -1,0 +1,1 @@
+export type PickedFile = Pick<Blob, "size" | "text">;
