@@ -15,7 +15,6 @@ test("a final is called aloud while shots are logged, and holds after a step", a
   await tap(page, "Start");
   await expect(shown(page, "Take your positions.")).toBeVisible();
   await tap(page, "Log shots");
-  await tap(page, "Start");
   await reach(395);
   await expect(shown(page, "Series 1")).toBeVisible();
   await keyShots(page, ["10.4"]);

@@ -7,6 +7,8 @@ export type Moment = {
   state: "running" | "pausing" | "paused" | "finished";
   step: Step;
   stepIndex: number;
+  /** No step follows, so there is nothing to pause before. */
+  lastStep: boolean;
   secondsLeft: number;
   /** The latest call, and how many have been made. */
   call: CallCode;
@@ -14,8 +16,7 @@ export type Moment = {
   /** What a session needs to log this programme, and where its shots belong just now. */
   plan: SessionPlan;
   stage: "sighting" | "shooting";
-  /** When the programme ends, or ended, if it is not paused. */
-  endsAt: number;
+  sessionId: Run["sessionId"];
 };
 
 export const secondsOf = (steps: Step[]): number => sum(steps.map((step) => step.seconds));
@@ -25,7 +26,7 @@ const stageAfter = (begun: Step[]): Moment["stage"] =>
   begun.some(({ kind }) => kind === "match" || kind === "load") ? "shooting" : "sighting";
 
 export const momentOf = (
-  { programme, discipline, origin, holdAfter }: Run,
+  { programme, discipline, origin, holdAfter, sessionId }: Run,
   now: number,
 ): Moment => {
   const steps = stepsOf(programme, discipline);
@@ -37,19 +38,21 @@ export const momentOf = (
     const call = calls.at(-1);
     const secondsLeft = Math.max(0, step.seconds - second);
     if (call && (secondsLeft > 0 || stepIndex === open.length - 1)) {
-      const underWay = holdAfter === null ? "running" : "pausing";
-      const halted = open.length === steps.length ? "finished" : "paused";
+      const lastStep = stepIndex === steps.length - 1;
+      const underWay = holdAfter === null || lastStep ? "running" : "pausing";
+      const halted = lastStep ? "finished" : "paused";
       const state = secondsLeft > 0 ? underWay : halted;
       return {
         state,
         step,
         stepIndex,
+        lastStep,
         secondsLeft,
         call,
         callCount: calls.length,
         plan: planOf(programme, discipline),
         stage: stageAfter(steps.slice(0, stepIndex + 1)),
-        endsAt: origin + secondsOf(steps) * 1000,
+        sessionId,
       };
     }
     second -= step.seconds;

@@ -2,23 +2,22 @@ import type { Logbook } from "../logbook/logbook";
 import type { Simulator } from "./simulator";
 
 /**
- * Puts the running session on sighters until the match is called, and on counted shots from then.
- * It acts once for each session and stage, so the shooter can still overrule it.
+ * Puts the programme's own session on sighters until the match is called, and on counted shots from
+ * then. It acts once for each stage, so the shooter can still overrule it. When that session is
+ * finished or discarded, the programme ends.
  */
 export const followProgramme = (simulator: Simulator, logbook: Logbook): (() => void) => {
   // A programme opens with sighting, so a session that outlived a kill has been through that.
-  let followed: string | undefined = `${logbook.running()?.session.id} sighting`;
+  let followed = `${simulator.moment()?.sessionId} sighting`;
   const follow = (): void => {
     const moment = simulator.moment();
-    if (!moment) return void (followed = undefined);
+    if (!moment?.sessionId) return;
     const running = logbook.running();
-    if (!running || running.backdated || running.stage === "debrief") return;
-    if (moment.state === "finished" && running.session.startedAt > moment.endsAt) return;
-    const wanted = `${running.session.id} ${moment.stage}`;
-    if (wanted === followed) return;
+    if (running?.session.id !== moment.sessionId) return simulator.stop();
+    const wanted = `${moment.sessionId} ${moment.stage}`;
+    if (wanted === followed || running.stage === "debrief") return;
     followed = wanted;
-    // A match that has begun refuses sighters, and stays as it is.
-    if (running.stage !== moment.stage) logbook.setStage(moment.stage);
+    logbook.setStage(moment.stage);
   };
   follow();
   const stops = [simulator.subscribe(follow), logbook.subscribe(follow)];

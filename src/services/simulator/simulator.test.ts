@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import fc from "fast-check";
+import { PLAN } from "../../../testing/drivers/testLogbook";
 import { memoryDisk } from "../../../testing/fakes/memoryDisk";
 import { countdown } from "../../rules/simulator/countdown";
 import { openLogbook } from "../logbook/logbook";
@@ -65,7 +66,10 @@ const begin = (programme, discipline: any = "rifle") => {
     const logbook = openLogbook({ store, sessions, userId: randomUUID(), now, newId: randomUUID });
     const kill = simulator.wake();
     followProgramme(simulator, logbook);
-    const logShots = () => logbook.start({ ...simulator.moment()!.plan, hand: "right" });
+    const logShots = () => {
+      logbook.start({ ...simulator.moment()!.plan, hand: "right" });
+      simulator.adopt(logbook.running()!.session.id);
+    };
     return { simulator, logbook, logShots, kill };
   };
   const app = launch();
@@ -230,16 +234,50 @@ test("the shooter can end sighters early, and a kill does not bring them back", 
   expect(launch().logbook.running()!.stage).toBe("shooting");
 });
 
-test("a programme that ended during a kill ends its session's sighters, and no later one's", () => {
+test("a programme that ended during a kill ends its session's sighters", () => {
   const first = begin("final");
   first.logShots();
   first.kill();
   pass(6000);
-  const { logbook, logShots } = first.launch();
-  expect(logbook.running()!.stage).toBe("shooting");
-  logbook.discard();
-  logShots();
-  logbook.setStage("sighting");
-  expect(first.launch().logbook.running()!.stage).toBe("sighting");
+  expect(first.launch().logbook.running()!.stage).toBe("shooting");
   expect(first.range.calls).toHaveLength(1);
+});
+
+const key = (logbook, ...scores) =>
+  logbook.add(scores.map((tenths) => ({ source: "keypad", tenths })));
+
+test("a final that is started and ended during a training leaves its shots counting", () => {
+  const { simulator, logbook } = begin("final");
+  simulator.stop();
+  logbook.start(PLAN);
+  key(logbook, 95, 96, 97);
+  simulator.start({ programme: "final", discipline: "rifle" });
+  pass(5);
+  simulator.stop();
+  key(logbook, 101);
+  expect(logbook.running()!.session.shots.map(({ tenths }) => tenths)).toEqual([95, 96, 97, 101]);
+});
+
+test("a programme left paused for days steers no new session", () => {
+  const { simulator, logbook } = begin("final");
+  simulator.pause();
+  pass(3 * 86_400);
+  logbook.start(PLAN);
+  expect(logbook.running()!.stage).toBe("shooting");
+});
+
+test.each(["finish", "discard"])("a programme ends when you %s its session", (end) => {
+  const { simulator, logbook, logShots, range } = begin("qualification");
+  logShots();
+  pass(1000);
+  key(logbook, 101);
+  logbook[end]();
+  expect([simulator.moment(), range.holds, jest.getTimerCount()]).toEqual([undefined, 0, 0]);
+});
+
+test("the last step has nothing to pause before", () => {
+  const { simulator } = begin("qualification");
+  pass(1000);
+  simulator.pause();
+  expect(simulator.moment()).toMatchObject({ state: "running", lastStep: true });
 });

@@ -12,6 +12,8 @@ export type Simulator = {
   /** Runs the clock, from wherever the stored programme has got to, until it is told to rest. */
   wake(): () => void;
   start(choice: Pick<Run, "programme" | "discipline">): void;
+  /** Makes a session the one that the programme steers, and ends with. */
+  adopt(sessionId: string): void;
   pause(): void;
   resume(): void;
   stop(): void;
@@ -69,6 +71,7 @@ export const openSimulator = ({ store, now, say, hush, holdAwake }: Needs): Simu
       };
     },
     start: (choice) => slot.set(slot.get() ?? { ...choice, origin: now(), holdAfter: null }),
+    adopt: (sessionId) => change((run) => ({ ...run, sessionId })),
     pause: () => change(pauseRun),
     resume: () => change(resumeRun),
     stop: () => {

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { disciplineSchema } from "../basics";
+import { disciplineSchema, idSchema } from "../basics";
 
 export const PROGRAMMES = ["qualification", "final"] as const;
 
@@ -11,6 +11,8 @@ export const simulatorRunSchema = z.object({
   origin: z.number(),
   /** How many steps run before it holds. */
   holdAfter: z.int().min(1).nullable(),
+  /** The session that logs it, once there is one. */
+  sessionId: idSchema.optional(),
 });
 
 export type Run = z.infer<typeof simulatorRunSchema>;

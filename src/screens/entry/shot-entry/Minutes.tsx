@@ -1,7 +1,7 @@
 import { memo, type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "../../../components";
-import { useMoment, useServices } from "../../../hooks";
+import { useMoment, useServices, useWorkspace } from "../../../hooks";
 import { SimulatorClock } from "./SimulatorClock";
 
 type Props = { since: number | undefined };
@@ -27,9 +27,10 @@ const Elapsed = ({ since }: { since: number }): ReactElement => {
 
 const Clock = ({ since }: Props): ReactElement | null => {
   const moment = useMoment();
-  if (moment && moment.state !== "finished") return <SimulatorClock moment={moment} />;
+  const ours = moment?.sessionId === useWorkspace().logbook.running()?.session.id;
+  if (moment && ours && moment.state !== "finished") return <SimulatorClock moment={moment} />;
   return since === undefined ? null : <Elapsed key={since} since={since} />;
 };
 
-/** The minutes since counting began, or the simulator's clock while that runs. */
+/** The minutes since counting began, or the clock of the programme that this session logs. */
 export const Minutes = memo(Clock);

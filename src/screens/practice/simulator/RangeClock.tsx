@@ -1,31 +1,20 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import {
-  AppText,
-  Button,
-  ConfirmButton,
-  MainButton,
-  Notice,
-  Screen,
-  SessionCard,
-} from "../../../components";
-import { useLocalChange, useRunningSession, useSimulator } from "../../../hooks";
-import { summaryOf } from "../../../rules/shots/scoring";
+import { AppText, Button, ConfirmButton, MainButton, Notice, Screen } from "../../../components";
+import { useLocalChange, useSimulator } from "../../../hooks";
 import { countdown } from "../../../rules/simulator/countdown";
 import type { Moment } from "../../../rules/simulator/run";
+import { ProgrammeSession } from "./ProgrammeSession";
 
 type Props = { moment: Moment };
 
 /** A programme under way: its step, the time left and the latest call. */
 export const RangeClock = ({ moment }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
   const simulator = useSimulator();
   const change = useLocalChange();
-  const running = useRunningSession(useIsFocused());
-  const { state, step, secondsLeft, call, plan } = moment;
+  const { state, step, secondsLeft, call, lastStep } = moment;
   const stop = (): void => void change(simulator.stop);
 
   const foot =
@@ -37,12 +26,14 @@ export const RangeClock = ({ moment }: Props): ReactElement => {
           label={t("simulator.end")}
           question={t("simulator.endQuestion")}
           onPress={stop}
-          className="min-w-[32%]"
+          className={lastStep ? "flex-1" : "min-w-[32%]"}
         />
-        <MainButton
-          label={t(state === "running" ? "simulator.pause" : "simulator.resume")}
-          onPress={() => change(state === "running" ? simulator.pause : simulator.resume)}
-        />
+        {!lastStep && (
+          <MainButton
+            label={t(state === "running" ? "simulator.pause" : "simulator.resume")}
+            onPress={() => change(state === "running" ? simulator.pause : simulator.resume)}
+          />
+        )}
       </>
     );
 
@@ -61,14 +52,7 @@ export const RangeClock = ({ moment }: Props): ReactElement => {
           {t(`simulator.calls.${call}`)}
         </AppText>
       </View>
-      {running ? (
-        <SessionCard session={summaryOf(running.session)} onPress={() => navigate("ShotEntry")} />
-      ) : (
-        <Button
-          label={t("simulator.logShots")}
-          onPress={() => navigate("SessionSetup", { plan })}
-        />
-      )}
+      <ProgrammeSession moment={moment} />
       {state !== "running" && <Notice tone="caution" message={t(`simulator.states.${state}`)} />}
     </Screen>
   );

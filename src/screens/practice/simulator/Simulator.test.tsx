@@ -6,7 +6,7 @@ import { appSpeech } from "../../../services/device/appSpeech";
 
 const lastCall = () => jest.mocked(Speech.speak).mock.lastCall?.[0];
 
-test("a final goes on while a session is logged, and holds after its step", async () => {
+test("a pistol final is logged in decimals, goes on meanwhile, and holds after its step", async () => {
   const { backend, open, stored } = await prepareApp();
   await open();
   await press("Simulator");
@@ -17,7 +17,6 @@ test("a final goes on while a session is logged, and holds after its step", asyn
   expect(lastCall()).toBe("Take your positions.");
 
   await press("Log shots");
-  await press("Start");
   backend.clock.offset += 60_000;
   await press("9");
   await press("8");
@@ -55,6 +54,7 @@ test("the Log tab shows a programme that a kill cut short, and signing out ends 
   await open();
   await press(/^Simulator, 7[23]:\d\d, Match$/);
   expect(screen.getByText("Match firing. Start.")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Pause" })).toBeNull();
   await press("Back");
   await press("Settings", "tab");
   await confirm("Sign out");
