@@ -1,19 +1,20 @@
 import type { Page } from "@playwright/test";
 import { panelRows } from "../testing/builders/panels";
 import { photographPanel, showToCamera } from "./support/panelPhoto";
-import { button, openTab, shown, snap, startSession, tap } from "./support/steps";
+import { button, keyShots, openTab, shown, snap, startSession, tap } from "./support/steps";
 import { readStorage } from "./support/storeSessions";
 import { expect, signedInTest as test } from "./support/test";
 
 const SERIES = [104, 98, 86, 109, 100, 93, 101, 89, 105, 99];
 const READ = { timeout: 60_000 };
 
-const openScan = async (page: Page, photo: string) => {
+const openScan = async (page: Page, photo: string, keyed: string[] = []) => {
   await showToCamera(page, photo);
   await openTab(page, "Settings");
   await page.getByRole("switch", { name: "Scan (beta, SIUS screens only)" }).tap();
   await openTab(page, "Log");
   await startSession(page);
+  await keyShots(page, keyed);
   await openTab(page, "Scan");
   await snap(page, "scan-permission");
   await tap(page, "Allow camera");
@@ -61,7 +62,9 @@ test("acceptance 4", async ({ page }) => {
 test("the reader loads when needed, refuses a blank screen, and reads a tilted one", async ({
   page,
 }) => {
-  await openScan(page, await photographPanel(page, []));
+  await page.setViewportSize({ width: 360, height: 640 });
+  const keyed = ["10.4", "9.6", "10.9", "10.0", "8.3", "10.1", "8.9"];
+  await openScan(page, await photographPanel(page, []), keyed);
   await snap(page, "scan-camera");
   const loaded = await page.evaluate(() =>
     performance.getEntriesByType("resource").map(({ name }) => name),
@@ -77,6 +80,13 @@ test("the reader loads when needed, refuses a blank screen, and reads a tilted o
   await expect(page.getByRole("listitem")).toContainText(
     SERIES.map((tenths, index) => `Shot ${index + 1}: ${(tenths / 10).toFixed(1)}`),
   );
+  for (const change of [
+    "New shots: 3, 9-10",
+    "9.6 becomes 9.8",
+    "8.3 becomes 9.3",
+    "New total: 98.4",
+  ])
+    await expect(shown(page, change)).toBeInViewport({ ratio: 1 });
   await snap(page, "scan-preview");
   await tap(page, "Confirm");
   await expect(page.getByTestId("total")).toHaveText("98.4");

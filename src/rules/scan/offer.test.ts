@@ -1,82 +1,138 @@
 import fc from "fast-check";
-import { buildSession } from "../../../testing/builders/sessionBuilders";
+import { panelRows, panelWords } from "../../../testing/builders/panels";
+import { checkedPanel, fired, scanning, withSlips } from "../../../testing/builders/scanning";
+import { seededRandom } from "../../../testing/builders/sessionBuilders";
 import { sum } from "../../utils/numbers";
-import { changeShots } from "../shots/shotChanges";
-import { changesOf, offerOf } from "./offer";
+import { type Panel, readPanel } from "./panel";
 
-const panelOf = (scores: number[], fields = {}) => ({
-  firstNumber: 1,
-  scores,
-  totalTenths: sum(scores),
-  checkedBy: "total" as const,
-  leftOut: [],
-  decimal: true,
-  ...fields,
+const FIRST = [104, 98, 86, 109, 100, 93, 101, 89, 105, 99];
+const SECOND = [101, 102, 103, 95, 96, 97, 106, 107, 104, 89];
+const THIRD = [92, 99, 88, 101, 94, 97, 90, 103, 91, 95];
+const MATCH = [...FIRST, ...SECOND, ...THIRD];
+
+const rows = (from: number, to: number) => checkedPanel(MATCH.slice(from - 1, to), from);
+const read = (shown) => readPanel(panelWords(shown)) as Panel;
+const numbersOf = (offer, wanted) =>
+  offer.shots.flatMap(({ kind, number }) => (kind === wanted ? number : []));
+
+test.each([30, 20])("rows 1-10, 21-30 and then 11-%i are there once, in order", (last) => {
+  const { scan, tenths } = scanning([]);
+  [rows(1, 10), rows(21, 30), rows(11, last)].forEach(scan);
+  expect([tenths(), sum(tenths())]).toEqual([MATCH, 2934]);
+});
+
+test("a shot that was not keyed goes in at its place, and the others keep their directions", () => {
+  const { scan, shots, tenths } = scanning(FIRST.toSpliced(2, 1), { plannedShots: 10 });
+  const keyed = shots();
+  expect(numbersOf(scan(rows(1, 10)), "added")).toEqual([3]);
+  expect([tenths(), sum(tenths())]).toEqual([FIRST, 984]);
+  expect(shots().toSpliced(2, 1)).toEqual(keyed);
+});
+
+test("a shot that was keyed twice stays, and is pointed out", () => {
+  const keyed = FIRST.toSpliced(4, 0, 109);
+  const { scan, tenths } = scanning(keyed);
+  expect(numbersOf(scan(rows(1, 20)), "notOnPanel")).toEqual([5]);
+  expect(tenths()).toEqual([...keyed, ...SECOND]);
+});
+
+test("after the panel is reset, its rows are new shots, and so is its second series", () => {
+  const { scan, key, tenths } = scanning([...FIRST, ...SECOND]);
+  const fourth = FIRST.toReversed();
+  scan(checkedPanel(THIRD));
+  key(fourth.slice(0, 2));
+  scan(checkedPanel(fourth, 11));
+  expect(tenths()).toEqual([...MATCH, ...fourth]);
+});
+
+test("a series of a match that was never keyed goes in by its numbers", () => {
+  const { scan, tenths } = scanning([...FIRST, ...THIRD], { type: "match" });
+  scan(rows(11, 20));
+  expect(tenths()).toEqual(MATCH);
+});
+
+test("rows that no sum covers tell a missed shot from a typo, and change nothing themselves", () => {
+  const keyed = MATCH.slice(0, 24).with(7, 79);
+  const { scan, tenths } = scanning(keyed.toSpliced(19, 1));
+  scan(read(panelRows(MATCH.slice(0, 25)).slice(6)));
+  expect(tenths()).toEqual(keyed);
 });
 
 test("a whole-ring session truncates, and keeps the inner tens of its discipline", () => {
-  const session = buildSession([], { decimal: false, discipline: "pistol" });
-  expect(offerOf(session, "shots", panelOf([104, 103, 99])).scores).toEqual([
+  const { scan, shots } = scanning([], { decimal: false, discipline: "pistol" });
+  scan(checkedPanel([104, 103, 99]));
+  expect(shots()).toMatchObject([
     { tenths: 100, innerTen: true },
     { tenths: 100, innerTen: false },
     { tenths: 90, innerTen: false },
   ]);
 });
 
-const FIRST = [104, 98, 76, 109, 100, 93, 101, 87, 105, 99];
-const SECOND = [101, 102, 103, 95, 96, 97, 106, 107, 108, 89];
-const logged = (tenths: number[]) =>
-  buildSession(
-    tenths.map((score) => score / 10),
-    { plannedShots: 60 },
-  );
-const tenthsOf = (scores) => scores.map(({ tenths }) => tenths);
-
-test("with up to two typos, confirming makes the session equal the panel", () => {
-  const scores = fc.array(fc.integer({ min: 0, max: 109 }), { minLength: 2, maxLength: 30 });
-  const typos = fc.array(fc.nat(), { maxLength: 2 });
-  fc.assert(
-    fc.property(scores, fc.nat(), fc.nat(), typos, (truth, keyed, scrolled, slips) => {
-      const tenths = truth.slice(0, 1 + (keyed % (truth.length - 1)));
-      const hidden = scrolled % tenths.length;
-      for (const slip of slips) tenths[hidden + (slip % (tenths.length - hidden))] ^= 1;
-      let session = logged(tenths);
-      const panel = panelOf(truth.slice(hidden), { firstNumber: hidden + 1 });
-      const { scores, corrections, warning, obstacle } = offerOf(session, "shots", panel);
-      for (const change of changesOf(session, scores, corrections))
-        ({ session } = changeShots(session, change, 0) as any);
-      expect([tenthsOf(session.shots), warning, obstacle]).toEqual([truth, undefined, undefined]);
-    }),
-  );
-});
-
-test("three differences warn, and nothing is corrected", () => {
-  const session = logged([1, 2, 3, ...FIRST.slice(3)]);
-  const outcome = (scores: number[], everyRow?: boolean) => {
-    const offer = offerOf(session, "shots", panelOf(scores), everyRow);
-    return [offer.warning, offer.corrections, tenthsOf(offer.scores)];
-  };
-  expect(outcome([...FIRST, ...SECOND])).toEqual(["differs", [], SECOND]);
-  expect(outcome([...FIRST, ...SECOND], true)).toEqual(["differs", [], [...FIRST, ...SECOND]]);
-  expect(outcome(SECOND)).toEqual(["differs", [], SECOND]);
-});
-
-test("rows that skip numbers, or are logged under other numbers, warn", () => {
-  const warning = (tenths: number[], scores: number[]) =>
-    offerOf(logged(tenths), "shots", panelOf(scores, { firstNumber: 11 })).warning;
-  expect(warning([], SECOND)).toBe("gap");
-  expect(warning(FIRST.slice(1), SECOND)).toBe("gap");
-  expect(warning(FIRST, SECOND)).toBeUndefined();
-  expect(warning(SECOND, SECOND)).toBe("repeated");
-  expect(warning(SECOND, [...SECOND, ...FIRST])).toBe("repeated");
+test("a panel's x makes a keyed ten an X, and a panel that marks none takes none away", () => {
+  const rings = [100, 90, 100, 80];
+  const { scan, shots } = scanning(rings, { decimal: false });
+  const plain = panelRows(rings, { decimal: false });
+  scan(read(plain.with(2, ["3", "←", "10x"])));
+  expect(shots().map(({ innerTen }) => innerTen)).toEqual([false, false, true, false]);
+  expect(scan(read(plain)).obstacle).toBe("nothingNew");
 });
 
 test("it names what stands in the way", () => {
-  const session = buildSession([9, 9, 9, 9, 9, 9, 9, 9]);
-  const obstacle = (list, panel) => offerOf(session, list, panel).obstacle;
-  expect(obstacle("shots", panelOf([100, 80], { firstNumber: 9 }))).toBeUndefined();
-  expect(obstacle("shots", panelOf([100, 80, 70], { firstNumber: 9 }))).toBe("tooMany");
-  expect(obstacle("shots", panelOf([90, 90, 90]))).toBe("nothingNew");
-  expect(obstacle("shots", panelOf([100], { decimal: false }))).toBe("needsDecimals");
-  expect(obstacle("sighters", panelOf([100]))).toBe("sighting");
+  const { preview } = scanning(FIRST.slice(0, 8), { plannedShots: 10 });
+  expect(preview(rows(1, 10)).obstacle).toBeUndefined();
+  expect(preview(rows(1, 11)).obstacle).toBe("tooMany");
+  expect(preview(rows(1, 3)).obstacle).toBe("nothingNew");
+  expect(preview(checkedPanel([100], 1, false)).obstacle).toBe("needsDecimals");
+  expect(preview(rows(1, 10), "sighters").obstacle).toBe("sighting");
+});
+
+describe("for any shooter", () => {
+  const shooter = fc.nat().map(seededRandom);
+  const types = fc.constantFrom("training", "match");
+
+  test("series scanned in any order, and again, end as the match that was fired", () => {
+    const order = fc.shuffledSubarray([0, 1, 2, 3, 4, 5, 0, 2, 5], { minLength: 9 });
+    fc.assert(
+      fc.property(shooter, order, fc.boolean(), types, (random, series, decimal, type) => {
+        const truth = fired(random, 60, decimal);
+        const { scan, tenths } = scanning([], { decimal, type });
+        for (const start of series.map((one) => one * 10)) {
+          const end = start + (random() < 0.3 ? 20 : 10);
+          scan(checkedPanel(truth.slice(start, end), start + 1, decimal));
+        }
+        expect(tenths()).toEqual(truth);
+      }),
+    );
+  });
+
+  test("two slips among the keyed shots are put right, and the rest is added", () => {
+    fc.assert(
+      fc.property(shooter, fc.integer({ min: 10, max: 20 }), types, (random, count, type) => {
+        const truth = fired(random, 20, true);
+        const { scan, tenths } = scanning(withSlips(random, truth.slice(0, count), 2), { type });
+        scan(checkedPanel(truth));
+        expect(tenths()).toEqual(truth);
+      }),
+    );
+  });
+
+  test("whatever the log holds, it loses no shot and gains each row once, in order", () => {
+    const scores = fc.array(fc.constantFrom(80, 90, 100), { minLength: 1, maxLength: 20 });
+    const first = fc.constantFrom(1, 11, 21);
+    fc.assert(
+      fc.property(scores, scores, first, fc.boolean(), types, (keyed, shown, from, ...plan) => {
+        const { scan, shots } = scanning(keyed, { decimal: plan[0], type: plan[1] });
+        const [before, panel] = [shots(), checkedPanel(shown, from)];
+        const offer = scan(panel);
+        const ids = before.map(({ id }) => id);
+        expect(shots().flatMap(({ id }) => (ids.includes(id) ? id : []))).toEqual(ids);
+        expect(
+          offer.shots.flatMap(({ row }, index) => (row ? [[row, shots()[index].tenths]] : [])),
+        ).toEqual(shown.map((tenths, index) => [from + index, tenths]));
+        for (const number of numbersOf(offer, "kept"))
+          expect(before).toContain(shots()[number - 1]);
+        expect(scan(panel).obstacle).toBe("nothingNew");
+      }),
+    );
+  });
 });

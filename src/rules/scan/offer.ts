@@ -1,93 +1,88 @@
 import type { ShotList } from "../../validation/records/runningSession";
 import type { Session } from "../../validation/records/session";
-import { type Score, scoreOf, SERIES_LENGTH, wholeRings } from "../shots/scoring";
+import { sameScore, type Score, TARGETS, wholeRings } from "../shots/scoring";
 import type { ShotChange } from "../shots/shotChanges";
-import type { Panel } from "./panel";
+import { keyOf, type ScannedRows } from "./earlierScans";
+import { lineUp, type Pair } from "./lineUp";
+import type { Panel, PanelShot } from "./panel";
 
-/** More differences than this are not slips of the thumb: the screen may show another session. */
-const MOST_CORRECTIONS = 2;
+/** A shot as Confirm would leave it. */
+type Outcome = {
+  score: Score;
+  /** The number of the checked row that shows it. */
+  row?: number;
+} & ({ kind: "kept" | "added" | "notOnPanel" } | { kind: "corrected"; logged: Score });
 
-/** A logged shot that the panel shows with another score. */
-export type Correction = { number: number; logged: Score; read: Score };
-
-/** What Confirm would do to the session. */
 export type Offer = {
-  /** What goes after the session's last shot. */
-  scores: Score[];
-  corrections: Correction[];
-  /** How many of the panel's rows are left out, since their numbers are taken. */
-  overlap: number;
-  warning?: "differs" | "repeated" | "gap";
+  /** The whole session after Confirm, each shot with its number. */
+  shots: (Outcome & { number: number })[];
+  /** What the logbook is given, to apply as one step. */
+  changes: ShotChange[];
   /** Why nothing can be confirmed. */
   obstacle?: "sighting" | "needsDecimals" | "nothingNew" | "tooMany";
 };
 
 /** A whole-ring session truncates only now, after the check, and keeps the inner tens. */
-const scoresFor = (session: Session, panel: Panel): Score[] =>
-  panel.scores.flatMap((tenths) => {
-    const score = scoreOf({ ...session, decimal: true }, tenths);
-    if (typeof score === "string") return [];
-    return session.decimal ? score : { ...score, tenths: wholeRings(tenths) };
-  });
+const rowsFor = ({ decimal, discipline }: Session, panel: Panel): PanelShot[] =>
+  panel.decimal
+    ? panel.shots.map((row) => ({
+        ...row,
+        tenths: decimal ? row.tenths : wholeRings(row.tenths),
+        innerTen: row.tenths >= TARGETS[discipline].innerTenTenths,
+      }))
+    : panel.shots;
 
-const holdsRun = (shots: Score[], run: Score[]): boolean =>
-  shots.some((_, start) => run.every(({ tenths }, at) => shots[start + at]?.tenths === tenths));
+const kept = (score: Score): Outcome => ({ kind: "kept", score });
 
-const byNumber = (session: Session, panel: Panel, everyRow: boolean): Offer => {
-  const { shots } = session;
-  const read = scoresFor(session, panel);
-  const overlapping = shots.slice(panel.firstNumber - 1).slice(0, read.length);
-  const corrections = read.flatMap((score, index): Correction[] => {
-    const logged = overlapping[index];
-    const number = panel.firstNumber + index;
-    return logged && logged.tenths !== score.tenths ? [{ number, logged, read: score }] : [];
-  });
-  const overlap = overlapping.length;
-  if (overlap > 0 && corrections.length <= MOST_CORRECTIONS)
-    return { scores: read.slice(overlap), corrections, overlap };
-  if (overlap > 0 && overlap < read.length && !everyRow)
-    return { scores: read.slice(overlap), corrections: [], overlap, warning: "differs" };
-
-  const appended = { scores: read, corrections: [], overlap: 0 };
-  if (holdsRun(shots, read.slice(0, SERIES_LENGTH))) return { ...appended, warning: "repeated" };
-  if (overlap > 0) return { ...appended, warning: "differs" };
-  return panel.firstNumber > shots.length + 1 ? { ...appended, warning: "gap" } : appended;
+/** A row that no sum covers helps to find the place, and changes nothing. */
+const outcomeOf = (session: Session, { row, shot }: Pair): Outcome | [] => {
+  if (!row) return { kind: "notOnPanel", score: shot };
+  if (!row.checked) return shot ? kept(shot) : [];
+  const innerTen = row.innerTen ?? (shot?.tenths === row.tenths && shot.innerTen);
+  const read = { score: { tenths: row.tenths, innerTen }, row: row.number };
+  if (!shot) return { ...read, kind: "added" };
+  return sameScore(session, shot, read.score)
+    ? { ...read, ...kept(shot) }
+    : { ...read, kind: "corrected", logged: shot };
 };
 
-/**
- * Sets the panel's rows beside the logged shots of the same numbers. Where too many differ, the rows
- * with new numbers are appended; or all, with `everyRow` or where none is new.
- */
+/** What Confirm would do: each checked row is then in the session once, and no shot has left it. */
 export const offerOf = (
   session: Session,
   list: ShotList,
   panel: Panel,
-  everyRow = false,
+  scanned: ScannedRows,
 ): Offer => {
   if (session.decimal && !panel.decimal)
-    return { scores: [], corrections: [], overlap: 0, obstacle: "needsDecimals" };
-  const offer = byNumber(session, panel, everyRow);
+    return { shots: [], changes: [], obstacle: "needsDecimals" };
+  const { start, pairs } = lineUp(session, rowsFor(session, panel), scanned);
+  const shots = [
+    ...session.shots.slice(0, start).map(kept),
+    ...pairs.flatMap((pair) => outcomeOf(session, pair)),
+    ...session.shots.slice(start + pairs.filter(({ shot }) => shot).length).map(kept),
+  ].map((outcome, index) => ({ ...outcome, number: index + 1 }));
+  const changes = shots.flatMap(({ kind, score }, index): ShotChange | [] =>
+    kind === "added" || kind === "corrected"
+      ? {
+          list: "shots",
+          index,
+          remove: kind === "added" ? 0 : 1,
+          insert: [{ ...score, source: "scan" }],
+        }
+      : [],
+  );
+
+  const offer = { shots, changes };
   if (list === "sighters") return { ...offer, obstacle: "sighting" };
-  if (offer.scores.length + offer.corrections.length === 0)
-    return { ...offer, obstacle: "nothingNew" };
-  if (session.shots.length + offer.scores.length > session.plannedShots)
-    return { ...offer, obstacle: "tooMany" };
-  return offer;
+  if (changes.length === 0) return { ...offer, obstacle: "nothingNew" };
+  return shots.length > session.plannedShots ? { ...offer, obstacle: "tooMany" } : offer;
 };
 
-/** What the logbook is given, to apply as one step. */
-export const changesOf = (
-  session: Session,
-  scores: Score[],
-  corrections: Correction[],
-): ShotChange[] =>
-  [
-    ...corrections.map(({ number, read }) => ({ index: number - 1, remove: 1, scores: [read] })),
-    { index: session.shots.length, remove: 0, scores },
-  ]
-    .filter((change) => change.scores.length > 0)
-    .map(({ scores: inserted, ...place }) => ({
-      list: "shots",
-      ...place,
-      insert: inserted.map((score) => ({ ...score, source: "scan" })),
-    }));
+/** What the next scan is to know, once `session` has taken this offer. */
+export const scannedAfter = (session: Session, offer: Offer, before: ScannedRows): ScannedRows =>
+  Object.fromEntries(
+    session.shots.map(keyOf).flatMap((key, index) => {
+      const row = offer.shots[index]?.row ?? before[key];
+      return row === undefined ? [] : [[key, row]];
+    }),
+  );

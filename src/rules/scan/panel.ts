@@ -4,25 +4,31 @@ import { stripsOf } from "./columns";
 import { linesOf, type Word } from "./lines";
 import { type Row, rowsOf } from "./rows";
 
-/** Consecutive shots that add up to what the panel itself says. */
+export type PanelShot = {
+  number: number;
+  tenths: number;
+  /** Known only on a whole-ring panel that marks its inner tens. */
+  innerTen?: boolean;
+  /** A sum on the panel covers it, and is exact. */
+  checked: boolean;
+};
+
+/** The consecutive shots on show, some or all of which add up to what the panel itself says. */
 export type Panel = {
-  /** The panel's number for the first of them. */
-  firstNumber: number;
-  scores: number[];
+  shots: PanelShot[];
   /** The panel's own total, or the sum of the subtotals that were checked. */
   totalTenths: number;
   checkedBy: "total" | "subtotals";
-  /** The runs of shots on show that no sum covers. */
-  leftOut: { from: number; to: number }[];
   decimal: boolean;
 };
 
-export type PanelFault = "unreadable" | "mismatch";
+/** With `partSeries`, each sum on show also counts rows that have scrolled away. */
+export type PanelFault = "unreadable" | "mismatch" | "partSeries";
 
-type PanelShot = { number: number; numberSeen: boolean; tenths: number; sumsBelow: number[] };
+type Listed = Row & { number: number; numberSeen: boolean; sumsBelow: Row[] };
 
 /** Some shots, and what the panel says that they make. */
-type Claim = { shots: PanelShot[]; tenths: number };
+type Claim = Row & { shots: Listed[] };
 
 const HIGHEST_NUMBER = 99;
 
@@ -44,78 +50,86 @@ const countsFrom = (first: number, heads: string[]): boolean => {
 };
 
 /** Nothing unless the numbers are consecutive. */
-const numbered = (rows: Row[]): PanelShot[] => {
+const numbered = (rows: Row[]): Listed[] => {
   const heads = rows.filter((row) => row.kind === "shot").map(digitsOf);
   const first = Array.from({ length: HIGHEST_NUMBER }, (_, index) => index + 1).find((start) =>
     countsFrom(start, heads),
   );
   if (first === undefined) return [];
-  const shots: PanelShot[] = [];
-  for (const { kind, tenths } of rows) {
+  const shots: Listed[] = [];
+  for (const row of rows) {
     const number = first + shots.length;
     const numberSeen = heads[shots.length]?.startsWith(String(number)) ?? false;
-    if (kind === "shot") shots.push({ number, numberSeen, tenths, sumsBelow: [] });
-    else shots.at(-1)?.sumsBelow.push(tenths);
+    if (row.kind === "shot") shots.push({ ...row, number, numberSeen, sumsBelow: [] });
+    else shots.at(-1)?.sumsBelow.push(row);
   }
   return shots;
 };
 
-const endsSeries = ({ number }: PanelShot): boolean => number % SERIES_LENGTH === 0;
+const endsSeries = ({ number }: Listed): boolean => number % SERIES_LENGTH === 0;
 
 /** Each series that shows all ten shots and its subtotal. */
-const subtotalsOf = (shots: PanelShot[]): Claim[] =>
+const subtotalsOf = (shots: Listed[]): Claim[] =>
   shots.flatMap((shot, index) => {
-    const [tenths] = shot.sumsBelow;
+    const [subtotal] = shot.sumsBelow;
     const start = index + 1 - SERIES_LENGTH;
-    return endsSeries(shot) && start >= 0 && tenths !== undefined
-      ? { shots: shots.slice(start, index + 1), tenths }
+    return endsSeries(shot) && start >= 0 && subtotal
+      ? { ...subtotal, shots: shots.slice(start, index + 1) }
       : [];
   });
 
+const totalAbove = (rows: Row[]): Row | undefined =>
+  rows
+    .slice(
+      0,
+      rows.findIndex((row) => row.kind === "shot"),
+    )
+    .find((row) => /^total/i.test(row.head));
+
 /** The panel's total speaks for the shots on show only where none has scrolled away. */
-const grandTotalOf = (shots: PanelShot[], rows: Row[]): Claim | undefined => {
+const grandTotalOf = (shots: Listed[], rows: Row[]): Claim | undefined => {
   const last = shots.at(-1);
   if (!last || last.number !== shots.length) return undefined;
-  const above = rows.slice(
-    0,
-    rows.findIndex((row) => row.kind === "shot"),
-  );
-  const tenths =
-    last.sumsBelow[endsSeries(last) ? 1 : 0] ??
-    above.find((row) => /^total/i.test(row.head))?.tenths;
-  return tenths === undefined ? undefined : { shots, tenths };
+  const total = last.sumsBelow[endsSeries(last) ? 1 : 0] ?? totalAbove(rows);
+  return total && { ...total, shots };
 };
 
-type List = { rows: Row[]; decimal: boolean; shown: PanelShot[] };
+type List = { rows: Row[]; decimal: boolean; shown: Listed[] };
 
 const listOf = (words: readonly Word[]): List => {
   const { rows, decimal } = rowsOf(linesOf(words));
   return { rows, decimal, shown: numbered(rows) };
 };
 
-const runOf = (shots: PanelShot[]): Panel["leftOut"] =>
-  shots.slice(0, 1).map(({ number }) => ({ from: number, to: number + shots.length - 1 }));
-
-const scoresOf = (shots: PanelShot[]): number[] => shots.map((shot) => shot.tenths);
+const holds = ({ shots, tenths, innerTens }: Claim): boolean =>
+  sum(shots.map((shot) => shot.tenths)) === tenths &&
+  (innerTens === undefined || shots.filter((shot) => shot.innerTens).length === innerTens);
 
 /** The layout alone decides which sums apply; each must then be exact, and no shot is repaired. */
 const check = ({ rows, decimal, shown }: List): Panel | PanelFault => {
   const subtotals = subtotalsOf(shown);
   const total = grandTotalOf(shown, rows);
-  const shots = total?.shots ?? subtotals.flatMap((claim) => claim.shots);
-  const firstNumber = shots[0]?.number;
-  if (!firstNumber || shots.some(({ number }, index) => number !== firstNumber + index))
-    return "unreadable";
+  const covered = total?.shots ?? subtotals.flatMap((claim) => claim.shots);
+  const first = covered[0]?.number;
+  if (!first)
+    return shown.some((shot) => shot.sumsBelow[0] ?? totalAbove(rows))
+      ? "partSeries"
+      : "unreadable";
+  if (covered.some(({ number }, index) => number !== first + index)) return "unreadable";
+  if (!(total ? [...subtotals, total] : subtotals).every(holds)) return "mismatch";
 
-  const claims = total ? [...subtotals, total] : subtotals;
-  if (claims.some((claim) => sum(scoresOf(claim.shots)) !== claim.tenths)) return "mismatch";
-  const totalTenths = total?.tenths ?? sum(subtotals.map((claim) => claim.tenths));
-  const leftOut = [
-    ...runOf(shown.filter(({ number }) => number < firstNumber)),
-    ...runOf(shown.filter(({ number }) => number >= firstNumber + shots.length)),
-  ];
-  const checkedBy = total ? "total" : "subtotals";
-  return { firstNumber, scores: scoresOf(shots), totalTenths, checkedBy, leftOut, decimal };
+  const marksInnerTens = rows.some(({ innerTens }) => innerTens !== undefined);
+  return {
+    shots: shown.map((shot) => ({
+      number: shot.number,
+      tenths: shot.tenths,
+      innerTen: marksInnerTens ? shot.innerTens === 1 : undefined,
+      checked: covered.includes(shot),
+    })),
+    totalTenths: sum(covered.map((shot) => shot.tenths)),
+    checkedBy: total ? "total" : "subtotals",
+    decimal,
+  };
 };
 
 const numbersSeen = ({ shown }: List): number => shown.filter((shot) => shot.numberSeen).length;

@@ -3,36 +3,34 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Fact } from "../../../../components";
 import { useFormat } from "../../../../i18n/format";
+import type { Offer } from "../../../../rules/scan/offer";
 import type { Panel } from "../../../../rules/scan/panel";
-import { type Score, totalOf } from "../../../../rules/shots/scoring";
+import { totalOf } from "../../../../rules/shots/scoring";
+import { spansOf } from "./spansOf";
 
-type Props = { panel: Panel; adding: Score[]; decimal: boolean };
+type Props = { panel: Panel; offer: Offer; decimal: boolean };
 
-export const spanOf = (from: number, to: number): string =>
-  from === to ? String(from) : `${from}-${to}`;
-
-/** Which sum the shots were checked against, and which rows no sum covers. */
-export const PanelFacts = ({ panel, adding, decimal }: Props): ReactElement => {
+/** Which sum the rows were checked against, which rows no sum covers, and the session's new total. */
+export const PanelFacts = ({ panel, offer, decimal }: Props): ReactElement => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { firstNumber, scores, totalTenths, checkedBy, leftOut } = panel;
+  const leftOut = spansOf(panel.shots.filter(({ checked }) => !checked));
+  const scores = offer.shots.map(({ score }) => score);
+  const innerTens = scores.filter(({ innerTen }) => innerTen).length;
   return (
     <View className="border-t-2 border-faint">
       <Fact
-        label={t(`scan.checkedBy.${checkedBy}`, {
-          rows: spanOf(firstNumber, firstNumber + scores.length - 1),
+        label={t(`scan.checkedBy.${panel.checkedBy}`, {
+          rows: spansOf(panel.shots.filter(({ checked }) => checked)),
         })}
-        value={format.score(totalTenths, panel.decimal)}
+        value={format.score(panel.totalTenths, panel.decimal)}
       />
-      {leftOut.length > 0 && (
+      {leftOut !== "" && <Fact tone="caution" label={t("scan.leftOut")} value={leftOut} />}
+      {!offer.obstacle && (
         <Fact
-          tone="caution"
-          label={t("scan.leftOut")}
-          value={leftOut.map(({ from, to }) => spanOf(from, to)).join(", ")}
+          label={t("scan.newTotal")}
+          value={format.result({ totalTenths: totalOf(scores), innerTens, decimal })}
         />
-      )}
-      {adding.length > 0 && totalOf(adding) !== totalTenths && (
-        <Fact label={t("scan.toAdd")} value={format.score(totalOf(adding), decimal)} />
       )}
     </View>
   );

@@ -10,9 +10,9 @@ const SCORES = [104, 98, 76, 109];
 const FIRST = [104, 98, 76, 109, 100, 93, 101, 87, 105, 99];
 const SECOND = [101, 102, 103, 95, 96, 97, 106, 107, 108, 89];
 
-const openScan = async (plan = {}, keyed: number[] = []) => {
+const openScan = async (plan = {}, keyed: number[] = [], entryMode: any = "scan") => {
   const { workspace, open, stored } = await prepareApp();
-  workspace.preferences.update({ scanEnabled: true, entryMode: "scan" });
+  workspace.preferences.update({ scanEnabled: true, entryMode });
   workspace.logbook.start({
     discipline: "rifle",
     type: "match",
@@ -37,11 +37,11 @@ const scan = async (rows) => {
   await settle();
 };
 
-test("shots are added on Confirm and not on Discard, and a second scan warns", async () => {
+test("shots are added on Confirm and not on Discard, and a second scan adds none", async () => {
   const shots = await openScan({ decimal: false });
   await scan(panelRows(SCORES));
   expect(screen.getByText("Panel total: 38.7")).toBeOnTheScreen();
-  expect(screen.getByText("To be added: 36")).toBeOnTheScreen();
+  expect(screen.getByText("New total: 36-2x")).toBeOnTheScreen();
   expect(files.size).toBe(0);
   await press("Discard");
   expect(shots()).toEqual([]);
@@ -59,46 +59,42 @@ test("shots are added on Confirm and not on Discard, and a second scan warns", a
   expect(screen.getByRole("button", { name: "Confirm" })).toBeDisabled();
 });
 
-test("a typo is corrected and the new rows fill the session, as one step of Undo", async () => {
-  const keyed = FIRST.with(2, 96);
-  const shots = await openScan({ plannedShots: 20 }, keyed);
-  await scan(panelRows([...FIRST, ...SECOND]));
-  expect(screen.getByRole("radio", { name: "Take 7.6" })).toBeChecked();
-  expect(screen.getAllByRole("listitem")[0]).toHaveTextContent("Shot 11: 10.1");
+test("a typo is corrected and a missed shot put in, as one step of Undo", async () => {
+  const keyed = FIRST.with(2, 96).toSpliced(6, 1);
+  const shots = await openScan({}, keyed);
+  await scan(panelRows(FIRST));
+  expect(screen.getByTestId("scan-changes")).toHaveTextContent(
+    "New shots: 7Shot 3: 9.6 becomes 7.6",
+  );
   await press("Confirm");
-  expect(screen.getByTestId("total")).toHaveTextContent("197.6");
+  expect(screen.getByTestId("total")).toHaveTextContent("97.2");
   await press("Undo");
   expect(shots().map(({ tenths }) => tenths)).toEqual(keyed);
-
-  await scan(panelRows([...FIRST, ...SECOND]));
-  await press("Keep 9.6", "radio");
-  await press("Confirm");
-  expect(shots().map(({ tenths }) => tenths)).toEqual([...keyed, ...SECOND]);
 });
 
-test("a list that differs in three rows warns, and only appends", async () => {
-  const keyed = [1, 2, 3, ...FIRST.slice(3)];
-  const shots = await openScan({ plannedShots: 60 }, keyed);
-  await scan(panelRows([...FIRST, ...SECOND]));
-  expect(screen.getByRole("alert")).toHaveTextContent(/^More than two rows differ/);
-  expect(screen.getByRole("radio", { name: "11-20" })).toBeChecked();
-  await press("1-20", "radio");
-  expect(screen.getAllByRole("listitem").at(-1)).toHaveTextContent("Shot 30: 8.9");
-  await press("11-20", "radio");
+test("with all planned shots keyed, Scan can still check them", async () => {
+  const shots = await openScan({}, FIRST.with(2, 96), "keypad");
+  await press("Scan");
+  await settle();
+  await scan(panelRows(FIRST));
   await press("Confirm");
-  expect(shots().map(({ tenths }) => tenths)).toEqual([...keyed, ...SECOND]);
+  expect(shots().map(({ tenths }) => tenths)).toEqual(FIRST);
+  await press("Keypad");
+  expect(screen.queryByText("Read screen")).toBeNull();
 });
 
-test("the preview gives the numbers to be stored, the gap, the sum checked and what is left out", async () => {
-  await openScan({ plannedShots: 60 });
+test("a later series says where it goes and what is left out, and the first then goes before it", async () => {
+  const shots = await openScan({ plannedShots: 60 });
   await scan(panelRows([...FIRST, ...SECOND, ...FIRST.slice(5)]).slice(11));
-  expect(screen.getByRole("alert")).toHaveTextContent(
-    "Shots are missing: row 11 will be stored as shot 1.",
-  );
+  expect(screen.getByText("Row 11 will be stored as shot 1.")).toBeOnTheScreen();
   expect(screen.getAllByRole("listitem")[0]).toHaveTextContent("Shot 1: 10.1");
   expect(screen.getByText("Subtotal 11-20: 100.4")).toBeOnTheScreen();
   expect(screen.getByText("Left out, no subtotal: 21-25")).toBeOnTheScreen();
   expect(screen.queryByText(/Panel total/)).toBeNull();
+  await press("Confirm");
+  await scan(panelRows(FIRST));
+  await press("Confirm");
+  expect(shots().map(({ tenths }) => tenths)).toEqual([...FIRST, ...SECOND]);
 });
 
 test("each failure says why, adds nothing and leaves no photo", async () => {
@@ -109,6 +105,9 @@ test("each failure says why, adds nothing and leaves no photo", async () => {
   };
   await scan(panelRows(SCORES, { total: 388 }));
   expectRefusal("Totals don't match — shots not added");
+  await scan(panelRows([...FIRST, ...SECOND, ...SCORES]).slice(-5));
+  expectRefusal("Totals don't match — shots not added");
+  expect(screen.getByText(/^Scan a whole series/)).toBeOnTheScreen();
   await scan([]);
   expectRefusal("Could not read this screen");
   await scan(undefined);
@@ -116,13 +115,6 @@ test("each failure says why, adds nothing and leaves no photo", async () => {
   lens.broken = true;
   await scan([]);
   expectRefusal(/The camera gave no picture/);
-});
-
-test("more shots than planned cannot be confirmed", async () => {
-  await openScan();
-  await scan(panelRows([...SCORES, ...SCORES, ...SCORES]));
-  expect(screen.getByRole("alert")).toHaveTextContent(/more shots than this session has left/);
-  expect(screen.getByRole("button", { name: "Confirm" })).toBeDisabled();
 });
 
 test("launch sweeps a photo that a kill left, and a refused camera leads to the settings", async () => {

@@ -33,7 +33,8 @@ export const Viewfinder = ({ onRead }: Props): ReactElement => {
       }
     },
   );
-  const message = fault ? t(`scan.faults.${fault}`) : scan.error;
+  const partSeries = fault === "partSeries";
+  const message = fault ? t(`scan.faults.${partSeries ? "mismatch" : fault}`) : scan.error;
 
   return (
     <View className="flex-1 gap-1.5">
@@ -57,9 +58,9 @@ export const Viewfinder = ({ onRead }: Props): ReactElement => {
         </View>
       </View>
       <Notice message={message} />
-      {!message && (
+      {(!message || partSeries) && (
         <AppText size="small" className="text-center">
-          {t("scan.aim")}
+          {t(partSeries ? "scan.wholeSeries" : "scan.aim")}
         </AppText>
       )}
       <Button
