@@ -8,6 +8,8 @@ import type { Reminder } from "../../validation/records/reminder";
 /** Practice is this many reminders, a week apart, so that it goes on while the app stays closed. */
 const WEEKS_AHEAD = 8;
 
+type Stored = { id: string; data: Reminder; editedAt: number };
+
 type Slot = Required<Pick<Reminder, "fireAt" | "localTime">>;
 
 /** When a reminder is due on this phone: practice goes by its clock, in whatever zone that is. */
@@ -45,4 +47,23 @@ export const renewPractice = (reminder: Reminder, now: number): Reminder => {
     ? firstAfter(now, addWeeks(dueAt(reminder), WEEKS_AHEAD), time, WEEKS_AHEAD)
     : dueAt(reminder);
   return { ...reminder, ...slotAt(day, time), sent: false };
+};
+
+/**
+ * Two phones that each set a practice before they sync make two rows of reminders. The time that
+ * was set last stands, with one reminder a week. These are the rest, the same on every phone.
+ */
+export const surplusPractice = (stored: readonly Stored[]): Stored[] => {
+  const rows = stored
+    .filter(({ data }) => data.kind === "practice")
+    .sort((a, b) => (a.id < b.id ? -1 : 1));
+  if (rows.length <= WEEKS_AHEAD) return [];
+  const setLast = rows.reduce((last, row) => (row.editedAt > last.editedAt ? row : last));
+  const wanted = practiceTimeOf(setLast.data);
+  const oneEach = new Map(rows.map(({ id, data }) => [dueAt(data), id]));
+  return rows.filter(({ id, data }) => {
+    const { weekday, time } = practiceTimeOf(data);
+    const twin = oneEach.get(dueAt(data)) !== id;
+    return twin || weekday !== wanted.weekday || time !== wanted.time;
+  });
 };

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { planReminders } from "../../rules/reminders/plan";
-import { dueAt, renewPractice } from "../../rules/reminders/practice";
+import { dueAt, renewPractice, surplusPractice } from "../../rules/reminders/practice";
 import type { Reminder } from "../../validation/records/reminder";
 import { amend } from "../store/amend";
 import { openSlot } from "../store/slot";
@@ -90,6 +90,9 @@ export const openAlarms = ({ workspace, notifier, word }: Needs): Alarms => {
     if (remindersOn && onSince.get() === undefined) onSince.set(now());
     if (!remindersOn && onSince.get() !== undefined) onSince.clear();
     const mayShow = remindersOn && permission === "granted";
+    // Dated like an amendment, so that it loses to a change that the user made elsewhere.
+    for (const { id, editedAt } of surplusPractice(reminders.list()))
+      reminders.putDeletion(id, { mark: "pending", editedAt: editedAt + 1 });
     const { ahead, due, latest } = planReminders(reminders.all(), now());
     const handedBefore = handed();
     const wanted = mayShow ? ahead : [];

@@ -10,11 +10,38 @@ const notifier: any = {
   schedule: async () => {},
 };
 
-test("a practice moved on one phone survives the renewals of another that was away", async () => {
+const align = (workspace) =>
+  openAlarms({ workspace, notifier, word: ({ id }) => ({ id }) as any }).align();
+
+const twoPhones = async () => {
   const backend = await startBackend();
   const { email } = await backend.addUser();
   const mine = (await createPhone(backend).signIn(email)).workspace()!;
   const away = (await createPhone(backend).signIn(email)).workspace()!;
+  return { backend, mine, away };
+};
+
+test.each([
+  { weekday: 1, time: "18:00" },
+  { weekday: 4, time: "07:15" },
+] as const)("a practice set on two phones fires once a week, at the later $time", async (later) => {
+  const { backend, mine, away } = await twoPhones();
+  setPractice(mine, { weekday: 1, time: "18:00" });
+  backend.clock.offset += 60_000;
+  setPractice(away, later);
+  for (const phone of [mine, away, mine]) await phone.sync.run();
+  for (const phone of [mine, away]) await align(phone);
+  for (const phone of [mine, away, mine]) await phone.sync.run();
+
+  for (const { reminders } of [mine, away]) {
+    expect(reminders.all().map(practiceTimeOf)).toEqual(Array(8).fill(later));
+    expect(new Set(reminders.all().map(({ fireAt }) => fireAt)).size).toBe(8);
+    expect(reminders.unsynced()).toEqual([]);
+  }
+});
+
+test("a practice moved on one phone survives the renewals of another that was away", async () => {
+  const { backend, mine, away } = await twoPhones();
   setPractice(mine, { weekday: 1, time: "18:00" });
   await mine.sync.run();
   await away.sync.run();
@@ -23,7 +50,7 @@ test("a practice moved on one phone survives the renewals of another that was aw
   setPractice(mine, { weekday: 4, time: "07:15" });
   await mine.sync.run();
   backend.clock.offset += 60_000;
-  await openAlarms({ workspace: away, notifier, word: ({ id }) => ({ id }) as any }).align();
+  await align(away);
   expect(away.reminders.unsynced().length).toBeGreaterThan(0);
   await away.sync.run();
   await mine.sync.run();
