@@ -11,7 +11,7 @@ import {
   ScoringChoice,
   TextField,
 } from "../../../components";
-import { useField, useLocalChange, useRecordId, useWorkspace } from "../../../hooks";
+import { useField, useLocalChange, useRecord, useRecordId, useWorkspace } from "../../../hooks";
 import { useFormat } from "../../../i18n/format";
 import { SCORINGS } from "../../../rules/stats/scorings";
 import type { ScreenProps } from "../../../types/routes";
@@ -27,11 +27,16 @@ export const GoalForm = ({ navigation, route }: ScreenProps<"GoalForm">): ReactE
   const [edited] = useState(() => route.params && goals.get(route.params.goalId));
   const id = useRecordId(edited?.id);
   const [done, setDone] = useState(false);
-  const defaultValues = useGoalDefaults(edited);
+  const latest = useRecord(goals, id);
+  const deleted = edited && !latest && !done;
+  const stored = useGoalDefaults(edited && (latest ?? edited));
+  // Sync may change the goal meanwhile. The fields that were not touched follow it.
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(goalFormSchema),
-    defaultValues,
+    values: stored,
+    resetOptions: { keepDirtyValues: true },
   });
+  const changed = Object.keys(formState.dirtyFields).length > 0;
   const metric = useField(control, "metric");
   const discipline = useField(control, "discipline");
   const decimal = useField(control, "decimal");
@@ -43,19 +48,17 @@ export const GoalForm = ({ navigation, route }: ScreenProps<"GoalForm">): ReactE
     if (done) navigation.goBack();
   }, [done, navigation]);
 
-  // A goal that another phone has deleted meanwhile is stored again, changed or not.
-  const save = handleSubmit((terms) =>
-    setDone(
-      (!formState.isDirty && goals.get(id) !== undefined) ||
-        change(() => goals.save({ ...terms, id, userId, achieved: false })),
-    ),
-  );
+  const save = handleSubmit((terms) => {
+    if (deleted) return;
+    setDone(!changed || change(() => goals.save({ ...terms, id, userId, achieved: false })));
+  });
 
   return (
     <FormScreen
       title={t(edited ? "goals.edit" : "goals.new")}
       submit={() => void save()}
-      unsaved={formState.isDirty && !done}
+      error={deleted ? t("refusals.notFound") : undefined}
+      unsaved={changed && !done}
       beside={
         edited && (
           <ConfirmButton
@@ -96,7 +99,7 @@ export const GoalForm = ({ navigation, route }: ScreenProps<"GoalForm">): ReactE
         />
       )}
       <DateTimeField mode="date" label={t("goals.deadline")} {...useField(control, "deadline")} />
-      <AppText>{t("goals.hint", { from: format.day(defaultValues.from) })}</AppText>
+      <AppText>{t("goals.hint", { from: format.day(stored.from) })}</AppText>
     </FormScreen>
   );
 };

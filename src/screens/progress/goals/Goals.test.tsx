@@ -75,19 +75,25 @@ test("a stored mark or badge shows nothing that the sessions do not prove", asyn
   expect(screen.getByText(/^First session: \d/)).toBeOnTheScreen();
 });
 
-test("Save keeps a goal whose deletion arrived while its form was open", async () => {
+test("an open form undoes neither a deadline nor a deletion that arrives meanwhile", async () => {
   const { open, workspace, user, stored } = await prepareApp();
   const goal = buildGoal({ userId: user.id });
   workspace.goals.save(goal);
   await open();
   await press("Goals");
   await press(/^100\.0 in 10 shots/);
-  workspace.goals.delete(goal.id);
-  await workspace.sync.run();
+  await type("Target, at least", "101");
+  workspace.goals.save({ ...goal, deadline: "2099-05-06" });
   await press("Save");
-  await settle();
-  await stored().sync.run();
-  expect(stored().goals.all()).toEqual([goal]);
+  expect(stored().goals.all()).toEqual([{ ...goal, deadline: "2099-05-06", targetTenths: 1010 }]);
+
+  await press(/^101\.0 in 10 shots/);
+  await type("Target, at least", "102");
+  workspace.goals.delete(goal.id);
+  await press("Save");
+  expect(await screen.findByText("This no longer exists.")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Target, at least")).toHaveDisplayValue("102");
+  expect(stored().goals.all()).toEqual([]);
 });
 
 test("the app reports a free user's badges and achieved goal to the server", async () => {
