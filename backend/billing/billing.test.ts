@@ -109,9 +109,39 @@ test("an open invoice stays with its club, and the operator's list names who was
   wait(10);
   await admin.api.createClub(NEW_CLUB);
   await post("subscribe");
-  expect(await page.text()).not.toContain((await open())[0].id);
+  expect(await page.text()).toMatch(new RegExp(`<p>Test club</p>.*${(await open())[0].id}`, "s"));
   wait(4);
   expect([await hasAccess(admin), await hasAccess(coach)]).toEqual([true, false]);
+});
+
+test.each([
+  ["leaves", ({ api }) => api.leaveClub()],
+  ["steps down", (owner) => owner.api.setMemberRole({ params: owner, body: { role: "coach" } })],
+])("when the owner %s, the plan runs out its period and nobody else is billed", async (_, go) => {
+  const { backend, page, admin, coach, wait, open, pay, hasAccess } = await ownerAtPage();
+  await page.post("subscribe");
+  await pay();
+  await admin.api.setMemberRole({ params: coach, body: { role: "admin" } });
+  await go(admin);
+  const heir = await openPage(backend);
+  await heir.signIn(coach.email);
+  expect(await heir.text()).toMatch(/is cancelled.*"subscribe".*Billed to an earlier owner/s);
+  wait(27);
+  expect(await hasAccess(coach)).toBe(true);
+  wait(5);
+  expect([await hasAccess(coach), await open()]).toEqual([false, []]);
+});
+
+test("Subscribe says what is due and when, with the trial unused and during it", async () => {
+  const { backend, page } = await ownerAtPage({ timezone: "UTC" });
+  const question = async () => (await page.load("/billing?ask=subscribe")).body;
+  const dates = new Intl.DateTimeFormat("en-GB", { dateStyle: "medium", timeZone: "UTC" });
+  const day = (days) => dates.format(backend.now() + days * DAY);
+  expect(await question()).toContain(`An invoice for €29.00 comes today (pay by ${day(14)})`);
+  expect(await question()).toContain("has not used its free trial");
+  await page.post("trial");
+  expect(await question()).toContain(`€29.00 comes on ${day(14)} (pay by ${day(28)})`);
+  expect(await question()).not.toContain("free trial");
 });
 
 test("admins learn of an open invoice as soon as its period begins", async () => {
@@ -205,13 +235,17 @@ test("a cancelled plan runs to the end of its period, and resuming bills nothing
   expect(await open()).toHaveLength(1);
 });
 
-test("a club that closes is billed no further", async () => {
+test("a club that closes is billed no further, and its owner can still read the open invoice", async () => {
   const { backend, outsider } = await startClub();
   const page = await openPage(backend);
   await page.signIn(outsider.email);
   await page.post("subscribe");
   await outsider.api.leaveClub();
-  expect(await listOpenInvoices(backend.db, backend.now() + 100 * DAY)).toHaveLength(1);
+  backend.clock.offset += 100 * DAY;
+  const [invoice, ...others] = await listOpenInvoices(backend.db, backend.now());
+  await page.signIn(outsider.email);
+  expect(await page.text()).toMatch(new RegExp(`Open: €29.00.*${invoice.id}`, "s"));
+  expect([others, (await page.text()).includes('name="ask"')]).toEqual([[], false]);
 });
 
 test("an invoice that the operator marks shows as paid", async () => {
@@ -258,7 +292,7 @@ test.each([
   ["after an hour", ({ wait }) => wait(1 / 24)],
   ["on signing out", ({ page }) => page.post("sign-out")],
   ["when the owner hands over", handOverAndLeave],
-])("a visit ends %s", async (_, end) => {
+])("a visit can change nothing more %s", async (_, end) => {
   const visit = await ownerAtPage();
   const kept = { ...visit.page.cookies };
   await end(visit);

@@ -6,18 +6,24 @@ import type { Backend } from "../backend";
 export const VISIT_COOKIE = "billingVisit";
 export const VISIT_SECONDS = 3600;
 
-export type Owner = { clubId: string; language: Language };
+/** A club's owner or, with no `clubId`, a former one who can only read their invoices. */
+export type Visitor = { userId: string; clubId: string | null; language: Language };
 
-/** The secret for the cookie, or nothing when this email owns no club. */
+/** The secret for the cookie, or nothing when this email owns no club and was never billed. */
 export const beginVisit = async (
   { db, now }: Backend,
   email: string,
 ): Promise<string | undefined> => {
   const owner = await db
     .selectFrom("users")
-    .innerJoin("clubs", "clubs.ownerId", "users.id")
-    .select("users.id")
+    .select("id")
     .where("email", "=", email)
+    .where(({ or, exists, selectFrom }) =>
+      or([
+        exists(selectFrom("clubs").select("clubs.id").whereRef("ownerId", "=", "users.id")),
+        exists(selectFrom("invoices").select("invoices.id").whereRef("billedTo", "=", "users.id")),
+      ]),
+    )
     .executeTakeFirst();
   if (!owner) return undefined;
   const secret = randomBytes(32).toString("base64url");
@@ -29,13 +35,13 @@ export const beginVisit = async (
   return secret;
 };
 
-/** Ownership is looked up at each request, so handing the club over ends the visit. */
-export const ownerOfVisit = ({ db, now }: Backend, secret = ""): Promise<Owner | undefined> =>
+/** Ownership is looked up at each request, so handing the club over ends the right to change its plan. */
+export const visitorOf = ({ db, now }: Backend, secret = ""): Promise<Visitor | undefined> =>
   db
     .selectFrom("billingVisits")
     .innerJoin("users", "users.id", "billingVisits.userId")
-    .innerJoin("clubs", "clubs.ownerId", "users.id")
-    .select(["clubs.id as clubId", "language"])
+    .leftJoin("clubs", "clubs.ownerId", "users.id")
+    .select(["userId", "clubs.id as clubId", "language"])
     .where("hash", "=", hashOf(secret))
     .where("expiresAt", ">", now())
     .executeTakeFirst();

@@ -1,9 +1,25 @@
+import { cancelling } from "../../src/rules/club/clubPlan";
 import { settleClub } from "../billing/invoices";
 import type { Db } from "../db/tables";
 import type { ClubRow } from "../db/tables/clubs";
 import { Refusal } from "../http/refusal";
 import { currentMembers } from "./currentMembers";
 import { updateClub } from "./updateClub";
+
+/**
+ * A subscription is its owner's own, so it ends with the period that they were billed for. With no
+ * heir the club closes.
+ */
+export const passOwnership = async (
+  transaction: Db,
+  club: ClubRow,
+  ownerId: string | null,
+  now: number,
+): Promise<void> => {
+  const settled = await settleClub(transaction, club, now);
+  const ended = settled.subscribedFrom === null ? {} : cancelling(settled, now);
+  await updateClub(transaction, club.id, { ownerId, ...ended });
+};
 
 /**
  * Call it under the club's lock before a member leaves or takes a lesser role. It refuses the last
@@ -23,8 +39,5 @@ export const handOver = async (
     .limit(1)
     .executeTakeFirst();
   if (!heir) throw new Refusal("lastAdmin");
-  if (club.ownerId !== userId) return;
-  // The periods so far are billed to the outgoing owner.
-  await settleClub(transaction, club, now);
-  await updateClub(transaction, club.id, { ownerId: heir.userId });
+  if (club.ownerId === userId) await passOwnership(transaction, club, heir.userId, now);
 };

@@ -1,11 +1,8 @@
-import { cancelling } from "../../src/rules/club/clubPlan";
-import { settleClub } from "../billing/invoices";
 import { releaseMember } from "../bookings/releaseMember";
 import type { Db } from "../db/tables";
 import { currentMembers } from "./currentMembers";
-import { handOver } from "./handOver";
+import { handOver, passOwnership } from "./handOver";
 import { lockClubBy } from "./lockClub";
-import { updateClub } from "./updateClub";
 
 /**
  * Ends the user's membership, if they have one. The only member may go, which closes the club and
@@ -34,6 +31,5 @@ export const leaveClub = async (transaction: Db, userId: string, now: number): P
     .limit(1)
     .executeTakeFirst();
   if (other) return handOver(transaction, club, userId, now);
-  const settled = await settleClub(transaction, club, now);
-  await updateClub(transaction, club.id, { ownerId: null, ...cancelling(settled, now) });
+  await passOwnership(transaction, club, null, now);
 };

@@ -1,4 +1,6 @@
 import {
+  firstInvoiceAt,
+  isRunningOut,
   paymentDeadline,
   PLAN_CENTS_PER_MONTH,
   planNotes,
@@ -8,24 +10,13 @@ import {
   trialRefusal,
 } from "../../../src/rules/club/clubPlan";
 import { planStatusAt } from "../../../src/rules/club/paidAccess";
-import type { ClubRow, InvoiceRow } from "../../db/tables/clubs";
+import type { ClubRow } from "../../db/tables/clubs";
 import type { PlanChange } from "../changePlan";
+import type { Statement } from "../statement";
+import { daysIn, euros } from "./formats";
 import { alert, form, type View, type Viewer } from "./frame";
 import { html, type Markup } from "./html";
-
-type Statement = {
-  club: ClubRow;
-  invoices: InvoiceRow[];
-  now: number;
-  fault?: TrialFault;
-};
-
-const localeOf = ({ language }: Viewer): string => (language === "en" ? "en-GB" : language);
-
-const euros = (viewer: Viewer, cents: number): string =>
-  new Intl.NumberFormat(localeOf(viewer), { style: "currency", currency: "EUR" }).format(
-    cents / 100,
-  );
+import { invoiceList } from "./invoiceList";
 
 const labelOf = ({ t }: Viewer, change: PlanChange): string =>
   t(`billing.${change}`, { days: TRIAL_DAYS });
@@ -36,61 +27,62 @@ const offer = (viewer: Viewer, change: PlanChange): Markup =>
     <button name="ask" value="${change}">${labelOf(viewer, change)}</button>
   </form>`;
 
+/** What subscribing now makes due, and when. */
+const terms = (viewer: Viewer, club: ClubRow, now: number): Markup => {
+  const { t } = viewer;
+  const days = daysIn(viewer, club.timezone);
+  const at = firstInvoiceAt(club, now);
+  return html`<p>
+      ${t(at > now ? "billing.terms.later" : "billing.terms.now", {
+        price: euros(viewer, PLAN_CENTS_PER_MONTH),
+        day: days.format(at),
+        deadline: days.format(paymentDeadline(at)),
+      })}
+    </p>
+    ${!trialRefusal(club, now) && html`<p>${t("billing.terms.trialUnused")}</p>`}`;
+};
+
 export const questionView =
-  (change: PlanChange): View =>
+  (change: PlanChange, club: ClubRow, now: number): View =>
   (viewer) => {
     const { t } = viewer;
     const price = euros(viewer, PLAN_CENTS_PER_MONTH);
     return html`<p>${t(`billing.questions.${change}`, { price })}</p>
+      ${change === "subscribe" && terms(viewer, club, now)}
       ${form(viewer, change, labelOf(viewer, change))}
       <a href="/billing">${t("billing.back")}</a>`;
   };
 
+const clubPart = (viewer: Viewer, club: ClubRow, overdue: boolean, now: number): Markup => {
+  const { t } = viewer;
+  const dates = new Map(planNotes(club, now).map(({ code, at }) => [code, at]));
+  // A cancellation is confirmed also while an invoice is open.
+  if (isRunningOut(club, now) && !overdue) dates.set("planEnds", firstInvoiceAt(club, now));
+  const notes = [...dates].map(
+    ([code, at]) =>
+      html`<p>${t(`billing.notes.${code}`, { day: daysIn(viewer, club.timezone).format(at) })}</p>`,
+  );
+  return html`<h2 class="verbatim">${club.name}</h2>
+    <p>${t(`billing.status.${planStatusAt(club, now)}`)}</p>
+    ${notes} ${overdue && alert(t("billing.howToPay"))}
+    <p>${t("billing.offer", { price: euros(viewer, PLAN_CENTS_PER_MONTH) })}</p>
+    ${!trialRefusal(club, now) && offer(viewer, "trial")}
+    ${renews(club, now) ? offer(viewer, "cancel") : !overdue && offer(viewer, "subscribe")}`;
+};
+
 export const planView =
-  ({ club, invoices, now, fault }: Statement): View =>
+  (statement: Statement, fault?: TrialFault): View =>
   (viewer) => {
     const { t } = viewer;
-    const days = new Intl.DateTimeFormat(localeOf(viewer), {
-      dateStyle: "medium",
-      timeZone: club.timezone,
-    });
-
+    const { club, invoices, now } = statement;
     const overdue = invoices.some(
-      ({ paidAt, periodStart }) => paidAt === null && paymentDeadline(periodStart) <= now,
+      ({ clubId, paidAt, periodStart }) =>
+        clubId === club?.id && paidAt === null && paymentDeadline(periodStart) <= now,
     );
-    const notes = planNotes(club, now).map(({ code, at }) => {
-      // A plan that nobody cancelled can only end at a payment deadline.
-      const note = code === "planEnds" && club.cancelledAt === null ? "payBy" : code;
-      return html`<p>${t(`billing.notes.${note}`, { day: days.format(at) })}</p>`;
-    });
-    const rows = invoices.map(
-      ({ id, periodStart, periodEnd, amountCents, paidAt }) =>
-        html`<li>
-          <p>${days.formatRange(periodStart, periodEnd)}</p>
-          <p>
-            ${t(paidAt === null ? "billing.open" : "billing.paid", {
-              amount: euros(viewer, amountCents),
-            })}
-          </p>
-          <p class="small">${t("billing.reference", { id })}</p>
-        </li>`,
-    );
-
-    return html`<h2 class="verbatim">${club.name}</h2>
-      ${alert(fault && t(`billing.faults.${fault}`))}
-      <p>${t(`billing.status.${planStatusAt(club, now)}`)}</p>
-      ${notes} ${overdue && alert(t("billing.howToPay"))}
-      <p>${t("billing.offer", { price: euros(viewer, PLAN_CENTS_PER_MONTH) })}</p>
-      ${!trialRefusal(club, now) && offer(viewer, "trial")}
-      ${renews(club, now) ? offer(viewer, "cancel") : !overdue && offer(viewer, "subscribe")}
+    return html`${alert(fault && t(`billing.faults.${fault}`))}
+      ${club && clubPart(viewer, club, overdue, now)}
       <h2>${t("billing.invoices")}</h2>
-      ${
-        rows.length === 0
-          ? html`<p>${t("billing.noInvoices")}</p>`
-          : html`<ul>
-                ${rows}
-              </ul>
-              ${!overdue && html`<p>${t("billing.howToPay")}</p>`}`
-      }
+      ${invoiceList(viewer, statement)}
+      ${invoices.length > 0 && !overdue && html`<p>${t("billing.howToPay")}</p>`}
       ${form(viewer, "sign-out", t("billing.signOut"))}`;
   };

@@ -35,13 +35,19 @@ test("the notes give the end of the trial, the next invoice and the end of a can
     { code: "nextInvoice", at: START + 14 * DAY },
   ]);
   const later = START + 20 * DAY;
-  expect(planNotes(plan, later)).toEqual([{ code: "planEnds", at: START + 28 * DAY }]);
+  expect(planNotes(plan, later)).toEqual([{ code: "payBy", at: START + 28 * DAY }]);
   const paid = { ...plan, subscribedUntil: coveredUntil(plan, Infinity, later) };
   const at = Date.UTC(2027, 2, 14, 12);
   expect(planNotes(paid, later)).toEqual([{ code: "nextInvoice", at }]);
   expect(planNotes({ ...paid, ...cancelling(paid, later) }, later)).toEqual([
     { code: "planEnds", at },
   ]);
+});
+
+test("an open invoice gives the day to pay by, whether or not the plan is cancelled", () => {
+  const owed = { ...NONE, ...subscribing(NONE, Infinity, START) };
+  for (const plan of [owed, { ...owed, ...cancelling(owed, START) }])
+    expect(planNotes(plan, START + DAY)).toEqual([{ code: "payBy", at: START + 14 * DAY }]);
 });
 
 test("whatever an owner does, no time is billed twice, and access needs a trial or an invoice that is not overdue", () => {

@@ -57,6 +57,10 @@ export const trialEndFrom = (now: number): number => now + TRIAL_DAYS * millisec
 export const paymentDeadline = (periodStart: number): number =>
   periodStart + DAYS_TO_PAY * millisecondsInDay;
 
+/** When the first invoice would come, were the owner to subscribe now. */
+export const firstInvoiceAt = (plan: PlanDates, now: number): number =>
+  runsUntil(plan, now) ?? Math.max(now, plan.trialEndsAt ?? now);
+
 /**
  * The first period starts when the trial ends. A cancelled plan that still runs carries on.
  * `unpaidSince` is the start of the oldest period that is owed, or Infinity.
@@ -67,7 +71,7 @@ export const subscribing = (
   now: number,
 ): Partial<Subscription> => {
   if (runsUntil(plan, now) !== undefined) return { cancelledAt: null };
-  const subscribedFrom = Math.max(now, plan.trialEndsAt ?? now);
+  const subscribedFrom = firstInvoiceAt(plan, now);
   const subscribedUntil = paymentDeadline(Math.min(subscribedFrom, unpaidSince));
   return { subscribedFrom, subscribedUntil, cancelledAt: null };
 };
@@ -93,16 +97,21 @@ export const coveredUntil = (plan: ClubPlan, unpaidSince: number, now: number): 
   return Math.max(plan.subscribedUntil ?? 0, Math.min(furthest, paymentDeadline(unpaidSince)));
 };
 
-type PlanNote = { code: "trialEnds" | "nextInvoice" | "planEnds"; at: number };
+/** The subscription is cancelled, and its billed period or the trial before it is not over yet. */
+export const isRunningOut = (plan: ClubPlan, now: number): boolean =>
+  plan.cancelledAt !== null && now < firstInvoiceAt(plan, now);
 
-/** The dates ahead that an owner should know of. A plan with an open invoice ends at its deadline. */
+type PlanNote = { code: "trialEnds" | "nextInvoice" | "payBy" | "planEnds"; at: number };
+
+/** The dates ahead that an owner should know of. Only an open invoice cuts a period short. */
 export const planNotes = (plan: PlanDates, now: number): PlanNote[] => {
   const periodEnd = runsUntil(plan, now) ?? Infinity;
-  const dates = [
-    ["trialEnds", plan.trialEndsAt],
-    periodEnd < (plan.subscribedUntil ?? 0)
-      ? (["nextInvoice", periodEnd] as const)
-      : (["planEnds", plan.subscribedUntil] as const),
-  ] as const;
-  return dates.flatMap(([code, at]) => (at !== null && at > now ? [{ code, at }] : []));
+  const covered = plan.subscribedUntil ?? 0;
+  const notes: PlanNote[] = [
+    { code: "trialEnds", at: plan.trialEndsAt ?? 0 },
+    periodEnd < covered
+      ? { code: "nextInvoice", at: periodEnd }
+      : { code: covered < periodEnd ? "payBy" : "planEnds", at: covered },
+  ];
+  return notes.filter(({ at }) => at > now);
 };

@@ -21,6 +21,7 @@ const clubSchema = z.object({
   trialEndsAt: wireInstant.nullable(),
   subscribedFrom: wireInstant.nullable(),
   subscribedUntil: wireInstant.nullable(),
+  cancelledAt: wireInstant.nullable(),
 });
 
 const clubSaveSchema = clubInputSchema.extend({

@@ -91,18 +91,24 @@ test("the owner is marked, and is told what stepping down passes on", async () =
   await press("Members");
   await press(/^Shooter, Owner/);
   await press("Coach", "radio");
-  await confirm("Save", /takes over the club and its bill/);
+  await confirm("Save", /takes over\. A subscription ends/);
   expect(await screen.findByRole("button", { name: /^<b>O'Neil<\/b>, Owner/ })).toBeOnTheScreen();
   await settle();
 });
 
-test("the Plan screen mentions an open invoice", async () => {
+test("an owner hears that the plan runs out, when to pay, and of the invoice before leaving", async () => {
   await openClubApp("admin", "Club", ({ db, now }) =>
     db
       .updateTable("clubs")
-      .set({ subscribedFrom: now(), subscribedUntil: now() + 86_400_000 })
+      .set({ subscribedFrom: now(), subscribedUntil: now() + 86_400_000, cancelledAt: now() })
       .execute(),
   );
+  expect(await screen.findByText("Your role: Owner")).toBeOnTheScreen();
+  expect(screen.getByText(/^You own this club, and its plan will not renew/)).toBeOnTheScreen();
+  await press("Leave club");
+  expect(screen.getByText(/^An invoice is open, and stays due.*\/billing/)).toBeOnTheScreen();
+  await press("Cancel");
   await press("Plan: Active");
-  expect(await screen.findByText(/^An invoice is open/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^An invoice is open\./)).toBeOnTheScreen();
+  expect(screen.getByText(/^Pay by: \d/)).toBeOnTheScreen();
 });

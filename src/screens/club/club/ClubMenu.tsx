@@ -4,7 +4,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText, ConfirmButton, Fact, Notice, Screen, TreeMenu } from "../../../components";
 import { useClubAction } from "../hooks/useClub";
-import { useProfile, useWorkspace } from "../../../hooks";
+import { useProfile, useServices, useWorkspace } from "../../../hooks";
+import { isRunningOut } from "../../../rules/club/clubPlan";
 import { type PlanDates, planStatusAt } from "../../../rules/club/paidAccess";
 import type { Remote } from "../../../types/remote";
 import type { ClubRecord } from "../../../validation/contract/clubs";
@@ -22,7 +23,13 @@ export const ClubMenu = ({ club, remote }: Props): ReactElement => {
   const { api, now, userId } = useWorkspace();
   const leave = useClubAction(() => api.leaveClub());
   const inviteCode = remote.data?.inviteCode;
-  const leaving = t("club.leaveQuestion", { club: club.name });
+  const owned = remote.data?.ownerId === userId ? remote.data : undefined;
+  const address = `${useServices().account.serverUrl()}/billing`;
+  const leaving = [
+    owned?.invoiceOpen && t("clubPlan.invoiceStays", { address }),
+    owned && t("club.handOver"),
+    t("club.leaveQuestion", { club: club.name }),
+  ];
 
   return (
     <Screen
@@ -40,10 +47,17 @@ export const ClubMenu = ({ club, remote }: Props): ReactElement => {
     >
       <View className="gap-1">
         <AppText size="heading">{club.name}</AppText>
-        <Fact label={t("club.yourRole")} value={t(`role.${role}`)} />
+        <Fact label={t("club.yourRole")} value={t(owned ? "members.owner" : `role.${role}`)} />
         {inviteCode ? <Fact label={t("club.inviteCode")} value={inviteCode} /> : null}
       </View>
       <Notice message={remote.error} action={{ label: t("common.retry"), onPress: remote.retry }} />
+      {owned && isRunningOut(owned, now()) && (
+        <Notice
+          tone="caution"
+          message={t("clubPlan.runningOut")}
+          action={{ label: t("clubPlan.title"), onPress: () => navigate("ClubPlan") }}
+        />
+      )}
       <TreeMenu
         title={t("club.range")}
         items={[
@@ -69,7 +83,7 @@ export const ClubMenu = ({ club, remote }: Props): ReactElement => {
       />
       <ConfirmButton
         label={t("club.leave")}
-        question={remote.data?.ownerId === userId ? `${t("club.handOver")}\n\n${leaving}` : leaving}
+        question={leaving.filter(Boolean).join("\n\n")}
         busy={leave.busy}
         onPress={leave.run}
       />
