@@ -61,7 +61,7 @@ test("Today compares mixed scoring modes in whole rings", async () => {
   ]);
 });
 
-test("a session of under ten shots, or one dated next year, does not count on Today", async () => {
+test("a session of under ten shots, or one dated next year, counts neither on Today nor in the trend", async () => {
   const { backend, athlete, coach } = await startClub();
   for (const fields of [
     { score: 2, daysAgo: -365 },
@@ -73,6 +73,25 @@ test("a session of under ten shots, or one dated next year, does not count on To
     await storeSession(backend, athlete, fields);
   expect((await coach.api.listToday(TODAY)).items).toMatchObject([
     { reason: { code: "up", change: 0.5, comparedWith: 1 } },
+  ]);
+  const { results } = await coach.api.getAthlete({ params: athlete });
+  expect(results.map(({ total }) => total)).toEqual([950, 900]);
+});
+
+test("a first pistol session hides no fall in rifle, and digs up none from weeks ago", async () => {
+  const club = await startClub();
+  const { backend, athlete, coach } = club;
+  for (const [user, daysAgo] of [
+    [athlete, 0.1],
+    [await joiner(club, "Adopter"), 30],
+  ]) {
+    await storeSession(backend, user, { score: 10.2, daysAgo: daysAgo + 1 });
+    await storeSession(backend, user, { score: 8.2, daysAgo });
+    await storeSession(backend, user, { discipline: "pistol" });
+  }
+  expect((await coach.api.listToday(TODAY)).items).toMatchObject([
+    { name: "Athlete", reason: { code: "down", discipline: "rifle", change: -2 } },
+    { name: "Adopter", reason: { code: "first", discipline: "pistol" } },
   ]);
 });
 

@@ -1,4 +1,4 @@
-import { triage } from "../../src/rules/club/triage";
+import { activeSinceOf, triage } from "../../src/rules/club/triage";
 import { calls } from "../../src/validation/contract";
 import { PAGE_SIZE } from "../../src/validation/contract/wire";
 import { fetchPage } from "../db/fetchPage";
@@ -16,14 +16,15 @@ export const coaching: Resource = (backend) => {
   const { route, db, now } = backend;
 
   route(calls.listToday, async ({ caller, query: { timezone, offset = 0 } }) => {
-    const ranked = triage(await loadWatched(db, caller.clubId, now()), now(), timezone);
+    const since = activeSinceOf(now(), timezone);
+    const ranked = triage(await loadWatched(db, caller.clubId, since, now()), since);
     const end = offset + PAGE_SIZE;
     return { items: ranked.slice(offset, end), next: end < ranked.length ? end : null };
   });
 
   route(calls.getAthlete, async ({ caller, params }) => {
     const athlete = await findAthlete(db, caller.clubId, params.id);
-    return { ...athlete, ...(await loadRecord(db, athlete.userId)) };
+    return { ...athlete, ...(await loadRecord(db, athlete.userId, now())) };
   });
 
   route(calls.listAthleteSessions, async ({ caller, params, query }) => {

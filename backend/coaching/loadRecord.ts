@@ -1,14 +1,16 @@
 import type { calls } from "../../src/validation/contract";
 import type { RestCallOutput } from "../../src/validation/contract/restCall";
 import type { Db } from "../db/tables";
+import { isTelling } from "../sessions/isTelling";
 
 type AthleteRecord = Omit<RestCallOutput<typeof calls.getAthlete>, "userId" | "name">;
 
-/** An athlete's whole history in a few numbers a session, newest first. */
-export const loadRecord = async (db: Db, userId: string): Promise<AthleteRecord> => {
+/** Every session that counts on Today, in a few numbers each and newest first. */
+export const loadRecord = async (db: Db, userId: string, now: number): Promise<AthleteRecord> => {
   const sessions = db.selectFrom("sessions").where("userId", "=", userId);
   const results = await sessions
     .select(["discipline", "decimal", "startedAt", "shotCount", "totalTenths as total"])
+    .where(isTelling(now))
     .orderBy("startedAt", "desc")
     .execute();
   const judged = await sessions

@@ -5,10 +5,17 @@ import type { Db } from "../db/tables";
 import { isTelling } from "../sessions/isTelling";
 
 /**
- * The club's athletes by name, each with the sessions that Today compares. It is one query, which
- * walks each athlete's index back from the newest session and so never reads a whole history.
+ * The club's athletes by name, each with the sessions that Today compares: the last one since
+ * `activeSince` that has earlier ones in its discipline, or else the last of all. It is one query,
+ * which walks each athlete's index back from the newest session, and stops once it has enough.
  */
-export const loadWatched = async (db: Db, clubId: string, now: number): Promise<Watched[]> => {
+export const loadWatched = async (
+  db: Db,
+  clubId: string,
+  activeSince: number,
+  now: number,
+): Promise<Watched[]> => {
+  const telling = db.selectFrom("sessions").selectAll().where(isTelling(now));
   const rows = await db
     .with(
       (cte) => cte("athletes").materialized(),
@@ -16,15 +23,27 @@ export const loadWatched = async (db: Db, clubId: string, now: number): Promise<
         currentMembers(db, clubId)
           .where("role", "=", "athlete")
           .select(["memberships.userId", "name"])
-          .select(({ selectFrom }) =>
-            selectFrom("sessions")
-              .select("sessions.id")
-              .whereRef("sessions.userId", "=", "memberships.userId")
-              .where(isTelling(now))
-              .orderBy("startedAt", "desc")
-              .limit(1)
-              .as("lastId"),
-          ),
+          .select(({ selectFrom, fn }) => {
+            const last = selectFrom(telling.as("last"))
+              .select("last.id")
+              .whereRef("last.userId", "=", "memberships.userId")
+              .orderBy("last.startedAt", "desc")
+              .limit(1);
+            const comparable = last
+              .where("last.startedAt", ">=", activeSince)
+              .where((session) =>
+                session.exists(
+                  session
+                    .selectFrom(telling.as("earlier"))
+                    .select("earlier.id")
+                    .whereRef("earlier.userId", "=", "last.userId")
+                    .whereRef("earlier.discipline", "=", "last.discipline")
+                    .whereRef("earlier.startedAt", "<=", "last.startedAt")
+                    .whereRef("earlier.id", "!=", "last.id"),
+                ),
+              );
+            return fn.coalesce(comparable, last).as("lastId");
+          }),
     )
     .with(
       (cte) => cte("spans").materialized(),

@@ -18,7 +18,7 @@ export type Watched = {
   userId: string;
   name: string;
   /**
-   * The last session, then earlier ones in its discipline, newest first. Where their scoring modes
+   * The session to judge, then earlier ones in its discipline, newest first. Where their scoring modes
    * differ, every total is in whole rings.
    */
   sessions: Result[];
@@ -69,18 +69,16 @@ const reasonFor = ([last, ...before]: Result[], activeSince: number): Reason => 
 const urgencyOf = (reason: Reason): number =>
   "change" in reason ? Math.abs(reason.change) : reason.code === "first" ? -1 : -2;
 
-/**
- * The largest change first, then first sessions, then the inactive. Ties keep their order.
- * Days are counted on the calendar of the coach's time zone.
- */
-export const triage = (athletes: readonly Watched[], now: number, timezone: string): Triaged[] => {
-  const today = startOfDay(now, { in: tz(timezone) });
-  const activeSince = subDays(today, INACTIVE_DAYS - 1).getTime();
-  return athletes
+/** An athlete with no session from this instant on is inactive. Days are those of the coach's zone. */
+export const activeSinceOf = (now: number, timezone: string): number =>
+  subDays(startOfDay(now, { in: tz(timezone) }), INACTIVE_DAYS - 1).getTime();
+
+/** The largest change first, then first sessions, then the inactive. Ties keep their order. */
+export const triage = (athletes: readonly Watched[], activeSince: number): Triaged[] =>
+  athletes
     .map(({ userId, name, sessions }) => ({
       userId,
       name,
       reason: reasonFor(sessions, activeSince),
     }))
     .sort((a, b) => urgencyOf(b.reason) - urgencyOf(a.reason));
-};

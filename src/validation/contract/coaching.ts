@@ -52,7 +52,7 @@ export const coachingCalls = {
     method: "GET",
     path: "/athletes/:id",
     summary:
-      "Read a current member's name, every result for their trend, and which sessions have a verdict",
+      "Read a current member's name, every result that counts on Today, and which sessions have a verdict",
     access: "coach",
     params: idParams,
     response: athleteSchema.extend({

@@ -33,37 +33,38 @@ export const Athlete = ({ navigation, route }: ScreenProps<"Athlete">): ReactEle
   return (
     <Screen title={name ?? t("role.athlete")} verbatim={name !== undefined}>
       <Loaded remote={athlete}>
-        {({ results, sessionsWithVerdict }) =>
-          results.length === 0 ? (
-            <EmptyLine message={t("coaching.noSessions")} />
-          ) : (
-            <>
+        {({ results, sessionsWithVerdict }) => (
+          <>
+            {results.length === 0 ? (
+              <EmptyLine message={t("today.never")} />
+            ) : (
               <ScoredChart
                 all={results}
                 Chart={TrendChart}
-                chosen={scoring}
+                chosen={
+                  scoring ??
+                  results.find(({ discipline }) => discipline === route.params.discipline)
+                }
                 onChoose={setScoring}
               />
-              <Section title={t("coaching.sessions")}>
-                <RemoteList remote={sessions} empty={t("coaching.noSessions")}>
-                  {(session) => (
-                    <SessionCard
-                      session={session}
-                      warning={
-                        sessionsWithVerdict.includes(session.id)
-                          ? t("read.verdicts.title", { count: 1 })
-                          : undefined
-                      }
-                      onPress={() =>
-                        navigation.navigate("AthleteSession", { sessionId: session.id })
-                      }
-                    />
-                  )}
-                </RemoteList>
-              </Section>
-            </>
-          )
-        }
+            )}
+            <Section title={t("coaching.sessions")}>
+              <RemoteList remote={sessions} empty={t("coaching.noSessions")}>
+                {(session) => (
+                  <SessionCard
+                    session={session}
+                    warning={
+                      sessionsWithVerdict.includes(session.id)
+                        ? t("read.verdicts.title", { count: 1 })
+                        : undefined
+                    }
+                    onPress={() => navigation.navigate("AthleteSession", { sessionId: session.id })}
+                  />
+                )}
+              </RemoteList>
+            </Section>
+          </>
+        )}
       </Loaded>
     </Screen>
   );

@@ -42,7 +42,12 @@ export const Today = (): ReactElement => {
             verbatim
             title={name}
             {...word(reason)}
-            onPress={() => navigate("Athlete", { userId })}
+            onPress={() =>
+              navigate("Athlete", {
+                userId,
+                discipline: "discipline" in reason ? reason.discipline : undefined,
+              })
+            }
           />
         )}
       </RemoteList>
