@@ -82,14 +82,14 @@ test("an open form undoes neither a deadline nor a deletion that arrives meanwhi
   await open();
   await press("Goals");
   await press(/^100\.0 in 10 shots/);
-  await type("Target, at least", "101");
   workspace.goals.save({ ...goal, deadline: "2099-05-06" });
+  await type("Target, at least", "101");
   await press("Save");
   expect(stored().goals.all()).toEqual([{ ...goal, deadline: "2099-05-06", targetTenths: 1010 }]);
 
   await press(/^101\.0 in 10 shots/);
-  await type("Target, at least", "102");
   workspace.goals.delete(goal.id);
+  await type("Target, at least", "102");
   await press("Save");
   expect(await screen.findByText("This no longer exists.")).toBeOnTheScreen();
   expect(screen.getByLabelText("Target, at least")).toHaveDisplayValue("102");
