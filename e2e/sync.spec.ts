@@ -175,6 +175,26 @@ test("a new phone gets the history, and a second account on the old one gets non
   expect([await totalsOnServer(other), await totalsOnServer(user)]).toEqual([[], [202]]);
 });
 
+test("clearing the site's data under the open app costs no synced session", async ({
+  page,
+  context,
+  backend,
+  user,
+}) => {
+  const record = buildSession([9.5], { userId: user.id, startedAt: Date.now() - 3_600_000 });
+  await user.api.putSession({ params: record, body: { editedAt: 1, record } });
+  await page.reload();
+  await button(page, /^Rifle training, 9\.5/).waitFor();
+  const browser = await context.newCDPSession(page);
+  await browser.send("Storage.clearDataForOrigin", { origin: backend.url, storageTypes: "all" });
+  await logSession(page, ["10.4"]);
+  await expect.poll(() => countStorage(page, storageKey(page, user.id, "session/"))).toBe(2);
+  await signIn(page, backend, user.email);
+  await openTab(page, "History");
+  for (const card of [/^Rifle training, 9\.5/, /^Rifle training, 10\.4/])
+    await expect(button(page, card)).toBeVisible();
+});
+
 test("two tabs show each other's sessions, and upload each once", async ({
   page,
   context,

@@ -23,12 +23,12 @@ const releasedSqlite = async (sample = SAMPLE) => {
   return { address: { file }, drop, driver: [Sqlite.prototype, "prepare"] };
 };
 
-const releasedPostgres = async (sample = SAMPLE) => {
+const releasedPostgres = async (sample = SAMPLE, format = RELEASED) => {
   const { url, drop } = await createPostgresDatabase();
   const pool = new Pool({ connectionString: url });
   const provider = { getMigrations: async () => migrations };
   const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
-  await new Migrator({ db, provider }).migrateTo(RELEASED);
+  await new Migrator({ db, provider }).migrateTo(format);
   const inserts = sample.match(/^INSERT INTO "(?!kysely).*$/gm)!.join("\n");
   await pool.query(`BEGIN; SET LOCAL session_replication_role = replica; ${inserts} COMMIT`);
   await db.destroy();
@@ -85,4 +85,23 @@ test("a booking that already stood on a closed day loses its reminder, on the ph
   const [closed, open] = bookings.sort((a, b) => a.start - b.start);
   expect(reminders.filter(({ kind }) => kind === "booking")).toMatchObject([{ id: open.id }]);
   expect(changes.find(({ recordId }) => recordId === closed.id)).toMatchObject({ deleted: 1 });
+});
+
+test("what 0.2.0 stored counts towards the quota, and loses edits of over 1,000 parts", async () => {
+  const format = "008-practice";
+  const sample = readFileSync(join(__dirname, "samples", `${format}.sql`), "utf8").replace(
+    /('session', .*)NULL/,
+    `$1'${JSON.stringify({ ...Array(1001).fill(1) })}'`,
+  );
+  const released = await (POSTGRES_URL ? releasedPostgres(sample, format) : releasedSqlite(sample));
+  const db = await openDatabase(released.address);
+  const { users, changes } = await tableRows(db);
+  await db.destroy().then(released.drop);
+
+  const session = changes.find(({ kind }) => kind === "session");
+  expect([session.edits, session.bytes > 600]).toEqual([null, true]);
+  expect(users.find(({ id }) => id === session.userId)).toMatchObject({
+    storedRecords: 8,
+    storedBytes: session.bytes,
+  });
 });

@@ -3,6 +3,7 @@ import { fetchPage } from "../db/fetchPage";
 import { found } from "../http/refusal";
 import type { Resource } from "../http/route";
 import { loadSessions, summaryOfRow } from "./loadSessions";
+import { versionTag } from "./weighUpload";
 import { withRead } from "./withRead";
 
 export const sessions: Resource = ({ route, db }) => {
@@ -21,6 +22,7 @@ export const sessions: Resource = ({ route, db }) => {
 
   route(calls.getSession, async ({ caller, params }) => {
     const loaded = await loadSessions(db, [params.id]);
-    return withRead(db, found(loaded.find(({ userId }) => userId === caller.userId)));
+    const session = found(loaded.find(({ userId }) => userId === caller.userId));
+    return { ...(await withRead(db, session)), version: versionTag(session) };
   });
 };

@@ -1,9 +1,11 @@
 import { type SessionFault, sessionFault } from "../../src/rules/shots/sessionFault";
+import { versionOf } from "../../src/rules/sync/versions";
 import type { Session } from "../../src/validation/records/session";
 import { Refusal } from "../http/refusal";
 import { removeFrom, type Shelf } from "../sync/shelf";
 import { loadSessions } from "./loadSessions";
 import { saveSession } from "./saveSession";
+import { weighUpload } from "./weighUpload";
 
 const CAUSES: Record<SessionFault["code"], string> = {
   notFinished: "must be that of a session that finished after it started",
@@ -23,6 +25,7 @@ export const sessionShelf: Shelf<Session> = {
     if (fault)
       throw new Refusal("invalid", {}, `body/record/${fault.field}: ${CAUSES[fault.code]}`);
   },
+  weigh: (write, held) => weighUpload(write, versionOf(held, held.record)),
   save: async (transaction, session) => {
     await saveSession(transaction, session);
     return true;

@@ -37,7 +37,8 @@ test("the comparison follows the log, for athlete and coach", async () => {
   expect(await readOf(newest)).toMatchObject({ comparedWith: 3, comparison: { average: 900 } });
   await put([6, ...times(9, 9)], 1, { id: first.id });
   expect(await readOf(newest)).toMatchObject({ comparison: { average: 890 } });
-  await user.api.deleteSession({ params: { id: first.id }, query: {} });
+  const { version } = await user.api.getSession({ params: first });
+  await user.api.deleteSession({ params: first, query: { version } });
   expect(await readOf(newest)).toMatchObject({ comparedWith: 2, comparison: null });
 });
 

@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
 import type { Change, ChangePage, PullQuery } from "../../src/validation/contract/sync";
 import { idOf, type RecordKind, type RecordOf } from "../../src/validation/contract/syncedKinds";
+import { SYNC_LIMITS } from "../../src/validation/records/edits";
 import type { Db, Tables } from "../db/tables";
 import { backlogPage } from "./backlog";
-import { lockUser, versionOfRow } from "./recordChange";
+import { datesOfRow, lockUser } from "./recordChange";
 import { shelves } from "./shelves";
 
 /** A phone checks and stores a page in one go, and a key press must not wait long for that. */
@@ -23,12 +24,17 @@ const withRecords = async (
   }
   return rows.map((row) => {
     const { kind, recordId: id } = row;
-    const { deleted, ...dated } = versionOfRow(row);
-    return { kind, id, ...dated, record: records.get(`${kind}/${id}`) ?? null } as Change;
+    return { kind, id, ...datesOfRow(row), record: records.get(`${kind}/${id}`) ?? null } as Change;
   });
 };
 
 const cursorAt = async (transaction: Db, userId: string, seq: number): Promise<string> => {
+  // Cursors must not pile up without end. A phone that is this far behind pulls everything.
+  await transaction
+    .deleteFrom("cursors")
+    .where("userId", "=", userId)
+    .where("seq", "<", seq - SYNC_LIMITS.records)
+    .execute();
   const { id } = await transaction
     .insertInto("cursors")
     .values({ id: randomUUID(), userId, seq })

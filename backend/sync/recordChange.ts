@@ -1,4 +1,4 @@
-import type { Version } from "../../src/rules/sync/versions";
+import type { Dated } from "../../src/rules/sync/versions";
 import type { RecordKind } from "../../src/validation/contract/syncedKinds";
 import type { Db, Tables } from "../db/tables";
 import { Refusal } from "../http/refusal";
@@ -20,11 +20,11 @@ export const lockUser = async (transaction: Db, userId: string, added = 0): Prom
   return user.changeSeq;
 };
 
-export const versionOfRow = (
-  row: Pick<Tables["changes"], "editedAt" | "edits" | "deleted">,
-): Version => ({
+/** What the server knows of a record without loading it. Only uploads set `bytes`, for the quota. */
+export type Held = Dated & { deleted: boolean; bytes?: number };
+
+export const datesOfRow = (row: Pick<Tables["changes"], "editedAt" | "edits">): Dated => ({
   editedAt: row.editedAt,
-  deleted: row.deleted === 1,
   ...(row.edits !== null && { edits: JSON.parse(row.edits) }),
 });
 
@@ -32,20 +32,23 @@ export const versionOfRow = (
 export const changeRecord = async (
   transaction: Db,
   key: RecordKey,
-  change: (held: Version | undefined) => Version | Promise<Version>,
+  change: (held: Held | undefined) => Held | Promise<Held>,
 ): Promise<void> => {
   const seq = await lockUser(transaction, key.userId, 1);
   const held = await transaction
     .selectFrom("changes")
-    .select(["editedAt", "edits", "deleted"])
+    .selectAll()
     .where((row) => row.and(key))
     .executeTakeFirst();
-  const { editedAt, edits, deleted } = await change(held && versionOfRow(held));
+  const { editedAt, edits, deleted, bytes } = await change(
+    held && { ...datesOfRow(held), deleted: held.deleted === 1, bytes: held.bytes },
+  );
   const latest = {
     seq,
     editedAt,
     edits: edits ? JSON.stringify(edits) : null,
     deleted: Number(deleted),
+    bytes,
   };
   await transaction
     .insertInto("changes")

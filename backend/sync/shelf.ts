@@ -1,5 +1,9 @@
+import type { Dated } from "../../src/rules/sync/versions";
 import type { Db } from "../db/tables";
 import { Refusal } from "../http/refusal";
+
+/** An upload. A null record is a deletion, and `version` names the one that it was built on. */
+export type Write<T> = Dated & { record: T | null; version?: string };
 
 /** How the server reads one kind of record. */
 export type Source<T> = { load(db: Db, ids: string[], userId: string): Promise<T[]> };
@@ -8,6 +12,8 @@ export type Source<T> = { load(db: Db, ids: string[], userId: string): Promise<T
 export type Shelf<T> = Source<T> & {
   /** Refuses a record that its schema lets through. */
   check?(record: T): void;
+  /** What a write makes of the version that is held. Without this, the later of them wins. */
+  weigh?(write: Write<T>, held: Write<T>): Write<T>;
   /** Gives false where it leaves the server's record as it was. */
   save(transaction: Db, record: T): Promise<boolean>;
   remove(transaction: Db, userId: string, id: string): Promise<void>;

@@ -1,6 +1,6 @@
-import { useCallback, useSyncExternalStore } from "react";
+import { useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
-import type { Collection, LiveRow } from "../services/store/collection";
+import type { Collection, LiveRow, Row } from "../services/store/collection";
 import type { StoredSession } from "../services/store/sessionPacking";
 import type { SyncState } from "../services/sync/sync";
 import { sum } from "../utils/numbers";
@@ -14,19 +14,20 @@ type SyncStatus = SyncState & {
   others: number;
   /** How many of them the server has refused. */
   refused: number;
+  /** Whether it has refused any because the account is full. */
+  full: boolean;
 };
 
-const useUnsynced = <T, S>(collection: Collection<T, S>): [all: number, refused: number] => {
-  const all = useCallback(() => collection.unsynced().length, [collection]);
-  const refused = useCallback(
-    () => collection.unsynced().filter((row) => row.mark === "parked" && !row.rival).length,
-    [collection],
-  );
-  return [
-    useSyncExternalStore(collection.subscribe, all),
-    useSyncExternalStore(collection.subscribe, refused),
-  ];
-};
+const useCount = <T, S>(collection: Collection<T, S>, counts: (row: Row<S>) => boolean): number =>
+  useSyncExternalStore(collection.subscribe, () => collection.unsynced().filter(counts).length);
+
+const useUnsynced = <T, S>(
+  collection: Collection<T, S>,
+): Record<"all" | "refused" | "overQuota", number> => ({
+  all: useCount(collection, () => true),
+  refused: useCount(collection, (row) => row.mark === "parked" && !row.rival),
+  overQuota: useCount(collection, (row) => row.refusal === "accountFull"),
+});
 
 /** A session that was changed on two phones in ways that do not fit together. */
 export const useUndecidedSession = (): LiveRow<StoredSession> | undefined => {
@@ -46,8 +47,8 @@ export const useSyncStatus = (): SyncStatus => {
     useUnsynced(badges),
     useUnsynced(reminders),
   ] as const;
-  const [[sessions]] = counts;
-  const total = sum(counts.map(([all]) => all));
+  const [{ all: sessions }] = counts;
+  const total = sum(counts.map(({ all }) => all));
 
   const summarise = (): string => {
     if (expired) return t("signIn.again");
@@ -61,6 +62,7 @@ export const useSyncStatus = (): SyncStatus => {
     summary: summarise(),
     sessions,
     others: total - sessions,
-    refused: sum(counts.map(([, refused]) => refused)),
+    refused: sum(counts.map(({ refused }) => refused)),
+    full: counts.some(({ overQuota }) => overQuota > 0),
   };
 };

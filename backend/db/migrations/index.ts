@@ -8,6 +8,7 @@ import { signIn } from "./006-sign-in";
 import { clubRecords } from "./007-club-records";
 import { practice } from "./008-practice";
 import { removals } from "./009-removals";
+import { quota } from "./010-quota";
 
 /** The database's format version is the last of these. A released one never changes. */
 export const migrations: Record<string, Migration> = {
@@ -20,4 +21,5 @@ export const migrations: Record<string, Migration> = {
   "007-club-records": clubRecords,
   "008-practice": practice,
   "009-removals": removals,
+  "010-quota": quota,
 };

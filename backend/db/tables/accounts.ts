@@ -1,3 +1,4 @@
+import type { Generated } from "kysely";
 import type { Discipline, Hand, Language } from "../../../src/validation/basics";
 
 export type AccountTables = {
@@ -13,6 +14,9 @@ export type AccountTables = {
     createdAt: number;
     /** The number of this user's latest entry in `changes`. */
     changeSeq: number;
+    /** What the user's uploads take of the quota. */
+    storedRecords: Generated<number>;
+    storedBytes: Generated<number>;
   };
   codes: { email: string; salt: string; hash: string; tries: number; expiresAt: number };
   codeRequests: { id: string; email: string; address: string; at: number };

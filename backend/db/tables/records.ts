@@ -35,9 +35,11 @@ export type RecordTables = {
     recordId: string;
     seq: number;
     editedAt: number;
-    /** When each part was edited, as JSON. Null where the record was edited as a whole. */
+    /** When each part was edited, as JSON. Null where `editedAt` dates the whole record. */
     edits: string | null;
     deleted: number;
+    /** What the record takes of its account's quota. */
+    bytes: number;
   };
   /** Each place in `changes` that a phone was told of. A backup lacks those given out after it. */
   cursors: { id: string; userId: string; seq: number };

@@ -3,7 +3,7 @@ import { buildSession } from "../../../testing/builders/sessionBuilders";
 import type { Session } from "../../validation/records/session";
 import { mergeSessions, mergeVersions } from "./mergeSessions";
 import { editsBetween } from "./sessionParts";
-import { covers } from "./versions";
+import { covers, versionOf } from "./versions";
 
 const DAY = 86_400_000;
 const base = buildSession([9.1, 9.2, [1.25, -3], 9.4], { plannedShots: 10 });
@@ -88,6 +88,17 @@ test.each<[string, Edit, Edit, number[] | undefined]>([
   }
 });
 
+test.each([
+  ["Calm", "Tired", "Calm\n\nTired"],
+  ["Calm", "Calm", "Calm"],
+  ["Calm", "", "Calm"],
+  ["Cold\n\nCalm", "Cold\n\nTired", "Cold\n\nCalm\n\nTired"],
+  ["a".repeat(2000), "b".repeat(2000), undefined],
+])("two notes are both kept, where they fit into one (%#)", (earlier, later, expected) => {
+  const [cold, theirs, mine] = ["Cold", earlier, later].map((note) => ({ ...base, note }));
+  expect(mergeSessions(cold, mine, theirs)?.note).toBe(expected);
+});
+
 test("a score goes with its position, and never with another's", () => {
   const nudged = edited((session) => (session.shots[2].position = { x: 124, y: -300 }));
   expect(mergeSessions(base, edited(correct(2, 70)), nudged)!.shots[2]).toMatchObject({
@@ -97,7 +108,7 @@ test("a score goes with its position, and never with another's", () => {
 });
 
 test("a version that was edited as a whole replaces earlier edits, and not later ones", () => {
-  const whole = { record: edited(correct(1, 60)), editedAt: 20 };
+  const whole = versionOf({ editedAt: 20 }, edited(correct(1, 60)));
   const record = edited(correct(0, 80), (session) => (session.note = "later"));
   const edits = { "*": 1, [`${base.shots[0].id}.score`]: 10, note: 30 };
   const merged = mergeVersions({ record, editedAt: 30, edits }, whole)!.record;

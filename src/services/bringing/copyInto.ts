@@ -3,10 +3,9 @@ import type { UploadedKind } from "../../validation/contract/syncedKinds";
 import { openRunningStore } from "../logbook/runningStore";
 import type { Row } from "../store/collection";
 import { collectionOf } from "../store/records";
-import { sessionPacking } from "../store/sessionPacking";
 import { SET_ASIDE_PREFIX } from "../store/slot";
 import { StoreError } from "../store/store";
-import { mergeInto, rescueAddedShots } from "../sync/conflicts";
+import { liveVersionIn, takeIn, versionIn } from "../sync/conflicts";
 import type { Holding } from "./holding";
 import { lackedRunning, lacks } from "./lacking";
 
@@ -39,15 +38,11 @@ const copyRow = (target: Holding, source: Holding, kind: UploadedKind, row: Row<
 
 /** Two versions of a session meet as they do in sync, so that neither loses an edit. */
 const joinSession = (target: Holding, source: Holding, id: string): void => {
-  const [row, record] = [source.sessions.row(id), source.sessions.get(id)];
+  const row = source.sessions.row(id);
   if (!row) return;
-  const { sessions } = target;
-  if (!record) rescueAddedShots(sessions, id);
-  if (record && sessions.row(id)) mergeInto(sessions, { ...row, record: ownedBy(target, record) });
-  else copyRow(target, source, "session", row);
-  if (row.rival) {
-    const rival = ownedBy(target, sessionPacking.unpack(row.rival.data));
-    mergeInto(sessions, { ...row.rival, record: rival });
+  for (const version of [versionIn(row), ...(row.rival ? [liveVersionIn(row.rival)] : [])]) {
+    const record = version.record && ownedBy(target, version.record);
+    takeIn(target.sessions, id, { ...version, record }, "pending");
   }
 };
 
@@ -59,7 +54,7 @@ const copyRows = (
   wanted: Wanted,
 ): Promise<void> =>
   inSteps(collectionOf(source, kind).rows().filter(wanted), (rows) => {
-    for (const row of rows.filter((each) => lacks(target, kind, each))) {
+    for (const row of rows.filter(({ id }) => lacks(target, source, kind, id))) {
       if (kind === "session") joinSession(target, source, row.id);
       else copyRow(target, source, kind, row);
     }
@@ -74,8 +69,6 @@ export const copyRecords = async (
 ): Promise<void> => {
   copyRunning(target, source);
   await target.store.durable();
-  for (const { id } of source.sessions.unsynced())
-    if (target.sessions.row(id)?.data === null) rescueAddedShots(source.sessions, id);
   await copyRows(target, source, "session", wanted);
   await copyRows(target, source, "goal", wanted);
 };

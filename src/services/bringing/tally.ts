@@ -1,6 +1,7 @@
 import type { Row } from "../store/collection";
+import { collectionOf } from "../store/records";
 import type { Holding } from "./holding";
-import { isDeletedIn, lackedRunning, lacks } from "./lacking";
+import { lackedRunning, lacks } from "./lacking";
 
 /** Records as a user counts them. A running session is one of the sessions. */
 export type Tally = {
@@ -29,14 +30,20 @@ const tallyOf = (sessions: (Dated | undefined)[], goals: { id: string }[]): Tall
 const liveOf = <S>(rows: readonly Row<S>[]): S[] => rows.flatMap(({ data }) => data ?? []);
 
 export const tallyLacked = (target: Holding, sources: Holding[]): Tally | undefined => {
-  const isNews = (kind: "session" | "goal") => (row: Row<unknown>) =>
-    lacks(target, kind, row) && !isDeletedIn(sources, kind, row);
+  // A record that another source has deleted does not count.
+  const isNews =
+    (source: Holding, kind: "session" | "goal") =>
+    ({ id }: Row<unknown>) =>
+      [
+        target,
+        ...sources.filter((other) => collectionOf(other, kind).row(id)?.data === null),
+      ].every((holding) => lacks(holding, source, kind, id));
   return tallyOf(
     sources.flatMap((source) => [
-      ...liveOf(source.sessions.list().filter(isNews("session"))),
+      ...liveOf(source.sessions.list().filter(isNews(source, "session"))),
       lackedRunning(target, source)?.session,
     ]),
-    sources.flatMap((source) => source.goals.list().filter(isNews("goal"))),
+    sources.flatMap((source) => source.goals.list().filter(isNews(source, "goal"))),
   );
 };
 

@@ -1,6 +1,8 @@
 import "fake-indexeddb/auto";
 import { BroadcastChannel } from "node:worker_threads";
 import { IDBFactory, IDBObjectStore } from "fake-indexeddb";
+import { openDB } from "idb";
+import { DATABASE, TABLE } from "./browserDatabase";
 import { openBrowserDisks } from "./browserDisks";
 
 let local: Map<string, string>;
@@ -138,4 +140,14 @@ test("stores are listed, and one is wiped", async () => {
   expect(disks.diskNames()).toEqual(["device", "c@d"]);
   await disk.durable!();
   expect((await openTab("a@b")).held()).toEqual({});
+});
+
+test("once the site's data is cleared, a write of what memory holds is not taken as stored", async () => {
+  const { disk } = await openTab();
+  const store = () => (disk.set("session", "1"), disk.durable!());
+  await store();
+  await (await openDB(DATABASE)).clear(TABLE);
+  await expect(store()).rejects.toThrow("otherTab");
+  await store();
+  expect((await openTab()).held()).toEqual({ session: "1" });
 });

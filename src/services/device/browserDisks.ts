@@ -64,17 +64,21 @@ export const openBrowserDisks = (): BrowserDisks => {
     if (!batch.awaited) losses.emit(error);
   };
   const store = async (batch: Batch): Promise<void> => {
-    const writes = [...batch.writes.values()];
+    // Clearing the site's data empties the disk and not the memory. So where someone relies on a
+    // write, it goes to the disk even if it seems to change nothing.
+    const writes = [...batch.writes.values()].filter(
+      ({ text, before }) => batch.awaited || text !== before,
+    );
     try {
       if (batch.doom) throw batch.doom;
-      await database.commit(writes, batch.forced);
+      if (writes.length > 0) await database.commit(writes, batch.forced);
     } catch (error) {
       await takeBack(batch, error);
       throw error;
     }
     writes.forEach(remember);
     waiting.shift();
-    otherTabs.postMessage([...batch.writes.keys()]);
+    if (writes.length > 0) otherTabs.postMessage(writes.map(({ key }) => key));
   };
   const beginBatch = (): Batch => {
     void Promise.resolve().then(() => (filling = undefined));
@@ -84,7 +88,7 @@ export const openBrowserDisks = (): BrowserDisks => {
   };
   const write = (key: string, text: string | null): void => {
     const held = get(key);
-    if (held === text) return;
+    if (held === null && text === null) return;
     const { writes } = (filling ??= beginBatch());
     const { before } = writes.get(key) ?? { before: held };
     writes.set(key, { key, text, before });

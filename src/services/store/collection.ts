@@ -1,28 +1,24 @@
 import { z } from "zod";
 import type { Dated } from "../../rules/sync/versions";
 import { inSteps } from "../../utils/inSteps";
-import { editsSchema } from "../../validation/records/edits";
+import { type Edits, editsSchema } from "../../validation/records/edits";
 import { createSignal } from "./signal";
 import { openSlot, type Slot } from "./slot";
 import type { Store } from "./store";
 
 const markSchema = z.enum(["pending", "synced", "parked"]);
 
-/** What an edit of a session leaves for merging. */
-type Trace = Pick<Dated, "edits"> & {
-  /** The id of a shot that was added here since the record was last synced. */
-  addedShot?: number;
-};
-
-type Stamp = Dated & Trace & { mark: z.infer<typeof markSchema> };
+type Stamp = Dated & { mark: z.infer<typeof markSchema> };
 
 /** A stored record with its sync mark; the two are one write. */
 export type Row<S> = Stamp & {
   id: string;
   /** Null is a deletion. Its row stays, so that nothing older can bring the record back. */
   data: S | null;
-  /** The server's version, where the two do not merge. The row is parked until one is chosen. */
+  /** Another version, where the two do not merge. It stays until they do, or one is chosen. */
   rival?: Dated & { data: S };
+  /** The code with which the server refused a parked row. */
+  refusal?: string;
 };
 
 export type LiveRow<S> = Row<S> & { data: S };
@@ -36,8 +32,8 @@ export type Packing<T, S> = {
   idOf(record: T): string;
   pack(record: T): S;
   unpack(stored: S): T;
-  /** Without this, an edit counts as one of the whole record. */
-  trace?(before: Stamp & { record: T }, after: T, editedAt: number): Trace;
+  /** What an edit, or a deletion, has seen and changed. Without this, the later version wins. */
+  trace?(before: Dated & { record: T }, after: T | undefined, editedAt: number): Edits;
 };
 
 export type Collection<T, S = T> = {
@@ -61,8 +57,8 @@ export type Collection<T, S = T> = {
   putDeletion(id: string, stamp: Stamp): void;
   /** Parks the record of the same id, with this version beside it. */
   putRival(record: T, version: Dated): void;
-  /** Changes the mark and nothing else. */
-  mark(id: string, mark: Stamp["mark"]): void;
+  /** Changes the mark and its reason, and nothing else. */
+  mark(id: string, mark: Stamp["mark"], refusal?: string): void;
   /** Removes a record and leaves no deletion to send. */
   forget(id: string): void;
   unreadableIds(): string[];
@@ -85,7 +81,7 @@ export const openCollection = <T, S>(
     id: z.string(),
     mark: markSchema,
     ...dated,
-    addedShot: z.int().optional(),
+    refusal: z.string().optional(),
     data: packing.schema.nullable(),
     rival: z.object({ ...dated, data: packing.schema }).optional(),
   });
@@ -129,8 +125,9 @@ export const openCollection = <T, S>(
       id,
       mark: "pending",
       editedAt,
-      ...(row && before && record && packing.trace?.({ ...row, record: before }, record, editedAt)),
+      edits: row && before && packing.trace?.({ ...row, record: before }, record, editedAt),
       data: record ? packing.pack(record) : null,
+      rival: row?.rival,
     });
     userEdits.emit();
   };
@@ -172,19 +169,20 @@ export const openCollection = <T, S>(
     row: (id) => slot(id).get(),
     rows: readable,
     unsynced: () => readable().filter((row) => row.mark !== "synced"),
-    put: (record, { mark, editedAt, edits, addedShot }) => {
+    put: (record, { mark, editedAt, edits }) => {
       const id = packing.idOf(record);
-      slot(id).set({ id, mark, editedAt, edits, addedShot, data: packing.pack(record) });
+      slot(id).set({ id, mark, editedAt, edits, data: packing.pack(record) });
     },
-    putDeletion: (id, { mark, editedAt }) => slot(id).set({ id, mark, editedAt, data: null }),
+    putDeletion: (id, { mark, editedAt, edits }) =>
+      slot(id).set({ id, mark, editedAt, edits, data: null }),
     putRival: (record, { editedAt, edits }) => {
       const row = slot(packing.idOf(record)).get();
       const rival = { editedAt, edits, data: packing.pack(record) };
       if (row) slot(row.id).set({ ...row, mark: "parked", rival });
     },
-    mark: (id, mark) => {
+    mark: (id, mark, refusal) => {
       const row = slot(id).get();
-      if (row) slot(id).set({ ...row, mark });
+      if (row) slot(id).set({ ...row, mark, refusal });
     },
     forget: (id) => slot(id).clear(),
     unreadableIds: () => [...rows()].filter(([, row]) => row === undefined).map(([id]) => id),

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { summaryOf } from "../../rules/shots/scoring";
 import { editsBetween } from "../../rules/sync/sessionParts";
-import { editsOf } from "../../rules/sync/versions";
+import { versionOf } from "../../rules/sync/versions";
 import {
   type Session,
   sessionSummarySchema,
@@ -87,11 +87,8 @@ export const sessionPacking: Packing<Session, StoredSession> = {
     shots: unpackShots(stored.shots, stored.startedAt),
     sighters: unpackShots(stored.sighters, stored.startedAt),
   }),
-  trace: (before, after, editedAt) => {
-    const known = new Set([...before.record.shots, ...before.record.sighters].map(({ id }) => id));
-    return {
-      edits: { ...editsOf(before), ...editsBetween(before.record, after, editedAt) },
-      addedShot: after.shots.find(({ id }) => !known.has(id))?.id ?? before.addedShot,
-    };
-  },
+  trace: (before, after, editedAt) => ({
+    ...versionOf(before, before.record).edits,
+    ...(after && editsBetween(before.record, after, editedAt)),
+  }),
 };

@@ -1,45 +1,66 @@
-import { mergeVersions, type SessionVersion } from "../../rules/sync/mergeSessions";
+import { mergeVersions } from "../../rules/sync/mergeSessions";
+import { chosenOver, isLive, reconcile } from "../../rules/sync/reconcile";
+import { type Dated, fingerprint, type Version, versionOf } from "../../rules/sync/versions";
+import type { Session } from "../../validation/records/session";
+import type { Row } from "../store/collection";
 import type { Records } from "../store/records";
-import { sessionPacking } from "../store/sessionPacking";
+import { sessionPacking, type StoredSession } from "../store/sessionPacking";
 
 type Sessions = Records["sessions"];
 
-export type Choice = "mine" | "theirs" | "both";
+/** `both` makes two sessions, and `merged` one with the shots of both. */
+export type Choice = "mine" | "theirs" | "both" | "merged";
 
-/** Joins a version with the one on this phone. Where they do not fit, both wait for a choice. */
-export const mergeInto = (sessions: Sessions, theirs: SessionVersion): void => {
-  const { id } = theirs.record;
-  const [row, record] = [sessions.row(id), sessions.get(id)];
-  if (!row || !record) return;
-  const merged = mergeVersions({ ...row, record }, theirs);
-  if (merged) sessions.put(merged.record, { ...row, ...merged, mark: "pending" });
-  else sessions.putRival(theirs.record, theirs);
+export const liveVersionIn = (stored: Dated & { data: StoredSession }): Version<Session> =>
+  versionOf(stored, sessionPacking.unpack(stored.data));
+
+export const versionIn = (row: Row<StoredSession>): Version =>
+  versionOf(row, row.data && sessionPacking.unpack(row.data));
+
+/** The new id follows from the version, so a page that is stored twice makes one copy. */
+const keepApart = (sessions: Sessions, { record, editedAt, edits }: Version<Session>): void => {
+  const ending = fingerprint(record.id + JSON.stringify(edits)).toString(16);
+  const id = record.id.slice(0, -8) + ending.padStart(8, "0");
+  if (!sessions.row(id)) sessions.put({ ...record, id }, { mark: "pending", editedAt });
+};
+
+/** A row has room for one rival. An earlier one that fits nowhere becomes a session of its own. */
+const withRival = (sessions: Sessions, theirs: Version, rival: Version<Session>): Version => {
+  const both = reconcile(rival, theirs);
+  if (!both) keepApart(sessions, rival);
+  return both ?? theirs;
 };
 
 /**
- * A deletion wins, but not over a shot that its maker never saw: that session goes on under a new
- * id. The id follows from the shot's, so a page that is stored twice makes one copy.
+ * Joins a version from the server, or from another store, with the one on this phone. It gets
+ * `mark` where it is stored as it came. Where the two do not fit, both wait for a choice.
  */
-export const rescueAddedShots = (sessions: Sessions, id: string): void => {
-  const [row, record] = [sessions.row(id), sessions.get(id)];
-  if (row?.addedShot === undefined || !record) return;
-  const copyId = id.slice(0, -12) + row.addedShot.toString(16).padStart(12, "0").slice(-12);
-  if (!sessions.row(copyId))
-    sessions.put({ ...record, id: copyId }, { mark: "pending", editedAt: row.editedAt });
-};
-
-/** Ends the wait of two versions that do not fit together. */
-export const choose = (
+export const takeIn = (
   sessions: Sessions,
   id: string,
-  choice: Choice,
-  newId: () => string,
+  arrived: Version,
+  mark: "synced" | "pending",
 ): void => {
-  const [row, mine] = [sessions.row(id), sessions.get(id)];
-  if (!row?.rival || !mine) return;
-  const { data, ...theirs } = row.rival;
-  if (choice === "both") sessions.save({ ...mine, id: newId() });
-  if (choice === "mine")
-    sessions.put(mine, { mark: "pending", editedAt: Math.max(row.editedAt, theirs.editedAt) + 1 });
-  else sessions.put(sessionPacking.unpack(data), { ...theirs, mark: "pending" });
+  const row = sessions.row(id);
+  const theirs = row?.rival ? withRival(sessions, arrived, liveVersionIn(row.rival)) : arrived;
+  const mine = row && versionIn(row);
+  const outcome = mine ? reconcile(mine, theirs) : theirs;
+  if (!outcome) {
+    if (isLive(theirs)) sessions.putRival(theirs.record, theirs);
+  } else if (outcome !== mine || row?.rival || row?.mark === "synced") {
+    const stamp = { ...outcome, mark: outcome === arrived ? mark : "pending" };
+    if (outcome.record) sessions.put(outcome.record, stamp);
+    else sessions.putDeletion(id, stamp);
+  }
+};
+
+/** Ends the wait of two versions. */
+export const choose = (sessions: Sessions, id: string, choice: Choice): void => {
+  const row = sessions.row(id);
+  if (!row?.rival || !row.data) return;
+  const [mine, theirs] = [liveVersionIn({ ...row, data: row.data }), liveVersionIn(row.rival)];
+  if (choice === "both") keepApart(sessions, mine);
+  const [kept, other] = choice === "mine" ? [mine, theirs] : [theirs, mine];
+  const chosen = choice === "merged" ? mergeVersions(mine, theirs) : chosenOver(kept, other);
+  if (chosen) sessions.put(chosen.record, { ...chosen, mark: "pending" });
 };

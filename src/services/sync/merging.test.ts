@@ -2,14 +2,13 @@ import { buildSession, shotInput } from "../../../testing/builders/sessionBuilde
 import { backUpRecords } from "../../../testing/drivers/recordsBackup";
 import { startBackend } from "../../../testing/drivers/testBackend";
 import { createPhone } from "../../../testing/drivers/testPhone";
-import { type Choice, choose } from "./conflicts";
+import { type Choice, choose, takeIn } from "./conflicts";
 
-/** Two phones that hold one session of 9.1, 9.2 and 9.3. */
-const start = async (plannedShots = 10, count = 3) => {
+/** Two phones that hold one session. */
+const start = async (scores = [9.1, 9.2, 9.3]) => {
   const backend = await startBackend();
   const user = await backend.addUser();
-  const scores = Array.from({ length: count }, (_, index) => (91 + index) / 10);
-  const session = buildSession(scores, { userId: user.id, plannedShots });
+  const session = buildSession(scores, { userId: user.id, plannedShots: 10 });
   const { id } = session;
   await user.api.putSession({ params: { id }, body: { editedAt: 1, record: session } });
   const addPhone = async () => {
@@ -72,13 +71,17 @@ test("a session that is continued takes in what another phone changes meanwhile"
   expect(a.sessions.get(id)).toMatchObject({ type: "match", plannedShots: 20 });
 });
 
-test("of one field the later edit wins, although the other phone edited last", async () => {
+test.each(["A", "B"])("two notes are both kept, when %s syncs first", async (first) => {
   const { id, a, b, settled } = await start();
-  a.note("earlier");
-  b.note("later");
-  a.correct(2, 5);
-  expect(await settled()).toEqual([[91, 50, 93]]);
-  expect(a.sessions.get(id)!.note).toBe("later");
+  a.note("Cold hands");
+  b.note("New pellets");
+  await (first === "A" ? settled(a, b) : settled(b, a));
+  expect(a.sessions.get(id)!.note).toBe("Cold hands\n\nNew pellets");
+
+  for (const note of ["Cold", "Calm"]) a.note(note);
+  b.correct(1, 5);
+  await settled(b, a);
+  expect(b.sessions.get(id)!.note).toBe("Calm");
 });
 
 test("an edit that a restored server has lost is merged with one made since", async () => {
@@ -91,32 +94,91 @@ test("an edit that a restored server has lost is merged with one made since", as
   expect(await settled(b, a)).toEqual([[50, 60, 93]]);
 });
 
-test("an upload that names no edits replaces the session, but no later edit", async () => {
-  const { backend, user, session, id, a, b, settled } = await start();
-  a.correct(1, 5);
+test.each(["A", "B"])(
+  "a deletion does not take shots that it never saw, when %s syncs first",
+  async (first) => {
+    const { id, a, b, settled } = await start(Array(4).fill(9.5));
+    b.logbook.reopen(id);
+    b.logbook.add(Array(5).fill(shotInput(10.1)));
+    b.logbook.finish();
+    // A's version is the later one, and still has not seen B's.
+    a.correct(1, 5);
+    a.sessions.delete(id);
+    await (first === "A" ? settled(a, b) : settled(b, a));
+    expect(a.sessions.list()).toMatchObject([{ id, data: { totalTenths: 885 } }]);
+
+    a.sessions.delete(id);
+    expect(await settled()).toEqual([]);
+  },
+);
+
+test("a REST client's stale copy is refused, and the current one can be changed", async () => {
+  const { backend, user, id, a, b, settled } = await start(Array(4).fill(9.5));
+  const params = { id };
+  const put = (record) =>
+    user.api.putSession({ params, body: { editedAt: backend.now(), record } });
+  const remove = (version) => user.api.deleteSession({ params, query: { version } });
+  const fetched = () => user.api.getSession({ params });
+  const stale = await fetched();
+  for (let count = 0; count < 5; count++) a.add(10.1);
   await a.sync.run();
-  const body = { editedAt: backend.now() + 1, record: { ...session, note: "script" } };
-  await user.api.putSession({ params: { id }, body });
-  b.correct(3, 6);
-  expect(await settled()).toEqual([[91, 92, 60]]);
-  expect(a.sessions.get(id)!.note).toBe("script");
-  await expect(
-    user.api.putSession({ params: { id }, body: { ...body, edits: { note: body.editedAt + 1 } } }),
-  ).rejects.toThrow("invalid");
+  backend.clock.offset += 1000;
+  for (const version of [stale.version, undefined]) {
+    await expect(put({ ...stale, version, note: "Script" })).rejects.toThrow("changedSince");
+    await expect(remove(version)).rejects.toThrow("changedSince");
+  }
+
+  const current = { ...(await fetched()), note: "Script" };
+  await put(current).then(() => put(current));
+  await settled();
+  expect(b.sessions.list()).toMatchObject([{ data: { totalTenths: 885, note: "Script" } }]);
+
+  const { shots, ...head } = await fetched();
+  b.correct(2, 6);
+  await put({ ...head, shots: [{ ...shots[0], tenths: 50 }, shots[1]] });
+  expect(await settled(b, a)).toEqual([[50, 60]]);
+  await remove((await fetched()).version);
+  expect(await settled()).toEqual([]);
 });
 
-test("a deletion beats a correction, but a shot added meanwhile keeps the session", async () => {
-  const corrected = await start();
-  corrected.a.sessions.delete(corrected.id);
-  corrected.b.correct(1, 5);
-  expect(await corrected.settled()).toEqual([]);
+test("a deletion that 0.2.0 stored takes a session as it was first stored, and no later shot", async () => {
+  for (const added of [[], [8.4]]) {
+    const { backend, id, a, b, settled } = await start([9.1]);
+    added.forEach(b.add);
+    const row = { id, mark: "pending", editedAt: backend.now() + 1000, data: null };
+    a.store.set(`session/${id}`, JSON.stringify(row));
+    expect(await settled(b, a)).toEqual(added.map(() => [91, 84]));
+  }
+});
 
-  const { id, a, b, settled } = await start();
-  a.sessions.delete(id);
-  b.add(8.4);
-  b.correct(1, 5);
-  expect(await settled()).toEqual([[50, 92, 93, 84]]);
-  expect(a.sessions.get(id)).toBeUndefined();
+test.each<[Choice, number[]]>([
+  ["mine", [66, 91]],
+  ["theirs", [91, 66]],
+  ["merged", [66, 91, 66]],
+])("a 6.6 that each phone added is asked about, and the choice is %s", async (choice, scores) => {
+  const { id, a, b, settled } = await start([9.1]);
+  a.add(6.6);
+  b.logbook.change(id, { list: "shots", index: 0, remove: 0, insert: [shotInput(6.6)] });
+  for (const { sync } of [a, b, a]) await sync.run();
+  expect([a, b].map(({ sessions }) => sessions.row(id)!.data!.totalTenths)).toEqual([157, 157]);
+  b.note("Still waiting");
+  choose(b.sessions, id, choice);
+  expect(await settled(b, a)).toEqual([scores]);
+});
+
+test("of three versions that do not fit together, none is dropped", async () => {
+  const { session, id, a } = await start([9.1]);
+  for (const added of [101, 102, 103]) {
+    const record = { ...session, shots: [...session.shots, { ...session.shots[0], id: added }] };
+    takeIn(a.sessions, id, { record, editedAt: 2, edits: { "*": 1, [added]: 2 } }, "pending");
+  }
+  choose(a.sessions, id, "both");
+  expect(
+    a.sessions
+      .all()
+      .map(({ shots }) => shots[1].id)
+      .sort(),
+  ).toEqual([101, 102, 103]);
 });
 
 test.each<[Choice, number[]]>([
@@ -124,7 +186,7 @@ test.each<[Choice, number[]]>([
   ["theirs", [50]],
   ["both", [50, 60]],
 ])("versions that do not fit together both wait, until the choice is %s", async (choice, last) => {
-  const { id, a, b, settled } = await start(10, 9);
+  const { id, a, b, settled } = await start(Array(9).fill(9.5));
   a.add(5);
   b.add(6);
   for (const { sync } of [a, b, a]) await sync.run();
@@ -132,6 +194,6 @@ test.each<[Choice, number[]]>([
   expect(b.launch().workspace()!.sessions.unsynced()).toMatchObject([
     { mark: "parked", data: { totalTenths: 915 }, rival: { data: { totalTenths: 905 } } },
   ]);
-  choose(b.sessions, id, choice, b.newId);
+  choose(b.sessions, id, choice);
   expect((await settled(b, a)).map((scores) => scores.at(-1))).toEqual(last);
 });

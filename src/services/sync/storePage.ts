@@ -1,9 +1,9 @@
-import { beatsServer, covers } from "../../rules/sync/versions";
+import { versionOf } from "../../rules/sync/versions";
 import type { Change, ChangePage } from "../../validation/contract/sync";
 import { isUploaded, UPLOADED_KINDS } from "../../validation/contract/syncedKinds";
 import { collectionOf, type Records } from "../store/records";
 import type { Store } from "../store/store";
-import { mergeInto, rescueAddedShots } from "./conflicts";
+import { takeIn } from "./conflicts";
 import type { Progress } from "./progress";
 import { writeQuietly } from "./writeQuietly";
 
@@ -12,21 +12,16 @@ export const RESERVE_KEY = "reserve";
 const ROOM_FOR_LOGGING = " ".repeat(64_000);
 
 const storeChange = (records: Records, change: Change): void => {
-  const { kind, id, record } = change;
+  const { kind, id, editedAt, record } = change;
+  if (kind === "session") return takeIn(records.sessions, id, versionOf(change, record), "synced");
   const collection = collectionOf(records, kind);
   const row = collection.row(id);
-  if (row && isUploaded(kind)) {
-    const here = { ...row, deleted: row.data === null };
-    if (beatsServer(kind, here, { ...change, deleted: record === null })) {
-      if (row.mark === "synced") collection.mark(id, "pending");
-      return;
-    }
-    if (kind === "session" && !record) rescueAddedShots(records.sessions, id);
-    if (kind === "session" && record && !covers(change, row))
-      return mergeInto(records.sessions, { ...change, record });
+  if (row && isUploaded(kind) && row.editedAt > editedAt) {
+    if (row.mark === "synced") collection.mark(id, "pending");
+    return;
   }
-  if (record) collection.put(record, { ...change, mark: "synced" });
-  else collection.putDeletion(id, { mark: "synced", editedAt: change.editedAt });
+  if (record) collection.put(record, { mark: "synced", editedAt });
+  else collection.putDeletion(id, { mark: "synced", editedAt });
 };
 
 /** The server may have lost anything. What it still has comes back as synced; the rest goes up. */

@@ -5,6 +5,7 @@ import { buildHistory, buildSession, shotInput } from "../../../testing/builders
 import { backUpRecords } from "../../../testing/drivers/recordsBackup";
 import { startBackend } from "../../../testing/drivers/testBackend";
 import { createPhone } from "../../../testing/drivers/testPhone";
+import { SYNC_LIMITS } from "../../validation/records/edits";
 
 const HOUR = 3_600_000;
 const PLAN = {
@@ -124,17 +125,16 @@ test.each([
   const session = newSession();
   a.sessions.save(session);
   await runAll(a, b);
-  for (const [first, second] of [
-    [a, b],
-    [b, a],
-  ]) {
-    const later = `later than ${backend.now()}`;
+  for (const [first, second, later] of [
+    [a, b, 2],
+    [b, a, 3],
+  ] as const) {
     backend.clock.offset += 60_000;
-    first.sessions.save({ ...session, note: "earlier" });
+    first.sessions.save({ ...session, feeling: 1 });
     backend.clock.offset += 60_000;
-    second.sessions.save({ ...session, note: later });
+    second.sessions.save({ ...session, feeling: later });
     await runAll(second, first, second);
-    expect([a, b].map((phone) => phone.sessions.get(session.id)!.note)).toEqual([later, later]);
+    expect([a, b].map((phone) => phone.sessions.get(session.id)!.feeling)).toEqual([later, later]);
   }
 });
 
@@ -157,21 +157,25 @@ test("a wrong clock is allowed for from the first page of a pull that never ends
   expect(a.sessions.row(session.id)!.editedAt - backend.now()).toBeLessThan(HOUR);
 });
 
-test("a refused session is parked, the rest go on, and it can be sent again", async () => {
-  const { a, newSession, onServer } = await start();
-  const [refused, fine] = [newSession(), newSession()];
-  [refused, fine].forEach(a.sessions.save);
-  a.network.fault = (call) =>
-    call.includes(refused.id) ? { status: 400, code: "invalid" } : undefined;
+test("a full account's session is parked with the reason, the rest go on, and it can be sent again", async () => {
+  const { backend, a, newSession, upload, onServer } = await start();
+  const [refused, old] = [newSession(), newSession()];
+  await upload([old]);
   await a.sync.run();
-  a.network.fault = undefined;
+  await backend.db.updateTable("users").set({ storedBytes: SYNC_LIMITS.bytes }).execute();
+  a.sessions.save(refused);
   await a.sync.run();
-  expect(a.sessions.unsynced()).toMatchObject([{ id: refused.id, mark: "parked" }]);
-  expect(await onServer()).toMatchObject([{ id: fine.id }]);
+  a.sessions.delete(old.id);
+  await a.sync.run();
+  expect(a.launch().workspace()!.sessions.unsynced()).toMatchObject([
+    { id: refused.id, mark: "parked", refusal: "accountFull" },
+  ]);
+  expect(await onServer()).toEqual([]);
 
+  await backend.db.updateTable("users").set({ storedBytes: 0 }).execute();
   a.sync.unpark();
   await a.sync.run();
-  expect(await onServer()).toHaveLength(2);
+  expect(await onServer()).toMatchObject([{ id: refused.id }]);
 });
 
 test.each([

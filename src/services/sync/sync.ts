@@ -85,8 +85,11 @@ export const openSync = ({ hasAccount, refreshProfile, ...needs }: Needs): Sync 
   };
   const dropOrphanedVerdicts = (): Promise<unknown> =>
     writeQuietly(store, () => {
-      for (const { id, sessionId } of records.verdicts.all())
-        if (records.sessions.row(sessionId)?.data === null) records.verdicts.forget(id);
+      for (const { id, sessionId } of records.verdicts.all()) {
+        const row = records.sessions.row(sessionId);
+        // Until the server has taken a deletion, the session may yet come back.
+        if (row?.data === null && row.mark === "synced") records.verdicts.forget(id);
+      }
     });
   const pendingCount = (): number =>
     uploaded.flatMap((each) => each.unsynced()).filter((row) => row.mark === "pending").length;
@@ -105,7 +108,6 @@ export const openSync = ({ hasAccount, refreshProfile, ...needs }: Needs): Sync 
     if (failures[0]) throw failures[0];
   };
   const syncRecords = async (): Promise<void> => {
-    await dropOrphanedVerdicts();
     await exchange();
     // The pull found something that the server lacks, or the user made an edit meanwhile.
     if (pendingCount() > 0) await exchange();

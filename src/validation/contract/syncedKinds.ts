@@ -10,34 +10,33 @@ import { wireBadge, wireGoal, wireReminder, wireSession, wireVerdict } from "./w
 /**
  * Every kind of record that syncs, in the order of upload. Its REST calls, its place in a pull and
  * its collection on the phone follow from its entry; the server adds a shelf in `backend/sync`.
- * `key` is the field that names a record. A kind without `upload` only comes down, and one that
- * is `deletedForGood` never comes back under the same id.
+ * `key` is the field that names a record. A kind without `upload` only comes down.
  */
 export const SYNCED_KINDS = {
   session: {
     schema: sessionSchema,
     wire: wireSession,
     key: "id",
-    upload: { params: idParams, noun: "a finished session", deletedForGood: true },
+    upload: { params: idParams, noun: "a finished session" },
   },
   verdict: { schema: verdictSchema, wire: wireVerdict, key: "id" },
   goal: {
     schema: goalSchema,
     wire: wireGoal,
     key: "id",
-    upload: { params: idParams, noun: "a goal", deletedForGood: false },
+    upload: { params: idParams, noun: "a goal" },
   },
   badge: {
     schema: badgeSchema,
     wire: wireBadge,
     key: "code",
-    upload: { params: z.object({ code: badgeCodeSchema }), noun: "a badge", deletedForGood: false },
+    upload: { params: z.object({ code: badgeCodeSchema }), noun: "a badge" },
   },
   reminder: {
     schema: reminderSchema,
     wire: wireReminder,
     key: "id",
-    upload: { params: idParams, noun: "a reminder", deletedForGood: false },
+    upload: { params: idParams, noun: "a reminder" },
   },
 } as const;
 

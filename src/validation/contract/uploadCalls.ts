@@ -1,7 +1,8 @@
 import { z } from "zod";
-import { editedAtSchema, editsSchema } from "../records/edits";
+import { editedAtSchema, uploadedEditsSchema } from "../records/edits";
 import { type Kinds, SYNCED_KINDS, UPLOADED_KINDS, type UploadedKind } from "./syncedKinds";
 import { emptyReply } from "./wire";
+import { versionTagSchema } from "./wireRecords";
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- the API's types are inferred from this
 const callsOf = <Kind extends UploadedKind>(kind: Kind) => {
@@ -14,13 +15,25 @@ const callsOf = <Kind extends UploadedKind>(kind: Kind) => {
       ...both,
       method: "PUT",
       summary: `Store ${upload.noun}, unless the server holds a version that beats it`,
-      body: z.object({ editedAt: editedAtSchema, edits: editsSchema.optional(), record }),
+      body: z
+        .object({
+          editedAt: editedAtSchema,
+          edits: uploadedEditsSchema.optional(),
+          record: z.nullable(record),
+        })
+        .refine((body) => "edits" in body || Reflect.get(body, "record") !== null, {
+          path: ["record"],
+          error: "can be null, for a deletion, only beside edits",
+        }),
     },
     delete: {
       ...both,
       method: "DELETE",
       summary: `Delete ${upload.noun} and all that belongs to it, also ahead of its upload`,
-      query: z.object({ editedAt: z.coerce.number().pipe(editedAtSchema).optional() }),
+      query: z.object({
+        editedAt: z.coerce.number().pipe(editedAtSchema).optional(),
+        version: versionTagSchema,
+      }),
     },
   } as const;
 };

@@ -95,10 +95,18 @@ const unreadSchema = z
   .optional()
   .describe("Ignored in an upload, and null in a change. GET /sessions/:id gives the read.");
 
+export const versionTagSchema = z
+  .string()
+  .max(64)
+  .optional()
+  .describe("Given by GET /sessions/:id. Send it back to change or delete that session.");
+
+type Tagged = { version?: string };
+
 // The REST side checks every field, so the session is not walked a second time.
 export const wireSession = z.codec(
-  restSessionSchema.safeExtend({ read: unreadSchema }),
-  z.custom<Session>(),
+  restSessionSchema.safeExtend({ read: unreadSchema, version: versionTagSchema }),
+  z.custom<Session & Tagged>(),
   {
     decode: ({ read, ...rest }, payload) => sessionFromRest(rest, payload),
     encode: (session) => ({ ...sessionToRest(session), read: null }),
@@ -106,8 +114,8 @@ export const wireSession = z.codec(
 );
 
 export const wireSessionWithRead = z.codec(
-  restSessionSchema.safeExtend({ read: sessionReadSchema }),
-  z.custom<SessionWithRead>(),
+  restSessionSchema.safeExtend({ read: sessionReadSchema, version: versionTagSchema }),
+  z.custom<SessionWithRead & Tagged>(),
   {
     decode: ({ read, ...rest }, payload) => ({ ...sessionFromRest(rest, payload), read }),
     encode: ({ read, ...session }) => ({ ...sessionToRest(session), read }),

@@ -34,12 +34,13 @@ test("the email is shown in its own script, and a plain address as unencrypted",
   expect(screen.getByText("Server: http://backend.internal, unencrypted")).toBeVisible();
 });
 
-test("Sync now sends a refused session again", async () => {
+test("a refused session says why, and Sync now sends it again", async () => {
   const { phone } = await openWithUnsynced((call) =>
-    call.startsWith("PUT /sessions") ? { status: 400, code: "invalid" } : undefined,
+    call.startsWith("PUT /sessions") ? { status: 409, code: "accountFull" } : undefined,
   );
   await press(/^Sync: 1 change to send/);
   expect(await screen.findByText(/The server refused 1 change/)).toBeVisible();
+  expect(screen.getByText("This account has used all its storage on the server.")).toBeVisible();
   phone.network.fault = undefined;
   await press("Sync now");
   expect(await screen.findByText("Status: Up to date")).toBeVisible();

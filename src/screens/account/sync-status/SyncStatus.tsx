@@ -27,7 +27,7 @@ export const SyncStatus = ({ navigation }: ScreenProps<"SyncStatus">): ReactElem
   const { expired } = useAccountState();
   const serverName = useServerName(account.serverUrl());
   const change = useLocalChange();
-  const { summary, running, error, syncedAt, sessions, others, refused } = useSyncStatus();
+  const { summary, running, error, syncedAt, sessions, others, refused, full } = useSyncStatus();
   const undecided = useUndecidedSession();
   const syncNow = (): void => {
     change(sync.unpark);
@@ -51,12 +51,13 @@ export const SyncStatus = ({ navigation }: ScreenProps<"SyncStatus">): ReactElem
       }
     >
       <Notice message={expired ? t("refusals.signedOut") : failure} />
+      <Notice tone="caution" message={full ? t("refusals.accountFull") : undefined} />
       <Notice
         tone="caution"
         message={refused > 0 ? t("sync.refused", { count: refused }) : undefined}
       />
       {undecided?.rival && (
-        <VersionChoice key={undecided.id} mine={undecided.data} theirs={undecided.rival.data} />
+        <VersionChoice key={undecided.id} mine={undecided} theirs={undecided.rival} />
       )}
       <View className="gap-1">
         <Fact label={t("sync.status")} value={summary} />

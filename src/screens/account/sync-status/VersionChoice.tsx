@@ -4,8 +4,10 @@ import { View } from "react-native";
 import { AppText, Button, ConfirmButton, Section } from "../../../components";
 import { useLocalChange, useWorkspace } from "../../../hooks";
 import { useFormat } from "../../../i18n/format";
+import { mergeVersions } from "../../../rules/sync/mergeSessions";
+import type { Dated } from "../../../rules/sync/versions";
 import { sessionPacking, type StoredSession } from "../../../services/store/sessionPacking";
-import { type Choice, choose } from "../../../services/sync/conflicts";
+import { type Choice, choose, liveVersionIn } from "../../../services/sync/conflicts";
 
 type VersionProps = { title: string; session: StoredSession; other: StoredSession };
 
@@ -31,22 +33,28 @@ const Version = ({ title, session, other }: VersionProps): ReactElement => {
   );
 };
 
-type Props = { mine: StoredSession; theirs: StoredSession };
+type Props = Record<"mine" | "theirs", Dated & { data: StoredSession }>;
 
 /** Asks which of two versions of a session stays, where their changes do not fit together. */
 export const VersionChoice = ({ mine, theirs }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { sessions, newId, sync } = useWorkspace();
+  const { sessions, sync } = useWorkspace();
   const change = useLocalChange();
   const keep = (choice: Choice) => (): void => {
-    if (change(() => choose(sessions, mine.id, choice, newId))) void sync.run();
+    if (change(() => choose(sessions, mine.data.id, choice))) void sync.run();
   };
+  // Versions that do merge wait only because they may count one shot twice.
+  const merges = mergeVersions(liveVersionIn(mine), liveVersionIn(theirs)) !== undefined;
+  const why = t(merges ? "sync.addedTwice" : "sync.changedTwiceWhy");
   return (
     <View className="gap-3">
-      <AppText tone="caution">{`${t("sync.changedTwice")} ${t("sync.changedTwiceWhy")}`}</AppText>
-      <Version title={t("sync.thisPhone")} session={mine} other={theirs} />
-      <Version title={t("sync.otherPhone")} session={theirs} other={mine} />
-      <Button label={t("sync.keepBoth")} onPress={keep("both")} />
+      <AppText tone="caution">{`${t("sync.changedTwice")} ${why}`}</AppText>
+      <Version title={t("sync.thisPhone")} session={mine.data} other={theirs.data} />
+      <Version title={t("sync.otherPhone")} session={theirs.data} other={mine.data} />
+      <Button
+        label={t(merges ? "sync.countAll" : "sync.keepBoth")}
+        onPress={keep(merges ? "merged" : "both")}
+      />
       <ConfirmButton
         label={t("sync.keepThis")}
         question={t("sync.dropQuestion")}

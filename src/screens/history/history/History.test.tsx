@@ -36,9 +36,16 @@ const judge = ({ verdicts }, sessionId: string) =>
 
 const hoursAgo = (hours: number) => ({ startedAt: Date.now() - hours * 3_600_000 });
 
-test("an empty History starts a session", async () => {
-  await openHistory([]);
-  expect(screen.getByText("No sessions yet — start your first")).toBeOnTheScreen();
+test("Log and History say that there are no sessions only once the history has arrived", async () => {
+  const { phone } = await openHistory([]);
+  for (const tab of ["Log", "History"]) {
+    await press(tab, "tab");
+    expect(await screen.findByText(/^Your history could not be fetched/)).toBeOnTheScreen();
+    expect(screen.queryByText(/^No sessions yet/)).toBeNull();
+  }
+  phone.network.fault = undefined;
+  await press("Retry");
+  expect(await screen.findByText("No sessions yet — start your first")).toBeOnTheScreen();
   await press("New session");
   expect(screen.getByRole("button", { name: "Start" })).toBeOnTheScreen();
 });
@@ -62,20 +69,23 @@ test("cards come newest first, and a filter that matches none offers all again",
   expect(cards()).toHaveLength(3);
 });
 
-test("a card says where it has a verdict, waits to sync or was refused", async () => {
+test("a card says where it has a verdict, waits to sync or for a choice, or was refused", async () => {
   const { workspace, sessions, show } = await openHistory([
     [9.1, hoursAgo(1)],
     [9.2, hoursAgo(2)],
     [9.3, hoursAgo(3)],
+    [9.4, hoursAgo(4)],
   ]);
   workspace.sessions.mark(sessions[0].id, "pending");
   workspace.sessions.mark(sessions[1].id, "parked");
   judge(workspace, sessions[2].id);
+  workspace.sessions.putRival(sessions[3], { editedAt: 2 });
   await show();
   expect(cards()).toEqual([
     "Rifle training, 9.1, Not synced yet",
     "Rifle training, 9.2, Not synced: the server refused it",
     "Rifle training, 9.3, Coach verdict",
+    "Rifle training, 9.4, Changed on two phones: choose a version in Settings, under Sync",
   ]);
 });
 

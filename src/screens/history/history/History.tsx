@@ -3,7 +3,7 @@ import type { TFunction } from "i18next";
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
-import { AddButton, AppText, Button, EmptyLine, Notice, Screen } from "../../../components";
+import { AddButton, AppText, Button, EmptyLine, Loaded, Notice, Screen } from "../../../components";
 import {
   usePaidAccess,
   useRecords,
@@ -11,6 +11,7 @@ import {
   useSessionSummaries,
   useSolo,
   useSyncOnFocus,
+  useWholeHistory,
   useWorkspace,
 } from "../../../hooks";
 import { FREE_HISTORY_DAYS } from "../../../rules/club/paidAccess";
@@ -54,6 +55,7 @@ export const History = (): ReactElement => {
   const workspace = useWorkspace();
   const solo = useSolo();
   const sessions = useSessionSummaries();
+  const history = useWholeHistory();
   const verdicts = useRecords(workspace.verdicts);
   const from = usePaidAccess() ? 0 : freeHistoryStart(workspace.now());
   const [filter, setFilter] = useState(EVERYTHING);
@@ -71,7 +73,7 @@ export const History = (): ReactElement => {
   const none = sessions.length === 0;
 
   const empty = none ? (
-    <EmptyLine message={t("common.noSessions")} />
+    history.data && <EmptyLine message={t("common.noSessions")} />
   ) : older > 0 ? (
     <EmptyLine message={t("history.noneRecent", { days: FREE_HISTORY_DAYS })} />
   ) : (
@@ -92,6 +94,7 @@ export const History = (): ReactElement => {
 
   return (
     <Screen fixed title={t("tabs.History.name")} foot={foot}>
+      <Loaded remote={history}>{() => null}</Loaded>
       <FlatList
         // A new filter starts at the newest session again.
         key={`${filter.discipline} ${filter.type}`}
@@ -101,6 +104,7 @@ export const History = (): ReactElement => {
           <HistoryCard
             session={item}
             mark={solo ? undefined : workspace.sessions.row(item.id)?.mark}
+            undecided={workspace.sessions.row(item.id)?.rival !== undefined}
             hasVerdict={judged.has(item.id)}
           />
         )}

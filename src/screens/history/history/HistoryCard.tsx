@@ -5,14 +5,19 @@ import { SessionCard } from "../../../components";
 import type { Row } from "../../../services/store/collection";
 import type { SessionSummary } from "../../../validation/records/session";
 
-type Props = { session: SessionSummary; mark?: Row<unknown>["mark"]; hasVerdict: boolean };
+type Props = {
+  session: SessionSummary;
+  mark?: Row<unknown>["mark"];
+  undecided: boolean;
+  hasVerdict: boolean;
+};
 
-const MarkedCard = ({ session, mark = "synced", hasVerdict }: Props): ReactElement => {
+const MarkedCard = ({ session, mark = "synced", undecided, hasVerdict }: Props): ReactElement => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const signs = [
     hasVerdict && t("read.verdicts.title", { count: 1 }),
-    mark !== "synced" && t(`history.${mark}`),
+    undecided ? t("sync.twoVersions") : mark !== "synced" && t(`history.${mark}`),
   ];
   return (
     <SessionCard
