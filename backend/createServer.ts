@@ -7,6 +7,7 @@ import { addHeaders } from "./http/headers";
 import { addOpenApi } from "./http/openApi";
 import { Refusal } from "./http/refusal";
 import { routeOn } from "./http/route";
+import { withClubQuota } from "./limits/clubQuota";
 import { resources } from "./resources";
 
 const REQUEST_TIMEOUT_MS = 60_000;
@@ -30,7 +31,7 @@ export const createServer = async (backend: Backend): Promise<FastifyInstance> =
   });
   await addHeaders(server);
   await addOpenApi(server);
-  const route = routeOn(server, backend);
+  const route = withClubQuota(routeOn(server, backend), backend);
   for (const resource of resources) resource({ ...backend, server, route });
   return server;
 };

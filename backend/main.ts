@@ -2,7 +2,7 @@ import { join } from "node:path";
 import { version } from "../package.json";
 import { backUp } from "./commands/backup";
 import { describeFault } from "./commands/describeFault";
-import { grantUntil, listInvoices, markPaid, withDatabase } from "./commands/operator";
+import { grantUntil, listInvoices, markPaid, signOutAll, withDatabase } from "./commands/operator";
 import { openBackend, serve } from "./commands/serve";
 import { serveDemo } from "./commands/serveDemo";
 import { type Config, readConfig } from "./config";
@@ -13,6 +13,7 @@ const USAGE = `Usage:
   shot-log                          Serve the backend and the browser app
   shot-log --demo                   Serve a sample club, and keep nothing
   shot-log backup FILE              Copy the SQLite database to a new file
+  shot-log sign-out-all             Make everyone sign in again
   shot-log grant-premium EMAIL DAY  Give the paid tier through DAY (YYYY-MM-DD)
   shot-log invoices                 List the clubs' open invoices
   shot-log mark-paid ID             Record an invoice as paid
@@ -28,6 +29,7 @@ const COMMANDS = new Map<string | undefined, (...words: string[]) => Promise<str
   [undefined, async () => serve(await openBackend(settings()), APP_FOLDER)],
   ["--demo", () => serveDemo(process.env, APP_FOLDER)],
   ["backup", (file) => backUp(settings().database, file)],
+  ["sign-out-all", () => withDatabase(settings().database, signOutAll)],
   [
     "grant-premium",
     (email, day) => withDatabase(settings().database, (db) => grantUntil(db, email, day)),

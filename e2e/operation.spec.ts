@@ -7,6 +7,7 @@ import { join } from "node:path";
 import { test as base, expect } from "@playwright/test";
 import Sqlite from "better-sqlite3";
 import { Client } from "pg";
+import { createApi } from "../src/services/api/api";
 import { startMailServer } from "../testing/fakes/mailServer";
 import { createPostgresDatabase, POSTGRES_URL } from "../testing/drivers/testDatabase";
 import { type BackendProcess, shotLogCommand, spawnBackend } from "./support/backendProcess";
@@ -158,26 +159,34 @@ test("a server outlives the loss of its PostgreSQL connections", async ({ own })
   await expect.poll(() => profileAt(server, token)).toMatchObject({ id });
 });
 
+const expectRestored = async (server: BackendProcess, { id, email, token }) => {
+  expect(await profileAt(server, token)).toMatchObject({ code: "signedOut" });
+  const api = createApi({ serverUrl: server.url, token: async () => null, onSignedOut() {} });
+  await api.requestCode({ body: { email } });
+  const { profile } = await api.verifyCode({ body: { email, code: await server.takeCode(email) } });
+  expect(profile).toMatchObject({ id });
+};
+
 test("a backup of a running SQLite server restores", async ({ own }) => {
   const [live, restored] = [own.folder(), own.folder()];
-  const { id, token } = await addUser(await own.server({ DATA_DIR: live }));
+  const user = await addUser(await own.server({ DATA_DIR: live }));
   const file = join(own.folder(), "it's a backup.sqlite");
   expect(shotLog({ DATA_DIR: restored }, "backup", file)).toEqual(refused("Cannot copy"));
   expect(shotLog({ DATA_DIR: live }, "backup", file).status).toBe(0);
   expect(statSync(file).mode & 0o777).toBe(0o600);
   expect(shotLog({ DATA_DIR: live }, "backup", file)).toEqual(refused("exists already"));
   copyFileSync(file, join(restored, "shot-log.sqlite"));
-  expect(await profileAt(await own.server({ DATA_DIR: restored }), token)).toMatchObject({ id });
+  await expectRestored(await own.server({ DATA_DIR: restored }), user);
 });
 
 test("a dump of a running PostgreSQL server restores", async ({ own }) => {
   const [live, restored] = [await own.database("PostgreSQL"), await own.database("PostgreSQL")];
-  const { id, token } = await addUser(await own.server(live));
+  const user = await addUser(await own.server(live));
   const file = join(own.folder(), "shot-log.dump");
   expect(shotLog(live, "backup", file)).toEqual(refused("pg_dump"));
   execFileSync("pg_dump", ["-Fc", "-f", file, live.DATABASE_URL]);
   execFileSync("pg_restore", ["--no-owner", "-d", restored.DATABASE_URL, file]);
-  expect(await profileAt(await own.server(restored), token)).toMatchObject({ id });
+  await expectRestored(await own.server(restored), user);
 });
 
 test("the operator grants the paid tier beside a running server", async ({ own }) => {

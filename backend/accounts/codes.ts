@@ -1,12 +1,24 @@
-import { randomBytes, randomInt, randomUUID, scrypt } from "node:crypto";
+import { randomBytes, randomInt, scrypt } from "node:crypto";
+import { millisecondsInDay } from "date-fns/constants";
 import type { Language } from "../../src/validation/basics";
 import { CODE_LIFETIME_MS, type CodeSent } from "../../src/validation/contract/accounts";
+import { CODE_DIGITS } from "../../src/validation/forms/accountInput";
 import type { Backend } from "../backend";
+import type { Db, Tables } from "../db/tables";
 import { Refusal } from "../http/refusal";
+import { allowanceOf, type Limit } from "../limits/allowance";
+import { networkOf } from "../limits/networkOf";
+import { SEND_DEADLINE_MS } from "../mail/mailer";
 
-const TRIES = 5;
-/** Within one code's lifetime. A whole club may share an address. */
-const REQUESTS_ALLOWED = { email: 5, address: 200 };
+// docs/accounts.md works out the chance of guessing a code from these two.
+const UNUSED_CODES = 5;
+const SHORT_GUESSES: Limit = { name: "shortGuesses", most: 10, periodMs: 30 * millisecondsInDay };
+
+// A whole club may share an address.
+export const ADDRESS_REQUESTS: Limit = { name: "requests", most: 200, periodMs: CODE_LIFETIME_MS };
+export const ADDRESS_GUESSES: Limit = { name: "guesses", most: 200, periodMs: CODE_LIFETIME_MS };
+
+type Asker = { email: string; address: string };
 
 // Six digits are few, so the hash is a slow one.
 const hashOf = (code: string, salt: string): Promise<string> =>
@@ -16,97 +28,88 @@ const hashOf = (code: string, salt: string): Promise<string> =>
     ),
   );
 
-type Asker = { email: string; address: string };
-
-/** Enters the request first and counts second, so that requests made at once cannot all pass. */
-const admitRequest = async ({ db, now }: Backend, asker: Asker): Promise<boolean> => {
-  const id = randomUUID();
-  await db
-    .deleteFrom("codeRequests")
-    .where("at", "<=", now() - CODE_LIFETIME_MS)
-    .execute();
-  await db
-    .insertInto("codeRequests")
-    .values({ id, ...asker, at: now() })
-    .execute();
-  for (const by of ["email", "address"] as const) {
-    const requests = await db
-      .selectFrom("codeRequests")
-      .select("id")
-      .where(by, "=", asker[by])
-      .execute();
-    if (requests.length > REQUESTS_ALLOWED[by]) {
-      await db.deleteFrom("codeRequests").where("id", "=", id).execute();
-      if (by === "address") throw new Refusal("tooManyCodes");
-      return false;
-    }
+/** Email and slot are unique together, so requests made at once cannot overfill an inbox. */
+const storeInFreeSlot = async (db: Db, code: Omit<Tables["codes"], "slot">): Promise<boolean> => {
+  for (let slot = 0; slot < UNUSED_CODES; slot++) {
+    const stored = await db
+      .insertInto("codes")
+      .values({ ...code, slot })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning("slot")
+      .executeTakeFirst();
+    if (stored) return true;
   }
-  return true;
+  return false;
 };
 
-const workingCodes = ({ db, now }: Backend, email: string): Promise<{ salt: string }[]> =>
-  db
-    .selectFrom("codes")
-    .select("salt")
-    .where("email", "=", email)
-    .where("tries", "<", TRIES)
-    .where("expiresAt", ">", now())
-    .execute();
-
 /**
- * A new code leaves the earlier ones working. Whoever uses up an email's requests has therefore
- * only filled its inbox with codes that its owner can sign in with.
+ * Only codes that still work count against an email. Whoever uses up its share has therefore only
+ * filled its inbox with codes that its owner can sign in with.
  */
 export const sendCode = async (
   backend: Backend,
-  asker: Asker,
+  { email, address }: Asker,
   language: Language,
 ): Promise<CodeSent> => {
   const { db, mailer, now } = backend;
-  const { email } = asker;
   const { delivery } = mailer;
-  if (!(await admitRequest(backend, asker))) {
-    if ((await workingCodes(backend, email)).length === 0) throw new Refusal("tooManyCodes");
-    return { delivery, earlier: true };
-  }
-  const code = String(randomInt(1_000_000)).padStart(6, "0");
+  if (!(await allowanceOf(backend, ADDRESS_REQUESTS, networkOf(address)).spend()))
+    throw new Refusal("tooManyCodes");
+  const guessedAt = await allowanceOf(backend, SHORT_GUESSES, email).isUsedUp();
+  const digits = guessedAt ? CODE_DIGITS.long : CODE_DIGITS.short;
+  await db.deleteFrom("codes").where("expiresAt", "<=", now()).execute();
+  await db.deleteFrom("codes").where("email", "=", email).where("digits", "<", digits).execute();
+
+  const code = Array.from({ length: digits }, () => randomInt(10)).join("");
   const salt = randomBytes(16).toString("hex");
   const hash = await hashOf(code, salt);
-  await db.deleteFrom("codes").where("expiresAt", "<=", now()).execute();
-  await db
-    .insertInto("codes")
-    .values({ email, salt, hash, tries: 0, expiresAt: now() + CODE_LIFETIME_MS })
-    .execute();
+  // It gets its lifetime once it is sent, so a server that is stopped meanwhile holds no slot.
+  const expiresAt = now() + 2 * SEND_DEADLINE_MS;
+  if (!(await storeInFreeSlot(db, { email, salt, hash, digits, expiresAt })))
+    return { delivery, earlier: true };
   await mailer.sendCode(email, code, language).catch(async (error: unknown) => {
     await db.deleteFrom("codes").where("salt", "=", salt).execute();
     throw error;
   });
+  await db
+    .updateTable("codes")
+    .set({ expiresAt: now() + CODE_LIFETIME_MS })
+    .where("salt", "=", salt)
+    .execute();
   return { delivery };
 };
 
-/** The try is counted in the statement that allows it. */
-const tryCode = async ({ db }: Backend, salt: string, code: string): Promise<boolean> => {
-  const allowed = await db
-    .updateTable("codes")
-    .set((row) => ({ tries: row("tries", "+", 1) }))
+const takeIfRight = async (db: Db, salt: string, code: string): Promise<boolean> =>
+  (await db
+    .deleteFrom("codes")
     .where("salt", "=", salt)
-    .where("tries", "<", TRIES)
+    .where("hash", "=", await hashOf(code, salt))
     .returning("salt")
-    .executeTakeFirst();
-  const redeemed =
-    allowed &&
-    (await db
-      .deleteFrom("codes")
-      .where("salt", "=", salt)
-      .where("hash", "=", await hashOf(code, salt))
-      .returning("salt")
-      .executeTakeFirst());
-  return redeemed !== undefined;
-};
+    .executeTakeFirst()) !== undefined;
 
-/** Uses a code up, or refuses. A guess costs a try of every code that it is held against. */
-export const redeemCode = async (backend: Backend, email: string, code: string): Promise<void> => {
-  const working = await workingCodes(backend, email);
-  const outcomes = await Promise.all(working.map(({ salt }) => tryCode(backend, salt, code)));
+/** Uses a code up, or refuses. A guess is counted before it is compared, and refunded if right. */
+export const redeemCode = async (
+  backend: Backend,
+  { email, address }: Asker,
+  code: string,
+): Promise<void> => {
+  const { db, now } = backend;
+  const ofAddress = allowanceOf(backend, ADDRESS_GUESSES, networkOf(address));
+  if (!(await ofAddress.spend())) throw new Refusal("tooManyCodes");
+  const unused = await db
+    .selectFrom("codes")
+    .select("salt")
+    .where((row) => row.and({ email, digits: code.length }))
+    .where("expiresAt", ">", now())
+    .execute();
+  if (unused.length === 0) throw new Refusal("wrongCode");
+
+  // A long code needs no limit by email, so nothing that a stranger does can cancel it.
+  const ofEmail =
+    code.length === CODE_DIGITS.short ? allowanceOf(backend, SHORT_GUESSES, email) : undefined;
+  if (ofEmail && !(await ofEmail.spend())) throw new Refusal("wrongCode");
+  const outcomes = await Promise.all(unused.map(({ salt }) => takeIfRight(db, salt, code)));
   if (!outcomes.includes(true)) throw new Refusal("wrongCode");
+  await ofEmail?.refund();
+  await ofAddress.refund();
 };

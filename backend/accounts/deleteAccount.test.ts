@@ -1,6 +1,9 @@
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import timers from "node:timers";
+import Sqlite from "better-sqlite3";
+import { sql } from "kysely";
 import { startClub } from "../../testing/drivers/accessTable";
 import { buildSession } from "../../testing/builders/sessionBuilders";
 import { startBackend } from "../../testing/drivers/testBackend";
@@ -55,15 +58,17 @@ test("a club's only admin is refused before a code is sent or spent", async () =
   await admin.api.deleteAccount({ body: { code } });
 });
 
-test("each of the account's tokens is told of the deletion, and no other", async () => {
+test("each of the account's tokens is told of the deletion, revoked or not", async () => {
   const { backend, athlete } = await startClub();
   const tablet = await backend.addUser(athlete.name, athlete.email);
   const revoked = await backend.addUser(athlete.name, athlete.email);
   await revoked.api.signOut();
+  await athlete.api.signOutOthers();
+  await expect(tablet.api.getProfile()).rejects.toThrow("signedOut");
   await athlete.api.deleteAccount({ body: { code: await freshCode(backend, athlete) } });
   const returned = await backend.addUser(athlete.name, athlete.email);
   await expect(tablet.api.getProfile()).rejects.toThrow("accountDeleted");
-  await expect(revoked.api.getProfile()).rejects.toThrow("signedOut");
+  await expect(revoked.api.getProfile()).rejects.toThrow("accountDeleted");
   expect((await returned.api.getProfile()).id).not.toBe(athlete.id);
 });
 
@@ -80,7 +85,19 @@ describe("SQLite's files", () => {
     return TRACES.filter((trace) => bytes.includes(trace));
   };
   const startWithLeaver = async () => {
-    const backend = await startBackend({}, { file: join(folder, "shot-log.sqlite") });
+    const file = join(folder, "shot-log.sqlite");
+    const timer = jest.spyOn(timers, "setInterval");
+    const backend = await startBackend({ LOG_LEVEL: "silent" }, { file });
+    const [tick, everyMs] = timer.mock.lastCall;
+    timer.mockRestore();
+    /** Lets minutes go by, in which the server is asked for `url` again and again. */
+    const pass = async (minutes, url) => {
+      for (let passed = 0; passed < minutes * 60_000; passed += everyMs) {
+        await backend.server.inject(url);
+        backend.clock.offset += everyMs;
+        await tick();
+      }
+    };
     const leaver = await backend.addUser(TRACES[1], TRACES[0]);
     const stayer = await backend.addUser();
     for (let count = 0; count < 20; count++) {
@@ -90,21 +107,52 @@ describe("SQLite's files", () => {
       await api.putSession({ params: { id: record.id }, body: { editedAt: 1, record } });
     }
     expect(tracesLeft()).toEqual(TRACES);
-    return { backend, leaver, stayer, code: await freshCode(backend, leaver) };
+    return { backend, file, pass, leaver, stayer, code: await freshCode(backend, leaver) };
   };
 
-  test("hold no email, name or note of a deleted account", async () => {
-    const { leaver, stayer, code } = await startWithLeaver();
+  test("lose a deleted account's email, name and notes when the server is quiet", async () => {
+    const { leaver, stayer, code, pass } = await startWithLeaver();
     await leaver.api.deleteAccount({ body: { code } });
+    await pass(600, "/me");
+    expect(tracesLeft()).toEqual(TRACES);
+    await pass(10, "/health");
     expect(tracesLeft()).toEqual([]);
     expect((await stayer.api.listSessions({ query: { offset: 0 } })).items).toHaveLength(10);
   });
 
-  test("lose them at the next start, where a kill came just after the deletion", async () => {
-    const { backend, leaver, code } = await startWithLeaver();
-    await deleteAccount(backend, leaver.id, code);
-    expect(tracesLeft()).toEqual(TRACES);
-    await (await createServer(backend)).ready();
+  test("lose them within a day if it never is, in one rewrite for all deletions", async () => {
+    const { backend, leaver, stayer, code, pass } = await startWithLeaver();
+    const statements = jest.spyOn(Sqlite.prototype, "prepare");
+    await leaver.api.deleteAccount({ body: { code } });
+    await pass(600, "/me");
+    await stayer.api.deleteAccount({ body: { code: await freshCode(backend, stayer) } });
+    await pass(14 * 60, "/me");
     expect(tracesLeft()).toEqual([]);
+    await pass(120, "/health");
+    expect(statements.mock.calls.filter(([text]) => text === "vacuum")).toHaveLength(1);
+    statements.mockRestore();
+  });
+
+  test("lose them an hour later, where a backup was reading at the first try", async () => {
+    const { backend, file, leaver, code, pass } = await startWithLeaver();
+    await sql`pragma busy_timeout = 0`.execute(backend.db);
+    const reader = new Sqlite(file).exec("begin; select * from users");
+    await leaver.api.deleteAccount({ body: { code } });
+    await pass(20, "/health");
+    reader.close();
+    await pass(50, "/health");
+    expect(tracesLeft()).toEqual(TRACES);
+    await pass(10, "/health");
+    expect(tracesLeft()).toEqual([]);
+  });
+
+  test("lose them at the next start, where a kill cut the deletion short", async () => {
+    const { backend, leaver, code } = await startWithLeaver();
+    await deleteAccount(backend, { userId: leaver.id, address: "127.0.0.1" }, code);
+    await expect(leaver.api.getProfile()).rejects.toThrow("accountDeleted");
+    expect(tracesLeft()).toEqual(TRACES);
+    const restarted = await (await createServer(backend)).ready();
+    expect(tracesLeft()).toEqual([]);
+    await restarted.close();
   });
 });

@@ -1,6 +1,7 @@
+import { randomUUID } from "node:crypto";
 import type { Backend } from "../backend";
 import { leaveClub } from "../clubs/leaveClub";
-import { recordChange } from "../sync/recordChange";
+import { forgetAllowances } from "../limits/allowance";
 import { redeemCode } from "./codes";
 import { loadProfile } from "./users";
 
@@ -10,36 +11,34 @@ export const checkMayLeave = async ({ db, now }: Backend, userId: string): Promi
   await leaveClub(rehearsal, userId, now()).finally(() => rehearsal.rollback().execute());
 };
 
-/** The user's own rows go with theirs. What they wrote for others stays, without their name. */
+/** After this one commit nobody can reach the account, and its email is free. `erase` does the rest. */
 export const deleteAccount = async (
   backend: Backend,
-  userId: string,
+  { userId, address }: { userId: string; address: string },
   code: string,
 ): Promise<void> => {
   const { db, now } = backend;
   const { email } = await loadProfile(db, userId);
   await checkMayLeave(backend, userId);
-  await redeemCode(backend, email, code);
+  await redeemCode(backend, { email, address }, code);
   await db.transaction().execute(async (transaction) => {
     await leaveClub(transaction, userId, now());
-    const verdicts = await transaction
-      .selectFrom("verdicts")
-      .innerJoin("sessions", "sessions.id", "verdicts.sessionId")
-      .select(["sessions.userId", "verdicts.id as recordId"])
-      .where("verdicts.coachId", "=", userId)
-      .orderBy("sessions.userId")
+    await transaction
+      .updateTable("users")
+      .set({ email: userId, name: "" })
+      .where("id", "=", userId)
       .execute();
-    for (const verdict of verdicts)
-      await recordChange(transaction, { ...verdict, kind: "verdict", editedAt: now() });
-    for (const table of ["codes", "codeRequests"] as const)
-      await transaction.deleteFrom(table).where("email", "=", email).execute();
-    const tokens = await transaction
-      .deleteFrom("tokens")
-      .where("userId", "=", userId)
-      .returning("hash")
+    await transaction.deleteFrom("codes").where("email", "=", email).execute();
+    await forgetAllowances(transaction, [email, userId]);
+    await transaction
+      .insertInto("deletedTokens")
+      .columns(["hash"])
+      .expression(transaction.selectFrom("tokens").select("hash").where("userId", "=", userId))
       .execute();
-    for (const { hash } of tokens)
-      await transaction.insertInto("deletedTokens").values({ hash, scrubbed: 0 }).execute();
-    await transaction.deleteFrom("users").where("id", "=", userId).execute();
+    await transaction.deleteFrom("tokens").where("userId", "=", userId).execute();
+    await transaction
+      .insertInto("erasures")
+      .values({ id: randomUUID(), userId, at: now() })
+      .execute();
   });
 };

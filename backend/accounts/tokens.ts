@@ -29,6 +29,13 @@ export const issueToken = async (db: Db, userId: string, now: number): Promise<s
   return token;
 };
 
+/** Ends every way in but a new code. */
+export const signOutEveryone = async (db: Db): Promise<void> => {
+  await db.deleteFrom("codes").execute();
+  await db.deleteFrom("billingVisits").execute();
+  await db.updateTable("tokens").set({ revoked: 1 }).execute();
+};
+
 const refusalOf = async (db: Db, hash: string): Promise<Refusal> => {
   const deleted = await db
     .selectFrom("deletedTokens")
@@ -48,6 +55,7 @@ const userOfToken = async ({ db, now }: Backend, token: string): Promise<User> =
     )
     .select(["tokens.userId", "tokens.usedAt", "memberships.clubId", "memberships.role"])
     .where("tokens.hash", "=", tokenHash)
+    .where("tokens.revoked", "=", 0)
     .where("tokens.usedAt", ">", now() - UNUSED_DAYS * millisecondsInDay)
     .executeTakeFirst();
   if (!found) throw await refusalOf(db, tokenHash);

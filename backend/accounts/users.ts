@@ -1,8 +1,10 @@
 import { randomUUID } from "node:crypto";
 import type { Language } from "../../src/validation/basics";
-import type { Profile } from "../../src/validation/contract/accounts";
+import type { Profile, ProfileChanges } from "../../src/validation/contract/accounts";
 import type { Db } from "../db/tables";
 import { found } from "../http/refusal";
+import { mergeSave } from "../http/seen";
+import { lockUser } from "../sync/recordChange";
 
 /** The id of the user with this email, who is created on first sight. */
 export const ensureUser = async (db: Db, email: string, now: number): Promise<string> => {
@@ -59,3 +61,13 @@ export const loadProfile = async (db: Db, userId: string): Promise<Profile> => {
   const { clubId, role, ...club } = membership;
   return { ...user, unfinished, role, clubId, club };
 };
+
+export const saveProfile = (db: Db, userId: string, sent: ProfileChanges): Promise<Profile> =>
+  db.transaction().execute(async (transaction) => {
+    await lockUser(transaction, userId);
+    const held = await loadProfile(transaction, userId);
+    const changes = mergeSave(held, sent);
+    if (Object.keys(changes).length > 0)
+      await transaction.updateTable("users").set(changes).where("id", "=", userId).execute();
+    return { ...held, ...changes };
+  });

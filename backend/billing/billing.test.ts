@@ -1,8 +1,10 @@
 import { hasPaidAccess } from "../../src/rules/club/paidAccess";
 import { startClub, statusOf } from "../../testing/drivers/accessTable";
 import { startBackend } from "../../testing/drivers/testBackend";
+import { ADDRESS_GUESSES } from "../accounts/codes";
 import { listInvoices } from "../commands/operator";
 import { Outage } from "../http/outage";
+import { allowanceOf } from "../limits/allowance";
 import { listOpenInvoices, markInvoicePaid } from "./invoices";
 
 const DAY = 86_400_000;
@@ -301,7 +303,8 @@ test.each([
 });
 
 test("a bad email, a wrong code and too many codes each say so", async () => {
-  const page = await openPage(await startBackend());
+  const backend = await startBackend();
+  const page = await openPage(backend);
   const email = "owner@example.org";
   expect((await page.post("code", { email: "owner@" })).body).toMatch(
     /value="owner@".*Type an email/s,
@@ -311,6 +314,19 @@ test("a bad email, a wrong code and too many codes each say so", async () => {
   for (let sent = 0; sent < 5; sent++) await page.post("code", { email });
   const sixth = await page.post("code", { email });
   expect((await page.load(sixth.headers.location)).body).toContain("no new one was sent");
-  for (let tried = 0; tried < 5; tried++) await page.post("sign-in", { email, code: "12" });
-  expect((await page.post("code", { email })).body).toContain("Too many codes");
+  await allowanceOf(backend, ADDRESS_GUESSES, "127.0.0.1").spend(199);
+  const refused = await page.post("sign-in", { email, code: "12" });
+  expect((await page.load(refused.headers.location)).body).toContain("Too many tries");
+});
+
+test("an owner whose codes a stranger has guessed at signs in with the next", async () => {
+  const { backend, admin } = await startClub();
+  const { email } = admin;
+  const [strangers, page] = [await openPage(backend), await openPage(backend)];
+  await strangers.post("code", { email });
+  const code = backend.codes.get(email) === "000000" ? "111111" : "000000";
+  for (let guess = 0; guess < 10; guess++) await strangers.post("sign-in", { email, code });
+  await page.signIn(email);
+  expect(backend.codes.get(email)).toHaveLength(16);
+  expect(await page.text()).toContain("Test club");
 });

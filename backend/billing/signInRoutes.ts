@@ -20,7 +20,7 @@ const EMAIL_COOKIE = "billingEmail";
 const awaitCode = (reply: FastifyReply, email: string): FastifyReply =>
   reply.setCookie(EMAIL_COOKIE, email, { maxAge: CODE_LIFETIME_MS / 1000 });
 
-const stepSchema = z.object({ step: z.enum(["email", "earlier", "wrongCode"]) });
+const stepSchema = z.object({ step: z.enum(["email", "earlier", "wrongCode", "tooManyCodes"]) });
 
 /** The forms redirect here, so that a reload neither asks for a code nor uses up a try. */
 export const signInView = ({ cookies, query }: FastifyRequest, { mailer }: Backend): View => {
@@ -54,10 +54,14 @@ export const serveSignIn = (scope: FastifyInstance, backend: Backend): void => {
     const email = emailSchema.safeParse(typed.email).data;
     if (!email) return show(reply.status(400), emailView(typed.email, "email"));
     try {
-      await redeemCode(backend, email, codeSchema.catch("").parse(typed.code));
+      await redeemCode(
+        backend,
+        { email, address: request.ip },
+        codeSchema.catch("").parse(typed.code),
+      );
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      return awaitCode(reply, email).redirect("/billing?step=wrongCode", 303);
+      return awaitCode(reply, email).redirect(`/billing?step=${error.code}`, 303);
     }
     reply.clearCookie(EMAIL_COOKIE, { path: "/billing" });
     const secret = await beginVisit(backend, email);

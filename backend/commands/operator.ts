@@ -3,6 +3,7 @@ import { millisecondsInDay } from "date-fns/constants";
 import { oneLine } from "../../src/utils/typedText";
 import { emailSchema } from "../../src/validation/forms/accountInput";
 import { daySchema } from "../../src/validation/basics";
+import { signOutEveryone } from "../accounts/tokens";
 import { listOpenInvoices, markInvoicePaid } from "../billing/invoices";
 import { type DatabaseAddress, openDatabase } from "../db/openDatabase";
 import type { Db } from "../db/tables";
@@ -28,6 +29,11 @@ export const grantUntil = async (db: Db, typedEmail: string, day: string): Promi
   }
   await grantPremium(db, email, Date.parse(day) + millisecondsInDay);
   return `The paid tier of ${email} ends with ${day} (UTC).`;
+};
+
+export const signOutAll = async (db: Db): Promise<string> => {
+  await signOutEveryone(db);
+  return "Everyone has to sign in again.";
 };
 
 const dayOf = (instant: number): string => new Date(instant).toISOString().slice(0, 10);

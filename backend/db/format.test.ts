@@ -49,6 +49,7 @@ const readSample = (name) => readFileSync(join(SAMPLES, name), "utf8");
 const openSample = (name) => {
   const file = join(folder, "sample.sqlite");
   new Sqlite(file)
+    .exec("PRAGMA journal_mode = WAL")
     .exec(`BEGIN; PRAGMA defer_foreign_keys = ON; ${readSample(name)} COMMIT`)
     .close();
   return openDatabase({ file });

@@ -3,12 +3,14 @@ import { Kysely, Migrator, PostgresDialect, sql, SqliteDialect } from "kysely";
 import { Pool, TypeOverrides, types } from "pg";
 import { keepStatements } from "./keepStatements";
 import { migrations } from "./migrations";
+import { markIfBackup, signOutRestoredPostgres, signOutRestoredSqlite } from "./restored";
 import type { Db, Tables } from "./tables";
 
 export type DatabaseAddress = { file: string } | { url: string };
 
 const sqlite = (file: string): Db => {
   const database = new Sqlite(file);
+  markIfBackup(database);
   for (const setting of ["journal_mode = WAL", "synchronous = FULL", "foreign_keys = ON"])
     database.pragma(setting);
   return new Kysely<Tables>({ dialect: new SqliteDialect({ database: keepStatements(database) }) });
@@ -38,17 +40,23 @@ const migrate = async (db: Db): Promise<void> => {
 };
 
 /** Kysely migrates under a lock and in one transaction on PostgreSQL, but not on SQLite. */
-const migrateSqlite = async (db: Db): Promise<void> => {
+const prepareSqlite = async (db: Db): Promise<void> => {
   await sql`begin immediate`.execute(db);
   await migrate(db);
+  await signOutRestoredSqlite(db);
   await sql`commit`.execute(db);
+};
+
+const preparePostgres = async (db: Db): Promise<void> => {
+  await migrate(db);
+  await db.transaction().execute(signOutRestoredPostgres);
 };
 
 /** Opens the database and brings it to the latest format, wholly or not at all. */
 export const openDatabase = async (address: DatabaseAddress): Promise<Db> => {
   const db = "url" in address ? postgres(address.url) : sqlite(address.file);
   try {
-    await ("url" in address ? migrate(db) : migrateSqlite(db));
+    await ("url" in address ? preparePostgres(db) : prepareSqlite(db));
     return db;
   } catch (error) {
     await db.destroy();

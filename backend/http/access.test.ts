@@ -66,7 +66,7 @@ test("the tour makes every call that the server answers, the billing page aside"
 const idsIn = (value) => JSON.stringify(value).match(/[0-9a-f]{8}-[0-9a-f-]{27}/g) ?? [];
 
 const rowsOf = async (db) =>
-  Object.entries(await tableRows(db)).flatMap(([table, rows]) =>
+  Object.entries({ ...(await tableRows(db)), allowances: [] }).flatMap(([table, rows]) =>
     rows.map((row) => `${table} ${JSON.stringify(row)}`),
   );
 

@@ -12,7 +12,7 @@ const tryDatabase = (db: Db): Promise<void> =>
     const email = randomUUID();
     await transaction
       .insertInto("codes")
-      .values({ email, salt: "", hash: BALLAST, tries: 0, expiresAt: 0 })
+      .values({ email, slot: 0, digits: 0, salt: "", hash: BALLAST, expiresAt: 0 })
       .execute();
     await transaction.deleteFrom("codes").where("email", "=", email).execute();
     await transaction.selectFrom("users").select("id").limit(1).execute();

@@ -1,8 +1,9 @@
 import { createTransport } from "nodemailer";
 import type { Language } from "../../src/validation/basics";
+import { CODE_DIGITS } from "../../src/validation/forms/accountInput";
 import type { Config, Smtp } from "../config";
 import { Outage } from "../http/outage";
-import { wordingFor } from "../wording";
+import { type Wording, wordingFor } from "../wording";
 
 export type Mailer = {
   delivery: "mail" | "console";
@@ -10,11 +11,17 @@ export type Mailer = {
 };
 
 /** Short enough for the app, which waits 15 s, to hear why no code came. */
-const TIMEOUT_MS = 10_000;
+export const SEND_DEADLINE_MS = 10_000;
 
 const consoleMailer: Mailer = {
   delivery: "console",
   sendCode: async (email, code) => console.log(`Sign-in code for ${email}: ${code}`),
+};
+
+const textOf = (t: Wording, code: string): string => {
+  if (code.length === CODE_DIGITS.short) return t("mail.codeText", { code });
+  const inFours = code.replace(/\d{4}(?!$)/g, "$& ");
+  return `${t("mail.codeText", { code: inFours })}\n\n${t("mail.longCode")}`;
 };
 
 const smtpMailer = ({ url, from }: Smtp): Mailer => {
@@ -22,10 +29,8 @@ const smtpMailer = ({ url, from }: Smtp): Mailer => {
     url,
     // A password never travels unencrypted.
     requireTLS: new URL(url).password !== "",
-    dnsTimeout: TIMEOUT_MS,
-    connectionTimeout: TIMEOUT_MS,
-    greetingTimeout: TIMEOUT_MS,
-    socketTimeout: TIMEOUT_MS,
+    // A mail server that never hangs up must not keep the process alive.
+    socketCloseTimeout: 0,
   });
   return {
     delivery: "mail",
@@ -36,7 +41,8 @@ const smtpMailer = ({ url, from }: Smtp): Mailer => {
           from,
           to: { name: "", address: email },
           subject: t("mail.codeSubject"),
-          text: t("mail.codeText", { code }),
+          text: textOf(t, code),
+          signal: AbortSignal.timeout(SEND_DEADLINE_MS),
           headers: { "Auto-Submitted": "auto-generated", "Content-Language": language },
         });
       } catch (error) {

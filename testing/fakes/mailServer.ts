@@ -18,12 +18,14 @@ export const startMailServer = async (options: SMTPServerOptions = {}) => {
     },
     ...options,
   });
+  // A client that gives up resets its connection.
+  server.on("error", () => {});
   await new Promise<void>((resolve) => server.listen(0, "127.0.0.1", resolve));
   const { port } = server.server.address() as AddressInfo;
   return {
     inbox,
     settings: { SMTP_URL: `smtp://127.0.0.1:${port}`, MAIL_FROM: "Shot Log <shots@example.org>" },
-    lastCode: () => /code is (\d{6})/.exec(inbox.at(-1)!.message)![1],
+    lastCode: () => /code is ([\d ]+)/.exec(inbox.at(-1)!.message)![1],
     close: () => new Promise<void>((resolve) => server.close(resolve)),
   };
 };

@@ -27,7 +27,11 @@ export const emailView =
   };
 
 export const codeView =
-  (email: string, delivery: Mailer["delivery"], fault?: "earlier" | "wrongCode"): View =>
+  (
+    email: string,
+    delivery: Mailer["delivery"],
+    fault?: "earlier" | "wrongCode" | "tooManyCodes",
+  ): View =>
   (viewer) => {
     const { t } = viewer;
     const address = html`<input type="hidden" name="email" value="${email}" />`;

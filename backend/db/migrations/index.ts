@@ -9,6 +9,7 @@ import { clubRecords } from "./007-club-records";
 import { practice } from "./008-practice";
 import { removals } from "./009-removals";
 import { quota } from "./010-quota";
+import { limits } from "./011-limits";
 
 /** The database's format version is the last of these. A released one never changes. */
 export const migrations: Record<string, Migration> = {
@@ -22,4 +23,5 @@ export const migrations: Record<string, Migration> = {
   "008-practice": practice,
   "009-removals": removals,
   "010-quota": quota,
+  "011-limits": limits,
 };

@@ -18,9 +18,26 @@ export type AccountTables = {
     storedRecords: Generated<number>;
     storedBytes: Generated<number>;
   };
-  codes: { email: string; salt: string; hash: string; tries: number; expiresAt: number };
-  codeRequests: { id: string; email: string; address: string; at: number };
-  tokens: { hash: string; userId: string; createdAt: number; usedAt: number };
+  /** The codes that have not been used. Each takes one of its email's few slots. */
+  codes: {
+    email: string;
+    slot: number;
+    digits: number;
+    salt: string;
+    hash: string;
+    expiresAt: number;
+  };
+  allowances: { holderHash: string; name: string; spent: number; until: number };
+  /** A revoked token is kept, so that its phone can still be told of the account's deletion. */
+  tokens: {
+    hash: string;
+    userId: string;
+    createdAt: number;
+    usedAt: number;
+    revoked: Generated<number>;
+  };
   /** All that is kept of deleted accounts, so that their phones can be told. */
-  deletedTokens: { hash: string; scrubbed: number };
+  deletedTokens: { hash: string };
+  /** Deleted accounts that may still be in the files. `userId` is null once their rows are gone. */
+  erasures: { id: string; userId: string | null; at: number };
 };

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { codeSchema, emailSchema, profileInputSchema } from "../forms/accountInput";
 import { idSchema, languageSchema, roleSchema } from "../basics";
 import type { RestCall } from "./restCall";
+import { seenOf } from "./seen";
 import { emptyReply, wireInstant } from "./wire";
 
 export const profileSchema = profileInputSchema.extend({
@@ -28,7 +29,9 @@ export const profileSchema = profileInputSchema.extend({
 
 export type Profile = z.output<typeof profileSchema>;
 
-const profileChangesSchema = profileInputSchema.partial();
+const profileChangesSchema = profileInputSchema
+  .partial()
+  .extend({ seen: seenOf(profileInputSchema.extend({ name: z.string() })) });
 
 export type ProfileChanges = z.output<typeof profileChangesSchema>;
 

@@ -25,9 +25,12 @@ export const emailSchema = typedText("email")
 /** An address as its owner writes it. */
 export const shownEmail = (email: string): string => toUnicode(email);
 
+/** An email gets long codes while somebody is guessing at its short ones. */
+export const CODE_DIGITS = { short: 6, long: 16 } as const;
+
 export const codeSchema = typedText("code")
   .overwrite((text) => toAsciiDigits(withoutInvisibles(text)).replace(/[\s-]/g, ""))
-  .regex(/^\d{6}$/, "code");
+  .regex(new RegExp(`^(\\d{${CODE_DIGITS.short}}|\\d{${CODE_DIGITS.long}})$`), "code");
 
 export const profileInputSchema = z.object({
   name: nameSchema,

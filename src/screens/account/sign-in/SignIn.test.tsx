@@ -46,7 +46,7 @@ test("the code step outlasts a kill, New code sends one, and Back keeps the emai
   await press("Send code");
   await screen.findByLabelText("Code");
   await open();
-  expect(screen.getByText("We sent a six-digit code to kim@example.org.")).toBeOnTheScreen();
+  expect(screen.getByText("We sent a code to kim@example.org.")).toBeOnTheScreen();
   backend.codes.clear();
   await press("New code");
   expect(await screen.findByText("A new code is on its way.")).toBeOnTheScreen();
