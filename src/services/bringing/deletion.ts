@@ -1,10 +1,11 @@
 import { idsOf, without } from "../account/formerAccounts";
 import { SOLO_ID } from "../account/solo";
+import type { Platform } from "../platform";
 import type { Services } from "../services";
 import { workspaceName } from "../workspace";
 import { absorb, takeOver } from "./bringing";
 import { copyRecords } from "./copyInto";
-import { storesOf } from "./holding";
+import { openHolding, storesOf } from "./holding";
 import { type Tally, tallyUnsynced } from "./tally";
 
 /** What the phone does once the server has deleted its account. Each call can be repeated. */
@@ -16,6 +17,10 @@ export type Deletion = {
   /** Moves what never reached the server to the logbook without an account, and wipes the rest. */
   keep(): Promise<void>;
 };
+
+/** Whether the phone holds records that were logged without an account, which no deletion touches. */
+export const holdsSoloRecords = (platform: Platform): boolean =>
+  storesOf(platform, [SOLO_ID]).some((name) => tallyUnsynced(openHolding(platform, name)));
 
 export const openDeletion = (services: Services, userId: string): Deletion => {
   const { platform, account } = services;

@@ -2,13 +2,20 @@ import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { buildSession } from "../../../../testing/builders/sessionBuilders";
 import { deleteElsewhere, startRunning } from "../../../../testing/drivers/accountSteps";
 import { prepareApp, press, type } from "../../../../testing/drivers/renderApp";
+import { SOLO_ID } from "../../../services/account/solo";
+import { openHolding } from "../../../services/bringing/holding";
 
 test("a wrong code keeps the user signed in; the right one wipes server and phone", async () => {
   const { backend, user, phone, workspace, open } = await prepareApp();
   workspace.sessions.save(buildSession([9.5], { userId: user.id }));
+  const solo = openHolding(phone.platform, `${SOLO_ID}@phone`);
+  solo.sessions.save(buildSession([8], { userId: SOLO_ID }));
+  phone.launch().account.state.update({ offer: "settled" });
   await open();
   await press("Settings", "tab");
   await press("Delete account");
+  expect(await screen.findByText(/A phone that signed itself out keeps its copy/)).toBeVisible();
+  expect(screen.getByText(/^What you logged here without an account/)).toBeVisible();
   await press("Send code");
   await screen.findByLabelText("Code");
   const code = backend.codes.get(user.email)!;
@@ -23,6 +30,7 @@ test("a wrong code keeps the user signed in; the right one wipes server and phon
   expect(await screen.findByLabelText("Email")).toBeVisible();
   expect(await screen.findByText(/^Your account is deleted, and/)).toBeVisible();
   expect(phone.disks.get(workspace.name)!.keys()).toEqual([]);
+  expect(openHolding(phone.platform, solo.name).sessions.all()).toHaveLength(1);
   expect(phone.secrets.size).toBe(0);
   expect(await backend.db.selectFrom("users").selectAll().execute()).toEqual([]);
 });
@@ -60,13 +68,16 @@ test("a club's last admin is told before any code is sent", async () => {
   await askToDelete();
   expect(await screen.findByText(/^A club needs an admin/)).toBeVisible();
   expect(screen.getByText(/^You own this club/)).toBeVisible();
+  expect(screen.queryByText(/^What you logged here/)).toBeNull();
   expect(backend.codes.size).toBe(0);
 });
 
-describe("a second phone with a running session", () => {
+describe("a second phone that was signed out, with a running session", () => {
   const openSecondPhone = async () => {
     const app = await prepareApp();
     startRunning(app.workspace, 10.1);
+    await app.user.api.signOutOthers();
+    await app.workspace.sync.run();
     await deleteElsewhere(app.backend, app.user);
     await app.open();
     await screen.findByText(/never reached the server/);

@@ -2,16 +2,18 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText, Button, Notice, Screen } from "../../../components";
 import { useAction, useProfile, useRemote, useServices, useWorkspace } from "../../../hooks";
+import { holdsSoloRecords } from "../../../services/bringing/deletion";
 import type { CodeSent } from "../../../validation/contract/accounts";
 import { shownEmail } from "../../../validation/forms/accountInput";
 import { CodeScreen } from "../code-screen/CodeScreen";
 
 export const DeleteAccount = (): ReactElement => {
   const { t } = useTranslation();
-  const { account } = useServices();
+  const { account, platform } = useServices();
   const { api } = useWorkspace();
   const { id, email, role } = useProfile();
   const club = useRemote(["club", role], async () => (role === "admin" ? api.getClub() : null));
+  const [soloStays] = useState(() => holdsSoloRecords(platform));
   const [sent, setSent] = useState<CodeSent>();
   const requestCode = async (): Promise<CodeSent> => {
     const answer = await api.requestDeletionCode();
@@ -44,6 +46,8 @@ export const DeleteAccount = (): ReactElement => {
     >
       {warning}
       <Notice message={ask.error} />
+      <AppText>{t("deleteAccount.otherPhones")}</AppText>
+      {soloStays && <AppText>{t("deleteAccount.soloStays")}</AppText>}
       <AppText>{t("deleteAccount.club")}</AppText>
       {club.data?.ownerId === id && <AppText>{t("club.handOver")}</AppText>}
       <AppText>{t("deleteAccount.needsCode", { email: shownEmail(email) })}</AppText>
