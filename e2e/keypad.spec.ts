@@ -110,10 +110,21 @@ test("in whole rings, a typed 10 is one shot and a typed tenth is none", async (
   await expect(total(page)).toHaveText("29-1x");
 });
 
-test("two tabs add to one session without overwriting each other", async ({ page, backend }) => {
-  await startSession(page, "Pistol");
+test("two tabs add to one session without overwriting each other, or keeping a stale ring", async ({
+  page,
+  backend,
+}) => {
+  await startSession(page, "Pistol", "Decimal");
+  await tap(page, "9");
   const other = await page.context().newPage();
   await other.goto(backend.url);
+  for (const name of ["Session", "Edit session"]) await tap(other, name);
+  await choose(other, "Whole rings");
+  await tap(other, "Save");
+  await expect(shown(page, /^The 9 was not logged/)).toBeVisible();
+  await expect(page.getByTestId("pending")).toBeHidden();
+  await button(other, "Edit session").waitFor();
+  await tap(other, "Back");
   await keyShots(other, ["X"]);
   await expect(total(page)).toHaveText("10-1x");
   await keyShots(page, ["9"]);

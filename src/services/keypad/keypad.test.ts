@@ -61,6 +61,7 @@ const atTheKeys = (plan = {}) => {
 
 test.each([
   ["9 14s 8", [98], []],
+  ["9 4 50s 8 5", [94, 85], []],
   ["9 50s 8", [], ["ringWaits"]],
   ["9 50s 8 4", [94], ["ringWaits", "lateTenth"]],
   ["9 50s 8 undo 8 4", [84], ["ringWaits"]],

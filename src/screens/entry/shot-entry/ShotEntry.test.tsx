@@ -168,8 +168,10 @@ test("a message does not follow the shooter to the next screen", async () => {
 });
 
 test("the clock shows the minutes since counting began", async () => {
+  const timers = jest.spyOn(globalThis, "setInterval");
   const { backend } = await atTheLine([9.5]);
   expect(textOf("minutes")).toHaveTextContent("0 min");
   backend.clock.set(Date.now() + 42 * 60_000);
-  expect(await screen.findByText("42 min")).toBeOnTheScreen();
+  await act(async () => timers.mock.calls.forEach(([look, ms]) => ms === 5000 && look()));
+  expect(screen.getByText("42 min")).toBeOnTheScreen();
 });

@@ -15,7 +15,7 @@ export const UnloggedQuestion = ({ keys }: { keys: KeypadState }): ReactElement 
   useEffect(
     () =>
       navigation.addListener("beforeRemove", (event) => {
-        if (keys.shown() === null) return;
+        if (keys.shown() === null || !navigation.isFocused()) return;
         event.preventDefault();
         settle(() => navigation.dispatch(event.data.action));
       }),
