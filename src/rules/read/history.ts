@@ -11,21 +11,17 @@ export type HistoryFilter = { discipline: Discipline | null; type: SessionType |
 export const freeHistoryStart = (now: number): number =>
   startOfDay(subDays(now, FREE_HISTORY_DAYS - 1)).getTime();
 
-/**
- * The sessions that match and are open, and how many older ones match. One is open where it started
- * at `from` or later, and where `staysOpen` says so.
- */
+/** The sessions that match and are open, and how many older ones match. */
 export const narrowHistory = <Summary extends SessionSummary>(
   sessions: readonly Summary[],
   { discipline, type }: HistoryFilter,
-  from: number,
-  staysOpen: (id: string) => boolean,
+  isOpen: (session: Summary) => boolean,
 ): { shown: Summary[]; older: number } => {
   const matching = sessions.filter(
     (session) =>
       (discipline === null || session.discipline === discipline) &&
       (type === null || session.type === type),
   );
-  const shown = matching.filter((session) => session.startedAt >= from || staysOpen(session.id));
+  const shown = matching.filter(isOpen);
   return { shown, older: matching.length - shown.length };
 };

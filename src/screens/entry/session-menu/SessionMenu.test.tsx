@@ -35,7 +35,7 @@ test("a session finished early goes on as one session everywhere, and Discard dr
   await press("Cancel");
   await press("History", "tab");
   for (const name of [
-    /^Rifle training, 24-0x/,
+    /^Rifle training, 24-0x.*In progress/s,
     "Session",
     "Correct shots",
     "Shot 1: 9",

@@ -5,8 +5,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 import { AddButton, AppText, Button, EmptyLine, Loaded, Notice, Screen } from "../../../components";
 import {
-  usePaidAccess,
-  useRecords,
+  useHistoryReach,
   useRunningSession,
   useSessionSummaries,
   useSolo,
@@ -15,7 +14,7 @@ import {
   useWorkspace,
 } from "../../../hooks";
 import { FREE_HISTORY_DAYS } from "../../../rules/club/paidAccess";
-import { freeHistoryStart, type HistoryFilter, narrowHistory } from "../../../rules/read/history";
+import { type HistoryFilter, narrowHistory } from "../../../rules/read/history";
 import { FilterSheet } from "./FilterSheet";
 import { HistoryCard } from "./HistoryCard";
 
@@ -56,19 +55,15 @@ export const History = (): ReactElement => {
   const solo = useSolo();
   const sessions = useSessionSummaries();
   const history = useWholeHistory();
-  const verdicts = useRecords(workspace.verdicts);
-  const from = usePaidAccess() ? 0 : freeHistoryStart(workspace.now());
+  const { isOpen, judged } = useHistoryReach();
   const [filter, setFilter] = useState(EVERYTHING);
   const [filtering, setFiltering] = useState(false);
   useSyncOnFocus();
 
-  const judged = useMemo(() => new Set(verdicts.map((verdict) => verdict.sessionId)), [verdicts]);
-  const { shown, older } = useMemo(() => {
-    // What was logged or edited lately stays too, so that a mistyped date can be mended.
-    const staysOpen = (id: string): boolean =>
-      judged.has(id) || (workspace.sessions.row(id)?.editedAt ?? 0) >= from;
-    return narrowHistory(sessions, filter, from, staysOpen);
-  }, [workspace, sessions, judged, filter, from]);
+  const { shown, older } = useMemo(
+    () => narrowHistory(sessions, filter, isOpen),
+    [sessions, filter, isOpen],
+  );
   const unreadable = workspace.sessions.unreadableIds().length;
   const none = sessions.length === 0;
 

@@ -16,6 +16,7 @@ const MarkedCard = ({ session, mark = "synced", undecided, hasVerdict }: Props):
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const signs = [
+    session.status === "active" && t("log.running"),
     hasVerdict && t("read.verdicts.title", { count: 1 }),
     undecided ? t("sync.twoVersions") : mark !== "synced" && t(`history.${mark}`),
   ];
