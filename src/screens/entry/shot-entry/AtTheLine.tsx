@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { memo, type ReactElement, useCallback, useEffect, useEffectEvent } from "react";
+import { memo, type ReactElement, useCallback, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Animated, StyleSheet, View } from "react-native";
 import { Backdrop, FlashSpot } from "../../../components";
@@ -58,13 +58,12 @@ const Frame = ({ sessionId, decimal, sighting, empty, full }: Props): ReactEleme
   });
   useEffect(() => keys.pending.subscribe(forget), [forget, keys]);
   useEffect(forget, [focused, forget, sighting]);
-  const { settle } = keys;
+  const { settle, clear } = keys;
   // The shooter's own changes have asked first. The simulator's and another tab's cannot.
-  const dropWaiting = useEffectEvent(() => {
-    const ring = keys.clear();
+  useEffect(() => {
+    const ring = clear();
     if (ring !== null) reject(t("entry.unlogged.dropped", { ring }));
-  });
-  useEffect(() => dropWaiting(), [decimal, hasKeys, sighting]);
+  }, [clear, decimal, hasKeys, reject, sighting, t]);
 
   const keypad = (
     <Keypad decimal={decimal} leftThumb={preferences.leftThumb} sighting={sighting} keys={keys} />
@@ -114,7 +113,7 @@ const Frame = ({ sessionId, decimal, sighting, empty, full }: Props): ReactEleme
         </View>
       </Animated.View>
       <UnloggedQuestion keys={keys} />
-      <LeftOpenQuestion onAsk={keys.clear} />
+      <LeftOpenQuestion onAsk={clear} />
     </Backdrop>
   );
 };

@@ -3,14 +3,13 @@ import { useTranslation } from "react-i18next";
 import { Button, Sheet } from "../../../../components";
 import { useFormat } from "../../../../i18n/format";
 import { bearingOfHour } from "../../../../rules/shots/bearing";
-import type { Scoring } from "../../../../rules/shots/scoring";
 import type { ShotInput } from "../../../../rules/shots/shotChanges";
 import { Dial } from "../../dial/Dial";
 
-type Props = Scoring & { onAdd(shot: ShotInput): void; onClose(): void };
+type Props = { decimal: boolean; onAdd(shot: ShotInput): void; onClose(): void };
 
 /** Plots a shot by its numbers, for those who cannot see or touch the face. */
-export const DialSheet = ({ discipline, decimal, onAdd, onClose }: Props): ReactElement => {
+export const DialSheet = ({ decimal, onAdd, onClose }: Props): ReactElement => {
   const { t } = useTranslation();
   const format = useFormat();
   const [ring, setRing] = useState(10);

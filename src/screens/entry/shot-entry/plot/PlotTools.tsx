@@ -71,14 +71,7 @@ export const PlotTools = ({ onShot, decimal, ...session }: Props): ReactElement 
           />
         </Sheet>
       )}
-      {open === "dial" && (
-        <DialSheet
-          discipline={session.discipline}
-          decimal={decimal}
-          onAdd={onShot}
-          onClose={close}
-        />
-      )}
+      {open === "dial" && <DialSheet decimal={decimal} onAdd={onShot} onClose={close} />}
     </>
   );
 };
