@@ -95,7 +95,7 @@ test("nine tens and a miss are ten shots and 90, and the miss leaves the group a
   for (let shot = 0; shot < 9; shot++) await finger.tap(6, 0);
   await expect(page.getByTestId("total")).toHaveText("90-0x");
   const group = await page.getByTestId("status").textContent();
-  expect(group).toBe("6.0 rightGroup size 0.0 mm");
+  expect(group).toBe("6.0 right9 shots, size 0.0 mm");
   await tap(page, "Miss");
   await expect(page.getByTestId("last")).toHaveText("0");
   await expect(page.getByTestId("status")).toHaveText(group!);

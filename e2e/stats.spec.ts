@@ -21,15 +21,12 @@ const REAL_FIGURES = {
       "Last series minus first: +0.21 per shot",
       "First series: 10.23",
       "Last series: 10.44",
-      "Sessions: 1",
+      "Sessions of 60 shots: 1",
     ],
     Consistency: ["Latest: 2.03", "Average: 1.20"],
-    "Series profile": [
-      "Series 1: 83.1 in 2 sessions",
-      ...["103.4", "102.9", "101.0", "102.4", "104.4"].map(
-        (total, index) => `Series ${index + 2}: ${total} in 1 session`,
-      ),
-    ],
+    "Series profile": ["102.3", "103.4", "102.9", "101.0", "102.4", "104.4"].map(
+      (total, index) => `Series ${index + 1}: ${total}`,
+    ),
     Skills: ["Accuracy: 70", "Consistency: 40", "Endurance: 100", "Start: 100", "Recovery: 97"],
   },
   "Pistol, whole rings": {
@@ -38,13 +35,13 @@ const REAL_FIGURES = {
       "Last series minus first: -0.18 per shot",
       "First series: 9.42",
       "Last series: 9.23",
-      "Sessions: 6",
+      "Sessions of 60 shots: 6",
     ],
     Consistency: ["Latest: 0.62", "Average: 0.69"],
     "Series profile": ["94.2", "94.3", "93.2", "95.0", "94.5", "92.3"].map(
-      (total, index) => `Series ${index + 1}: ${total} in 6 sessions`,
+      (total, index) => `Series ${index + 1}: ${total}`,
     ),
-    Skills: ["Accuracy: 85", "Consistency: 66", "Endurance: 63", "Start: 100", "Recovery: 100"],
+    Skills: ["Accuracy: 85", "Consistency: 66", "Endurance: 63", "Start: 16", "Recovery: 100"],
   },
 };
 

@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { groupOf } from "../../rules/group/groupOf";
 import { spanAround } from "../../rules/read/groupSpan";
-import { clockOf, groupOf, sinceSightsMoved } from "../../rules/shots/group";
+import { clockOf, sinceSightsMoved, spreadOf } from "../../rules/shots/group";
 import { seriesOf } from "../../rules/shots/scoring";
 import type { Session, Shot } from "../../validation/records/session";
 import { AppText } from "../app-text/AppText";
@@ -28,32 +29,34 @@ export const GroupPicture = ({ session, keyShots }: Props): ReactElement => {
   const { discipline, shots, decimal } = session;
   const later = sinceSightsMoved(shots);
   const series = picked && seriesOf(shots)[picked.series];
-  const bright = series ?? (groupOf(later) ? later : shots);
+  const bright = series ?? (later.some(({ position }) => position) ? later : shots);
   const shot = shots[picked?.shot ?? -1];
   const marked = shot ? [shot] : keyShots.filter((key) => !series || series.includes(key));
   const span = Math.max(spanAround(discipline, shots), spanAround(discipline, shot ? [shot] : []));
 
-  const group = groupOf(bright);
+  const group = groupOf(session, bright);
+  const spread = group && spreadOf(bright);
   const facts = [
     shot?.position && {
       label: t("read.keyShots.shot", { shot: shots.indexOf(shot) + 1 }),
       value: `${format.shot(shot, decimal)} (${t("read.keyShots.clock", { clock: clockOf(shot.position) })})`,
     },
     group && { label: t("read.group.centre"), value: wordOffset(reader, group.centre) },
-    group &&
-      group.measured > 1 && {
-        label: t("read.group.spread"),
-        value: wordMillimetres(reader, group.spread),
-      },
+    spread !== undefined && {
+      label: t("read.group.spread"),
+      value: wordMillimetres(reader, spread),
+    },
   ].flatMap((fact) => fact || []);
   const [first] = bright;
   const from = first ? shots.indexOf(first) + 1 : 1;
   const range = { from, to: from + bright.length - 1 };
+  const legend = group ? "legend" : bright.some(({ position }) => position) ? "tooFew" : "none";
   return (
     <Section title={t("read.group.title")}>
       <View className="self-center border-2 border-faint">
         <ShotGroup
           discipline={discipline}
+          decimal={decimal}
           size={size}
           span={span}
           shots={bright}
@@ -76,9 +79,14 @@ export const GroupPicture = ({ session, keyShots }: Props): ReactElement => {
         ))}
       </View>
       <AppText size="small" tone="muted">
-        {t(group ? "read.group.legend" : "read.group.none", range)}
+        {t(`read.group.${legend}`, range)}
       </AppText>
-      {bright.some(({ estimated }) => estimated) && (
+      {group && group.placed < group.hits.length && (
+        <AppText size="small" tone="muted">
+          {t("read.group.basis", { placed: group.placed, of: group.hits.length })}
+        </AppText>
+      )}
+      {group && bright.some(({ estimated }) => estimated) && (
         <AppText size="small" tone="muted">
           {t("read.group.estimated")}
         </AppText>

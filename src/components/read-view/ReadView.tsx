@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { centreOf } from "../../rules/shots/group";
 import type { Session } from "../../validation/records/session";
 import type { SessionRead } from "../../validation/records/sessionRead";
 import type { Verdict } from "../../validation/records/verdict";
@@ -11,10 +10,12 @@ import { FlagBox } from "./FlagBox";
 import { GroupPicture } from "./GroupPicture";
 import { KeyShots } from "./KeyShots";
 import { Result } from "./Result";
+import { Sentences } from "./Sentences";
 import { SeriesTable } from "./SeriesTable";
 import { ShotChart } from "./ShotChart";
 import { useReader } from "./useReader";
 import { VerdictList } from "./VerdictList";
+import { wordAcross } from "./words/wordComparison";
 import { wordFacts } from "./words/wordFacts";
 import { wordFlag } from "./words/wordFlag";
 
@@ -25,34 +26,38 @@ type Props = {
   verdicts: readonly Verdict[];
 };
 
-const BULLET = ">";
-
 /** The whole read of a finished session, as the athlete and their coaches see it. */
 export const ReadView = ({ session, read, verdicts }: Props): ReactElement => {
   const reader = useReader();
   const { t } = reader;
   const { shots, feeling, note } = session;
   const keyShots = read.keyShotIdxs.flatMap((index) => shots[index] ?? []);
+  const facts = (part: "held" | "slipped"): ReactElement => (
+    <Sentences
+      title={t(`read.${part}.title`)}
+      sentences={wordFacts(reader, session, read, part)}
+      plain={read[part].length === 0}
+    />
+  );
+  const flags = read.flags.map((flag) => wordFlag(reader, session, read, flag));
+  const flagBoxes = (warning: boolean): ReactElement[] =>
+    flags
+      .filter(({ warns }) => warns === warning)
+      .map((flag) => <FlagBox key={flag.title} {...flag} />);
   return (
     <View className="gap-4">
       <Result session={session} read={read} />
       <VerdictList verdicts={verdicts} />
+      {facts("slipped")}
+      {flagBoxes(true)}
+      <Sentences title={t("read.across.title")} sentences={wordAcross(reader, session, read)} />
+      {facts("held")}
       {shots.length > 1 && <ShotChart session={session} marked={keyShots} />}
-      {(["held", "slipped"] as const).map((part) => (
-        <Section key={part} title={t(`read.${part}.title`)}>
-          {wordFacts(reader, session, read, part).map((sentence) => (
-            <View key={sentence} className="flex-row gap-2">
-              {read[part].length > 0 && <AppText aria-hidden>{BULLET}</AppText>}
-              <AppText className="flex-1">{sentence}</AppText>
-            </View>
-          ))}
-        </Section>
-      ))}
-      {read.flags.map((flag) => (
-        <FlagBox key={flag} {...wordFlag(reader, session, read, flag)} />
-      ))}
       <KeyShots session={session} keyShots={keyShots} />
-      {centreOf(shots) && <GroupPicture session={session} keyShots={keyShots} />}
+      {flagBoxes(false)}
+      {shots.some(({ position }) => position) && (
+        <GroupPicture session={session} keyShots={keyShots} />
+      )}
       <Section title={t("read.series.title")}>
         <SeriesTable session={session} marked={keyShots} />
       </Section>

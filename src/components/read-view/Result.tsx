@@ -6,22 +6,18 @@ import type { Session } from "../../validation/records/session";
 import type { SessionRead } from "../../validation/records/sessionRead";
 import { AppText } from "../app-text/AppText";
 import { useReader } from "./useReader";
-import { wordComparison } from "./words/wordComparison";
+import { wordStanding } from "./words/wordComparison";
 
 type Props = { session: Session; read: SessionRead };
 
-const Standing = ({ session, read }: Props): ReactElement => {
+const Standing = ({ read }: Pick<Props, "read">): ReactElement => {
   const reader = useReader();
   const { t } = reader;
   if (read.comparison) {
     return (
-      <View className="gap-1">
-        {wordComparison(reader, session, read.comparison, read.comparedWith).map((line) => (
-          <AppText key={line} className="text-center">
-            {line}
-          </AppText>
-        ))}
-      </View>
+      <AppText className="text-center">
+        {wordStanding(reader, read.comparison, read.comparedWith)}
+      </AppText>
     );
   }
   return (
@@ -63,7 +59,7 @@ export const Result = ({ session, read }: Props): ReactElement => {
           ))}
         </View>
       </View>
-      <Standing session={session} read={read} />
+      <Standing read={read} />
     </View>
   );
 };

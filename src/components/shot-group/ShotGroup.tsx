@@ -1,15 +1,13 @@
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
-import { centreOf } from "../../rules/shots/group";
-import { PELLET_RADIUS } from "../../rules/shots/scoring";
+import { groupOf } from "../../rules/group/groupOf";
+import { PELLET_RADIUS, type Scoring } from "../../rules/shots/scoring";
 import { colors } from "../../theme";
-import type { Discipline } from "../../validation/basics";
 import type { Position, Shot } from "../../validation/records/session";
 import { TargetFace } from "../target-face/TargetFace";
 
-type Props = {
-  discipline: Discipline;
+type Props = Scoring & {
   size: number;
   span: number;
   /** Drawn as bright dots. */
@@ -48,6 +46,7 @@ const Stroke = memo(Marks);
 
 const Group = ({
   discipline,
+  decimal,
   size,
   span,
   shots,
@@ -73,7 +72,7 @@ const Group = ({
       .map((position) => `${moveTo(position, (size - EDGE_MARK) / 2 / outOf(position))}h.01`)
       .join("");
   const bright = dots(shots);
-  const centre = centreOf(centredOn);
+  const centre = groupOf({ discipline, decimal }, centredOn)?.centre;
   const cross = centre ? `${moveTo(centre)}m-8 0h16m-8 -8v16` : "";
 
   return (

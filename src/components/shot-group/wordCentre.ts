@@ -11,11 +11,12 @@ export const wordCentre = (
   format: Format,
   { x, y }: Position,
   wordLength = (hundredths: number): string => format.number(hundredths / 100, 1),
+  ways: "plot.offset" | "read.moves" = "plot.offset",
 ): string => {
   const word = (hundredths: number, way: "left" | "right" | "high" | "low"): string =>
     Math.abs(hundredths) < LEAST
       ? ""
-      : t(`plot.offset.${way}`, { distance: wordLength(Math.abs(hundredths)) });
+      : t(`${ways}.${way}`, { distance: wordLength(Math.abs(hundredths)) });
   const across = word(x, x < 0 ? "left" : "right");
   const upright = word(y, y < 0 ? "low" : "high");
   if (across && upright) return t("plot.offset.both", { across, upright });

@@ -1,11 +1,12 @@
 import { mean, standardDeviation, sum } from "../../utils/numbers";
 import type { Session } from "../../validation/records/session";
 import type { Comparison } from "../../validation/records/sessionRead";
+import { centringGain } from "../group/centringGain";
+import { groupOf } from "../group/groupOf";
 import { wholeRings } from "../shots/scoring";
 import { roundedQuotient } from "../stats/average";
 import { FEWEST_SHOTS, LEAST_COST } from "./findings";
 import { gapCauseOf } from "./gapCause";
-import { offsetOf } from "./offset";
 
 export const FEWEST_COMPARED = 3;
 
@@ -19,8 +20,10 @@ const standing = (lead: number, error: number): Comparison["code"] => {
   return lead > 0 ? "slightlyAbove" : "slightlyBelow";
 };
 
-const offsetCostOf = ({ discipline, shots }: Session): number =>
-  offsetOf(discipline, shots)?.cost ?? 0;
+const offsetCostOf = (session: Session): number => {
+  const group = groupOf(session, session.shots);
+  return group ? centringGain(session, group) : 0;
+};
 
 /**
  * The session's total against the average of its like-for-like sessions. `offsetCost` is what the
@@ -43,7 +46,7 @@ export const compare = (
   // Three totals can lie close by luck, so the scatter of their shots sets the least swing.
   const swing = Math.max(
     standardDeviation(totals),
-    standardDeviation(earlier.flat()) * Math.sqrt(session.shots.length),
+    standardDeviation(([] as number[]).concat(...earlier)) * Math.sqrt(session.shots.length),
   );
   const error = swing * Math.sqrt(1 + 1 / totals.length);
   const code = standing(total - average, error);
@@ -52,7 +55,7 @@ export const compare = (
     code !== "level" &&
     session.shots.length >= FEWEST_SHOTS &&
     Math.abs(total - average) >= Math.max(LEAST_COST, Math.min(error, session.shots.length));
-  const usualOffsetCost = offsetCost > 0 ? mean(comparable.map(offsetCostOf)) : 0;
+  const usualOffsetCost = toExplain && offsetCost > 0 ? mean(comparable.map(offsetCostOf)) : 0;
   return {
     code,
     total,

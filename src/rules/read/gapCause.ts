@@ -66,6 +66,6 @@ export const gapCauseOf = (sides: Sides): GapCause => {
       ? series
       : shots;
   if (likeliest.explains >= needed) return likeliest.cause;
-  const tenths = Math.abs(sum(own) * earlier.length - sum(earlier.flat()));
+  const tenths = Math.abs(sum(own) * earlier.length - sum(earlier.map(sum)));
   return { code: "spread", perShot: averageOf(tenths, own.length * earlier.length) };
 };

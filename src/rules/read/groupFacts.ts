@@ -1,67 +1,106 @@
-import { mean } from "../../utils/numbers";
+import { sum } from "../../utils/numbers";
 import type { Position, Session, Shot } from "../../validation/records/session";
-import type { Sights, Slipped } from "../../validation/records/sessionRead";
-import { measuredHits, sinceSightsMoved } from "../shots/group";
-import { FEWEST_SHOTS, type Finding, type Findings, LEAST_COST } from "./findings";
-import { gainFrom, offsetOf, widthsOf } from "./offset";
+import type { Basis, Sights } from "../../validation/records/sessionRead";
+import { centringGain } from "../group/centringGain";
+import { placedOf, pullOf } from "../group/evidence";
+import { type Explanation, leansClearly } from "../group/explain";
+import { type Group, groupOf } from "../group/groupOf";
+import { FEWEST_SHOTS, type Findings, LEAST_COST } from "./findings";
+import { shapeOf } from "./shape";
 
-const SHAPE_CHANCE = 0.01;
+/** A group is centred where its offset, and the doubt about it, are at most this share of its scatter. */
+const CENTRED_SHARE = 0.21;
+/** A group whose scatter grew by no more than this has stayed as tight. */
+const AS_TIGHT = 1.25;
+/** A share of the offset. */
+const STILL_OFF = 2 / 3;
 
-/** Shots fired with one setting of the sights, and those of them that were not snatched. */
-type Stretch = Pick<Session, "discipline"> & { shots: Shot[]; clean: Shot[]; sights: Sights };
+/** `offCentres` has the centre of each group that sat off the middle, whatever that cost. */
+export type GroupFindings = Findings & { offCentres: Position[] };
 
-/** Snatches drag a group's centre, so the offset must show without them too. */
-const offCentre = ({ discipline, shots, clean, sights }: Stretch): Finding<Slipped> | false => {
-  const offset = offsetOf(discipline, shots);
-  if (!offset?.clear || offset.cost < LEAST_COST || !offsetOf(discipline, clean)?.clear)
-    return false;
-  const { centre, cost } = offset;
-  return { fact: { code: "offCentre", centre, cost, sights }, worth: cost };
+const basisOf = (...groups: Group[]): Basis => {
+  const placed = sum(groups.map((group) => group.placed));
+  const of = sum(groups.map(({ hits }) => hits.length));
+  return placed < of ? { placed, of } : null;
 };
 
-/** Whether a round group would seldom be this stretched (Mauchly's test). */
-const isStretched = (hits: readonly Position[]): boolean => {
-  if (hits.length < FEWEST_SHOTS) return false;
-  const { x, y } = widthsOf(hits);
-  return ((2 * x * y) / (x ** 2 + y ** 2)) ** (hits.length - 2) < SHAPE_CHANCE;
+const sightsOf = (all: readonly Shot[], some: readonly Shot[]): Sights => {
+  const from = all.findIndex((shot) => shot === some[0]) + 1;
+  if (some.at(-1)?.sightsMoved) return { side: "before", shot: from + some.length - 1, from };
+  return from > 1 ? { side: "after", shot: from - 1, from } : null;
 };
 
-/** One stray shot is not a shape, so the stretch must show without the lowest. */
-const stretched = ({ discipline, shots, clean, sights }: Stretch): Finding<Slipped> | false => {
-  const hits = measuredHits(shots);
-  const core = measuredHits([...clean].sort((a, b) => b.tenths - a.tenths)).slice(0, -1);
-  if (!isStretched(hits) || !isStretched(core)) return false;
-  const widths = widthsOf(hits);
-  const [long, short] = widths.y > widths.x ? (["y", "x"] as const) : (["x", "y"] as const);
-  const middle = mean(hits.map((hit) => hit[long]));
-  const cost = gainFrom(discipline, hits, (hit) => ({
-    ...hit,
-    [long]: middle + ((hit[long] - middle) * widths[short]) / widths[long],
-  }));
-  const code = long === "y" ? "tall" : "wide";
-  return cost >= LEAST_COST && { fact: { code, cost, sights }, worth: cost };
+/** Shooters turn the sights without saying so. The later half must still show most of the offset. */
+const endedOff = ({ centre, hits }: Group): boolean => {
+  const later = placedOf(hits.slice(hits.length / 2));
+  const { x, y } = pullOf(later);
+  return x * centre.x + y * centre.y > STILL_OFF * later.length * (centre.x ** 2 + centre.y ** 2);
 };
 
-/** Where the hits lie. A problem is priced by scoring them again without it. */
-export const groupFacts = ({ shots, discipline }: Session, snatched: readonly Shot[]): Findings => {
-  const later = sinceSightsMoved(shots);
-  const moved = shots.length - later.length;
-  const stretch = (some: Shot[], side: "before" | "after"): Stretch => ({
-    discipline,
-    shots: some,
-    clean: some.filter((shot) => !snatched.includes(shot)),
-    sights: moved > 0 ? { side, shot: moved } : null,
-  });
-  const [before, after] = [stretch(shots.slice(0, moved), "before"), stretch(later, "after")];
-  const offset = offsetOf(discipline, later);
-  const wasOff = offCentre(before);
+const movedGroup = (session: Session, shots: Shot[], at: number): GroupFindings | undefined => {
+  const [before, after] = [shots.slice(0, at), shots.slice(at)].map((some) =>
+    groupOf(session, some),
+  );
+  if (!before || !after) return undefined;
+  const sights = sightsOf(session.shots, shots);
+  const off = [before, after].filter(({ hits }) => leansClearly(hits));
+  const cost = sum(off.map((group) => centringGain(session, group)));
+  const fact = {
+    code: "moved",
+    shot: (sights?.from ?? 1) + at,
+    by: { x: after.centre.x - before.centre.x, y: after.centre.y - before.centre.y },
+    asTight: after.scatter <= AS_TIGHT * before.scatter,
+    endedOff: off.includes(after),
+    cost,
+    sights,
+    basis: basisOf(before, after),
+  } as const;
   return {
-    held: [
-      offset?.centred === true && {
-        fact: { code: "centred", centre: offset.centre, sights: after.sights },
-        worth: wasOff ? wasOff.worth : LEAST_COST,
-      },
-    ],
-    slipped: [wasOff, offCentre(after), stretched(after)],
+    held: [],
+    slipped: [cost >= LEAST_COST && { fact, worth: cost, always: true }],
+    offCentres: off.map(({ centre }) => centre),
   };
 };
+
+const stillGroup = (
+  session: Session,
+  { shots, off }: Explanation["settings"][number],
+  isStray: Explanation["isStray"],
+): GroupFindings | undefined => {
+  const group = groupOf(session, shots);
+  if (!group || group.placed < FEWEST_SHOTS) return undefined;
+  const { centre, scatter, doubt } = group;
+  const sights = sightsOf(session.shots, shots);
+  const about = { centre, sights, basis: basisOf(group) };
+  const distance = Math.hypot(centre.x, centre.y);
+  const cost = off ? centringGain(session, group) : 0;
+  // Of an earlier setting of the sights, only what it cost still matters.
+  const current = sights?.side !== "before";
+  return {
+    held: [
+      current &&
+        Math.max(distance, doubt) <= CENTRED_SHARE * scatter && {
+          fact: { code: "centred", within: Math.ceil(distance + doubt), ...about },
+          worth: LEAST_COST,
+        },
+    ],
+    slipped: [
+      cost >= LEAST_COST && {
+        fact: { code: "offCentre", endedOff: endedOff(group), cost, ...about },
+        worth: cost,
+        always: true,
+      },
+      current && shapeOf(session, group, isStray, sights),
+    ],
+    offCentres: off ? [centre] : [],
+  };
+};
+
+/** Where the hits lay with each setting of the sights. A problem is priced by scoring them without it. */
+export const groupFacts = (session: Session, { settings, isStray }: Explanation): GroupFindings[] =>
+  settings.flatMap(
+    (setting) =>
+      (setting.movedAt === undefined
+        ? stillGroup(session, setting, isStray)
+        : movedGroup(session, setting.shots, setting.movedAt)) ?? [],
+  );

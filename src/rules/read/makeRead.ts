@@ -1,54 +1,38 @@
 import { sum } from "../../utils/numbers";
-import type { Session } from "../../validation/records/session";
+import type { Session, Shot } from "../../validation/records/session";
 import { MOST_FACTS, type SessionRead, type Slipped } from "../../validation/records/sessionRead";
+import { explain } from "../group/explain";
 import { clockOf } from "../shots/group";
 import { compare } from "./comparison";
 import { FEWEST_SHOTS, type Finding, type Findings } from "./findings";
-import { flaggedShots, SNATCH_HOURS } from "./flags";
+import { cardSizeOf } from "./firingOrder";
+import { flaggedShots } from "./flags";
 import { groupFacts } from "./groupFacts";
 import { keyShotIndexes } from "./keyShots";
 import { orderFacts } from "./orderFacts";
+import { recurringOf } from "./recurring";
 import { seriesFacts } from "./seriesFacts";
 import { sharedDirection } from "./sharedDirection";
 import { shotFacts } from "./shotFacts";
-import { type Snatch, snatchOf } from "./snatch";
+import { isSnatchWay, snatchCauseOf, snatchWayOf } from "./snatch";
 import { weakShotsOf } from "./weakShots";
 
 const slips = <Code extends Slipped["code"]>(
-  { slipped }: Findings,
+  findings: Findings[],
   code: Code,
 ): Extract<Slipped, { code: Code }>[] =>
-  slipped
+  findings
+    .flatMap(({ slipped }) => slipped)
     .map((found) => found && found.fact)
     .filter((fact): fact is Extract<Slipped, { code: Code }> => fact && fact.code === code);
 
-/** Whether the snatch flag has told of shots in this sector. */
-const snatchTells = (
-  { discipline, hand }: Session,
-  { cause }: Snatch,
-  hours: number[],
-): boolean => {
-  if (discipline !== "pistol" || cause === null) return false;
-  const shared = hours.filter((hour) => SNATCH_HOURS[hand].includes(hour)).length;
-  return cause === "chance" ? shared === hours.length : shared > 0;
-};
-
-const findAll = (session: Session, snatch: Snatch, flagged: boolean): Findings[] => {
-  const weak = weakShotsOf(session.shots, flagged);
-  const series = seriesFacts(session);
-  const group = groupFacts(session, snatch.suspects);
-  const direction = sharedDirection(session.shots, weak);
-  const directionIsNews =
-    direction !== undefined &&
-    !snatchTells(session, snatch, direction.hours) &&
-    !slips(group, "offCentre").some(({ centre }) => direction.hours.includes(clockOf(centre)));
-  return [
-    series,
-    shotFacts(session, weak),
-    { held: [], slipped: [directionIsNews && direction] },
-    orderFacts(session, weak, slips(series, "weakSeries")[0]?.end ?? null),
-    group,
-  ];
+/** What the scores say, beside what the positions did. */
+const scoreFacts = (session: Session, weak: readonly Shot[], group: Findings[]): Findings[] => {
+  const changedPlace =
+    slips(group, "moved").length > 0 || slips(group, "offCentre").some(({ sights }) => sights);
+  const series = seriesFacts(session, changedPlace);
+  const toldEnd = slips([series], "weakSeries")[0]?.end ?? null;
+  return [series, shotFacts(session, weak), orderFacts(session, weak, toldEnd)];
 };
 
 /** Those that are always said and the others that explain most, in order of what they explain. */
@@ -63,10 +47,30 @@ const foremost = <Fact>(findings: (Finding<Fact> | false)[], most: number): Fact
 /** `comparable` holds the sessions that `comparableTo` chose. */
 export const makeRead = (session: Session, comparable: readonly Session[]): SessionRead => {
   const flagged = flaggedShots(session);
-  const snatch = snatchOf(session);
-  const warns = flagged.below7.length > 0 || snatch.cause === "trigger";
-  const findings = session.shots.length < FEWEST_SHOTS ? [] : findAll(session, snatch, warns);
-  const offsets = findings.flatMap((found) => slips(found, "offCentre"));
+  const explanation = explain(session, cardSizeOf(session.shots), snatchWayOf(session));
+  const group = groupFacts(session, explanation);
+  const offCentres = group.flatMap((found) => found.offCentres);
+  const weak = weakShotsOf(
+    session.shots,
+    flagged.below7.length > 0 || explanation.thrown !== undefined,
+  );
+  const direction = sharedDirection(session.shots, weak);
+  const snatchCause = snatchCauseOf(session, flagged.snatch, explanation, offCentres, direction);
+  const offsets = [...slips(group, "offCentre"), ...slips(group, "moved")];
+  const directionIsNews =
+    direction !== undefined &&
+    !(
+      offsets.length > 0 && offCentres.some((centre) => direction.hours.includes(clockOf(centre)))
+    ) &&
+    !((snatchCause === "trigger" || snatchCause === "chance") && isSnatchWay(session, direction));
+  const findings: Findings[] =
+    session.shots.length < FEWEST_SHOTS
+      ? []
+      : [
+          ...scoreFacts(session, weak, group),
+          { held: [], slipped: [directionIsNews && direction] },
+          ...group,
+        ];
   return {
     sessionId: session.id,
     held: foremost(
@@ -79,8 +83,9 @@ export const makeRead = (session: Session, comparable: readonly Session[]): Sess
     ),
     keyShotIdxs: keyShotIndexes(session.shots),
     flags: (["below7", "snatch"] as const).filter((flag) => flagged[flag].length > 0),
-    snatchCause: snatch.cause,
+    snatchCause,
     comparedWith: comparable.length,
     comparison: compare(session, comparable, sum(offsets.map(({ cost }) => cost))),
+    recurring: recurringOf(session, comparable),
   };
 };

@@ -37,7 +37,7 @@ const recovered = (shots: readonly Shot[], weak: readonly Shot[]): Finding<Held>
 };
 
 /** The first or last few shots, where more than one stray among them fell short. */
-const weakEnd = (
+export const weakEnd = (
   end: "start" | "finish",
   shots: readonly Shot[],
   weak: readonly Shot[],

@@ -1,109 +1,47 @@
-import { sum } from "../../utils/numbers";
-import {
-  MAX_TENTHS,
-  type Position,
-  type Session,
-  type Shot,
-} from "../../validation/records/session";
+import type { Position, Session, Shot } from "../../validation/records/session";
 import type { SessionRead } from "../../validation/records/sessionRead";
-import { sinceSightsMoved } from "../shots/group";
-import { tenthsAt } from "../shots/scoring";
+import type { Explanation } from "../group/explain";
 import { binomialTail } from "./chance";
 import { TEN } from "./findings";
-import { flaggedShots, inSnatchSector } from "./flags";
-import { offsetOf } from "./offset";
+import { inSnatchSector, SNATCH_HOURS } from "./flags";
+import type { SharedDirection } from "./sharedDirection";
 
-/** The sector's share of the face, and the share of the shots that count as the widest. */
+/** The sector's share of the face. */
 const SIXTH = 1 / 6;
-const FEWEST_WIDEST = 4;
-const WIDEST_CHANCE = 0.08;
-/** Many nines in the sector are no chance either, though none of them is among the widest. */
-const ALL_CHANCE = 0.005;
-const OUTLIER_CHANCE = 0.01;
-const MIDDLE = { x: 0, y: 0 };
+/** A sector that is fuller than this chance allows is not put down to chance. */
+const CROWDED = 0.01;
 
-/** `suspects` are the shots that a warning rests on. */
-export type Snatch = { cause: SessionRead["snatchCause"]; suspects: Shot[] };
+/** The way that a snatch pulls a pistol. A rifle's can go anywhere. */
+export const snatchWayOf = ({ discipline, hand }: Session): Position | undefined =>
+  discipline === "pistol"
+    ? { x: hand === "right" ? -Math.SQRT1_2 : Math.SQRT1_2, y: -Math.SQRT1_2 }
+    : undefined;
 
-type Placed = { shot: Shot; tenths: number; inSector: boolean };
-
-/** The nearest to `wanted` of the lowest scores, and four at least. Equal scores stay together. */
-const widestOf = (outside: readonly Placed[], wanted: number): readonly Placed[] =>
-  outside
-    .map((last) => outside.filter(({ tenths }) => tenths <= last.tenths))
-    .filter(({ length }) => length >= FEWEST_WIDEST)
-    .reduce<readonly Placed[]>(
-      (best, some) =>
-        Math.abs(some.length - wanted) < Math.abs(best.length - wanted) ? some : best,
-      outside,
-    );
-
-/** The shots that crowd the sector more than a round group's would, each seen from its origin. */
-const crowding = (session: Session, originOf: (shot: Shot) => Position): Shot[] => {
-  const outside = session.shots.flatMap((shot): Placed[] => {
-    if (!shot.position) return [];
-    const origin = originOf(shot);
-    const seen = { x: shot.position.x - origin.x, y: shot.position.y - origin.y };
-    const tenths = tenthsAt("pistol", seen);
-    return tenths < TEN ? [{ shot, tenths, inSector: inSnatchSector(session, seen) }] : [];
-  });
-  const beyond = (chance: number, some: readonly Placed[]): Shot[] | undefined => {
-    const there = some.filter(({ inSector }) => inSector).map(({ shot }) => shot);
-    return binomialTail(there.length, some.length, SIXTH) <= chance ? there : undefined;
-  };
-  const widest = widestOf(outside, session.shots.length * SIXTH);
-  return beyond(WIDEST_CHANCE, widest) ?? beyond(ALL_CHANCE, outside) ?? [];
-};
-
-/** Unlike the mean, it is not dragged along by the snatches themselves. */
-const medianOf = (shots: readonly Shot[]): Position => {
-  const middle = (axis: keyof Position): number => {
-    const values = shots.flatMap(({ position }) => position?.[axis] ?? []).sort((a, b) => a - b);
-    return values[Math.floor(values.length / 2)] ?? 0;
-  };
-  return { x: middle("x"), y: middle("y") };
-};
-
-/** A whole group that sits towards the sector crowds it too, with no fault of the trigger. */
-const pistolSnatch = (session: Session): Snatch => {
-  const { shots, hand } = session;
-  const side = hand === "right" ? -1 : 1;
-  const later = sinceSightsMoved(shots);
-  const shifted = [shots.slice(0, shots.length - later.length), later].flatMap((group) => {
-    const offset = offsetOf("pistol", group);
-    const towards = offset?.clear && offset.centre.x * side - offset.centre.y > 0;
-    return towards ? [{ group, middle: medianOf(group) }] : [];
-  });
-  const ownMiddle = (shot: Shot): Position =>
-    shifted.find(({ group }) => group.includes(shot))?.middle ?? MIDDLE;
-  const suspects = crowding(session, () => MIDDLE);
-  if (suspects.length > 0 && crowding(session, ownMiddle).length > 0)
-    return { cause: "trigger", suspects };
-  return { cause: shifted.length > 0 ? "offCentre" : "chance", suspects: [] };
-};
+export const isSnatchWay = ({ discipline, hand }: Session, { hours }: SharedDirection): boolean =>
+  discipline === "pistol" && SNATCH_HOURS[hand].every((hour) => hours.includes(hour));
 
 /**
- * Fisher's g test. A score gives a shot's distance from the centre, and in a round group the
- * squared distances are exponential. The low shot gets the nearest distance that its score allows,
- * and the others the middle of theirs.
+ * Most wide groups raise the snatch flag by chance. This says what is to blame for the `flagged`
+ * shots, given the centres of the groups that sat off centre and the way that the low shots went.
  */
-const isOutlier = ([low = 0, ...others]: number[], decimal: boolean): boolean => {
-  const [top, halfStep] = decimal ? [MAX_TENTHS, 0.5] : [TEN, 5];
-  const rest = sum(others.map((score) => (top - score + halfStep) ** 2));
-  return (others.length + 1) * (rest / (rest + (top - low) ** 2)) ** others.length < OUTLIER_CHANCE;
-};
+export const snatchCauseOf = (
+  session: Session,
+  flagged: readonly Shot[],
+  { thrown, isStray }: Explanation,
+  offCentres: readonly Position[],
+  direction: SharedDirection | undefined,
+): SessionRead["snatchCause"] => {
+  if (flagged.length === 0) return null;
+  const way = snatchWayOf(session);
+  if (!way) return flagged.some(isStray) ? "trigger" : "chance";
 
-/** Each flagged shot is held against the better shots only, or several would hide one another. */
-const rifleSnatch = ({ shots, decimal }: Session, flagged: Shot[]): Snatch => {
-  const sorted = shots.map((shot) => shot.tenths).sort((a, b) => a - b);
-  return flagged.some((_, rank) => isOutlier(sorted.slice(rank), decimal))
-    ? { cause: "trigger", suspects: flagged }
-    : { cause: "chance", suspects: [] };
-};
-
-/** Most wide groups raise the snatch flag by chance. This says whether the trigger is to blame. */
-export const snatchOf = (session: Session): Snatch => {
-  const flagged = flaggedShots(session).snatch;
-  if (flagged.length === 0) return { cause: null, suspects: [] };
-  return session.discipline === "pistol" ? pistolSnatch(session) : rifleSnatch(session, flagged);
+  const snatched = flagged.filter((shot) => thrown?.shots.includes(shot));
+  if (thrown && snatched.length >= 2 && inSnatchSector(session, thrown.to)) return "trigger";
+  if (offCentres.some(({ x, y }) => x * way.x + y * way.y > 0)) return "offCentre";
+  const outside = session.shots.filter(({ position, tenths }) => position && tenths < TEN);
+  const chance = Math.min(
+    binomialTail(flagged.length, outside.length, SIXTH),
+    direction && isSnatchWay(session, direction) ? direction.chance : 1,
+  );
+  return chance < CROWDED ? "unclear" : "chance";
 };

@@ -5,9 +5,10 @@ import { priceOf } from "./price";
 
 const WEAK_SHARE = 1 / 5;
 const FEW = 3;
-/** A score that more of the shots share is the shooter's level, and no slip. */
+/** A score that more of the shots share is the shooter's level, unless it lies far below the rest. */
 const COMMON_SHARE = 1 / 3;
-/** In tenths. */
+// In tenths.
+const FAR_BELOW = 15;
 const LEAST_NAMED = 5;
 
 export const highestOf = (shots: readonly Shot[]): number =>
@@ -34,9 +35,9 @@ export const weakShotsOf = (shots: readonly Shot[], flagged: boolean): Shot[] =>
 
   const weak = upTo(score);
   if (weak.length === shots.length) return [];
+  const { cost } = priceOf(weak, shots);
   const telling =
     low.length > 0 &&
-    weak.length <= shots.length * COMMON_SHARE &&
-    priceOf(weak, shots).cost >= LEAST_NAMED;
+    cost >= (weak.length <= shots.length * COMMON_SHARE ? LEAST_NAMED : FAR_BELOW * weak.length);
   return flagged || telling ? weak : [];
 };

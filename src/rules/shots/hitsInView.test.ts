@@ -16,7 +16,7 @@ const rangesOf = (picked?: number, movedAfter?: number) => {
 };
 
 test.each([
-  ["the current series is bright", undefined, undefined, "11-14", "1-10", "14-14", "1-14"],
+  ["the current series is bright", undefined, undefined, "11-14", "1-10", "14-14", "5-14"],
   ["a picked series stands alone", 0, 5, "1-10", "", "", "1-10"],
   ["moving the sights restarts the centre", undefined, 12, "13-14", "1-12", "14-14", "13-14"],
   ["an earlier move leaves the series bright", undefined, 5, "11-14", "1-10", "14-14", "6-14"],

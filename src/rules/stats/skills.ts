@@ -1,6 +1,7 @@
 import { mean, standardDeviation } from "../../utils/numbers";
+import { isSortedBestFirst } from "../read/firingOrder";
 import { SERIES_LENGTH } from "../shots/scoring";
-import { consistencyOf, fatigueOf, type Fired, pointsOf } from "./shotFigures";
+import { consistencyOf, endsOf, type Fired, pointsOf } from "./shotFigures";
 
 export const SKILLS = ["accuracy", "consistency", "endurance", "start", "recovery"] as const;
 
@@ -37,13 +38,17 @@ const gapsAfterPoorShots = ({ shots }: Fired): number[] => {
 };
 
 export const skillsOf = (sessions: readonly Fired[], decimal: boolean): Skills => {
-  const points = sessions.map(pointsOf);
-  const openings = points.filter(({ length }) => length >= SERIES_LENGTH).map(openingGap);
+  const inOrder = sessions.filter(({ shots }) => !isSortedBestFirst(shots));
+  const { first, last, shots } = endsOf(sessions);
+  const openings = inOrder
+    .map(pointsOf)
+    .filter(({ length }) => length >= SERIES_LENGTH)
+    .map(openingGap);
   return {
-    accuracy: scaled(meanOfAny(points.flat()), 6, decimal ? 10.9 : 10),
+    accuracy: scaled(meanOfAny(sessions.flatMap(pointsOf)), 6, decimal ? 10.9 : 10),
     consistency: scaled(consistencyOf(sessions)?.average, 2, 0),
-    endurance: scaled(fatigueOf(sessions)?.unroundedChange, WORST_LOSS, 0),
+    endurance: scaled(shots > 0 ? (last - first) / shots / 10 : undefined, WORST_LOSS, 0),
     start: scaled(meanOfAny(openings), WORST_LOSS, 0),
-    recovery: scaled(meanOfAny(sessions.flatMap(gapsAfterPoorShots)), WORST_LOSS, 0),
+    recovery: scaled(meanOfAny(inOrder.flatMap(gapsAfterPoorShots)), WORST_LOSS, 0),
   };
 };

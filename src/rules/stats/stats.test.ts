@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { mean } from "../../utils/numbers";
 import { condensed } from "./points";
-import { consistencyOf, fatigueOf, seriesProfileOf } from "./shotFigures";
+import { consistencyOf, fatigueOf, ofUsualLength, seriesProfileOf } from "./shotFigures";
 import { skillsOf } from "./skills";
 
 const fired = (scores: number[], startedAt = 0) => ({
@@ -17,15 +17,35 @@ const anySessions = fc.array(
 );
 
 test("fatigue is the last full series minus the first, and needs two", () => {
-  const short = fired(times(19, 1));
-  expect(fatigueOf([short])).toBeUndefined();
+  expect(fatigueOf([fired(times(19, 1))])).toBeUndefined();
   const fatigue = fatigueOf([
-    short,
     fired([...times(10, 10), ...times(10, 9), ...times(5, 2)]),
-    fired([...times(10, 9), ...times(10, 5), ...times(10, 9)]),
+    fired([...times(10, 9), ...times(10, 5), ...times(5, 9)]),
   ]);
-  expect(fatigue).toMatchObject({ sessions: 2, first: 9.5, last: 9, change: -0.5 });
-  expect([0, 10, 20, 29].map((shot) => fatigue!.byPosition[shot])).toEqual([9.5, 7, 5.5, 9]);
+  expect(fatigue).toMatchObject({ first: 9.5, last: 7, change: -2.5 });
+  expect([0, 10, 20].map((shot) => fatigue!.byPosition[shot])).toEqual([9.5, 7, 5.5]);
+});
+
+test.each([
+  [[20, 60], [60]],
+  [
+    [60, 20, 10, 10, 10, 20],
+    [20, 20],
+  ],
+  [[19], []],
+])("of sessions of %j shots, fatigue averages those of %j", (lengths, usual) => {
+  const sessions = lengths.map((shotCount) => ({ shotCount }));
+  expect(ofUsualLength(sessions, 20).map(({ shotCount }) => shotCount)).toEqual(usual);
+});
+
+test("cards copied best first count by series only", () => {
+  const cards = [fired([10, 10, 9, 9, 8, 10, 9, 9, 8, 8, 10, 10, 10, 9, 7, 10, 10, 9, 9, 9])];
+  expect(fatigueOf(cards)!.byPosition).toEqual([...times(10, 9), ...times(10, 9.3)]);
+  expect(skillsOf(cards, false)).toMatchObject({
+    endurance: 100,
+    start: undefined,
+    recovery: undefined,
+  });
 });
 
 test("consistency is each session's population standard deviation, oldest first", () => {
@@ -41,10 +61,7 @@ test("consistency is each session's population standard deviation, oldest first"
 });
 
 test("the series profile leaves out a series that was not shot in full", () => {
-  expect(seriesProfileOf([fired(times(15, 10.1)), fired(times(20, 9))])).toEqual([
-    { average: 95.5, sessions: 2 },
-    { average: 90, sessions: 1 },
-  ]);
+  expect(seriesProfileOf([fired(times(15, 10.1)), fired(times(15, 9))])).toEqual([95.5]);
 });
 
 test("a skill without data is blank, not 0", () => {

@@ -16,8 +16,26 @@ const average = z.number();
 const hour = z.int().min(1).max(12);
 /** The group's centre, in hundredths of a millimetre. */
 const centre = z.object({ x: z.int(), y: z.int() });
-/** Set where the fact is about the shots before or after the last move of the sights only. */
-const sights = z.object({ side: z.enum(["before", "after"]), shot: count }).nullable();
+/**
+ * Set where the sights were moved after `shot`, and the fact is about one side of that only: the
+ * shots `from` that one up to the move, or `from` the move to the end.
+ */
+const sights = z.object({ side: z.enum(["before", "after"]), shot: count, from: count }).nullable();
+/** Set where only some `of` the hits have a direction. */
+const basis = z.object({ placed: count, of: count }).nullable();
+/** The latest shots still sat off centre. */
+const endedOff = z.boolean();
+const way = z.enum([
+  "high",
+  "highRight",
+  "right",
+  "lowRight",
+  "low",
+  "lowLeft",
+  "left",
+  "highLeft",
+]);
+const end = z.enum(["start", "finish"]);
 
 const fact = <Code extends string, Figures extends z.ZodRawShape>(
   code: Code,
@@ -43,28 +61,29 @@ const heldSchema = z.discriminatedUnion("code", [
   fact("rise", halves),
   fact("tenRun", { from: count, to: count }),
   fact("recovered", { tenths }),
-  fact("centred", { centre, sights }),
+  /** `within` is the centre's distance from the middle, plus what rough directions leave open. */
+  fact("centred", { centre, within: z.int().min(0), sights, basis }),
 ]);
 
 const slippedSchema = z.discriminatedUnion("code", [
   alike,
   fact("weakShots", { shots: numbers, tenths, ...price }),
-  fact("direction", {
-    count,
-    of: count,
-    tenths,
-    way: z.enum(["high", "highRight", "right", "lowRight", "low", "lowLeft", "left", "highLeft"]),
-    from: hour,
-    to: hour,
+  fact("direction", { count, of: count, tenths, way, from: hour, to: hour }),
+  fact("weakSeries", { ...ranked, end: end.nullable(), beyondChance: z.boolean() }),
+  fact("weakEnd", { end, count, average, ...price }),
+  /** A fall in score. It has `widened` where the positions show that the group grew. */
+  fact("fade", { ...halves, widened: z.boolean() }),
+  fact("offCentre", { centre, endedOff, cost: tenths, sights, basis }),
+  /** From about `shot` on. The cost is that of sitting off centre, before or after. */
+  fact("moved", {
+    shot: count,
+    by: centre,
+    asTight: z.boolean(),
+    endedOff,
+    cost: tenths,
+    sights,
+    basis,
   }),
-  fact("weakSeries", {
-    ...ranked,
-    end: z.enum(["start", "finish"]).nullable(),
-    beyondChance: z.boolean(),
-  }),
-  fact("weakEnd", { end: z.enum(["start", "finish"]), count, average, ...price }),
-  fact("fade", halves),
-  fact("offCentre", { centre, cost: tenths, sights }),
   fact("tall", { cost: tenths, sights }),
   fact("wide", { cost: tenths, sights }),
 ]);
@@ -89,6 +108,17 @@ const comparisonSchema = z.object({
   cause: causeSchema.nullable(),
 });
 
+/** A slip of this session that shows in `count` `of` the like sessions, this one included. */
+const recurringSchema = z.object({
+  slip: z.discriminatedUnion("code", [
+    fact("weakSeries", { series: count }),
+    fact("direction", { way }),
+    fact("weakEnd", { end }),
+  ]),
+  count,
+  of: count,
+});
+
 /** Codes and numbers only, so that each reader gets the words of their own language. */
 export const sessionReadSchema = z.object({
   sessionId: idSchema,
@@ -97,16 +127,22 @@ export const sessionReadSchema = z.object({
   /** Places in the list of counted shots, from 0, the most telling first. */
   keyShotIdxs: z.array(count).max(MOST_KEY_SHOTS),
   flags: z.array(z.enum(["below7", "snatch"])).max(2),
-  /** What best explains the snatch flag, where it is raised. Only `trigger` is a warning. */
-  snatchCause: z.enum(["trigger", "offCentre", "chance"]).nullable(),
+  /**
+   * What best explains the snatch flag, where it is raised. Only `trigger` is a warning. It is
+   * `unclear` where chance is unlikely, and the log cannot tell the trigger from the sights.
+   */
+  snatchCause: z.enum(["trigger", "offCentre", "chance", "unclear"]).nullable(),
   comparedWith: z.int().min(0).max(MOST_COMPARED),
   /** Null where there were too few comparable sessions. */
   comparison: comparisonSchema.nullable(),
+  recurring: recurringSchema.nullable(),
 });
 
 export type Held = z.infer<typeof heldSchema>;
 export type Slipped = z.infer<typeof slippedSchema>;
 export type Sights = z.infer<typeof sights>;
+export type Basis = z.infer<typeof basis>;
+export type Recurring = z.infer<typeof recurringSchema>;
 export type GapCause = z.infer<typeof causeSchema>;
 export type Comparison = z.infer<typeof comparisonSchema>;
 export type SessionRead = z.infer<typeof sessionReadSchema>;

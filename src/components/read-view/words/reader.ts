@@ -26,6 +26,12 @@ export const wordList = (
 export const wordMillimetres = ({ t, format }: Reader, hundredths: number): string =>
   t("read.group.millimetres", { distance: format.number(hundredths / 100, 1) });
 
-/** "1.9 mm right, 1.4 mm high". */
-export const wordOffset = (reader: Reader, centre: Position): string =>
-  wordCentre(reader.t, reader.format, centre, (length) => wordMillimetres(reader, length));
+/** "1.9 mm right, 1.4 mm high" for a place, and "1.4 mm up" for a move. */
+export const wordOffset = (reader: Reader, offset: Position, ways?: "read.moves"): string =>
+  wordCentre(reader.t, reader.format, offset, (length) => wordMillimetres(reader, length), ways);
+
+/** Sentences one after another. Not every script puts a space between them. */
+export const wordInTurn = ({ t }: Reader, sentences: (string | false | null)[]): string =>
+  sentences
+    .flatMap((sentence) => sentence || [])
+    .reduce((first, second) => t("read.list.sentences", { first, second }));

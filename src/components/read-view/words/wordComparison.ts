@@ -1,6 +1,11 @@
 import type { Session } from "../../../validation/records/session";
-import type { Comparison, GapCause } from "../../../validation/records/sessionRead";
-import type { Reader } from "./reader";
+import type {
+  Comparison,
+  GapCause,
+  Recurring,
+  SessionRead,
+} from "../../../validation/records/sessionRead";
+import { type Reader, wordInTurn } from "./reader";
 
 const wordCause = (
   { t, format }: Reader,
@@ -26,22 +31,54 @@ const wordCause = (
       });
 };
 
-/** How the session stands against `number` comparable ones, and where the difference lies. */
-export const wordComparison = (
+/** How the session stands against `number` comparable ones, in one sentence. */
+export const wordStanding = (
+  { t, format }: Reader,
+  { code, total, average, best, mixed }: Comparison,
+  number: number,
+): string => {
+  const own = format.score(average, true);
+  return t(`read.comparison.${best ? "best" : code}`, {
+    number,
+    gap: format.score(Math.abs(total - average), true),
+    average: mixed ? t("read.comparison.mixed", { average: own }) : own,
+  });
+};
+
+const wordGap = (
   reader: Reader,
   { decimal }: Session,
-  { code, total, average, best, mixed, cause }: Comparison,
-  number: number,
-): string[] => {
-  const { t, format } = reader;
-  return [
-    t(`read.comparison.${code}`, {
-      number,
-      gap: format.score(Math.abs(total - average), true),
-      average: format.score(average, true),
-    }),
-    ...(best ? [t("read.comparison.best")] : []),
-    ...(mixed ? [t("read.comparison.mixed", { total: format.score(total, false) })] : []),
-    ...(cause ? [wordCause(reader, cause, total > average, decimal && !mixed)] : []),
-  ];
+  { total, average, mixed, cause }: Comparison,
+): string | null => {
+  const up = total > average;
+  const gap = reader.format.score(Math.abs(total - average), true);
+  return (
+    cause &&
+    wordInTurn(reader, [
+      reader.t(up ? "read.across.up" : "read.across.down", { gap }),
+      wordCause(reader, cause, up, decimal && !mixed),
+    ])
+  );
 };
+
+const wordRecurring = ({ t }: Reader, { slip, count: number, of }: Recurring): string => {
+  switch (slip.code) {
+    case "weakSeries":
+      return t("read.across.weakSeries", { number, of, series: slip.series });
+    case "direction":
+      return t("read.across.direction", { number, of, way: t(`read.ways.${slip.way}`) });
+    case "weakEnd":
+      return t(`read.across.${slip.end}`, { number, of });
+  }
+};
+
+/** What only the like sessions can show: a slip that keeps coming, and where the gap to them lies. */
+export const wordAcross = (
+  reader: Reader,
+  session: Session,
+  { recurring, comparison }: SessionRead,
+): string[] =>
+  [
+    recurring && wordRecurring(reader, recurring),
+    comparison && wordGap(reader, session, comparison),
+  ].flatMap((sentence) => sentence ?? []);

@@ -1,10 +1,19 @@
 import { FEWEST_SHOTS } from "../../../rules/read/findings";
-import { SERIES_LENGTH } from "../../../rules/shots/scoring";
+import { SERIES_LENGTH, wholeRings } from "../../../rules/shots/scoring";
 import type { Session } from "../../../validation/records/session";
 import type { Held, SessionRead, Slipped } from "../../../validation/records/sessionRead";
-import { type Reader, wordList, wordMillimetres, wordOffset } from "./reader";
+import { type Reader, wordInTurn, wordList, wordMillimetres, wordOffset } from "./reader";
 
 type Fact = Held | Slipped;
+
+const RING_NAMES: Record<number, "nines" | "eights"> = { 90: "nines", 80: "eights" };
+
+/** The name of the weak shots, where they are the whole of one ring and nothing else. */
+const ringNameOf = (shots: Session["shots"], highest: number): "nines" | "eights" | undefined => {
+  const ring = wholeRings(highest);
+  const fits = shots.every(({ tenths }) => tenths <= highest === (wholeRings(tenths) === ring));
+  return fits ? RING_NAMES[ring] : undefined;
+};
 
 const wordCore = (reader: Reader, { decimal, shots }: Session, fact: Fact): string => {
   const { t, format } = reader;
@@ -54,19 +63,23 @@ const wordCore = (reader: Reader, { decimal, shots }: Session, fact: Fact): stri
         to: fact.to,
         number: fact.to - fact.from + 1,
       });
-    case "weakShots":
-      return t(fact.shots.length > 1 ? "read.facts.weakShots" : "read.facts.weakShot", {
-        number: fact.shots.length,
+    case "weakShots": {
+      const count = fact.shots.length;
+      const figures = {
         shots: wordList(reader, fact.shots),
         score: score(fact.tenths),
         cost: points(fact.cost),
-        others: average(fact.others),
-      });
+      };
+      if (count === 1) return t("read.facts.weakShot", figures);
+      const ring = ringNameOf(shots, fact.tenths);
+      return ring
+        ? t("read.facts.weakRing", { ...figures, number: count, ring: t(`read.rings.${ring}`) })
+        : t("read.facts.weakShots", { ...figures, number: count });
+    }
     case "direction":
       return t(fact.count === fact.of ? "read.facts.directionAll" : "read.facts.direction", {
         number: fact.count,
         of: fact.of,
-        score: score(fact.tenths),
         way: t(`read.ways.${fact.way}`),
         from: fact.from,
         to: fact.to,
@@ -79,12 +92,18 @@ const wordCore = (reader: Reader, { decimal, shots }: Session, fact: Fact): stri
         cost: points(fact.cost),
       });
     case "centred": {
-      const within = Math.max(10, Math.ceil(Math.hypot(fact.centre.x, fact.centre.y) / 10) * 10);
+      const within = Math.max(10, Math.ceil(fact.within / 10) * 10);
       return t("read.facts.centred", { distance: wordMillimetres(reader, within) });
     }
     case "offCentre":
       return t("read.facts.offCentre", {
         offset: wordOffset(reader, fact.centre),
+        cost: points(fact.cost),
+      });
+    case "moved":
+      return t(fact.asTight ? "read.facts.movedAsTight" : "read.facts.moved", {
+        shot: fact.shot,
+        move: wordOffset(reader, fact.by, "read.moves"),
         cost: points(fact.cost),
       });
     case "tall":
@@ -93,18 +112,34 @@ const wordCore = (reader: Reader, { decimal, shots }: Session, fact: Fact): stri
   }
 };
 
-/** The fact, with what leads into it and the advice that follows. */
+/** Sights that have since been moved need no advice. */
+const adviceOn = (fact: Fact): "sights" | "stamina" | "recall" | false => {
+  switch (fact.code) {
+    case "offCentre":
+    case "moved":
+      return fact.endedOff && fact.sights?.side !== "before" && "sights";
+    case "fade":
+      return fact.widened && "stamina";
+    case "weakSeries":
+      return fact.beyondChance && "recall";
+    default:
+      return false;
+  }
+};
+
+/** The fact, with what leads into it, what it rests on and the advice that follows. */
 const wordFact = (reader: Reader, session: Session, found: Fact): string => {
   const { t } = reader;
   let fact = wordCore(reader, session, found);
-  const sights = "sights" in found ? found.sights : null;
-  if (sights) fact = t(`read.around.${sights.side}`, { fact, shot: sights.shot });
+  const sights = "sights" in found && found.sights;
+  if (sights) fact = t(`read.around.${sights.side}`, { fact, ...sights });
   if ("end" in found && found.end) fact = t(`read.around.${found.end}`, { fact });
-  if (found.code === "offCentre" && sights?.side !== "before")
-    return t("read.around.checkSights", { fact });
-  return "beyondChance" in found && found.beyondChance
-    ? t("read.around.beyondChance", { fact })
-    : fact;
+  const advice = adviceOn(found);
+  return wordInTurn(reader, [
+    fact,
+    "basis" in found && found.basis && t("read.group.basis", found.basis),
+    advice && t(`read.advice.${advice}`),
+  ]);
 };
 
 /** The words of each fact, or a sentence that says why there are none. */

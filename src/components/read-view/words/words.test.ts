@@ -11,7 +11,7 @@ import { i18n } from "../../../i18n";
 import { formatFor } from "../../../i18n/format";
 import { makeRead } from "../../../rules/read/makeRead";
 import { sessionReadSchema } from "../../../validation/records/sessionRead";
-import { wordComparison } from "./wordComparison";
+import { wordAcross, wordStanding } from "./wordComparison";
 import { wordFacts } from "./wordFacts";
 import { wordFlag } from "./wordFlag";
 
@@ -25,7 +25,10 @@ const wordsOf = (session, earlier = []) => {
     slipped: wordFacts(reader, session, read, "slipped"),
     flags: read.flags.map((flag) => wordFlag(reader, session, read, flag)),
     compared: read.comparison
-      ? wordComparison(reader, session, read.comparison, earlier.length)
+      ? [
+          wordStanding(reader, read.comparison, earlier.length),
+          ...wordAcross(reader, session, read),
+        ]
       : [],
   };
 };
@@ -38,7 +41,7 @@ const recipes = fc.record({
   count: fc.oneof(fc.constantFrom(10, 20, 40, 60), fc.integer({ min: 1, max: 60 })),
   width: fc.constantFrom(0.02, 0.8, 1.3, 2, 4, 8),
   entry: fc.constantFrom("plot", "keys", "directions", "paper"),
-  fault: fc.constantFrom("none", "offset", "stretch", "strays", "fade", "rise", "sights"),
+  fault: fc.constantFrom("none", "offset", "stretch", "strays", "fade", "rise", "sights", "move"),
 });
 
 const logOf = ({ seed, count, width, entry, fault, ...fields }) => {
@@ -48,6 +51,7 @@ const logOf = ({ seed, count, width, entry, fault, ...fields }) => {
   const specs = shoot().map(([x, y], index): ShotSpec => {
     const late = index >= count / 2;
     if (fault === "offset" || (fault === "sights" && !late)) return [x - sigma, y + sigma];
+    if (fault === "move" && late) return [x, y + 2 * sigma];
     if (fault === "stretch") return seed % 2 ? [x, 2 * y] : [2 * x, y];
     if (fault === "strays" && random() < 0.1) return at(7.5, 5 * sigma);
     return fault === (late ? "fade" : "rise") ? [2 * x, 2 * y] : [x, y];
@@ -57,7 +61,9 @@ const logOf = ({ seed, count, width, entry, fault, ...fields }) => {
   if (entry === "keys") session.shots = session.shots.map((shot) => ({ ...shot, position: null }));
   const series = (shot) => Math.floor(session.shots.indexOf(shot) / 10);
   if (entry === "paper")
-    session.shots = session.shots.toSorted((a, b) => series(a) - series(b) || b.tenths - a.tenths);
+    session.shots = session.shots
+      .toSorted((a, b) => series(a) - series(b) || b.tenths - a.tenths)
+      .map((shot) => ({ ...shot, at: 0 }));
   if (fault === "sights") session.shots[Math.floor(count / 2)].sightsMoved = true;
   return { session, entry, earlier: [1, 2, 3].map(() => buildSession(shoot(), fields)) };
 };
@@ -110,11 +116,11 @@ const figuresOf = (session, earlier) => {
     pick(...series),
     avg(others.map((some) => pick(...tensOf(some)))),
   ];
-  const inSector = (score, from, to) =>
+  const inSector = (lowestCount, from, to) =>
     session.shots.filter(
       ({ tenths, position }) =>
         position &&
-        tenths / 10 <= score &&
+        tenths / 10 <= scores.toSorted((a, b) => a - b)[lowestCount - 1] &&
         (hourOf(position) - from + 12) % 12 <= (to - from + 12) % 12,
     ).length;
   const gainOf = (shots, shift) => {
@@ -122,7 +128,7 @@ const figuresOf = (session, earlier) => {
       add(
         buildSession(
           shots.map(({ position }) => move(position)),
-          { discipline: session.discipline },
+          { discipline: session.discipline, decimal: session.decimal },
         ).shots.map((shot) => shot.tenths / 10),
       );
     return (
@@ -130,16 +136,17 @@ const figuresOf = (session, earlier) => {
       total(({ x, y }) => [x / 100, y / 100])
     );
   };
+  const isRough = session.shots.some(({ estimated }) => estimated);
+  const gap = Math.abs(add(scores) - usual);
   const grouped = (text) => {
-    const shot = Number(text.match(/^(?:Up to|After) shot (\d+)/)?.[1] ?? 0);
-    const some = text.startsWith("Up to")
-      ? session.shots.slice(0, shot)
-      : session.shots.slice(shot);
+    const mark = session.shots.findIndex(({ sightsMoved }) => sightsMoved) + 1;
+    const before = text.startsWith("Shots");
+    const some = before ? session.shots.slice(0, mark) : session.shots.slice(mark);
     const hits = some.filter(({ position, tenths }) => position && tenths > 0);
     const [x, y] = ["x", "y"].map((axis) =>
       Math.round(avg(hits.map(({ position }) => position[axis]))),
     );
-    const lead = shot ? [session.shots.findIndex(({ sightsMoved }) => sightsMoved) + 1] : [];
+    const lead = before ? [1, mark] : mark ? [mark] : [];
     return { lead, hits, x, y };
   };
 
@@ -176,55 +183,43 @@ const figuresOf = (session, earlier) => {
     ],
     [
       /^Shot \d+ \(.*cost/,
-      ([, score]) => [
-        ...where(scores, (s) => s <= score),
-        score,
-        priced(...split(score)),
-        avg(split(score)[1]),
-      ],
+      ([, score]) => [...where(scores, (s) => s <= score), score, priced(...split(score))],
     ],
     [
-      /or lower cost/,
+      /or less\) cost/,
       ([, score]) => {
         const [weak, rest] = split(score);
         return [
           weak.length,
           Math.max(...weak),
           priced(weak, rest),
-          avg(rest),
           ...listed(where(scores, (s) => s <= score)),
         ];
       },
     ],
     [
-      /^\d+ of the .* went/,
-      ([, , score, ...hours]) => [
-        inSector(score, ...hours),
-        split(score)[0].length,
-        score,
-        ...hours,
-      ],
+      /(nines|eights) cost/,
+      (_, text) => {
+        const ring = text.includes("nines") ? 9 : 8;
+        const numbers = where(scores, (s) => Math.floor(s) === ring);
+        return [numbers.length, priced(...split(ring + 0.95)), ...listed(numbers)];
+      },
     ],
-    [
-      /^All .* went/,
-      ([, score, ...hours]) => [
-        Math.min(inSector(score, ...hours), split(score)[0].length),
-        score,
-        ...hours,
-      ],
-    ],
+    [/^\d+ of the .* went/, ([, of, ...hours]) => [inSector(of, ...hours), of, ...hours]],
+    [/all went/, ([of, ...hours]) => [inSector(of, ...hours), ...hours]],
     [/The first \d/, ([count]) => end(scores.slice(0, count), scores.slice(count))],
     [/The last \d/, ([count]) => end(scores.slice(-count), scores.slice(0, -count))],
     [
       /was centred/,
-      (_, text) => {
+      (stated, text) => {
         const { lead, x, y } = grouped(text);
-        return [...lead, Math.max(1, Math.ceil(Math.hypot(x, y) / 10)) / 10];
+        const least = Math.max(1, Math.ceil(Math.hypot(x, y) / 10)) / 10;
+        return [...lead, isRough ? Math.max(least, stated.at(-1)) : least];
       },
     ],
     [
       /sat off centre/,
-      (_, text) => {
+      (stated, text) => {
         const { lead, hits, x, y } = grouped(text);
         const ways = [
           Math.abs(x) >= 5 && (x < 0 ? "left" : "right"),
@@ -234,25 +229,27 @@ const figuresOf = (session, earlier) => {
         const lengths = [x, y]
           .map((length) => Math.abs(length) / 100)
           .filter((length) => length >= 0.05);
-        return [...lead, ...lengths, gainOf(hits, { x, y })];
+        return [...lead, ...lengths, isRough ? stated.at(-1) : gainOf(hits, { x, y })];
       },
     ],
     [/^Level with/, () => [others.length, usual]],
+    [/(above|below) the average of \d+ comp/, () => [gap, others.length, usual]],
     [
-      /(above|below) the average of \d+ comp/,
-      () => [Math.abs(add(scores) - usual), others.length, usual],
+      /^Better than all/,
+      () => [others.filter((some) => add(some) < add(scores)).length, gap, usual],
     ],
-    [/^Mostly one shot/, () => fewest(1)],
-    [/^Mostly a few/, ([count]) => [count, ...fewest(count)]],
-    [/^Mostly one series.*weakest/, () => extreme(Math.min)],
-    [/^Mostly one series.*best/, () => extreme(Math.max)],
-    [/spread over many/, () => [Math.abs(add(scores) - usual) / scores.length]],
+    [/Mostly one shot/, () => [gap, ...fewest(1)]],
+    [/Mostly a few/, ([, count]) => [gap, count, ...fewest(count)]],
+    [/Mostly one series.*weakest/, () => [gap, ...extreme(Math.min)]],
+    [/Mostly one series.*best/, () => [gap, ...extreme(Math.max)]],
+    [/spread over many/, () => [gap, gap / scores.length]],
   ];
 };
 
 test("every figure that a read states can be worked out from the shots", () => {
   /** These give an estimate, or no figure from the shots. */
-  const unchecked = /clearly (taller|wider)|^Mostly the off-centre|^It beats|^Nothing|too few/;
+  const unchecked =
+    /clearly (taller|wider)|Mostly the off-centre|group moved|like this|^Nothing|too few/;
   const met = new Set();
   always(({ session, earlier }) => {
     const { read, held, slipped, compared } = wordsOf(session, earlier);
@@ -282,7 +279,10 @@ test("no read contradicts its flags, repeats itself or says more than the log ca
       nothingSlipped: flags.some(({ warns }) => warns) && /^Nothing slipped/.test(slipped[0]),
       lowPraised: read.flags.includes("below7") && /No shot was below|Every shot/.test(held.join()),
       calmButBlamed: read.snatchCause !== "trigger" && /rushed|smooth/.test(all.join()),
-      sectorTwice: /went low left/.test(slipped.join()) && /landed low left/.test(all.join()),
+      sectorTwice:
+        ["trigger", "chance"].includes(read.snatchCause) &&
+        /went low left/.test(slipped.join()) &&
+        /landed low left/.test(all.join()),
       startTwice: slipped.filter((text) => /slow start/.test(text)).length > 1,
       bothWays:
         /centred to/.test(held.join()) && slipped.some((text) => /^The group sat/.test(text)),

@@ -17,7 +17,7 @@ import { ownTouches } from "../hooks/ownTouches";
 import { Loupe, type LoupeHandle } from "./Loupe";
 import { useAiming } from "./useAiming";
 
-type Hits = Omit<ComponentProps<typeof ShotGroup>, "size" | "discipline" | "span">;
+type Hits = Omit<ComponentProps<typeof ShotGroup>, keyof Scoring | "size" | "span">;
 
 /** While these keep their identity, a shot draws only the hits again. */
 type FrameProps = Scoring & {
@@ -69,7 +69,7 @@ const Room = ({
             <GestureHandlerRootView style={{ width: size, height: size }}>
               <GestureDetector gesture={aiming}>
                 <View collapsable={false} testID="face">
-                  <Picture discipline={discipline} span={span} size={size} />
+                  <Picture discipline={discipline} decimal={decimal} span={span} size={size} />
                 </View>
               </GestureDetector>
             </GestureHandlerRootView>

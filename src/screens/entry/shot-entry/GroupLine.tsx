@@ -2,8 +2,9 @@ import { memo, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TapArea, wordCentre } from "../../../components";
+import { groupOf } from "../../../rules/group/groupOf";
 import { canBePlaced } from "../../../rules/shots/bearing";
-import { groupOf } from "../../../rules/shots/group";
+import { spreadOf } from "../../../rules/shots/group";
 import { hitsInView } from "../../../rules/shots/hitsInView";
 import { DirectionSheet } from "../dial/DirectionSheet";
 import { type Cell, useCell } from "../hooks/cell";
@@ -49,7 +50,7 @@ const Words = ({ loud, quiet, onDirect }: LinesProps): ReactElement => {
 
 const Lines = memo(Words);
 
-/** What Undo has just done, or where the group lies, or else a hint. */
+/** What Undo has just done, or where the latest shots lie, or else a hint. */
 export const GroupLine = ({ hint, directs, note, picked, entry }: Props): ReactElement => {
   const { session, list, t, format } = useLive();
   const undone = useCell(note);
@@ -57,16 +58,19 @@ export const GroupLine = ({ hint, directs, note, picked, entry }: Props): ReactE
   const [directing, setDirecting] = useState(false);
   const shots = session[list];
   const last = shots.at(-1);
-  const group = groupOf(hitsInView(shots, pick).centredOn);
+  const { centredOn } = hitsInView(shots, pick);
+  const group = groupOf(session, centredOn);
 
   const lines = (): [loud: string | undefined, quiet: string | undefined] => {
     if (undone) return [undone, undefined];
     if (!group) return [undefined, last?.sightsMoved ? t("plot.group.restarted") : hint];
+    const spread = spreadOf(centredOn);
+    const basis = t("common.shots", { count: group.placed });
     return [
       wordCentre(t, format, group.centre),
-      group.measured > 1
-        ? t("plot.group.spread", { spread: format.number(group.spread / 100, 1) })
-        : t("plot.group.centre"),
+      spread === undefined
+        ? t("plot.group.centre", { shots: basis })
+        : t("plot.group.spread", { shots: basis, spread: format.number(spread / 100, 1) }),
     ];
   };
   const [loud, quiet] = lines();

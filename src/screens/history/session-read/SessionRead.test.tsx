@@ -34,29 +34,37 @@ const confirmDelete = async () => {
   await act(async () => fireEvent.press(screen.getAllByRole("button", { name: "Delete" }).at(-1)!));
 };
 
-test("a keypad session shows its facts, flag, debrief and own verdicts, but no group", async () => {
-  await openRead(SHOTS, { feeling: 4, note: "Cold <b>hands</b>" });
+test("a keypad session shows its facts, flag, debrief and own verdicts, and its card the debrief", async () => {
+  await openRead(SHOTS, { feeling: 4, note: "\nCold <b>hands</b>\nNew grip" });
   for (const text of [
     "Not enough comparable sessions",
     "Shots 1, 3, 6, 9 and 10 were the best: 10 each, which is 0.8 above the average.",
-    "Shot 4 (6) cost 3.6 points against the 9.56 that the rest averaged.",
+    "Shot 4 (6) cost 3.6 points.",
     "Below 7",
     "Feeling: 4 of 5",
-    "Cold <b>hands</b>",
+    "Cold <b>hands</b> New grip",
     "Squeeze, then follow through.",
     "Coach A, 4 Mar 2026",
   ])
     expect(screen.getByText(text)).toBeOnTheScreen();
   expect(screen.queryByText("About another day.")).toBeNull();
   expect(screen.queryByRole("heading", { name: "Group" })).toBeNull();
+  await press("Done");
+  await press("History", "tab");
+  expect(
+    screen.getByRole("button", { name: /Feeling: 4 of 5, Cold <b>hands<\/b>, Coach/ }),
+  ).toBeOnTheScreen();
 });
 
 test("a plotted session shows its group, and names its snatches with the reason", async () => {
-  await openRead([[14, -14], [0, 0], [16, -10], 0], { hand: "left" });
+  await openRead(
+    [[14, -14], [0, 0], [16, -10], 0, ...[2, 4, 6, 8, 10, 12].map((hour) => at(hour, 4)), [0, 0]],
+    { hand: "left" },
+  );
   expect(screen.getByText("Shots 1 (8) and 3 (8)")).toBeOnTheScreen();
   expect(screen.getByText(/^2 shots landed low right/)).toBeOnTheScreen();
   expect(screen.getByRole("heading", { name: "Suspected snatch" })).toBeOnTheScreen();
-  expect(screen.getByText("Centre: 10.0 mm right, 8.0 mm low")).toBeOnTheScreen();
+  expect(screen.getByText("Centre: 3.0 mm right, 2.4 mm low")).toBeOnTheScreen();
 });
 
 test("a flag that chance explains stays calm, and a long list unfolds", async () => {
@@ -73,7 +81,7 @@ test("the face follows the series or shot that is picked, and else the last sigh
   shots[9].sightsMoved = true;
   await openRead(specs, {}, { shots });
   expect(screen.getByText("Centre: 2.0 mm high")).toBeOnTheScreen();
-  expect(screen.getByText(/^Up to shot 10, before .*10.0 mm right.*points\.$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Shots 1 to 10, before .*10.0 mm right.*points\.$/)).toBeOnTheScreen();
 
   await press("Series 1: 90", "switch");
   expect(screen.getByRole("img", { name: /^Target with shots 1 to 10/ })).toBeOnTheScreen();
@@ -98,9 +106,9 @@ test("the comparison follows earlier sessions as they come, change and go", asyn
     expect(screen.getByText(text)).toBeOnTheScreen();
   };
   const [id] = [store(9, 1), store(9, 2), store(9, 3)];
-  await expectOnReopening(/average of 3 comparable sessions \(90.0\)/);
+  await expectOnReopening(/3 comparable sessions.*\(90.0\)/);
   store(6, 1, { id });
-  await expectOnReopening(/average of 3 comparable sessions \(80.0\)/);
+  await expectOnReopening(/3 comparable sessions.*\(80.0\)/);
   workspace.sessions.putDeletion(id, { mark: "synced", editedAt: 2 });
   await expectOnReopening(/So far: 2/);
 });

@@ -4,13 +4,15 @@ import { View } from "react-native";
 import { EmptyLine, Fact, LineGraph } from "../../../components";
 import { useFormat } from "../../../i18n/format";
 import { numbered } from "../../../rules/stats/points";
-import { fatigueOf } from "../../../rules/stats/shotFigures";
-import { type ChartProps, useShots } from "./useShots";
+import { fatigueOf, FEWEST_FOR_FATIGUE } from "../../../rules/stats/shotFigures";
+import { type ChartProps, useUsualLength } from "./useShots";
+import { UsualLength } from "./UsualLength";
 
 export const FatigueTab = ({ sessions }: ChartProps): ReactElement => {
   const { t } = useTranslation();
   const format = useFormat();
-  const fatigue = fatigueOf(useShots(sessions));
+  const usual = useUsualLength(sessions, FEWEST_FOR_FATIGUE);
+  const fatigue = fatigueOf(usual);
   if (!fatigue) return <EmptyLine message={t("stats.fatigue.empty")} />;
   const change = (fatigue.change >= 0.005 ? "+" : "") + format.number(fatigue.change, 2);
   return (
@@ -23,7 +25,7 @@ export const FatigueTab = ({ sessions }: ChartProps): ReactElement => {
       />
       <Fact label={t("stats.fatigue.first")} value={format.number(fatigue.first, 2)} />
       <Fact label={t("stats.fatigue.last")} value={format.number(fatigue.last, 2)} />
-      <Fact label={t("stats.sessions")} value={format.number(fatigue.sessions)} />
+      <UsualLength sessions={usual} />
     </View>
   );
 };

@@ -46,7 +46,7 @@ test("offline, the tier holds until it ends, and disciplines are never pooled", 
   await press("Consistency", "tab");
   await expectLines("Latest: 0.50");
   await press("Series profile", "tab");
-  await expectLines("Series 2: 90.0 in 1 session");
+  await expectLines("Sessions of 20 shots: 1", "Series 2: 90.0");
 
   await press("Pistol, whole rings", "radio");
   await expectLines("Finish a session of 10 shots or more to see your series.");

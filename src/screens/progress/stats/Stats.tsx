@@ -1,10 +1,10 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Screen, TextTabs, TrendChart } from "../../../components";
+import { Button, Loaded, Screen, TextTabs, TrendChart } from "../../../components";
 import { UpgradePrompt } from "../upgrade-prompt/UpgradePrompt";
 import { useEntitlementRefresh } from "../hooks/useBilling";
-import { usePaidAccess, useSyncOnFocus } from "../../../hooks";
+import { usePaidAccess, useSyncOnFocus, useWholeHistory } from "../../../hooks";
 import type { Scoring } from "../../../rules/shots/scoring";
 import { ChartTab } from "./ChartTab";
 import { ConsistencyTab } from "./ConsistencyTab";
@@ -30,6 +30,7 @@ export const Stats = (): ReactElement => {
   const [scoring, setScoring] = useState<Scoring>();
   // A tab stays mounted behind other screens, where it must not slow a Finish by redrawing.
   const inView = useIsFocused();
+  const history = useWholeHistory();
   useSyncOnFocus();
   useEntitlementRefresh();
   if (!usePaidAccess()) return <UpgradePrompt title={t("tabs.Stats.name")} />;
@@ -54,6 +55,7 @@ export const Stats = (): ReactElement => {
           short: t(`stats.tabs.${value}.short`),
         }))}
       />
+      <Loaded remote={history}>{() => null}</Loaded>
       {inView &&
         (tab === "goals" ? (
           <GoalsTab />

@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 import { useWorkspace } from "../../../hooks";
+import { ofUsualLength } from "../../../rules/stats/shotFigures";
 import type { Session, SessionSummary } from "../../../validation/records/session";
 
 /** What each chart takes: sessions of one discipline and scoring mode, newest first. */
@@ -13,3 +14,7 @@ export const useShots = (summaries: readonly SessionSummary[]): Session[] => {
     [summaries, sessions],
   );
 };
+
+/** Unpacks the sessions of the usual length only, from `fewest` shots up. */
+export const useUsualLength = (summaries: readonly SessionSummary[], fewest: number): Session[] =>
+  useShots(useMemo(() => ofUsualLength(summaries, fewest), [summaries, fewest]));
