@@ -51,7 +51,8 @@ export const lineUp = (
   const expected = Math.min(placeByNumber(landmarks, first), shots.length);
 
   const startCost = (start: number): number => {
-    const afterReset = start === shots.length || (start + 1 - first) % SERIES_LENGTH === 0;
+    const afterReset =
+      (first === 1 && start === shots.length) || (start + 1 - first) % SERIES_LENGTH === 0;
     const drift = Math.abs(start - expected) * COST.missed;
     return Math.min(drift, afterReset ? COST.reset[type] : COST.elsewhere);
   };
@@ -92,10 +93,10 @@ export const lineUp = (
     }),
   );
   const paired = best.pairs.filter(({ row, shot }) => row && shot);
-  const agreeing = paired.filter(({ row, shot }) => row?.tenths === shot?.tenths);
-  if (agreeing.length > 0 && agreeing.length * 2 >= paired.length) return best;
+  const differing = paired.filter(({ row, shot }) => row?.tenths !== shot?.tenths);
+  if (paired.length > 0 && differing.length <= Math.max(1, paired.length / 2)) return best;
 
-  // A match's panel is seldom reset, so there a later series goes by its numbers.
+  // All are new. A match's panel is seldom reset, so there a later series goes by its numbers.
   const byNumber = type === "match" && first > 1 && landmarks.every(({ row }) => row < first);
   const gap = gaps[rows.findIndex(({ checked }) => checked)];
   return {

@@ -36,6 +36,13 @@ test("a shot that was keyed twice stays, and is pointed out", () => {
   expect(tenths()).toEqual([...keyed, ...SECOND]);
 });
 
+test("one keyed shot that differs is a typo in a later series, and stays before a reset panel", () => {
+  const [later, reset] = [scanning([...FIRST, 81]), scanning([81])];
+  later.scan(rows(11, 20));
+  reset.scan(rows(1, 10));
+  expect([later.tenths(), reset.tenths()]).toEqual([MATCH.slice(0, 20), [81, ...FIRST]]);
+});
+
 test("after the panel is reset, its rows are new shots, and so is its second series", () => {
   const { scan, key, tenths } = scanning([...FIRST, ...SECOND]);
   const fourth = FIRST.toReversed();
