@@ -50,6 +50,7 @@ export const DeleteAccount = (): ReactElement => {
       {soloStays && <AppText>{t("deleteAccount.soloStays")}</AppText>}
       <AppText>{t("deleteAccount.club")}</AppText>
       {club.data?.ownerId === id && <AppText>{t("club.handOver")}</AppText>}
+      {club.data?.invoiceOpen && <Notice tone="caution" message={t("clubPlan.invoiceOpen")} />}
       <AppText>{t("deleteAccount.needsCode", { email: shownEmail(email) })}</AppText>
     </Screen>
   );

@@ -10,10 +10,11 @@ import {
   flash,
   Loaded,
   Notice,
+  PinnedNotice,
   Screen,
 } from "../../../components";
 import { useClub, useClubAction } from "../hooks/useClub";
-import { useProfile, useServices, useWorkspace } from "../../../hooks";
+import { useLostReply, useProfile, useServices, useWorkspace } from "../../../hooks";
 import { useFormat } from "../../../i18n/format";
 import { planNotes, TRIAL_DAYS, trialRefusal } from "../../../rules/club/clubPlan";
 
@@ -24,6 +25,7 @@ export const ClubPlan = (): ReactElement => {
   const { api, now, userId } = useWorkspace();
   const remote = useClub();
   const trial = useClubAction(() => api.startTrial());
+  useLostReply(trial, remote.data?.trialUsed === true);
   const address = `${useServices().account.serverUrl()}/billing`;
   const openBilling = (): void =>
     void Linking.openURL(address).catch(() => flash(t("clubPlan.cannotOpen", { address })));
@@ -70,7 +72,7 @@ export const ClubPlan = (): ReactElement => {
           )
         }
       </Loaded>
-      <Notice message={trial.error} />
+      <PinnedNotice message={trial.error} />
     </Screen>
   );
 };

@@ -2,7 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText, ConfirmButton, Fact, Notice, Screen, TreeMenu } from "../../../components";
+import {
+  AppText,
+  ConfirmButton,
+  Fact,
+  Notice,
+  PinnedNotice,
+  Screen,
+  TreeMenu,
+} from "../../../components";
 import { useClubAction } from "../hooks/useClub";
 import { useProfile, useServices, useWorkspace } from "../../../hooks";
 import { isRunningOut } from "../../../rules/club/clubPlan";
@@ -32,19 +40,7 @@ export const ClubMenu = ({ club, remote }: Props): ReactElement => {
   ];
 
   return (
-    <Screen
-      title={t("tabs.Club.name")}
-      foot={
-        leave.error && (
-          <View className="flex-1">
-            <Notice
-              message={leave.error}
-              action={{ label: t("common.close"), onPress: leave.reset }}
-            />
-          </View>
-        )
-      }
-    >
+    <Screen title={t("tabs.Club.name")}>
       <View className="gap-1">
         <AppText size="heading">{club.name}</AppText>
         <Fact label={t("club.yourRole")} value={t(owned ? "members.owner" : `role.${role}`)} />
@@ -87,6 +83,7 @@ export const ClubMenu = ({ club, remote }: Props): ReactElement => {
         busy={leave.busy}
         onPress={leave.run}
       />
+      <PinnedNotice message={leave.error} />
     </Screen>
   );
 };

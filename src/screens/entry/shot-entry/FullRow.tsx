@@ -25,7 +25,7 @@ export const FullRow = ({ keys }: { keys: KeypadState }): ReactElement => {
           label={t("entry.moreShots", { count })}
           size="small"
           onPress={() => unwrap(logbook.addMoreShots())}
-          className="grow"
+          className="shrink grow"
         />
       )}
       <FinishButton full keys={keys} />
