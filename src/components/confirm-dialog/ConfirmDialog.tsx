@@ -27,7 +27,7 @@ export const ConfirmDialog = ({
     <Overlay label={question} onClose={onCancel}>
       <View className="flex-1 items-center justify-center bg-ground/90 p-4">
         <View className="max-h-[80%] w-full max-w-sm gap-4 border-2 border-caution bg-ground p-4">
-          <ScrollView alwaysBounceVertical={false} className="shrink grow-0">
+          <ScrollView tabIndex={0} alwaysBounceVertical={false} className="shrink grow-0">
             <AppText size="large" tone="caution">
               {question}
             </AppText>
