@@ -10,12 +10,12 @@ import {
   useAction,
   useField,
   useLanguage,
-  useLocalChange,
   useServerName,
   useServices,
 } from "../../../hooks";
 import { emailSchema, shownEmail } from "../../../validation/forms/accountInput";
 import { canBeOverheard, serverUrlSchema } from "../../../validation/forms/serverAddress";
+import { SoloButton } from "./SoloButton";
 
 const formSchema = z.object({ email: emailSchema, serverUrl: serverUrlSchema });
 
@@ -28,7 +28,6 @@ export const EmailStep = ({ start, onSent }: Props): ReactElement => {
   const { account } = useServices();
   const { profile, deleted } = useAccountState();
   const [language] = useLanguage();
-  const change = useLocalChange();
   const [changingServer, setChangingServer] = useState(false);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
@@ -54,13 +53,7 @@ export const EmailStep = ({ start, onSent }: Props): ReactElement => {
       foot={
         <View className="flex-1 gap-2">
           <Button label={t("signIn.sendCode")} busy={send.busy} onPress={submit} />
-          {!profile && (
-            <Button
-              label={t("solo.start")}
-              disabled={send.busy}
-              onPress={() => change(account.goSolo)}
-            />
-          )}
+          {!profile && <SoloButton disabled={send.busy} />}
         </View>
       }
     >
