@@ -22,6 +22,7 @@ const COLUMNS = [
   "feeling",
   "note",
   "series",
+  "day",
   "hand",
   "planned_shots",
   "time_utc",
@@ -48,7 +49,7 @@ export const unescapeNote = (cell: string): string =>
 /** Spreadsheets leave this as text, so it comes back from them exact. */
 const utcTime = (at: number | null): string => (at === null ? "" : new Date(at).toISOString());
 
-/** Spreadsheets of every region take this as a date. */
+/** Spreadsheets of every region take this as a date; LibreOffice, unless asked, only its day alone. */
 const localTime = (at: number): string => {
   const text = utcTime(at - new Date(at).getTimezoneOffset() * 60_000);
   return `${text.slice(0, 10)} ${text.slice(11, 19)}`;
@@ -87,6 +88,7 @@ export const shotsCsv = (decimalComma: boolean): ShotsCsv => {
       const { id, startedAt, discipline, type, status, feeling, hand, sighters } = session;
       const scoring = session.decimal ? "decimal" : "whole";
       const head = line([id, localTime(startedAt), discipline, type, scoring, status]);
+      const plan = line([localTime(startedAt).slice(0, 10), hand, session.plannedShots]);
       const once = [noteCell(session.note), utcTime(startedAt), utcTime(session.finishedAt)];
       return [...sighters, ...session.shots]
         .map((shot, row) => {
@@ -94,14 +96,7 @@ export const shotsCsv = (decimalComma: boolean): ShotsCsv => {
           const place = row + 1 - (sighter ? 0 : sighters.length);
           const series = sighter ? "" : Math.ceil(place / SERIES_LENGTH);
           const [note, started, finished] = row === 0 ? once : [];
-          const tail = line([
-            series,
-            hand,
-            session.plannedShots,
-            utcTime(shot.at),
-            started,
-            finished,
-          ]);
+          const tail = line([series, plan, utcTime(shot.at), started, finished]);
           return `${line([head, sighter, place, shotCells(shot), feeling, note, tail])}\r\n`;
         })
         .join("");

@@ -1,4 +1,4 @@
-export const IMPORT_LIMITS = { megabytes: 80, sessions: 10_000, shots: 600_000 };
+export const IMPORT_LIMITS = { megabytes: 100, sessions: 10_000, shots: 600_000 };
 
 type Fault =
   | "tooLarge"

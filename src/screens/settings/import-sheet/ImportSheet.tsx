@@ -20,7 +20,7 @@ export const ImportSheet = ({ file, onClose }: Props): ReactElement => {
   const showProgress = (share: number): void => setPercent(Math.floor(share * 100));
 
   const read = useAction(async () => {
-    const { previewImport } = await import("../../../services/import/previewImport");
+    const { previewImport } = await import("../../../services/csvFiles");
     return previewImport(workspace, file, { hand, region: deviceRegion().region }, showProgress);
   }, setPreview);
   const add = useAction(

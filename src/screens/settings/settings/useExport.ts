@@ -10,7 +10,7 @@ export const useExport = (): TreeItem => {
   const workspace = useWorkspace();
   const [, update] = usePreferences();
   const save = async (): Promise<void> => {
-    const { exportShots } = await import("../../../services/export/exportShots");
+    const { exportShots } = await import("../../../services/csvFiles");
     const { fileName, text, sessions, incomplete } = await exportShots(
       workspace,
       deviceRegion().decimalComma,
