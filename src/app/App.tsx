@@ -3,8 +3,7 @@ import { VT323_400Regular } from "@expo-google-fonts/vt323/400Regular";
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { View } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { Flash, noteTouch } from "../components";
 import { ServicesContext, useLanguage } from "../hooks";
@@ -36,21 +35,16 @@ const Started = ({ platform }: Props): ReactElement => {
 export const App = ({ platform }: Props): ReactElement => {
   const [fontsLoaded, fontError] = useFonts({ VT323_400Regular, Handjet_400Regular });
   return (
-    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <View
-          onStartShouldSetResponderCapture={noteTouch}
-          className="flex-1 items-center bg-ground"
-        >
-          <View className="w-full max-w-[480px] flex-1 overflow-hidden">
-            <CrashNotice>
-              <DiskGate>{(fontsLoaded || fontError) && <Started platform={platform} />}</DiskGate>
-            </CrashNotice>
-            <Flash />
-          </View>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <View onStartShouldSetResponderCapture={noteTouch} className="flex-1 items-center bg-ground">
+        <View className="w-full max-w-[480px] flex-1 overflow-hidden">
+          <CrashNotice>
+            <DiskGate>{(fontsLoaded || fontError) && <Started platform={platform} />}</DiskGate>
+          </CrashNotice>
+          <Flash />
         </View>
-        <StatusBar style="light" />
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+      </View>
+      <StatusBar style="light" />
+    </SafeAreaProvider>
   );
 };

@@ -1,7 +1,7 @@
 import type { ComponentType } from "react";
 import * as screens from "../screens";
 import type { GateRoutes, Routes, ScreenProps } from "../types/routes";
-import { HomeTabs } from "./HomeTabs";
+import { Home } from "./Home";
 import { needingAccount } from "./needingAccount";
 
 export type StackRoute = Exclude<keyof Routes, keyof GateRoutes>;
@@ -11,7 +11,7 @@ export type StackRoute = Exclude<keyof Routes, keyof GateRoutes>;
  * stands in a function, so that its code first runs when it is opened.
  */
 export const STACK_SCREENS: { [Name in StackRoute]: () => ComponentType<ScreenProps<Name>> } = {
-  Home: () => HomeTabs,
+  Home: () => Home,
   SignInAgain: () => screens.SignIn,
   Profile: () => screens.ProfileSetup,
   SessionSetup: () => screens.SessionSetup,

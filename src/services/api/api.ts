@@ -34,12 +34,12 @@ const encode = (schema: z.ZodType | undefined, value: unknown): unknown => {
 };
 
 export const createApi = ({ serverUrl, token, onSignedOut, transport }: Connection): Api => {
-  const http = axios.create({
+  const connection = {
     baseURL: serverUrl,
     timeout: TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
     ...(transport && { adapter: transport }),
-  });
+  };
 
   const send = async (call: RestCall, input: Parts = {}): Promise<unknown> => {
     const params = encode(call.params, input.params) as Record<string, string>;
@@ -54,7 +54,9 @@ export const createApi = ({ serverUrl, token, onSignedOut, transport }: Connecti
     const bearer = call.access === "public" ? null : await token();
     try {
       const headers = bearer === null ? {} : { Authorization: `Bearer ${bearer}` };
-      return call.response.parse((await http.request({ ...request, headers })).data);
+      return call.response.parse(
+        (await axios.request({ ...connection, ...request, headers })).data,
+      );
     } catch (error) {
       const failure = failureOf(error);
       const code = failure.kind === "refused" && failure.code;
@@ -63,7 +65,12 @@ export const createApi = ({ serverUrl, token, onSignedOut, transport }: Connecti
     }
   };
 
-  return Object.fromEntries(
-    Object.entries(calls).map(([name, call]) => [name, (input?: Parts) => send(call, input)]),
+  // Each method is made at its first use, so that a launch does not build every call's schemas.
+  return new Proxy<Record<string, unknown>>(
+    {},
+    {
+      get: (made, name: keyof Calls) =>
+        (made[name] ??= calls[name] && ((input?: Parts) => send(calls[name], input))),
+    },
   ) as Api;
 };
