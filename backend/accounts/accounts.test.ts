@@ -226,12 +226,13 @@ test("signing out revokes that device's token only", async () => {
 
 test("a profile cannot grant itself a role, a club or the paid tier", async () => {
   const { server, addUser } = await start();
-  const { headers, id } = await addUser();
+  const { headers, id } = await addUser("");
   const profile = { name: "Ann", discipline: "pistol", language: "de", hand: "left" };
   const payload = { ...profile, role: "admin", clubId: id, premiumUntil: "2099-01-01T00:00:00Z" };
   const reply = await server.inject({ method: "PUT", url: "/me", headers, payload });
   expect(reply.json()).toMatchObject({
     ...profile,
+    unfinished: false,
     role: "athlete",
     clubId: null,
     premiumUntil: null,

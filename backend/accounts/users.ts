@@ -65,9 +65,8 @@ export const loadProfile = async (db: Db, userId: string): Promise<Profile> => {
 export const saveProfile = (db: Db, userId: string, sent: ProfileChanges): Promise<Profile> =>
   db.transaction().execute(async (transaction) => {
     await lockUser(transaction, userId);
-    const held = await loadProfile(transaction, userId);
-    const changes = mergeSave(held, sent);
+    const changes = mergeSave(await loadProfile(transaction, userId), sent);
     if (Object.keys(changes).length > 0)
       await transaction.updateTable("users").set(changes).where("id", "=", userId).execute();
-    return { ...held, ...changes };
+    return loadProfile(transaction, userId);
   });
