@@ -97,6 +97,15 @@ test("acceptance 9", async ({ page, backend, newPhone }) => {
   await snap(watcher, "results");
   await confirm(page, "Close competition");
   await expect(shown(page, "Status: Closed")).toBeVisible();
+
+  // This club is long enough to scroll, and its messages still come into view.
+  await shown(watcher, "Entrant L").scrollIntoViewIfNeeded();
+  await watcher.context().setOffline(true);
+  for (const name of ["Back", "Back", "Back", "Fees", "Add fee"]) await tap(page, name);
+  await page.getByRole("checkbox", { name: "Entrant L" }).tap();
+  await tap(page, "Save");
+  await expect(shown(page, "Fill this in.")).toBeInViewport();
+  await expect(shown(watcher, "Needs connection")).toBeInViewport();
 });
 
 test("a closed day, a competition and a long name all show as they are", async ({
@@ -127,6 +136,7 @@ test("a closed day, a competition and a long name all show as they are", async (
   for (const name of ["Back", "Back", "Timetable", "Closed date"]) await tap(page, name);
   await field(page, "Date").fill(MONDAY);
   await tap(page, "Save");
+  await tap(page, "Confirm");
   await expect(shown(page, "Owner · Lane 3 · 1 Mar 2060 18:00")).toBeVisible();
   await snap(page, "timetable-clash");
   for (const name of ["Back", "Day board"]) await tap(page, name);

@@ -115,3 +115,18 @@ test.each([
   const { admin } = await startClub();
   expect((await admin.api.saveClub({ body: { ...INPUT, timezone } })).timezone).toBe(kept);
 });
+
+test("a removed member comes back only with a new code, while the old one admits others", async () => {
+  const { admin, athlete, leaver } = await startClub();
+  const body = { code: (await admin.api.getClub()).inviteCode! };
+  await admin.api.removeMember({ params: athlete });
+  await expect(athlete.api.joinClub({ body })).rejects.toMatchObject(refused("removedFromClub"));
+  await leaver.api.joinClub({ body });
+  await athlete.api.joinClub({ body: { code: (await admin.api.renewInviteCode()).inviteCode! } });
+  expect(await rolesIn(admin)).toEqual([
+    "Admin admin",
+    "Athlete athlete",
+    "Coach coach",
+    "Leaver athlete",
+  ]);
+});

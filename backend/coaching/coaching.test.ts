@@ -176,3 +176,42 @@ test("history and verdicts follow an athlete to a new club, and the old one lose
   expect(items).toMatchObject([{ id: session.id, totalTenths: 1000 }]);
   expect((await outsider.api.reviewSession({ params: session })).verdicts).toMatchObject([body]);
 });
+
+test("a coach's two devices leave one verdict, and a stale one does not undo a withdrawal", async () => {
+  const { backend, athlete, coach } = await startClub();
+  const params = await storeSession(backend, athlete);
+  const write = (fields) =>
+    statusOf(
+      coach.api.saveVerdict({ body: { id: randomUUID(), sessionId: params.id, ...fields } }),
+    );
+  const stored = async () => (await coach.api.reviewSession({ params })).verdicts;
+  expect((await Promise.all([write({ text: "A" }), write({ text: "B" })])).sort()).toEqual([
+    200, 409,
+  ]);
+  const seen = await stored();
+  expect(await write({ text: "A B", seen })).toBe(200);
+  expect(await stored()).toMatchObject([{ id: seen[0].id, text: "A B" }]);
+
+  await coach.api.withdrawVerdict({ params: seen[0] });
+  expect(await write({ ...seen[0], seen })).toBe(404);
+  expect(await write({ ...seen[0], text: "C", seen })).toBe(409);
+  expect(await stored()).toEqual([]);
+});
+
+test("a stored pair keeps both texts, and is reworded or withdrawn as one", async () => {
+  const { backend, athlete, coach } = await startClub();
+  const { id: sessionId } = await storeSession(backend, athlete);
+  const store = async (text, createdAt) => {
+    const verdict = { id: randomUUID(), sessionId, coachId: coach.id, text, createdAt };
+    await backend.db.insertInto("verdicts").values(verdict).execute();
+    return verdict;
+  };
+  const texts = async () =>
+    (await coach.api.reviewSession({ params: { id: sessionId } })).verdicts.map(({ text }) => text);
+  const [first] = [await store("A", 1), await store("B", 2)];
+  expect(await texts()).toEqual(["A", "B"]);
+  await coach.api.saveVerdict({ body: { ...first, text: "A and B", seen: [{ text: "A\n\nB" }] } });
+  expect(await texts()).toEqual(["A and B"]);
+  await coach.api.withdrawVerdict({ params: await store("C", 3) });
+  expect(await texts()).toEqual([]);
+});

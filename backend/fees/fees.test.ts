@@ -133,3 +133,45 @@ test("members list their own fees, and the admin sees reported, then unpaid, the
   expect(await ids(admin.api.listClubFees)).toEqual([reported.id, unpaid.id, paid.id]);
   expect(await ids(athlete.api.listFees)).toEqual([unpaid.id, paid.id]);
 });
+
+const SEASON = { description: "Season", amountCents: 5000, dueDate: MONDAY };
+const feesFor = (...members) => members.map(({ id: userId }) => ({ id: randomUUID(), userId }));
+const owed = async ({ api }) =>
+  (await api.listClubFees({ query: {} })).items
+    .map((fee) => `${fee.userName} ${fee.amountCents}`)
+    .sort();
+
+test("a charge leaves out, and names, whoever has that fee already", async () => {
+  const { admin, athlete, coach } = await startClub();
+  await saveFee(admin.api, { ...SEASON, description: "season", userId: athlete.id });
+  await saveFee(admin.api, { ...SEASON, description: "Locker", userId: coach.id });
+  expect(
+    await admin.api.chargeMembers({ body: { ...SEASON, fees: feesFor(athlete, coach) } }),
+  ).toEqual({ leftOut: ["Athlete"], kept: [] });
+  expect(await owed(admin)).toEqual(["Athlete 5000", "Coach 5000", "Coach 5000"]);
+});
+
+test("a charge sent again ends as it was last sent, but for fees that are reported or paid", async () => {
+  const { backend, admin, athlete, coach, leaver } = await startClub();
+  await leaver.api.joinClub({ body: { code: (await admin.api.getClub()).inviteCode! } });
+  const fees = feesFor(admin, athlete, coach, leaver);
+  await admin.api.chargeMembers({ body: { ...SEASON, fees } });
+  await admin.api.markFee({ params: fees[1], body: { paid: true } });
+  await coach.api.reportFeePaid({ params: fees[2] });
+  const dropped = fees.splice(2).map(({ id }) => id);
+  const { kept } = await admin.api.chargeMembers({
+    body: { ...SEASON, amountCents: 6000, fees, dropped, seen: [null, SEASON] },
+  });
+  expect(kept).toEqual(["Athlete", "Coach"]);
+  expect(await owed(admin)).toEqual(["Admin 6000", "Athlete 5000", "Coach 5000"]);
+  expect(await remindersIn(backend.db)).toMatchObject([{ userId: admin.id }]);
+});
+
+test("a stale form does not bring back a deleted fee", async () => {
+  const { admin, athlete } = await startClub();
+  const fee = await saveFee(admin.api, { userId: athlete.id });
+  await admin.api.deleteFee({ params: fee });
+  expect(await refusalOf(saveFee(admin.api, { ...fee, seen: [fee] }))).toMatchObject({
+    code: "notFound",
+  });
+});

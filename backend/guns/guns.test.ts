@@ -65,3 +65,18 @@ test("a coach removes their own maintenance entries, and an admin anyone's", asy
     { id: admins.entryId },
   ]);
 });
+
+test("a serial number is taken once, however it is typed, but a stored pair can be edited", async () => {
+  const { backend, admin, outsider } = await startClub();
+  await saveGun(admin.api, { serial: "KBA1234" });
+  await saveGun(outsider.api, { serial: "KBA1234" });
+  const other = await saveGun(admin.api, { label: "Walther 2" });
+  for (const gun of [{}, other])
+    expect(await refusalOf(saveGun(admin.api, { ...gun, serial: "kba 1234" }))).toMatchObject({
+      code: "serialTaken",
+      details: { label: "Walther 1" },
+    });
+  await backend.db.updateTable("guns").set({ serial: "KBA1234" }).execute();
+  const edited = { ...other, serial: "KBA1234", status: "retired" };
+  expect(await saveGun(admin.api, edited)).toEqual(edited);
+});

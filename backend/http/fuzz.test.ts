@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { LIMITS } from "../../src/validation/basics";
 import { calls } from "../../src/validation/contract";
-import { startTour } from "../../testing/drivers/tour";
+import { startTour, tourUpTo } from "../../testing/drivers/tour";
 
 const UNUSED_ID = "00000000-0000-4000-8000-000000000000";
 const TEXTS = [
@@ -62,12 +62,9 @@ const spoil = (input) => {
 };
 
 /** A spoilt request may be taken and change the club, so each call gets a tour of its own. */
-const tourUpTo = async (place) => {
-  const { stops, backend } = await startTour();
-  for (const stop of stops.slice(0, place)) {
-    if (calls[stop.name].method !== "GET") await stop.send(await stop.input());
-  }
-  return { ...stops[place], close: backend.close };
+const stopAt = async (wanted) => {
+  const { stop, backend } = await tourUpTo((_, place) => place === wanted);
+  return { ...stop, close: backend.close };
 };
 
 test("bad or oversized input never gives a 500, and its refusal says why", async () => {
@@ -76,7 +73,7 @@ test("bad or oversized input never gives a 500, and its refusal says why", async
   for (const [place, { name }] of stops.entries()) {
     const { params, query, body } = calls[name];
     if (!params && !query && !body) continue;
-    const stop = await tourUpTo(place);
+    const stop = await stopAt(place);
     const good = await stop.input();
     const oversized = body ? [{ ...good, body: "x".repeat(300_000) }] : [];
     for (const input of [...spoil(good), ...oversized]) {
@@ -98,11 +95,12 @@ test("every text field refuses a text that fills the request, having checked onl
   const answers = [];
   for (const [place, { name }] of stops.entries()) {
     if (!calls[name].body) continue;
-    const stop = await tourUpTo(place);
+    const stop = await stopAt(place);
     const good = await stop.input();
     for (const [path, value] of fieldsOf(good)) {
       const isText = path[0] === "body" && typeof value === "string";
-      if (!isText || !(path[1] in calls[name].body.shape)) continue;
+      // What a caller has `seen` is only compared.
+      if (!isText || path[1] === "seen" || !(path[1] in calls[name].body.shape)) continue;
       for (const filler of ["@", " ", "1"]) {
         const { statusCode } = await stop.send(withValue(good, path, filler.repeat(250_000)));
         answers.push([name, path.join("/"), statusCode]);

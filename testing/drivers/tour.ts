@@ -25,7 +25,7 @@ const requestFor = (name: CallName, { params = {}, query, body }: Input, headers
 
 /**
  * A club's life, in which each call of the contract is made at least once and succeeds.
- * A new call needs a stop here. The access and the fuzz tests then cover it.
+ * A new call needs a stop here. The access, fuzz and writes tests then cover it.
  */
 export const startTour = async () => {
   const backend = await startBackend();
@@ -105,7 +105,11 @@ export const startTour = async () => {
     ["sendReceipt", athlete, { body: { offer: "month", purchasedAt: TODAY } }],
     ["createClub", admin, { body: club }],
     ["saveClub", admin, { body: club }],
-    ["renewInviteCode", admin],
+    [
+      "renewInviteCode",
+      admin,
+      async () => ({ body: { seen: [{ inviteCode: (await invitation()).body.code }] } }),
+    ],
     ["startTrial", admin],
     ["joinClub", coach, invitation],
     ["joinClub", athlete, invitation],
@@ -204,8 +208,9 @@ export const startTour = async () => {
   const emptying: Stop[] = [
     ["closeCompetition", admin, competition],
     ["deleteCompetition", admin, draft],
-    ["markFee", admin, { ...fee, body: { paid: false, paymentRef: PRIVATE } }],
-    ["deleteFee", admin, fee],
+    ["markFee", admin, { ...fee, body: { paid: true, paymentRef: PRIVATE } }],
+    ["markFee", admin, { ...fee, body: { paid: false } }],
+    ["deleteFee", admin, { ...fee, body: { seen: [{ paid: false, paymentRef: null }] } }],
     [
       "chargeMembers",
       admin,
@@ -215,11 +220,12 @@ export const startTour = async () => {
           amountCents: 2500,
           dueDate: DAY,
           fees: [{ id: randomUUID(), userId: athlete.id }],
+          seen: [null],
         },
       },
     ],
     ["deleteMaintenance", coach, { params: { ...gun.params, entryId: repair.params.id } }],
-    ["withdrawVerdict", coach, verdict],
+    ["withdrawVerdict", coach, { ...verdict, body: { seen: [{ text: PRIVATE }] } }],
     ["cancelBooking", athlete, { ...booking, body: { following: true } }],
     ["deleteReminder", athlete, { ...reminder, ...later }],
     ["deleteBadge", athlete, { ...badge, ...later }],
@@ -242,4 +248,14 @@ export const startTour = async () => {
   }));
 
   return { backend, admin, stops, filling: stops.slice(0, filling.length) };
+};
+
+/** A tour of its own, walked as far as the first stop that `isTheStop`, which is yet to be made. */
+export const tourUpTo = async (isTheStop: (stop: { name: CallName }, place: number) => boolean) => {
+  const { stops, ...tour } = await startTour();
+  const place = stops.findIndex(isTheStop);
+  for (const stop of stops.slice(0, place)) {
+    if (calls[stop.name].method !== "GET") await stop.send(await stop.input());
+  }
+  return { ...tour, stop: stops[place] };
 };

@@ -2,6 +2,8 @@ import fc from "fast-check";
 import { byLane } from "./board";
 import { bookingFault, weeklySlots } from "./booking";
 import { wallTimeAt } from "./clubTime";
+import { foldCancelled } from "./foldCancelled";
+import { mergeTimetable } from "./mergeTimetable";
 
 const zone = "Europe/Berlin";
 const monday = { lane: 1, date: "2027-03-01", time: "18:00", minutes: 60, gunId: null, weeks: 1 };
@@ -75,4 +77,35 @@ test("the board orders each lane by the clock, and keeps a lane that the club ha
     { lane: 2, uses: [early, late] },
     { lane: 5, uses: [beyond] },
   ]);
+});
+
+test("only cancelled weeks that follow each other in one series are folded", () => {
+  // A letter is a series, in upper case where cancelled. A dash is a single cancelled booking.
+  const listed = [..."AbA-AB-aAB"].map((letter, start) => ({
+    start,
+    recurrenceId: letter === "-" ? null : letter.toLowerCase(),
+    status: /[a-z]/.test(letter) ? "booked" : "cancelled",
+  }));
+  expect(foldCancelled(listed).map(({ starts }) => starts.join(""))).toEqual([
+    "024",
+    "1",
+    "3",
+    "59",
+    "6",
+    "7",
+    "8",
+  ]);
+});
+
+test("a timetable takes what a save added and removed, and keeps all else as it is held", () => {
+  const dates = fc.subarray([..."abcdef"]);
+  const table = (closedDates) => ({ hours: [], closedDates });
+  fc.assert(
+    fc.property(dates, dates, dates, (held, seen, sent) => {
+      const { closedDates } = mergeTimetable(table(held), { ...table(sent), seen: [table(seen)] });
+      const added = sent.filter((date) => !seen.includes(date));
+      const stay = held.filter((date) => sent.includes(date) || !seen.includes(date));
+      expect(closedDates.sort()).toEqual([...new Set([...added, ...stay])].sort());
+    }),
+  );
 });

@@ -24,7 +24,7 @@ test("someone with no club is told to join one", async () => {
   expect(await screen.findByLabelText("Invite code")).toBeOnTheScreen();
 });
 
-test("a booking whose reply was lost is made once, reaches the reminders, and can be cancelled", async () => {
+test("a booking whose reply was lost moves to the lane chosen next, reaches the reminders, and can be cancelled", async () => {
   const { backend, phone, stored } = await openBook();
   expect(await screen.findByText("No bookings")).toBeOnTheScreen();
   await press("Book a lane");
@@ -33,6 +33,7 @@ test("a booking whose reply was lost is made once, reaches the reminders, and ca
   await submit();
   expect(await screen.findByText("Needs connection")).toBeOnTheScreen();
   phone.network.fault = undefined;
+  await select("Lane", 1);
   await submit();
   expect(screen.queryByLabelText("Repeat")).toBeNull();
   const rows = await backend.db.selectFrom("bookings").selectAll().orderBy("start").execute();
@@ -44,7 +45,7 @@ test("a booking whose reply was lost is made once, reaches the reminders, and ca
   await press("Cancel this and following");
   await settle();
   await settle();
-  expect(screen.getAllByRole("button", { name: /Lane 1/ })).toHaveLength(1);
+  expect(screen.getAllByRole("button", { name: /Lane 2/ })).toHaveLength(1);
   expect(stored().reminders.get(rows[2].id)).toBeUndefined();
 });
 
@@ -86,16 +87,19 @@ test("past bookings are folded, and a gun that went into service is flagged", as
   expect(await screen.findByText("1 Mar 2060")).toBeOnTheScreen();
 });
 
-test("a booking that an admin cancelled says so, and cannot be opened", async () => {
-  const { backend, user, phone } = await openBook();
-  await bookLane(user.api);
+test("a series that an admin cancels becomes one card by itself, which cannot be opened", async () => {
+  const { backend, user } = await openClubApp("athlete", "Log");
+  await bookLane(user.api, { weeks: 3 });
+  await press("Book", "tab");
+  await screen.findByText("15 Mar 2060");
   await backend.db
     .updateTable("bookings")
     .set({ status: "cancelled", cancelledByClubAt: 1 })
     .execute();
-  await reconnect(phone);
-  expect(await screen.findByText("An admin cancelled this booking.")).toBeOnTheScreen();
+  await screen.findByText("An admin cancelled this series from 1 Mar 2060 to 15 Mar 2060.");
+  expect(screen.getAllByText("Cancelled")).toHaveLength(1);
   expect(screen.queryByRole("button", { name: /2060/ })).toBeNull();
+  await settle();
 });
 
 test("a booking that shows as closed has lost its reminder on this phone", async () => {

@@ -21,7 +21,9 @@ export const ClubForm = ({ navigation }: ScreenProps<"ClubForm">): ReactElement 
   const { account } = useServices();
   // It keeps the profile's copy of the club fresh.
   useClub();
-  const save = club ? api.saveClub : api.createClub;
+  // Only the profile can open a new club, so the form stays until that has come too.
+  const create: typeof api.createClub = (call) =>
+    api.createClub(call).finally(account.refreshProfile);
   const { control, submission } = useServerForm({
     schema: formSchema,
     values: {
@@ -33,8 +35,7 @@ export const ClubForm = ({ navigation }: ScreenProps<"ClubForm">): ReactElement 
       stored: club,
       describe: ({ name, lanes, timezone }) => [name, lanes, timezone].join(" · "),
     },
-    send: (details, { seen }) =>
-      save({ body: { ...details, seen } }).finally(account.refreshProfile),
+    send: (details, { seen }) => (club ? api.saveClub : create)({ body: { ...details, seen } }),
     onSaved: () => navigation.goBack(),
   });
 

@@ -5,7 +5,7 @@ import { confirm } from "../../../../testing/drivers/rangeSteps";
 import { prepareApp, press, settle, type } from "../../../../testing/drivers/renderApp";
 import { storeSession } from "../../../../testing/builders/storeSession";
 
-test("a solo shooter creates a club, loses nothing offline, and gets Today", async () => {
+test("a solo shooter creates a club, saves again after a lost reply, and gets Today", async () => {
   const { open, phone } = await prepareApp();
   await open();
   await press("Club", "tab");
@@ -19,7 +19,7 @@ test("a solo shooter creates a club, loses nothing offline, and gets Today", asy
 
   await type("Lanes", " ８");
   await type("Time zone", "europe/berlin");
-  phone.network.fault = "offline";
+  phone.network.fault = "lostReply";
   await press("Save");
   expect(await screen.findByText("Needs connection")).toBeOnTheScreen();
   phone.network.fault = undefined;
@@ -111,4 +111,24 @@ test("an owner hears that the plan runs out, when to pay, and of the invoice bef
   await press("Plan: Active");
   expect(await screen.findByText(/^An invoice is open\./)).toBeOnTheScreen();
   expect(screen.getByText(/^Pay by: \d/)).toBeOnTheScreen();
+});
+
+test("an admin is offered no change to the owner, and an untouched sheet does not undo a demotion", async () => {
+  const { backend, athlete } = await openClubApp("coach", "Club", ({ db }) =>
+    db.updateTable("memberships").set({ role: "admin" }).execute(),
+  );
+  await press("Members");
+  await press(/^Owner, Owner/);
+  expect(screen.queryByRole("button", { name: /^(Remove|Save)$/ })).toBeNull();
+  await press("Close");
+  await press(/^<b>O'Neil<\/b>, Admin/);
+  await backend.db
+    .updateTable("memberships")
+    .set({ role: "athlete" })
+    .where("userId", "=", athlete.id)
+    .execute();
+  await press("Save");
+  await screen.findByRole("button", { name: /^<b>O'Neil<\/b>, Athlete/ });
+  await settle();
+  expect((await athlete.api.getProfile()).role).toBe("athlete");
 });

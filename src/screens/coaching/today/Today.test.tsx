@@ -25,7 +25,9 @@ test("a coach goes from the reason to the trend, and writes, rewords and withdra
   expect(screen.getByText("Latest: 8.00")).toBeOnTheScreen();
 
   await press(/^Rifle training, 95\.0/);
+  await screen.findByText("Athlete: <b>O'Neil</b>");
   await press("Write verdict");
+  expect(screen.getByText("Athlete: <b>O'Neil</b>")).toBeOnTheScreen();
   await press("Save");
   expect(await screen.findByText("Fill this in.")).toBeOnTheScreen();
   await type("Your verdict", "Slow down");
@@ -41,7 +43,12 @@ test("a coach goes from the reason to the trend, and writes, rewords and withdra
   await press("Edit verdict");
   expect(screen.getByLabelText("Your verdict")).toHaveDisplayValue("Slow down");
   await type("Your verdict", "Breathe first");
+  phone.network.fault = (call) => (call.startsWith("GET") ? "offline" : undefined);
   await press("Save");
+  await press("Edit verdict");
+  expect(screen.getByLabelText("Your verdict")).toHaveDisplayValue("Breathe first");
+  await reconnect(phone);
+  await press("Back");
   expect(await screen.findByText(/Breathe first/)).toBeOnTheScreen();
   expect(await backend.db.selectFrom("verdicts").select("text").execute()).toEqual([
     { text: "Breathe first" },
@@ -50,7 +57,10 @@ test("a coach goes from the reason to the trend, and writes, rewords and withdra
   await press("Back");
   await press(/^Rifle training, 95\.0.*Coach verdict/);
   await press("Edit verdict");
+  phone.network.fault = "lostReply";
   await confirm("Withdraw");
+  await screen.findByText("Needs connection");
+  await reconnect(phone);
   await screen.findByRole("button", { name: "Write verdict" });
   expect(screen.queryByText(/Breathe first/)).toBeNull();
 });
@@ -103,3 +113,16 @@ test.each([
     expect(screen.queryByText(/O'Neil|100\.0/, { includeHiddenElements: true })).toBeNull();
   },
 );
+
+test.each([
+  ["Your role in the club is now Athlete.", { role: "athlete" }],
+  ["You are no longer a member of Test club. You keep your sessions.", { leftAt: 1 }],
+])("Today goes from under a coach, who is told “%s”", async (reason, change) => {
+  const { backend, user } = await openClubApp("coach", "Log");
+  await backend.db.updateTable("memberships").set(change).where("userId", "=", user.id).execute();
+  await press("Today", "tab");
+  await screen.findByText(reason);
+  expect(screen.queryByRole("tab", { name: "Today" })).toBeNull();
+  await press("Close");
+  expect(screen.queryByText(reason)).toBeNull();
+});

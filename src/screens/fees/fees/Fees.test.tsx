@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { saveFee } from "../../../../testing/builders/rangeBuilders";
 import { openClubApp } from "../../../../testing/drivers/openClubApp";
 import { reconnect } from "../../../../testing/drivers/rangeSteps";
@@ -32,21 +32,55 @@ test("an admin adds a fee as typed, edits it in the same form, and marks it paid
   expect(await fees()).toMatchObject([{ amountCents: 2000, status: "paid", paymentRef: "Cash" }]);
 });
 
-test("one form charges every member, once though its reply is lost", async () => {
+test("a charge whose reply was lost ends as the form last showed, and a second names who has it", async () => {
   const { user, phone } = await openClubApp("admin", "Club");
+  const charged = async () => (await user.api.listClubFees({ query: {} })).items;
+  const chargeAll = async () => {
+    await press("Add fee");
+    await type("Description", "Season");
+    await type("Amount in euros", "120");
+    await press("All members", "checkbox");
+  };
   await press("Fees");
-  await press("Add fee");
-  await type("Description", "Season");
-  await type("Amount in euros", "120");
-  await press("All members", "checkbox");
+  await chargeAll();
   phone.network.fault = "lostReply";
   await press("Save");
   await screen.findByText("Needs connection");
   phone.network.fault = undefined;
+  await press("Shooter", "checkbox");
   await press("Save");
-  expect(await screen.findAllByRole("button", { name: /€120.00, Season/ })).toHaveLength(2);
+  await screen.findByRole("button", { name: /€120.00, Season/ });
+  expect(await charged()).toMatchObject([{ userName: "<b>O'Neil</b>" }]);
+
+  await chargeAll();
+  await press("Save");
+  await screen.findByText("Left out, since they already have this fee: <b>O'Neil</b>");
+  await press("Close");
+  await screen.findByRole("button", { name: /^Shooter, €120.00/ });
   await settle();
-  expect((await user.api.listClubFees({ query: {} })).items).toHaveLength(2);
+  expect(await charged()).toHaveLength(2);
+});
+
+test("stale screens erase neither new instructions nor a payment", async () => {
+  const { user, athlete, phone } = await openClubApp("admin", "Club");
+  const params = await saveFee(user.api, { userId: athlete.id });
+  await athlete.api.reportFeePaid({ params });
+  for (const name of ["Fees", "How to pay"]) await press(name);
+  await screen.findByLabelText("Instructions for members");
+  await user.api.saveFeeInstructions({ body: { text: "New IBAN" } });
+  await press("Save");
+  await settle();
+  expect(await user.api.getFeeInstructions()).toEqual({ text: "New IBAN" });
+
+  for (const name of [/€12.50/, "Mark unpaid"]) await press(name);
+  const paid = await user.api.markFee({ params, body: { paid: true, paymentRef: "Bank 17" } });
+  await reconnect(phone);
+  await act(async () =>
+    fireEvent.press(screen.getAllByRole("button", { name: "Mark unpaid" }).at(-1)),
+  );
+  await screen.findByText(/changed elsewhere meanwhile/);
+  await settle();
+  expect(await user.api.getFee({ params })).toEqual(paid);
 });
 
 test("a large club is listed a page at a time, and All members still charges everyone", async () => {
