@@ -83,6 +83,10 @@ test("OpenAPI lists each call of the contract with its access, as it is on the w
       responses: { 200: {}, "4XX": {} },
     });
   }
+  expect(paths["/fees/{id}"]).toMatchObject({
+    put: { requestBody: { required: true } },
+    delete: { requestBody: { required: false } },
+  });
   const schemaOf = (status) =>
     paths["/me"].get.responses[status].content["application/json"].schema;
   expect(schemaOf(200).properties.createdAt).toMatchObject({ type: "string", format: "date-time" });

@@ -46,6 +46,16 @@ const describe = (call: RestCall): FastifySchema => ({
   },
 });
 
+type Paths = Record<string, Record<string, { requestBody?: { required: boolean } }>>;
+
+/** The plugin takes every body to be required. */
+const markOptionalBodies = (paths: Paths): void => {
+  for (const { path, method, body } of NAMES.keys()) {
+    const { requestBody } = paths[path.replace(/:(\w+)/g, "{$1}")]?.[method.toLowerCase()] ?? {};
+    if (requestBody && body?.safeParse(undefined).success) requestBody.required = false;
+  }
+};
+
 /** Describes every call of the contract that is served after this. */
 export const addOpenApi = async (server: FastifyInstance): Promise<void> => {
   await server.register(swagger, {
@@ -66,5 +76,9 @@ export const addOpenApi = async (server: FastifyInstance): Promise<void> => {
       schema: config?.call ? describe(config.call) : { hide: true },
     }),
   });
-  server.get("/openapi.json", async () => server.swagger());
+  server.get("/openapi.json", async () => {
+    const document = server.swagger();
+    markOptionalBodies(document.paths as Paths);
+    return document;
+  });
 };

@@ -3,7 +3,7 @@ import { tableRows } from "../../testing/drivers/tableRows";
 import { tourUpTo } from "../../testing/drivers/tour";
 
 /** These count and announce calls, and hold none of a user's records. */
-const BOOKKEEPING = ["changes", "cursors", "codes", "codeRequests", "allowances"];
+const BOOKKEEPING = ["changes", "cursors", "codes", "allowances"];
 
 const recordsIn = async (db) =>
   Object.entries(await tableRows(db))
@@ -19,6 +19,7 @@ type Trial = {
   /** The same, and says so if any record changed. */
   sendIdly(changes?: object): Promise<string>;
   records(): Promise<string[]>;
+  stops: any[];
   admin: any;
   caller: any;
 };
@@ -50,8 +51,15 @@ const after =
     expect(await trial.sendIdly()).toBe(answer);
   };
 
-const deleted = (call) =>
-  after(({ caller, input }) => caller.api[call]({ ...input, query: { editedAt: 2 } }));
+const deleted = (call, answer?) =>
+  after(({ caller, input }) => caller.api[call]({ ...input, query: { editedAt: 2 } }), answer);
+
+const editedLater = (call, answer?, edits?) =>
+  after(async ({ stops }) => {
+    const upload = stops.find(({ name }) => name === call);
+    const input = await upload.input();
+    await upload.send({ ...input, body: { ...input.body, editedAt: 3, edits } });
+  }, answer);
 
 const givenTotal = async ({ admin: { api }, input: { params } }: Trial) => {
   await api.seedCompetition({ params }).catch(() => {});
@@ -73,14 +81,14 @@ const WRITES = {
   deleteAccount: ["accountDeleted", noCopy],
   sendReceipt: ["done", noCopy],
 
-  putSession: ["done", deleted("deleteSession")],
+  putSession: ["done", deleted("deleteSession", "changedSince")],
   putGoal: ["done", deleted("deleteGoal")],
   putBadge: ["done", deleted("deleteBadge")],
   putReminder: ["done", deleted("deleteReminder")],
-  deleteSession: ["done", noCopy],
-  deleteGoal: ["done", noCopy],
-  deleteBadge: ["done", noCopy],
-  deleteReminder: ["done", noCopy],
+  deleteSession: ["done", editedLater("putSession", "changedSince", { "*": 3, note: 3 })],
+  deleteGoal: ["done", editedLater("putGoal")],
+  deleteBadge: ["done", editedLater("putBadge")],
+  deleteReminder: ["done", editedLater("putReminder")],
 
   createClub: [
     "done",
@@ -187,7 +195,7 @@ test.each(writing)(
   async (name) => {
     expect(Object.keys(WRITES)).toContain(name);
     const [answerToRepeat, tryStale] = WRITES[name];
-    const { backend, admin, stop } = await tourUpTo((stop) => stop.name === name);
+    const { backend, admin, stops, stop } = await tourUpTo((stop) => stop.name === name);
     const input = await stop.input();
     const records = () => recordsIn(backend.db);
     const send = async (changes?: object) => {
@@ -204,6 +212,6 @@ test.each(writing)(
 
     expect(await send()).toBe("done");
     expect(await sendIdly()).toBe(answerToRepeat);
-    await tryStale({ input, send, sendIdly, records, admin, caller: stop.caller });
+    await tryStale({ input, send, sendIdly, records, stops, admin, caller: stop.caller });
   },
 );

@@ -257,5 +257,5 @@ export const tourUpTo = async (isTheStop: (stop: { name: CallName }, place: numb
   for (const stop of stops.slice(0, place)) {
     if (calls[stop.name].method !== "GET") await stop.send(await stop.input());
   }
-  return { ...tour, stop: stops[place] };
+  return { ...tour, stops, stop: stops[place] };
 };

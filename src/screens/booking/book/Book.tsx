@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AddButton, Button, EmptyLine, Screen, Section } from "../../../components";
-import { useProfile } from "../../../hooks";
+import { useProfile, useSyncOnFocus } from "../../../hooks";
 import { BookingForm } from "./BookingForm";
 import { BookingList } from "./BookingList";
 
@@ -11,6 +11,8 @@ const MemberBook = (): ReactElement => {
   const navigation = useNavigation();
   const [booking, setBooking] = useState(false);
   const [showPast, setShowPast] = useState(false);
+  // The form's lanes and clock come from the profile, which a sync refreshes.
+  useSyncOnFocus();
   const foot = (
     <>
       <Button
