@@ -10,13 +10,14 @@ import { Screen } from "../screen/Screen";
 
 type Props = Submission & {
   title: string;
+  onBack?(): void;
   /** A lesser action, at the left of Save. */
   beside?: ReactNode;
   children: ReactNode;
 };
 
 /** A screen of fields, with Save at its foot and any failure just above that. */
-export const FormScreen = ({ title, beside, children, ...form }: Props): ReactElement => {
+export const FormScreen = ({ title, onBack, beside, children, ...form }: Props): ReactElement => {
   const { t } = useTranslation();
   const foot = (
     <View className="flex-1 gap-2">
@@ -33,7 +34,7 @@ export const FormScreen = ({ title, beside, children, ...form }: Props): ReactEl
     </View>
   );
   return (
-    <Screen title={title} foot={foot}>
+    <Screen title={title} onBack={onBack} foot={foot}>
       {children}
       {form.question && <ConfirmDialog {...form.question} />}
       <LeaveGuard when={form.unsaved} />

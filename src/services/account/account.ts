@@ -26,7 +26,7 @@ export type Account = {
   signIn(serverUrl: string, email: string, code: string): Promise<void>;
   /** Opens the logbook that needs no account. */
   goSolo(): void;
-  /** Takes only the fields that changed, so that another phone's changes stand. */
+  /** With the versions that the user has `seen`, another phone's changes stand. */
   saveProfile(changes: ProfileChanges): Promise<void>;
   /** Fetches role, club and paid tier again. */
   refreshProfile(): Promise<void>;
@@ -89,6 +89,7 @@ export const openAccount = (
       offer: "settled",
       ...rest,
     });
+    store.checkpoint();
   };
 
   return {
@@ -114,12 +115,12 @@ export const openAccount = (
       });
     },
     goSolo: () => switchTo(state.get().soloProfile ?? newSoloProfile(now()), {}),
-    saveProfile: async (changes) => {
+    saveProfile: async ({ seen, ...changes }) => {
       const { profile } = state.get();
       keepProfile(
         profile && isSolo(profile)
           ? { ...profile, ...changes, unfinished: false }
-          : await api().saveProfile({ body: changes }),
+          : await api().saveProfile({ body: { ...changes, seen } }),
       );
     },
     refreshProfile: async () => keepProfile(await api().getProfile()),

@@ -17,6 +17,23 @@ test("an unfinished profile resumes, needs a name, and then opens the app", asyn
   });
 });
 
+test("a half-done setup keeps its typing, and undoes nothing that another phone has finished", async () => {
+  const { open, user } = await prepareApp({ name: "" });
+  await open();
+  await type("Name", "Kim Lee");
+  await user.api.saveProfile({ body: { name: "Kim", discipline: "pistol", hand: "left" } });
+  await open();
+  await press("Save");
+  expect(await screen.findByText(/Kim · Pistol · Left/)).toBeOnTheScreen();
+  await press("Save anyway");
+  await screen.findByRole("button", { name: "New session" });
+  expect(await user.api.getProfile()).toMatchObject({
+    name: "Kim Lee",
+    discipline: "pistol",
+    hand: "left",
+  });
+});
+
 test("a half-filled profile outlasts a kill, and Back asks before it signs out", async () => {
   const { open } = await prepareApp({ name: "" });
   await open();

@@ -1,15 +1,12 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useEffect, useState } from "react";
-import { useForm } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import {
-  Button,
   Choice,
   ConfirmDialog,
-  LeaveGuard,
+  FormScreen,
   Notice,
-  Screen,
   SelectField,
   TextField,
 } from "../../../components";
@@ -20,16 +17,20 @@ import {
   useLocalChange,
   useOptions,
   useProfile,
+  useServerForm,
   useServices,
   useSolo,
+  useWorkspace,
 } from "../../../hooks";
 import { LANGUAGE_OPTIONS } from "../../../i18n/languages";
+import { isRefusal } from "../../../services/api/failure";
 import { handSchema } from "../../../validation/basics";
+import type { Profile } from "../../../validation/contract/accounts";
 import { type ProfileInput, profileInputSchema } from "../../../validation/forms/accountInput";
 
 const formSchema = profileInputSchema.omit({ language: true });
 
-const changedFrom = (start: ProfileInput, input: ProfileInput): Partial<ProfileInput> =>
+const changedFrom = (start: ProfileInput, input: Partial<ProfileInput>): Partial<ProfileInput> =>
   Object.fromEntries(
     Object.entries(input).filter(([field, value]) => start[field as keyof ProfileInput] !== value),
   );
@@ -39,47 +40,54 @@ export const ProfileSetup = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { account } = useServices();
+  const { api } = useWorkspace();
   const profile = useProfile();
   const { unfinished } = profile;
   const solo = useSolo();
   const change = useLocalChange();
   const [language, setLanguage] = useLanguage();
-  const [start] = useState(() => {
-    const { name, discipline, hand } = (unfinished && account.state.get().profileDraft) || profile;
-    return { name, discipline, hand, language };
-  });
-  const [leaving, setLeaving] = useState(false);
-  const { control, handleSubmit, formState, subscribe } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: start,
-  });
-  const name = useField(control, "name");
-  const save = useAction(
-    (input: ProfileInput) => account.saveProfile(unfinished ? input : changedFrom(start, input)),
-    () => unfinished || navigation.goBack(),
+  const [firstLanguage] = useState(language);
+  const [drafted] = useState(() =>
+    changedFrom(profile, (unfinished && account.state.get().profileDraft) || {}),
   );
+  // Kept apart from the phone's profile, where a finished one would close the setup.
+  const [savedElsewhere, setSavedElsewhere] = useState<Profile>();
+  const [leaving, setLeaving] = useState(false);
+  const stored = savedElsewhere ?? profile;
+  const { control, submission } = useServerForm({
+    schema: formSchema,
+    values: { name: stored.name, discipline: stored.discipline, hand: stored.hand, ...drafted },
+    record: {
+      stored,
+      describe: ({ name, discipline, hand }) =>
+        [name, t(`discipline.${discipline}`), t(`profile.${hand}`)].join(" · "),
+    },
+    send: (fields, { seen }) =>
+      account
+        .saveProfile({
+          ...fields,
+          ...((unfinished || language !== firstLanguage) && { language }),
+          seen,
+        })
+        .catch(async (error: unknown) => {
+          if (isRefusal(error, "changedMeanwhile")) setSavedElsewhere(await api.getProfile());
+          throw error;
+        }),
+    onSaved: () => unfinished || navigation.goBack(),
+  });
+  const [name, discipline, hand] = useWatch({ control, name: ["name", "discipline", "hand"] });
   const signOut = useAction(account.signOut);
-  const submit = (): void => void handleSubmit((values) => save.run({ ...values, language }))();
-  const back = (): void => (solo && name.value === "" ? signOut.run() : setLeaving(true));
+  const back = (): void => (solo && name === "" ? signOut.run() : setLeaving(true));
   const hands = handSchema.options.map((value) => ({ value, label: t(`profile.${value}`) }));
 
   useEffect(() => {
-    if (!unfinished) return undefined;
-    return subscribe({
-      formState: { values: true },
-      callback: ({ values }) => change(() => account.state.update({ profileDraft: values })),
-    });
-  }, [account, change, subscribe, unfinished]);
+    if (unfinished)
+      change(() => account.state.update({ profileDraft: { name, discipline, hand } }));
+  }, [account, change, unfinished, name, discipline, hand]);
 
   return (
-    <Screen
-      title={t("profile.title")}
-      onBack={unfinished ? back : undefined}
-      foot={
-        <Button label={t("common.save")} busy={save.busy} onPress={submit} className="flex-1" />
-      }
-    >
-      <TextField label={t("profile.name")} {...name} autoComplete="name" />
+    <FormScreen {...submission} title={t("profile.title")} onBack={unfinished ? back : undefined}>
+      <TextField label={t("profile.name")} {...useField(control, "name")} autoComplete="name" />
       <SelectField
         label={t("common.discipline")}
         {...useField(control, "discipline")}
@@ -92,8 +100,7 @@ export const ProfileSetup = (): ReactElement => {
         onChange={setLanguage}
         options={LANGUAGE_OPTIONS}
       />
-      <Notice message={save.error ?? signOut.error} />
-      <LeaveGuard when={formState.isDirty && !save.busy} />
+      <Notice message={signOut.error} />
       {leaving && (
         <ConfirmDialog
           question={t(solo ? "common.leaveUnsaved" : "signOut.question")}
@@ -105,6 +112,6 @@ export const ProfileSetup = (): ReactElement => {
           onCancel={() => setLeaving(false)}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 };
