@@ -29,13 +29,6 @@ export const issueToken = async (db: Db, userId: string, now: number): Promise<s
   return token;
 };
 
-/** Ends every way in but a new code. */
-export const signOutEveryone = async (db: Db): Promise<void> => {
-  await db.deleteFrom("codes").execute();
-  await db.deleteFrom("billingVisits").execute();
-  await db.updateTable("tokens").set({ revoked: 1 }).execute();
-};
-
 const refusalOf = async (db: Db, hash: string): Promise<Refusal> => {
   const deleted = await db
     .selectFrom("deletedTokens")

@@ -3,7 +3,7 @@ import { millisecondsInDay } from "date-fns/constants";
 import { oneLine } from "../../src/utils/typedText";
 import { emailSchema } from "../../src/validation/forms/accountInput";
 import { daySchema } from "../../src/validation/basics";
-import { signOutEveryone } from "../accounts/tokens";
+import { signOutEveryone } from "../accounts/signOutEveryone";
 import { listOpenInvoices, markInvoicePaid } from "../billing/invoices";
 import { type DatabaseAddress, openDatabase } from "../db/openDatabase";
 import type { Db } from "../db/tables";

@@ -1,6 +1,6 @@
 import type { Database } from "better-sqlite3";
 import { sql } from "kysely";
-import { signOutEveryone } from "../accounts/tokens";
+import { signOutEveryone } from "../accounts/signOutEveryone";
 import type { Db } from "./tables";
 
 // A backup holds tokens that were revoked after it was made, so a restore signs everyone out.
