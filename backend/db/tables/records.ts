@@ -38,8 +38,8 @@ export type RecordTables = {
     /** When each part was edited, as JSON. Null where `editedAt` dates the whole record. */
     edits: string | null;
     deleted: number;
-    /** What the record takes of its account's quota. */
-    bytes: number;
+    /** What the record takes of its account's quota. Only uploads write it. */
+    bytes?: number;
   };
   /** Each place in `changes` that a phone was told of. A backup lacks those given out after it. */
   cursors: { id: string; userId: string; seq: number };
