@@ -51,10 +51,7 @@ export const VersionChoice = ({ mine, theirs }: Props): ReactElement => {
       <AppText tone="caution">{`${t("sync.changedTwice")} ${why}`}</AppText>
       <Version title={t("sync.thisPhone")} session={mine.data} other={theirs.data} />
       <Version title={t("sync.otherPhone")} session={theirs.data} other={mine.data} />
-      <Button
-        label={t(merges ? "sync.countAll" : "sync.keepBoth")}
-        onPress={keep(merges ? "merged" : "both")}
-      />
+      {!merges && <Button label={t("sync.keepBoth")} onPress={keep("both")} />}
       <ConfirmButton
         label={t("sync.keepThis")}
         question={t("sync.dropQuestion")}
@@ -65,6 +62,7 @@ export const VersionChoice = ({ mine, theirs }: Props): ReactElement => {
         question={t("sync.dropQuestion")}
         onPress={keep("theirs")}
       />
+      {merges && <Button label={t("sync.countAll")} onPress={keep("merged")} />}
     </View>
   );
 };
