@@ -22,7 +22,7 @@ const SETS_APART = {
   "pistol-551": "The 11 lowest shots (8 or less) cost 20.8 points",
   "pistol-562": "No two series were more than 3 apart",
   "pistol-564": "Series 4 was the best: 99, which is 6.0 above the average of the others.",
-  "pistol-566": "The group sat off centre (2.7 mm left, 0.3 mm high)",
+  "pistol-566": "The group sat off centre (2.7\u00a0mm left, 0.3\u00a0mm high)",
   "pistol-568": "2 eights cost 3.0 points",
   "pistol-570": "A weak finish. Series 6 was the weakest: 91",
 };
@@ -77,7 +77,10 @@ for (const name of process.env.ALL_REAL_READS ? NAMES : ["pistol-566"]) {
     await unhurried(page);
     for (const { tenths, innerTen, position } of session.shots) {
       const ring = String(Math.floor(tenths / 10));
-      const keys = session.decimal ? [ring, String(tenths % 10)] : [innerTen ? "Inner ten" : ring];
+      const point = ring === "1" ? ["Decimal point"] : [];
+      const keys = session.decimal
+        ? [ring, ...point, String(tenths % 10)]
+        : [innerTen ? "Inner ten" : ring];
       for (const [index, key] of keys.entries()) {
         if (!boxes.has(key)) boxes.set(key, await button(page, key).boundingBox());
         const { x, y, width, height } = boxes.get(key);

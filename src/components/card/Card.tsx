@@ -9,8 +9,6 @@ type Props = {
   verbatim?: boolean;
   figure?: string;
   detail?: string;
-  /** The user's own words, cut to one line. */
-  quote?: string;
   /** Something that needs attention, on a line of its own. */
   warning?: string;
   onPress?: () => void;
@@ -25,7 +23,6 @@ export const Card = ({
   verbatim = false,
   figure,
   detail,
-  quote,
   warning,
   onPress,
 }: Props): ReactElement => {
@@ -50,11 +47,6 @@ export const Card = ({
           {onPress && <AppText tone={tone}>{OPENS}</AppText>}
         </View>
       ) : null}
-      {quote ? (
-        <AppText size="small" tone={tone} numberOfLines={1}>
-          {quote}
-        </AppText>
-      ) : null}
       {warning ? (
         <AppText size="small" tone="caution" className="group-active:text-ground">
           {warning}
@@ -63,7 +55,7 @@ export const Card = ({
     </>
   );
   if (!onPress) return <View className={FRAME}>{content}</View>;
-  const label = [title, figure, detail, quote, warning].filter(Boolean).join(", ");
+  const label = [title, figure, detail, warning].filter(Boolean).join(", ");
   return (
     <TapArea
       role="button"

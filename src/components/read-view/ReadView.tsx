@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { View } from "react-native";
 import type { Session } from "../../validation/records/session";
 import type { SessionRead } from "../../validation/records/sessionRead";
@@ -32,6 +32,8 @@ export const ReadView = ({ session, read, verdicts }: Props): ReactElement => {
   const { t } = reader;
   const { shots, feeling, note } = session;
   const keyShots = read.keyShotIdxs.flatMap((index) => shots[index] ?? []);
+  // The face and the table are most of the drawing, and lie screens away: they follow the first paint.
+  const painted = useDeferredValue(true, false);
   const facts = (part: "held" | "slipped"): ReactElement => (
     <Sentences
       title={t(`read.${part}.title`)}
@@ -55,19 +57,26 @@ export const ReadView = ({ session, read, verdicts }: Props): ReactElement => {
       {shots.length > 1 && <ShotChart session={session} marked={keyShots} />}
       <KeyShots session={session} keyShots={keyShots} />
       {flagBoxes(false)}
-      {shots.some(({ position }) => position) && (
-        <GroupPicture session={session} keyShots={keyShots} />
-      )}
-      <Section title={t("read.series.title")}>
-        <SeriesTable session={session} marked={keyShots} />
-      </Section>
-      {(feeling !== null || note.trim() !== "") && (
-        <Section title={t("debrief.title")}>
-          {feeling !== null && (
-            <Fact label={t("read.feeling.label")} value={t("read.feeling.value", { feeling })} />
+      {painted && (
+        <>
+          {shots.some(({ position }) => position) && (
+            <GroupPicture session={session} keyShots={keyShots} />
           )}
-          {note.trim() !== "" && <AppText>{note}</AppText>}
-        </Section>
+          <Section title={t("read.series.title")}>
+            <SeriesTable session={session} marked={keyShots} />
+          </Section>
+          {(feeling !== null || note.trim() !== "") && (
+            <Section title={t("debrief.title")}>
+              {feeling !== null && (
+                <Fact
+                  label={t("read.feeling.label")}
+                  value={t("read.feeling.value", { feeling })}
+                />
+              )}
+              {note.trim() !== "" && <AppText>{note}</AppText>}
+            </Section>
+          )}
+        </>
       )}
     </View>
   );

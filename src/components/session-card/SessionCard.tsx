@@ -22,6 +22,14 @@ type Props = {
   onPress(): void;
 };
 
+/** In characters: about two lines of a card. */
+const LONGEST_OPENING = 64;
+
+const openingOf = (note: string): string => {
+  const line = [...oneLine(note.split("\n").find((one) => !isBlank(one)) ?? "").trim()];
+  return line.slice(0, LONGEST_OPENING).join("") + (line.length > LONGEST_OPENING ? "…" : "");
+};
+
 export const SessionCard = ({ session, warning, onPress }: Props): ReactElement => {
   const { t } = useTranslation();
   const format = useFormat();
@@ -36,12 +44,12 @@ export const SessionCard = ({ session, warning, onPress }: Props): ReactElement 
     lines.push(
       t("common.fact", { label: t("read.feeling.label") }) + t("read.feeling.value", { feeling }),
     );
+  if (!isBlank(note)) lines.push(openingOf(note));
   return (
     <Card
       title={t(`sessionName.${session.discipline}.${session.type}`)}
       figure={format.result(session)}
       detail={lines.join("\n")}
-      quote={oneLine(note.split("\n").find((line) => !isBlank(line)) ?? "").trim()}
       warning={warning}
       onPress={onPress}
     />

@@ -3,7 +3,7 @@ import { roundPosition } from "../../utils/positions";
 import type { Position, Shot } from "../../validation/records/session";
 import type { Scoring } from "../shots/scoring";
 import { meanCosine } from "./bessel";
-import { type Evidence, evidenceOf, MIDDLE, placedOf, squaresOf } from "./evidence";
+import { type Evidence, evidenceOf, leanOf, placedOf, squaresOf } from "./evidence";
 import { fit } from "./fit";
 import { expectedIn } from "./round";
 
@@ -28,14 +28,16 @@ export const standFor = (some: readonly Evidence[], all: readonly Evidence[]): b
   some.length >= Math.min(FEWEST_PLACED, all.length || 1) &&
   squaresOf(some) * all.length <= MOST_TIMES_AS_FAR * squaresOf(all) * some.length;
 
-/** A hit without a direction counts where the fitted group expects it. */
+/** A hit without a direction counts where the fitted group expects it, less what luck lends a few directions. */
 const placesOf = ({ discipline }: Scoring, hits: Evidence[]): Position[] => {
   const known = hits.flatMap(({ shot }) => shot.position ?? []);
   if (known.length === hits.length) return known;
+  const trust = 1 - 1 / Math.max(1, leanOf(hits));
   return fit(discipline, [{ shots: hits, shifted: true }]).groups.flatMap((group) =>
     hits.map((hit) => {
       const { x, y, weight } = expectedIn(group, hit);
-      return hit.shot.position ?? (weight > 0 ? { x: x / weight, y: y / weight } : MIDDLE);
+      const expected = (total: number): number => weight && trust * (total / weight);
+      return hit.shot.position ?? { x: expected(x), y: expected(y) };
     }),
   );
 };

@@ -286,7 +286,7 @@ test("no read contradicts its flags, repeats itself or says more than the log ca
       startTwice: slipped.filter((text) => /slow start/.test(text)).length > 1,
       bothWays:
         /centred to/.test(held.join()) && slipped.some((text) => /^The group sat/.test(text)),
-      direction: entry === "keys" && /o'clock| mm|landed|taller|wider than/.test(all.join()),
+      direction: entry === "keys" && /o'clock|\smm|landed|taller|wider than/.test(all.join()),
       shape: entry === "directions" && /taller|wider than/.test(all.join()),
       order: entry === "paper" && /in a row|The (first|last) \d|followed by/.test(all.join()),
       addressed: /\byou/i.test(all.join()),

@@ -52,7 +52,7 @@ test("a keypad session shows its facts, flag, debrief and own verdicts, and its 
   await press("Done");
   await press("History", "tab");
   expect(
-    screen.getByRole("button", { name: /Feeling: 4 of 5, Cold <b>hands<\/b>, Coach/ }),
+    screen.getByRole("button", { name: /Feeling: 4 of 5\sCold <b>hands<\/b>, Coach/ }),
   ).toBeOnTheScreen();
 });
 
