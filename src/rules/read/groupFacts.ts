@@ -2,7 +2,7 @@ import { sum } from "../../utils/numbers";
 import type { Position, Session, Shot } from "../../validation/records/session";
 import type { Basis, Sights } from "../../validation/records/sessionRead";
 import { centringGain } from "../group/centringGain";
-import { placedOf, pullOf } from "../group/evidence";
+import { endedOff } from "../group/endedOff";
 import { type Explanation, leansClearly } from "../group/explain";
 import { type Group, groupOf } from "../group/groupOf";
 import { FEWEST_SHOTS, type Findings, LEAST_COST } from "./findings";
@@ -12,8 +12,6 @@ import { shapeOf } from "./shape";
 const CENTRED_SHARE = 0.21;
 /** A group whose scatter grew by no more than this has stayed as tight. */
 const AS_TIGHT = 1.25;
-/** A share of the offset. */
-const STILL_OFF = 2 / 3;
 
 /** `offCentres` has the centre of each group that sat off the middle, whatever that cost. */
 export type GroupFindings = Findings & { offCentres: Position[] };
@@ -30,13 +28,6 @@ const sightsOf = (all: readonly Shot[], some: readonly Shot[]): Sights => {
   return from > 1 ? { side: "after", shot: from - 1, from } : null;
 };
 
-/** Shooters turn the sights without saying so. The later half must still show most of the offset. */
-const endedOff = ({ centre, hits }: Group): boolean => {
-  const later = placedOf(hits.slice(hits.length / 2));
-  const { x, y } = pullOf(later);
-  return x * centre.x + y * centre.y > STILL_OFF * later.length * (centre.x ** 2 + centre.y ** 2);
-};
-
 const movedGroup = (session: Session, shots: Shot[], at: number): GroupFindings | undefined => {
   const [before, after] = [shots.slice(0, at), shots.slice(at)].map((some) =>
     groupOf(session, some),
@@ -50,7 +41,7 @@ const movedGroup = (session: Session, shots: Shot[], at: number): GroupFindings 
     shot: (sights?.from ?? 1) + at,
     by: { x: after.centre.x - before.centre.x, y: after.centre.y - before.centre.y },
     asTight: after.scatter <= AS_TIGHT * before.scatter,
-    endedOff: off.includes(after),
+    endedOff: off.includes(after) && endedOff(after),
     cost,
     sights,
     basis: basisOf(before, after),
