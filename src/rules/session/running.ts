@@ -67,9 +67,9 @@ export const atStage = (
 };
 
 /** The stage that Back from the debrief leads to. */
-export const stageAtTheLine = ({ stage, fromSighting }: RunningSession): Stage => {
+export const stageAtTheLine = ({ session, stage, fromSighting }: RunningSession): Stage => {
   if (stage !== "debrief") return stage;
-  return fromSighting ? "sighting" : "shooting";
+  return fromSighting && maySight({ session }) ? "sighting" : "shooting";
 };
 
 /** A session left open, taken up for a new sitting. With nothing counted yet, it is today's. */
