@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { buildSession } from "../../../testing/builders/sessionBuilders";
-import { bearingOf, bearingOfSlide, hourOf } from "./bearing";
+import { bearingOf, bearingOfHour, bearingOfSlide, hourOf } from "./bearing";
 import { sessionFault } from "./sessionFault";
 import { type Changed, changeShots } from "./shotChanges";
 
@@ -65,6 +65,20 @@ test("a typed correction keeps the bearing, and the place too where the score st
   ]);
   expect(rekeyed(session, { tenths: 0 }).shots[0].position).toBeNull();
 });
+
+test("a shot that keeps its score takes a new direction, or an X, and stays an estimate", () => {
+  const whole = buildSession([10], { discipline: "pistol", decimal: false });
+  const session = rekeyed(whole, { tenths: 100, bearing: 90 });
+  const again = (input) => rekeyed(session, { tenths: 100, ...input }).shots[0];
+  expect([again({}), again({ bearing: 180 }), again({ innerTen: true })]).toMatchObject([
+    { position: { x: 638, y: 0 }, estimated: true },
+    { position: { x: 0, y: -638 } },
+    { position: { x: 238, y: 0 }, innerTen: true },
+  ]);
+});
+
+test("an hour on the dial is thirty degrees, from 12 at the top", () =>
+  expect([12, 3, 11].map(bearingOfHour)).toEqual([0, 90, 330]));
 
 test.each([
   [{ x: 16, y: -16 }, undefined],

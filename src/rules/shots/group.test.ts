@@ -7,6 +7,17 @@ test("only plotted hits make the spread", () => {
   expect([spreadOf(shots), spreadOf(shots.slice(1))]).toEqual([500, undefined]);
 });
 
+test("the spread is rounded to a hundredth of a millimetre, and one hole has none", () => {
+  const spreadTo = (x, y) =>
+    spreadOf(
+      buildSession([
+        [0, 0],
+        [x, y],
+      ]).shots,
+    );
+  expect([spreadTo(2, 2), spreadTo(0, 0)]).toEqual([283, 0]);
+});
+
 test.each([
   [[], [0, 1, 2, 3]],
   [[0, 2], [3]],

@@ -24,3 +24,7 @@ test.each([
 ])("%s", (_, picked, movedAfter, shots, dimmed, marked, centredOn) => {
   expect(rangesOf(picked, movedAfter)).toEqual({ shots, dimmed, marked, centredOn });
 });
+
+test.each([3, 23])("after %i shots, the last three are bright", (count) =>
+  expect(hitsInView(buildSession(Array(count).fill(9)).shots).shots).toHaveLength(3),
+);

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { DIGIT_KEYS, type Key, type Pending, pressKey } from "./keypad";
+import { DIGIT_KEYS, type Key, type Pending, pressKey, ringOf } from "./keypad";
 import { scoreOf } from "./scoring";
 
 const KEYS: Key[] = [...DIGIT_KEYS, "10", ".", "X", "undo", "typed1", "enter"];
@@ -23,6 +23,7 @@ test.each([
   [true, "1 0 4", [104], null],
   [true, "1 . 0", [10], null],
   [true, "0 0", [0], null],
+  [true, "9 typed1 typed1 0 4", [91, 104], null],
   [true, "9 . . 1", [91], null],
   [true, "1 1 . 0", ["outOfRange"], null],
   [true, ".", ["ringFirst"], null],
@@ -34,6 +35,7 @@ test.each([
   [false, "typed1 0 typed1 enter", [100, 10], null],
   [false, "typed1 typed1", ["outOfRange"], null],
   [false, "9 .", [90, "tenthLeftOut"], null],
+  [false, "typed1 .", [10], null],
 ])("decimal %s: %s gives %j", (decimal, keys, events, pending) => {
   expect(run(decimal, keys.split(" "))).toEqual({ events, pending });
 });
@@ -75,4 +77,9 @@ test("after any keys, one Undo at most leaves a keypad that takes the next shot 
       ]);
     }),
   );
+});
+
+test("a typed 1 waits as ring 1, and Enter logs it however late", () => {
+  expect((["one", 9, null] as const).map(ringOf)).toEqual([1, 9, null]);
+  expect(pressKey(false, "one", "enter", true).shot).toEqual({ tenths: 10 });
 });

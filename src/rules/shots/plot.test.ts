@@ -12,6 +12,14 @@ test("the face's middle is the centre, with x to the right and y up", () => {
   expect(positionUnder({ x: 300, y: 0 }, 300, span)).toEqual({ x: 520, y: 520 });
 });
 
+test.each([
+  ["whole", 2600],
+  ["seven", 1040],
+  ["close", 390],
+] as const)("the rifle view %s reaches a little past its lowest score", (view, span) =>
+  expect(spanOf("rifle", view)).toBeCloseTo(span),
+);
+
 /** The scores shown as a finger comes down on a 10.4 at 3 o'clock, and is then at each [ms, points to the right]. */
 const scoresAlong = (kind, ...moves: number[][]) => {
   const { x } = placed({ discipline: kind, decimal: true }, { tenths: 104, innerTen: true }, 90)!;
@@ -24,6 +32,13 @@ const scoresAlong = (kind, ...moves: number[][]) => {
 
 test.each(["rifle", "pistol"])("twelve points of drag are one %s tenth", (kind) => {
   expect(scoresAlong(kind, [0, 12], [16, -24])).toEqual([103, 106]);
+});
+
+test("a drag upwards raises the hit at the same gearing, point by point once it moves", () => {
+  const down = aimAt({ x: 150, y: 150 }, 300, 520);
+  const dragged = steered("rifle", down, { x: 150, y: 126 }, 0);
+  expect(dragged.position).toEqual({ x: 0, y: 50 });
+  expect(steered("rifle", dragged, { x: 150, y: 125 }, 16).position).toEqual({ x: 0, y: 52 });
 });
 
 test("a finger in motion moves the aim at once, and the slip of one at rest does not", () => {
@@ -66,7 +81,7 @@ test.each([
 describe("the view that a session opens on", () => {
   const match = { discipline: "rifle", type: "match" } as const;
   const shot = (score: number, fields = {}) =>
-    summaryOf(buildSession([score], { ...match, startedAt: 1000, ...fields }));
+    summaryOf(buildSession([score, score], { ...match, startedAt: 1000, ...fields }));
 
   test.each([
     [10.3, true, "close"],
@@ -85,6 +100,8 @@ describe("the view that a session opens on", () => {
     expect(
       suitedView(match, [shot(10.1), training, shot(10.5, { startedAt: 2000 }), shot(9)]),
     ).toBe("close");
+    expect(suitedView(match, [training, shot(10.1)])).toBe("nine");
+    expect(suitedView(match, [shot(10.1), training])).toBe("nine");
     expect(suitedView(match, [training, pistol])).toBe("whole");
     expect(suitedView(match, [pistol])).toBe("seven");
   });

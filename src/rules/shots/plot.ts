@@ -73,9 +73,8 @@ export const steered = (discipline: Discipline, aim: Aim, point: Point, at: numb
 
 /** Every score that the face can give, from a miss upwards. */
 const ladderOf = (scoring: Scoring): Score[] => {
-  const step = scoring.decimal ? 1 : 10;
   const rungs = [scoreOf(scoring, 0)];
-  for (let tenths = 10; tenths <= MAX_TENTHS; tenths += step) rungs.push(scoreOf(scoring, tenths));
+  for (let tenths = 10; tenths <= MAX_TENTHS; tenths += 1) rungs.push(scoreOf(scoring, tenths));
   if (!scoring.decimal) rungs.push(scoreOf(scoring, 100, true));
   return rungs.filter((rung) => typeof rung !== "string");
 };

@@ -1,5 +1,8 @@
 import fc from "fast-check";
-import { scoreAt, scoreOf, seriesOf, tenthsAt, totalOf } from "./scoring";
+import { buildSession, shotInput } from "../../../testing/builders/sessionBuilders";
+import { noTargetGives, scoreAt, scoreOf, seriesOf, summaryOf, tenthsAt, totalOf } from "./scoring";
+import { sessionFault } from "./sessionFault";
+import { changeShots } from "./shotChanges";
 import { positionFromMillimetres } from "../../utils/positions";
 
 const STEPS = { rifle: 25, pistol: 80 } as const;
@@ -90,4 +93,42 @@ test("sixty shots of 10.1 are six series of 101.0 and exactly 606.0", () => {
   const shots = Array(60).fill({ tenths: 101, innerTen: false });
   expect(seriesOf(shots).map(totalOf)).toEqual(Array(6).fill(1010));
   expect(totalOf(shots)).toBe(6060);
+});
+
+test("a card counts only the inner tens as such", () =>
+  expect(summaryOf(buildSession([10.1, 10.2, 9.9]))).toMatchObject({
+    shotCount: 3,
+    totalTenths: 302,
+    innerTens: 1,
+  }));
+
+test("no target gives 0.1 to 0.9", () =>
+  expect([0, 1, 9, 10].filter((tenths) => noTargetGives({ tenths }))).toEqual([1, 9]));
+
+test("corrected shots keep their ids, and a new shot takes one that is free", () => {
+  const idsAfter = (index, remove, ...shots) => {
+    const change = { list: "shots" as const, index, remove, insert: shots.map(shotInput) };
+    const changed = changeShots(buildSession([9, 9, 9]), change, 0);
+    return typeof changed === "string" ? changed : changed.session.shots.map(({ id }) => id);
+  };
+  expect([idsAfter(1, 2, 8, 8, 8), idsAfter(-1, 1, 8)]).toEqual([[1, 2, 3, 4], "noSuchShot"]);
+});
+
+describe("a session that the logbook could not have made", () => {
+  const session = buildSession([9.4, [1, 0]], { startedAt: 0 });
+  const [keyed, plotted] = session.shots;
+
+  test.each<[string, string, object]>([
+    ["notFinished", "status", { status: "active" }],
+    ["notFinished", "finishedAt", { finishedAt: null }],
+    ["notFinished", "finishedAt", { startedAt: 2, finishedAt: 1 }],
+    ["shotCount", "shots", { shots: [] }],
+    ["repeatedShotId", "sighters/0", { sighters: [keyed] }],
+    ["wholeRingsOnly", "shots/0", { decimal: false }],
+    ["unplacedEstimate", "shots/0", { shots: [{ ...keyed, estimated: true }] }],
+    ["wrongScore", "shots/0", { shots: [{ ...plotted, tenths: 109 }] }],
+    ["wrongInnerTen", "shots/0", { shots: [{ ...plotted, innerTen: false }] }],
+  ])("has the fault %s in %s", (code, field, fields) =>
+    expect(sessionFault({ ...session, ...fields })).toEqual({ code, field }),
+  );
 });

@@ -1,7 +1,9 @@
 import fc from "fast-check";
 import { shotInput } from "../../../testing/builders/sessionBuilders";
 import { launch, PLAN, started } from "../../../testing/drivers/testLogbook";
+import { dropsTenths } from "../../rules/session/editSession";
 import { countingSince, finished } from "../../rules/session/running";
+import { sightsJustMoved } from "../../rules/session/steps";
 import { clockOf } from "../../rules/shots/group";
 import { sessionFault } from "../../rules/shots/sessionFault";
 
@@ -45,6 +47,60 @@ describe("undo", () => {
       undone: { kind: "directed" },
       session: { shots: [{ position: null, sightsMoved: true }] },
     });
+  });
+
+  test.each<[string, any, string]>([
+    ["its own correction", splice(2, 1, 8), "corrected"],
+    ["a scan that corrected it too", [splice(0, 1, 8), splice(2, 1, 8)], "several"],
+    ["the correction of the shot before", splice(1, 1, 8), "directed"],
+    ["a deletion", splice(2, 1), "directed"],
+    ["new sighters", { ...splice(0, 0, 8, 8, 8), list: "sighters" }, "directed"],
+  ])("of the last shot's direction, called after %s", (_, change, kind) => {
+    const { logbook, add, id } = started();
+    for (const score of [9, 9, 9]) add(score);
+    logbook.change(id, change);
+    logbook.direct(90);
+    expect(logbook.undo()).toMatchObject({ undone: { kind } });
+  });
+
+  test.each<[any, object]>([
+    [[splice(0, 1), splice(0, 1, 5)], { kind: "several", count: 2 }],
+    [[splice(2, 1, 5), splice(1, 1, 5)], { kind: "several", count: 2 }],
+    [splice(0, 1, 7), { kind: "corrected" }],
+    [splice(1, 1, 5), { kind: "corrected" }],
+  ])("brings back the very shots, and names the change (%#)", (change, undone) => {
+    const { logbook, add, id } = started();
+    add(7, [1, 1], 9);
+    const { session } = logbook.markSights(id) as any;
+    logbook.change(id, change);
+    expect(logbook.undo()).toMatchObject({ session, undone });
+  });
+
+  test("reaches back 300 changes, and then says that there is nothing to undo", () => {
+    const { logbook, add, id, scores } = started();
+    add(9);
+    for (let count = 0; count < 300; count++) logbook.change(id, splice(0, 1, count % 8));
+    for (let count = 0; count < 300; count++) logbook.undo();
+    expect([scores(), logbook.undo()]).toEqual([[90], { fault: "nothingToUndo" }]);
+  });
+
+  test("does not bring back sighting in what has since become a match", () => {
+    const { logbook, add, id } = started();
+    add(9);
+    logbook.setStage("sighting");
+    add(7);
+    logbook.edit(id, { type: "match" });
+    expect([logbook.undo().fault, logbook.running()!.stage]).toEqual([undefined, "shooting"]);
+  });
+
+  test("stops short of a hit that was plotted on the other target", () => {
+    const { logbook, add, id, scores } = started();
+    add([1, 1], 9);
+    logbook.change(id, [splice(0, 1), splice(0, 1, 8)]);
+    add(7);
+    logbook.edit(id, { discipline: "pistol" });
+    logbook.undo();
+    expect([logbook.undo(), scores()]).toEqual([{ fault: "nothingToUndo" }, [80]]);
   });
 
   test("crosses neither the end nor the start of sighting unasked", () => {
@@ -102,6 +158,49 @@ test("the sights' mark outlasts corrections, deletions and the undoing of later 
   expect(marks()).toEqual([0, 1]);
   expect(logbook.undo()).toMatchObject({ undone: { kind: "deleted", number: 3 } });
   expect(marks()).toEqual([0, 0, 1]);
+});
+
+test("the sights' mark can be put after any shot and taken away, and a second tap adds no step", () => {
+  const { logbook, add, id } = started();
+  const marks = () => logbook.running()!.session.shots.map((shot) => shot.sightsMoved ?? false);
+  const mark = (index, moved) => logbook.markSights(id, moved, { list: "shots", index });
+  add(9, 9, 9);
+  expect(mark(3, true)).toEqual({ fault: "noSuchShot" });
+  mark(0, true);
+  mark(0, false);
+  mark(0, false);
+  expect(marks()).toEqual([false, false, false]);
+  expect(logbook.undo()).toMatchObject({ undone: { kind: "sights" } });
+  expect(marks()).toEqual([true, false, false]);
+
+  logbook.change(id, splice(0, 1));
+  expect(logbook.undo()).toMatchObject({ undone: { kind: "deleted", number: 1 } });
+  mark(2, true);
+  logbook.change(id, splice(1, 2, 8));
+  expect(marks()).toEqual([true, true]);
+});
+
+test("the sights have just been moved until the next shot or sighter", () => {
+  const { logbook, add, id } = started();
+  const moved = (logged) => sightsJustMoved(logged.session);
+  expect([logbook.running(), add(9), logbook.markSights(id)].map(moved)).toEqual([
+    false,
+    false,
+    true,
+  ]);
+  logbook.setStage("sighting");
+  expect(moved(add(9))).toBe(false);
+});
+
+test("a forgotten shot takes the time of the one after it, or of the session's end", () => {
+  const { logbook, add, id, clock, sessions } = started();
+  for (const score of [9, 8, 7]) add(score);
+  logbook.change(id, splice(0, 1, 9, 6));
+  logbook.finish();
+  const end = clock.time;
+  clock.time += HOUR;
+  logbook.change(id, splice(4, 0, 5));
+  expect(sessions.get(id)!.shots.map(({ at }) => (end - at) / 1000)).toEqual([80, 40, 40, 0, 0]);
 });
 
 test("sighters that were never ended are counted at their place, within the plan", () => {
@@ -208,6 +307,38 @@ describe("an edit", () => {
     expect(scores("sighters")).toEqual([90, 98, 102]);
   });
 
+  test("of the note leaves whole rings and their places as they are", () => {
+    const { logbook, id } = started();
+    logbook.add([{ source: "keypad", tenths: 91, bearing: 90 }]);
+    const { session } = logbook.edit(id, { decimal: false }) as any;
+    expect(logbook.edit(id, { note: "Calm" })).toEqual({ session: { ...session, note: "Calm" } });
+  });
+
+  test("is asked about only where it throws tenths away", () => {
+    const [decimal, whole] = [started(), started({ decimal: false })];
+    const drops = ({ logbook }, edit) => dropsTenths(logbook.running().session, edit);
+    const toWhole = { decimal: false };
+    expect(drops(decimal, toWhole)).toBe(false);
+    decimal.logbook.setStage("sighting");
+    for (const { add } of [decimal, whole]) add(9);
+    expect([drops(decimal, toWhole), drops(decimal, {}), drops(whole, toWhole)]).toEqual([
+      true,
+      false,
+      false,
+    ]);
+  });
+
+  test("of a finished session says why it is refused, or that the session is gone", () => {
+    const { logbook, sessions, add, id } = started({ decimal: false });
+    add(9);
+    logbook.finish();
+    expect(logbook.edit(id, { decimal: true })).toEqual({ fault: "tenthsUnknown" });
+    sessions.delete(id);
+    expect([logbook.edit(id, { note: "Calm" }), logbook.undo()]).toEqual(
+      Array(2).fill({ fault: "noSession" }),
+    );
+  });
+
   test("is refused where it would invent or drop something", () => {
     const { logbook, add, id } = started({ plannedShots: 20 });
     logbook.edit(id, { decimal: false });
@@ -223,10 +354,11 @@ describe("an edit", () => {
 });
 
 test("a full session takes ten more shots, up to 60", () => {
-  const { logbook, add } = started({ plannedShots: 45 });
+  const { logbook, add } = started({ plannedShots: 49 });
+  expect(logbook.addMoreShots().fault).toBeDefined();
   const fill = (count) => (add(...Array(count).fill(9)), logbook.addMoreShots());
-  expect([fill(45), fill(10), fill(5)]).toMatchObject([
-    { session: { plannedShots: 55 } },
+  expect([fill(49), fill(10), fill(1)]).toMatchObject([
+    { session: { plannedShots: 59 } },
     { session: { plannedShots: 60 } },
     { fault: "planAtLimit" },
   ]);

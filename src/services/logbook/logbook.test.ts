@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { shotInput } from "../../../testing/builders/sessionBuilders";
+import { buildSession, shotInput } from "../../../testing/builders/sessionBuilders";
 import { launch, PLAN, started } from "../../../testing/drivers/testLogbook";
 
 test("starting or finishing twice makes one session", () => {
@@ -71,6 +71,29 @@ test("a write that fails changes nothing, and works when tried again", () => {
   expect(scores()).toEqual([90]);
   disk.full = false;
   expect(logbook.finish().fault).toBeUndefined();
+});
+
+test("a fault of the app's own is not passed off as a full disk", () =>
+  expect(() => started({ plannedShots: 0 })).toThrow("plannedShots"));
+
+test("the screen hears of the start and of each shot, and not of other sessions", () => {
+  const { logbook, sessions, add } = launch();
+  const heard = jest.fn();
+  logbook.subscribe(heard);
+  logbook.start(PLAN);
+  add(9);
+  sessions.save(buildSession([9]));
+  expect(heard).toHaveBeenCalledTimes(2);
+});
+
+test("Finish makes the session outlast a power cut", () => {
+  const { disk, logbook, add, id } = started();
+  const flushed: string[][] = [];
+  Object.assign(disk, { checkpoint: () => flushed.push(disk.keys()) });
+  add(9);
+  logbook.finish();
+  expect(flushed).toEqual([["format", `session/${id}`]]);
+  expect(logbook.runningIsUnreadable()).toBe(false);
 });
 
 test("a kill in the middle of Finish leaves one finished session", () => {
@@ -202,4 +225,15 @@ test("a damaged shot in the journal is reported, and the others are kept with it
   logbook.discard();
   expect(scores()).toBeUndefined();
   expect([...disk.values.values()].join()).toMatch(/"tenths":91.*"tenths":93/s);
+});
+
+test("a journal that is damaged under the open app is kept from its first shot", () => {
+  const { disk, logbook, add } = started();
+  add(9.1);
+  disk.set("running/1", "{");
+  logbook.start(PLAN);
+  add(5);
+  logbook.finish();
+  expect(disk.keys().filter((key) => key.startsWith("running"))).toEqual([]);
+  expect([...disk.values.values()].join()).toContain('"tenths":91');
 });

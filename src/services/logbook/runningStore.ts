@@ -55,7 +55,7 @@ export const openRunningStore = (store: Store): RunningStore => {
   /** The journal's length, once whatever cannot be read has been put where nothing overwrites it. */
   const endOfJournal = (): number => {
     const unreadable = isUnreadable();
-    let end = running ? next : 0;
+    let end = next;
     while (hasMove(end)) end += 1;
     if (unreadable) {
       const keys = [KEY, ...Array.from({ length: end }, (_, number) => moveKey(number))];
