@@ -26,7 +26,7 @@ const LEAN = { worthFitting: 1, clear: 4.1 };
 const JUMP = { worthFitting: 3, clear: 6 };
 const SHORTEST_SIDE = 5;
 const FEWEST_THROWN = 2;
-const SELDOM_KEPT = 0.1;
+const SELDOM_KEPT = 0.05;
 
 export const leansClearly = (shots: readonly Evidence[]): boolean => leanOf(shots) > LEAN.clear;
 

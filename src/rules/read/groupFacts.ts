@@ -6,6 +6,7 @@ import { endedOff } from "../group/endedOff";
 import { type Explanation, leansClearly } from "../group/explain";
 import { type Group, groupOf } from "../group/groupOf";
 import { FEWEST_SHOTS, type Findings, LEAST_COST } from "./findings";
+import { cardSizeOf } from "./firingOrder";
 import { shapeOf } from "./shape";
 
 /** A group is centred where its offset, and the doubt about it, are at most this share of its scatter. */
@@ -41,7 +42,7 @@ const movedGroup = (session: Session, shots: Shot[], at: number): GroupFindings 
     shot: (sights?.from ?? 1) + at,
     by: { x: after.centre.x - before.centre.x, y: after.centre.y - before.centre.y },
     asTight: after.scatter <= AS_TIGHT * before.scatter,
-    endedOff: off.includes(after) && endedOff(after),
+    endedOff: off.includes(after) && endedOff(after, cardSizeOf(session.shots)),
     cost,
     sights,
     basis: basisOf(before, after),
@@ -77,7 +78,12 @@ const stillGroup = (
     ],
     slipped: [
       cost >= LEAST_COST && {
-        fact: { code: "offCentre", endedOff: endedOff(group), cost, ...about },
+        fact: {
+          code: "offCentre",
+          endedOff: endedOff(group, cardSizeOf(session.shots)),
+          cost,
+          ...about,
+        },
         worth: cost,
         always: true,
       },
