@@ -3,7 +3,7 @@ import { spanFrom } from "../../src/rules/range/clubTime";
 import { openingTimes } from "../../src/rules/range/openingTimes";
 import type { Db } from "../db/tables";
 import type { ClubRow } from "../db/tables/clubs";
-import { dropReminders, putReminder } from "../sync/reminders";
+import { dropReminders, putReminders } from "../sync/reminders";
 import { type BookingRow, heldDuring } from "./queries";
 import { loadTimetable } from "./timetable";
 
@@ -12,11 +12,13 @@ export const remindOf = async (
   bookings: readonly Pick<BookingRow, "id" | "userId" | "start">[],
   now: number,
 ): Promise<void> => {
-  for (const { id, userId, start } of bookings) {
+  const reminders = bookings.flatMap(({ id, userId, start }) => {
     const fireAt = bookingReminderAt(start, now);
-    if (userId && fireAt !== undefined)
-      await putReminder(transaction, { id, userId, fireAt, kind: "booking", sent: false }, now);
-  }
+    return userId && fireAt !== undefined
+      ? { id, userId, fireAt, kind: "booking" as const, sent: false }
+      : [];
+  });
+  await putReminders(transaction, reminders, now);
 };
 
 /** After a change of timetable or time zone: a booking has a reminder only if the range is open. */

@@ -10,7 +10,7 @@ import type { Db, Tables } from "../db/tables";
 import type { ClubRow } from "../db/tables/clubs";
 import { found, Refusal } from "../http/refusal";
 import { mergeSave } from "../http/seen";
-import { dropReminders, putReminder } from "../sync/reminders";
+import { dropReminders, putReminders } from "../sync/reminders";
 import { planCharge } from "./planCharge";
 
 type Row = Tables["fees"] & Pick<Fee, "userName">;
@@ -50,7 +50,7 @@ export const openLedger = (db: Db, club: ClubRow, now: number): Ledger => {
 
   const remind = (id: string, userId: string, dueDate: string): Promise<void> => {
     const fireAt = feeReminderAt(club.timezone, dueDate);
-    return putReminder(db, { id, userId, fireAt, kind: "fee", sent: false }, now);
+    return putReminders(db, [{ id, userId, fireAt, kind: "fee", sent: false }], now);
   };
 
   /** A fee has a reminder for as long as a current member has yet to pay it. */

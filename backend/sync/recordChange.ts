@@ -57,15 +57,45 @@ export const changeRecord = async (
     .execute();
 };
 
+type OwnChange = Omit<RecordKey, "recordId"> & { editedAt: number; deleted?: boolean };
+
 /**
- * Tells a user's phones of the server's own change to a record, in the transaction that makes it.
- * It counts as later than any phone's, however far ahead that phone's clock was.
+ * Tells a user's phones of the server's own change to some records, in the transaction that makes
+ * it. It counts as later than any phone's, however far ahead that phone's clock was.
  */
-export const recordChange = (
+export const recordChanges = async (
   transaction: Db,
-  { editedAt, deleted = false, ...key }: RecordKey & { editedAt: number; deleted?: boolean },
-): Promise<void> =>
-  changeRecord(transaction, key, (held) => ({
-    editedAt: Math.max(editedAt, (held?.editedAt ?? 0) + 1),
-    deleted,
-  }));
+  { userId, kind, editedAt, deleted = false }: OwnChange,
+  recordIds: readonly string[],
+): Promise<void> => {
+  const firstSeq = (await lockUser(transaction, userId, recordIds.length)) - recordIds.length + 1;
+  const state = { edits: null, deleted: Number(deleted) };
+  await transaction
+    .insertInto("changes")
+    .values(
+      recordIds.map((recordId, at) => ({
+        userId,
+        kind,
+        recordId,
+        editedAt,
+        seq: firstSeq + at,
+        ...state,
+      })),
+    )
+    .onConflict((conflict) =>
+      conflict.columns(["userId", "kind", "recordId"]).doUpdateSet((row) => ({
+        ...state,
+        seq: row.ref("excluded.seq"),
+        editedAt: row
+          .case()
+          .when("changes.editedAt", "<", editedAt)
+          .then(row.ref("excluded.editedAt"))
+          .else(row("changes.editedAt", "+", 1))
+          .end(),
+      })),
+    )
+    .execute();
+};
+
+export const recordChange = (transaction: Db, change: OwnChange & RecordKey): Promise<void> =>
+  recordChanges(transaction, change, [change.recordId]);

@@ -1,28 +1,41 @@
 import type { Reminder } from "../../src/validation/records/reminder";
 import type { Db } from "../db/tables";
-import { recordChange } from "./recordChange";
+import { recordChanges } from "./recordChange";
 
-const announce = (
-  transaction: Db,
-  { id, userId }: Pick<Reminder, "id" | "userId">,
-  editedAt: number,
-  deleted: boolean,
-): Promise<void> =>
-  recordChange(transaction, { userId, kind: "reminder", recordId: id, editedAt, deleted });
+/** Well inside the number of values that either database takes in one statement. */
+const BATCH_SIZE = 1000;
 
-/** Makes or replaces a booking's or a fee's reminder, also one that was dropped before. */
-export const putReminder = async (
+/** By user, in the order in which users are locked. Thousands of single statements take seconds. */
+function* inBatches<T extends { userId: string }>(
+  reminders: readonly T[],
+): Generator<[string, T[]]> {
+  const byUser = new Map(
+    reminders
+      .map(({ userId }) => userId)
+      .sort()
+      .map((id): [string, T[]] => [id, []]),
+  );
+  for (const reminder of reminders) byUser.get(reminder.userId)?.push(reminder);
+  for (const [userId, theirs] of byUser) {
+    while (theirs.length > 0) yield [userId, theirs.splice(0, BATCH_SIZE)];
+  }
+}
+
+/** Makes or replaces bookings' or fees' reminders, also those that were dropped before. */
+export const putReminders = async (
   transaction: Db,
-  reminder: Reminder,
+  reminders: readonly Reminder[],
   now: number,
 ): Promise<void> => {
-  await announce(transaction, reminder, now, false);
-  const row = { ...reminder, sent: Number(reminder.sent) };
-  await transaction
-    .insertInto("reminders")
-    .values(row)
-    .onConflict((conflict) => conflict.column("id").doUpdateSet(row))
-    .execute();
+  for (const [userId, batch] of inBatches(reminders)) {
+    const ids = batch.map(({ id }) => id);
+    await recordChanges(transaction, { userId, kind: "reminder", editedAt: now }, ids);
+    await transaction.deleteFrom("reminders").where("id", "in", ids).execute();
+    await transaction
+      .insertInto("reminders")
+      .values(batch.map((reminder) => ({ ...reminder, sent: Number(reminder.sent) })))
+      .execute();
+  }
 };
 
 /** Takes reminders off their owners' phones. An id that has no reminder is passed over. */
@@ -36,8 +49,14 @@ export const dropReminders = async (
     .selectFrom("reminders")
     .select(["id", "userId"])
     .where("id", "in", ids)
-    .orderBy("userId")
     .execute();
-  for (const reminder of reminders) await announce(transaction, reminder, now, true);
+  for (const [userId, batch] of inBatches(reminders)) {
+    const dropped = batch.map(({ id }) => id);
+    await recordChanges(
+      transaction,
+      { userId, kind: "reminder", editedAt: now, deleted: true },
+      dropped,
+    );
+  }
   await transaction.deleteFrom("reminders").where("id", "in", ids).execute();
 };
