@@ -62,13 +62,13 @@ const callOut = async ({ page, language, words, look, toggle }: Walk) => {
   await toggle(words.voice.microphone);
   await expect(page.getByTestId("hearing")).toHaveText(starting(words.voice.status.listening));
   await look("voice-listening");
-  const { outcomes } = words.voice;
+  const { outcomes, awaits } = words.voice;
   for (const [name, call, outcome] of [
     ["direction", calls.hour, outcomes.logged],
-    ["correction", calls.correction.split(",")[0], outcomes.correction],
-    ["asked-last", "98", outcomes.askedLast],
+    ["correction", calls.correction.split(",")[0], awaits.score],
+    ["asked-last", "98", words.voice.askChange.shots.split("}}").at(-1)],
     ["corrected", calls.yes, outcomes.corrected],
-    ["asked", "98", outcomes.asked],
+    ["asked", "98", awaits.answer],
     ["dropped", calls.decimal, outcomes.logged],
     ["not-understood", "312", outcomes.notUnderstood],
   ]) {

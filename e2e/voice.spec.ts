@@ -108,7 +108,7 @@ test("a 60-shot match goes in with no touch and no request", async ({ page, back
       await expect(page.getByTestId("outcome")).toHaveText("Not understood");
       await expect(page.getByTestId("heard")).toHaveText("> …eries was one hundred and two");
       await snap(page, "voice-not-understood");
-      await say(page, "seven point one");
+      await say(page, "nine point one");
       await say(page, "take it back");
     }
     await say(page, index % 3 ? inWords(tenths) : (tenths / 10).toFixed(1), index % 20 !== 10);
@@ -142,6 +142,11 @@ test("a pause, a question and a direction", async ({ page, backend }) => {
   await keysSwitch(page).tap();
   await tap(page, "Log 9.8");
   await expect(page.getByTestId("total")).toHaveText("20.2");
+  await say(page, "good shot");
+  await say(page, "correction nine six");
+  await snap(page, "voice-change");
+  await tap(page, "Change shot 2 from 9.8 to 9.6?");
+  await expect(page.getByTestId("total")).toHaveText("20.0");
 });
 
 test("the pane fits small screens, with no control under 48 points", async ({ page, backend }) => {

@@ -3,6 +3,7 @@ import { positionFromMillimetres } from "../../src/utils/positions";
 import { bearingOf, placed } from "../../src/rules/shots/bearing";
 import { changeShots } from "../../src/rules/shots/shotChanges";
 import type { Session } from "../../src/validation/records/session";
+import { seededRandom } from "./seededRandom";
 
 /** A score such as 10.4, or a position in millimetres. */
 export type ShotSpec = number | [x: number, y: number];
@@ -56,11 +57,7 @@ export const withDirections = (session: Session): Session => ({
   }),
 });
 
-/** Numbers from 0 up to 1, the same for each seed. */
-export const seededRandom = (seed: number) => {
-  let state = Math.imul(seed + 1, 0x9e3779b1);
-  return () => (state = (Math.imul(state, 1664525) + 1013904223) >>> 0) / 2 ** 32;
-};
+export { seededRandom };
 
 /** A round, centred group whose standard deviation on each axis is `sigma` millimetres. */
 export const scatter = (random: () => number, count: number, sigma: number): ShotSpec[] =>

@@ -14,7 +14,7 @@ export const EXAMPLES = [
   "yes",
 ] as const;
 
-const usual = (words = ""): string => words.replace(/\|.*/, "");
+export const usual = (words = ""): string => words.replace(/\|.*/, "");
 
 /** One call of each kind, to show what can be said. */
 export const examplesOf = (language: Language): Record<(typeof EXAMPLES)[number], string> => {

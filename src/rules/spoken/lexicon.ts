@@ -21,11 +21,13 @@ export type Meaning = {
   article?: true;
   unit?: true;
   tenthsUnit?: true;
+  half?: true;
   command?: "undo" | "yes" | "no" | "correction";
   filler?: true;
   /** 1 is right, or high. */
   across?: 1 | -1;
   up?: 1 | -1;
+  everyday?: true;
   beforeHour?: true;
   afterHour?: true;
   halfPast?: true;
@@ -38,7 +40,7 @@ export type Lexicon = [word: string, meaning: Meaning][];
 export const numberOf = (value: number): Meaning => ({
   ...(value <= 10 ? { ring: value } : { large: value }),
   ...(value < 10 && { tenth: value }),
-  ...(value >= 1 && value <= 12 && { hour: value }),
+  ...(value >= 1 && value <= 24 && { hour: value }),
 });
 
 const createLexicon = (language: Language): Lexicon => {
@@ -74,6 +76,7 @@ const createLexicon = (language: Language): Lexicon => {
   learn(words.articles, { article: true });
   learn(words.units, { unit: true });
   learn(words.tenthsUnits, { tenthsUnit: true });
+  learn(words.half, { half: true });
   learn(words.fillers, { filler: true });
   for (const command of ["undo", "yes", "no", "correction"] as const)
     learn(words[command], { command });
@@ -83,6 +86,8 @@ const createLexicon = (language: Language): Lexicon => {
   learn(directions.right, { across: 1 });
   learn(directions.beforeHour, { beforeHour: true });
   learn(directions.afterHour, { afterHour: true });
+  learn(directions.halfPast, { afterHour: true, halfPast: true });
+  learn(directions.everyday, { everyday: true });
   learn(directions.links, { link: true });
   return [...meanings].sort(([a], [b]) => b.length - a.length);
 };

@@ -40,6 +40,7 @@ export const phrasesOf = (
     if (undirected?.form === "bare" && runTogether(undirected.head, head, decimal, words))
       return undefined;
     const tenths = (head.ring ?? 0) * 10;
+    const halved = head.half ? next?.ring : next?.half && head.ring;
 
     if (head.bearing !== undefined && undirected) {
       undirected.shot.bearing = head.bearing;
@@ -48,6 +49,9 @@ export const phrasesOf = (
     } else if (head.innerTen && !decimal) {
       take(next?.unit);
       phrases.push({ head, form: "ring", shot: { tenths: 100, innerTen: true } });
+    } else if (halved !== undefined) {
+      rest.shift();
+      phrases.push({ head, form: "decimal", shot: { tenths: halved * 10 + 5 } });
     } else if (head.ring === undefined && !(decimal && last && head.tenth !== undefined)) {
       return undefined;
     } else if (head.tenth !== undefined && take(next?.tenthsUnit)) {

@@ -20,6 +20,7 @@ export const plainText = (transcript: string): string =>
     .replace(/\u0901/g, "\u0902")
     .replace(/[\u2010-\u2015\u2212]/g, "-")
     .replace(/[\u00b7\u066b]/g, ".")
+    .replace(/(\d)['’](?=\d)/g, "$1.")
     .replace(LISTING_COMMA, "$& ")
     .replace(/["'«»‘’“”„「」¡¿]/g, " ")
     .replace(/[;!?、。।]/g, ", ")

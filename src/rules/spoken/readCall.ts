@@ -3,7 +3,6 @@ import { MAX_TENTHS } from "../../validation/records/session";
 import { withDirections } from "./directions";
 import { type CalledShot, type Phrase, phrasesOf } from "./phrases";
 import { plainText } from "./plainText";
-import { guessesAt } from "./guesses";
 import { type Token, tokensOf } from "./tokens";
 import { VOCABULARIES } from "./vocabulary";
 
@@ -13,40 +12,34 @@ export type Scores = {
   shots: CalledShot[];
   /** It began with "correction". */
   corrects?: true;
-  /** It is the word "miss", which no hesitation sounds like. */
-  miss?: true;
+  /** It is a single word, which is easily misheard. */
+  oneWord?: boolean;
+  /** It is bare numbers in a row, as counting is. */
+  bare?: boolean;
+  /** The best hypothesis did not give it, and others did. */
+  outvoted?: boolean;
+  /** Its last number may yet turn out to be an hour: "ten nine", and then "o'clock". */
+  endsOnHour?: boolean;
   /**
    * Why it is only likely. `joined` digits may be a series total, and a `guessed` word may be
-   * chatter. A `faint` call has no real number in it. A `misspelt` pair, such as "nice one", only
-   * backs up another hypothesis.
+   * chatter. A `faint` call has no real number in it. A `pieced` call began with words
+   * that were refused or asked about.
    */
-  doubt?: "joined" | "guessed" | "faint" | "misspelt";
+  doubt?: "joined" | "guessed" | "faint" | "pieced";
 };
 
-/** What an utterance means, taken alone. `tooFine` is a decimal in whole rings, and `oClock` begins with the end of an hour. */
+/** What an utterance means, taken alone. `tooFine` is a decimal in whole rings, and `talk` is "right" or "two left". */
 export type SpokenCall =
   | Scores
   | { kind: "direction"; bearing: number }
   | {
-      kind: "undo" | "yes" | "no" | "correction" | "hesitation" | "oClock" | "tooHigh" | "tooFine";
+      kind: "undo" | "yes" | "no" | "correction" | "hesitation" | "talk" | "tooHigh" | "tooFine";
     };
 
-export type Reading = {
-  language: Language;
-  decimal: boolean;
-  /** Reads the words as the rest of a call that began with this ring. */
-  afterRing?: number;
-  /** Takes only words that begin with an earlier shot's direction, and reads what follows it. */
-  afterDirection?: boolean;
-  /** Takes no sound-alike and guesses no word. */
-  literal?: boolean;
-};
+export type Reading = { language: Language; decimal: boolean };
 
 /** Enough for sixty shots in one breath. */
 export const LONGEST_CALL = 1200;
-
-/** A phone writes "ten four" as a time. "9:00" is left out: that is a direction, nine o'clock. */
-const PAIR_AS_TIME = /^0?(\d|10):0([1-9])(?!\d)/;
 
 export const hasScores = (call: SpokenCall | undefined): call is Scores =>
   call?.kind === "shots" || call?.kind === "ring";
@@ -55,8 +48,8 @@ export const hasScores = (call: SpokenCall | undefined): call is Scores =>
 const guessesRing = ({ head, form }: Phrase): boolean =>
   form !== "decimal" && head.alike === true && ((head.ring ?? 0) < 5 || head.article === true);
 
-const scores = (kind: Scores["kind"], shots: CalledShot[], guessed: boolean): Scores =>
-  guessed ? { kind, shots, doubt: "guessed" } : { kind, shots };
+const scores = (shots: CalledShot[], guessed: boolean): Scores =>
+  guessed ? { kind: "shots", shots, doubt: "guessed" } : { kind: "shots", shots };
 
 const decimalCall = (phrases: Phrase[]): SpokenCall | undefined => {
   const [first, second] = phrases;
@@ -64,11 +57,11 @@ const decimalCall = (phrases: Phrase[]): SpokenCall | undefined => {
   if (phrases.every(({ form }) => form === "decimal" || form === "miss"))
     return { kind: "shots", shots };
   if (phrases.length === 1) return { kind: "ring", shots };
-  const pair = phrases.length === 2 && first?.form === "bare" && first.shot.bearing === undefined;
-  if (!pair || second?.head.tenth === undefined || !["bare", "ring"].includes(second.form))
+  const pair =
+    phrases.length === 2 && phrases.every(({ form }) => form === "bare" || form === "ring");
+  if (!pair || !first || first.shot.bearing !== undefined || second?.head.tenth === undefined)
     return undefined;
   return scores(
-    "shots",
     [{ ...second.shot, tenths: first.shot.tenths + second.head.tenth }],
     guessesRing(first),
   );
@@ -79,7 +72,6 @@ const wholeRingCall = (phrases: Phrase[]): SpokenCall =>
   phrases.some(({ form, head }) => form === "decimal" || form === "open" || head.gap === "hyphen")
     ? { kind: "tooFine" }
     : scores(
-        "shots",
         phrases.map(({ shot }) => shot),
         phrases.some(guessesRing),
       );
@@ -95,59 +87,51 @@ const joinedCall = ([head, ...rest]: Token[]): SpokenCall => {
   return { kind: "shots", shots: [{ tenths, ...(direction && { bearing }) }], doubt: "joined" };
 };
 
-const scoreCall = (tokens: Token[], { language, decimal }: Reading): SpokenCall | undefined => {
+const isRealScore = ({ alike, ring, tenth, miss, innerTen }: Token): boolean =>
+  !alike && (ring ?? tenth ?? miss ?? innerTen) !== undefined;
+
+const scoreCall = (tokens: Token[], reading: Reading): SpokenCall | undefined => {
+  const { language, decimal } = reading;
   if (tokens.some(({ large }) => large !== undefined))
     return decimal ? joinedCall(tokens) : { kind: "tooHigh" };
-  const phrases = phrasesOf(tokens, decimal, VOCABULARIES[language]);
-  if (!phrases) return undefined;
-  if (phrases.length === 1 && phrases[0]?.form === "miss")
-    return { kind: "shots", shots: [{ tenths: 0 }], miss: true };
-  const call = decimal ? decimalCall(phrases) : wholeRingCall(phrases);
-  if (
-    tokens.some(
-      ({ alike, ring, tenth, miss, innerTen }) =>
-        !alike && (ring ?? tenth ?? miss ?? innerTen) !== undefined,
-    )
-  )
-    return call;
-  return call?.kind === "shots" && !call.doubt ? { ...call, doubt: "faint" } : undefined;
-};
+  const [first, second, third] = tokens;
+  // "Un neuf" is a nine, though it could be a one and a nine.
+  const article = first?.article && !first.alike && second?.gap === "space" && second.ring;
+  const phrases = phrasesOf(tokens.slice(article ? 1 : 0), decimal, VOCABULARIES[language]);
+  const call = phrases && (decimal ? decimalCall(phrases) : wholeRingCall(phrases));
+  if (!hasScores(call)) return call;
 
-/** The tenth may come as "four", "point four" or, as a phone writes that, `0.4`. */
-const tokensAfter = (ring: number, tokens: Token[]): Token[] => {
-  const [first, second] = tokens;
-  const rest = tokens.slice(
-    first?.point ? 1 : first?.figures && first.ring === 0 && second?.point ? 2 : 0,
-  );
-  return [{ ring, gap: "none" }, { point: true, gap: "none" }, ...rest];
+  if (!tokens.some(isRealScore))
+    return call.kind === "shots" && !call.doubt ? { ...call, doubt: "faint" } : undefined;
+  // "Two left" counts shots or clicks as often as it calls one.
+  if (second?.everyday && !third) return decimal ? { kind: "talk" } : { ...call, doubt: "guessed" };
+  if (article && first.ring) return { ...call, doubt: "guessed" };
+  const [last, before] = [tokens.at(-1), call.shots.at(-2)];
+  const endsOnHour = !decimal && last?.hour !== undefined && before && before.bearing === undefined;
+  const bare = second && tokens.every(({ ring }) => ring !== undefined);
+  return { ...call, oneWord: !second && !first?.innerTen, bare, endsOnHour };
 };
 
 const readPlain = (plain: string, reading: Reading): SpokenCall | undefined => {
   const words = tokensOf(plain, reading.language);
-  if (!words || (reading.literal && words.some(({ alike }) => alike))) return undefined;
-  const tokens = withDirections(words);
+  if (!words) return undefined;
+  const tokens = withDirections(words, reading.language);
   const [first, ...rest] = tokens;
   if (!first) return { kind: "hesitation" };
-  if (reading.afterRing !== undefined)
-    return scoreCall(tokensAfter(reading.afterRing, tokens), reading);
-  if (reading.afterDirection)
-    return first.bearing === undefined ? undefined : scoreCall(rest, reading);
   if (rest.length === 0) {
     if (first.command) return { kind: first.command };
+    if (first.everyday) return { kind: "talk" };
     if (first.bearing !== undefined) return { kind: "direction", bearing: first.bearing };
   }
-  if (first.afterHour) return { kind: "oClock" };
   if (first.command !== "correction") return scoreCall(tokens, reading);
   const call = scoreCall(rest, reading);
   return hasScores(call) ? { ...call, corrects: true } : call;
 };
 
-/** Whether `words` may begin with the tenth or the hour that `before` broke off at: "ten point", "four nine". */
-export const mayGoOn = (before: string, words: string, language: Language): boolean => {
-  const last = tokensOf(plainText(before), language)?.at(-1);
-  const [first, second] = tokensOf(plainText(words), language) ?? [];
-  const wanted = last?.point ? first?.tenth : last?.beforeHour && first?.hour;
-  return wanted !== undefined && !second?.point;
+/** Whether the last word promises more: "point", "at", "a". */
+export const breaksOff = (text: string, language: Language): boolean => {
+  const last = tokensOf(plainText(text).replace(/.* /, ""), language)?.at(-1);
+  return Boolean(last?.point ?? last?.beforeHour ?? last?.link ?? last?.article);
 };
 
 /** Only a good decimal score is picked out from among other words. */
@@ -160,16 +144,17 @@ const standsOut = (call: SpokenCall | undefined): boolean =>
 /** Reads one utterance. All of it must make sense, since a wrong shot is worse than none. */
 export const readCall = (transcript: string, reading: Reading): SpokenCall | undefined => {
   if (transcript.length > LONGEST_CALL) return undefined;
-  const plain = plainText(transcript).replace(PAIR_AS_TIME, "$1.$2");
+  const plain = plainText(transcript);
   if (plain === "") return undefined;
   const call = readPlain(plain, reading);
-  if (call || reading.literal || reading.afterDirection) return call;
+  if (call || !reading.decimal) return call;
 
-  const { spellings, cores } = guessesAt(plain, reading.language);
-  const read = (text: string): SpokenCall | undefined => readPlain(text, reading);
-  const spelling = spellings.map(read).find((one) => one?.kind === "shots");
-  const core = reading.decimal ? cores.map(read).find(standsOut) : undefined;
-  if (hasScores(spelling))
-    return { ...spelling, doubt: plain.split(" ").length > 2 ? "guessed" : "misspelt" };
+  // A misheard direction leaves a few unknown words after the score, and a cough leaves one before it.
+  if (!plain.match(/[^\d .,:-]+/g)?.some((word) => !tokensOf(word, reading.language)))
+    return undefined;
+  const words = plain.split(" ");
+  const core = [...[1, 2, 3].map((count) => words.slice(0, -count)), words.slice(1)]
+    .map((some) => readPlain(plainText(some.join(" ")), reading))
+    .find(standsOut);
   return hasScores(core) ? { ...core, doubt: "guessed" } : undefined;
 };

@@ -1,199 +1,174 @@
-import type { Language } from "../../validation/basics";
+import type { Shot } from "../../validation/records/session";
+import { SERIES_LENGTH } from "../shots/scoring";
+import { DIRECTION_WORDS } from "./directionWords";
 import type { CalledShot } from "./phrases";
-import { hasScores, readCall, type Scores, type SpokenCall } from "./readCall";
+import { hasScores, type Reading, type Scores, type SpokenCall } from "./readCall";
 import { sameScores } from "./weigh";
 
-/** How long a ring waits for its tenth. */
-export const TENTH_MS = 5000;
+/** The longest pause inside a call. */
+export const PAUSE_MS = 5000;
 
-/** How long a logged shot waits for its direction. */
-export const DIRECTION_MS = 10_000;
+/** How long a question takes a spoken answer, and a logged shot its direction. */
+export const ANSWER_MS = 10_000;
 
-/** In whole rings, a lone number this far under the average is often just a word. */
-const FAR_BELOW_TENTHS = 40;
+/** A score this far under the shooter's level is more often talk, or misheard, than shot. */
+const FAR_BELOW_TENTHS = 30;
 
-/** A new shot, or the last one. A correction after a call that logged nothing could mean either. */
-type Aim = "new" | "last" | "unclear";
+/** Before the first shot, only what may be counting is held against a level: "one, two". */
+const LEVEL_AT_FIRST = 70;
 
-/** A call that is not in the log: a ring without its tenth, a question, or a bare "correction". */
-export type Held = {
-  form: "ring" | "question" | "correction";
-  shots: CalledShot[];
-  aim: Aim;
-  /** Speech that begins by this time goes on with the call. */
+/** New shots, shots in place of as many last ones, or an undo. */
+type Wish = { aim: "new" | "last" | "undo"; shots: CalledShot[] };
+
+export type Edit = Wish | { aim: "direction"; shots: CalledShot[] };
+
+/** A call that is not in the log. */
+export type Held = Wish & {
+  /** An `hour` may follow "ten nine", and a `score` follows "correction". Only a `tap` answers an old question. */
+  awaits: "tenth" | "hour" | "score" | "answer" | "tap";
   until: number;
-  /** Whatever completes it is asked about. */
-  doubted?: boolean;
-  /** The keypad's own ring, which chatter leaves alone. */
+  /** The keypad's own ring, which talk leaves alone. */
   keyed?: true;
 };
 
 export type Standing = {
   held?: Held;
-  /** What came of the latest call. It is undefined where the log has changed by other means since. */
-  latest?: { shot: CalledShot; at: number } | "unlogged";
+  /** The latest speech. A key or a touch forgets it. */
+  latest?: {
+    at: number;
+    /** How many shots it logged. */
+    logged: number;
+    /** No words can be the rest of it, as none can of a "yes". */
+    closed?: true;
+  };
 };
 
-export type Setting = {
-  language: Language;
-  decimal: boolean;
+export type Setting = Reading & {
   /** The list that calls go to. */
-  shots: readonly { tenths: number }[];
+  shots: readonly Shot[];
+  /** The shooter's average so far, in tenths. */
+  level?: number;
 };
 
 export type Timing = { startedAt: number; endedAt: number; cutOff: boolean };
 
-export type Refusal = "notUnderstood" | "wholeRings" | "cutOff" | "noShot";
+type Refusal = "notUnderstood" | "wholeRings" | "cutOff" | "noShot";
 
 export type Turn = Standing & {
   outcome: "logged" | "corrected" | "held" | "dropped" | "undo" | Refusal;
-  /** Shots for the end of the list, in place of its last one or after it. */
-  edit?: { shots: CalledShot[]; replacesLast: boolean };
+  edit?: Edit;
   /** A held call that gave way, and was not logged. */
   dropped?: Held;
 };
 
-export const asQuestion = (shots: CalledShot[], aim: Aim): Held => ({
-  form: "question",
-  shots,
-  aim,
-  until: -Infinity,
+const OUTCOMES = { new: "logged", direction: "logged", last: "corrected", undo: "undo" } as const;
+
+export const carryOut = ({ aim, shots }: Edit, at: number, closed?: true): Turn => ({
+  outcome: OUTCOMES[aim],
+  edit: { aim, shots },
+  latest: { at, logged: shots.length, closed },
 });
 
-const waitingRing = ({ held }: Standing, at: number): CalledShot | undefined =>
-  held && at <= held.until ? held.shots[0] : undefined;
-
-/** Reads words that began at `at`: as the rest of a waiting ring where they can be, or else alone. */
-export const readIn =
-  (standing: Standing, at: number, { language, decimal }: Setting, literal = false) =>
-  (text: string): SpokenCall | undefined => {
-    const reading = { language, decimal, literal };
-    const ring = waitingRing(standing, at);
-    const rest = ring && readCall(text, { ...reading, afterRing: ring.tenths / 10 });
-    if (!hasScores(rest)) return readCall(text, reading);
-    return {
-      ...rest,
-      shots: rest.shots.map((shot, index) => (index === 0 ? { ...ring, ...shot } : shot)),
-    };
-  };
-
-export const logged = (shots: CalledShot[], aim: Aim, at: number): Turn => {
-  const shot = shots.at(-1);
-  const replacesLast = aim === "last";
-  return {
-    outcome: replacesLast ? "corrected" : "logged",
-    edit: { shots, replacesLast },
-    latest: shot && { shot, at },
-  };
+const WAITS_MS = {
+  tenth: PAUSE_MS,
+  hour: PAUSE_MS,
+  answer: ANSWER_MS,
+  score: Infinity,
+  tap: Infinity,
 };
 
-const holding = (held: Held): Turn => ({ outcome: "held", held, latest: "unlogged" });
-
-/** The refused words may have been its tenth, so a spoken ring stops waiting. */
-const refused = ({ held }: Standing, outcome: Refusal): Turn => ({
-  outcome,
-  latest: "unlogged",
-  held:
-    !held || held.keyed
-      ? held
-      : { ...held, until: -Infinity, form: held.form === "ring" ? "question" : held.form },
+export const hold = ({ aim, shots }: Wish, awaits: Held["awaits"], at: number): Turn => ({
+  outcome: "held",
+  held: { aim, shots, awaits, until: at + WAITS_MS[awaits] },
+  latest: { at, logged: 0 },
 });
 
-const aimOfCorrection = ({ held, latest }: Standing, { shots }: Setting): Aim =>
-  held?.aim ?? (latest === "unlogged" || shots.length === 0 ? "unclear" : "last");
+export const awaitsWords = (held: Held | undefined): boolean =>
+  held?.awaits === "hour" || (held?.awaits === "tenth" && !held.keyed);
 
-const justLogged = ({ latest }: Standing, at: number): CalledShot | undefined =>
-  typeof latest === "object" && at - latest.at <= DIRECTION_MS ? latest.shot : undefined;
+/** The refused words may have been the rest of a waiting call, so that becomes a question. */
+const refuse = ({ held }: Standing, outcome: Refusal, at: number): Turn =>
+  held && awaitsWords(held)
+    ? hold(held, "answer", at)
+    : { outcome, held, latest: { at, logged: 0 } };
 
-/** Whether shots that were read with no doubt are still too unlikely, given what came before. */
-const unlikely = (
-  standing: Standing,
-  { shots, corrects, miss }: Scores,
-  timing: Timing,
-  setting: Setting,
-): boolean => {
-  const [{ tenths, bearing } = { tenths: 0 }] = shots;
-  // "Point four" is written 0.4, and no target gives that score.
-  if (setting.decimal) return standing.latest === "unlogged" && tenths > 0 && tenths < 10;
-  // The last number of a call that was cut off may have been an hour.
-  if (
-    timing.cutOff &&
-    (shots.length > 1 || standing.held || justLogged(standing, timing.startedAt))
-  )
-    return true;
-  const total = setting.shots.reduce((sum, shot) => sum + shot.tenths, 0);
-  const farBelow = total > 0 && total >= (tenths + FAR_BELOW_TENTHS) * setting.shots.length;
-  return farBelow && shots.length === 1 && bearing === undefined && !corrects && !miss;
-};
+/** The call that a correction or an undo acts on first. An old question is out of the shooter's mind. */
+const waitingCall = ({ held }: Standing): Held | undefined =>
+  held?.awaits === "tap" || held?.aim === "undo" ? undefined : held;
+
+const justLogged = ({ latest }: Standing, { startedAt }: Timing): boolean =>
+  latest !== undefined && latest.logged > 0 && startedAt - latest.at <= ANSWER_MS;
 
 const takeScores = (standing: Standing, call: Scores, timing: Timing, setting: Setting): Turn => {
-  const { held } = standing;
-  const { shots } = call;
-  const ring = waitingRing(standing, timing.startedAt);
-  const going = ring || held?.form === "correction" ? held : undefined;
-  const aim = call.corrects ? aimOfCorrection(standing, setting) : (going?.aim ?? "new");
-  if (aim === "last" && shots.length > 1) return refused(standing, "notUnderstood");
-  if (call.kind === "ring" && timing.cutOff)
-    return {
-      outcome: "cutOff",
-      latest: "unlogged",
-      held: aim === "new" ? undefined : { form: "correction", shots: [], aim, until: -Infinity },
-    };
+  const { held, latest } = standing;
+  const { shots, corrects } = call;
+  const { endedAt: at, cutOff } = timing;
+  const waiting =
+    corrects || held?.aim === "last" || held?.awaits === "score"
+      ? waitingCall(standing)
+      : undefined;
+  const wanted = waiting?.aim ?? (corrects ? "last" : "new");
+  const wish: Wish = { shots, aim: shots.length > setting.shots.length ? "new" : wanted };
 
-  const late = going && !call.corrects && (going.doubted || timing.startedAt > going.until);
-  const doubted = Boolean(call.doubt) || late || aim === "unclear";
-  const turn =
-    call.kind === "ring"
-      ? holding({ form: "ring", shots, aim, doubted, until: timing.endedAt + TENTH_MS })
-      : doubted || unlikely(standing, call, timing, setting)
-        ? holding(asQuestion(shots, aim))
-        : logged(shots, aim, timing.endedAt);
-  const same = ring
-    ? ring.tenths / 10 === Math.floor((shots[0]?.tenths ?? 0) / 10)
-    : sameScores(held?.shots ?? [], shots);
-  return held?.shots.length && !same && !call.corrects ? { ...turn, dropped: held } : turn;
+  // A correction is clear where it has a score for each one of the latest call.
+  const called = waiting?.aim === "new" ? waiting.shots.length : (latest?.logged ?? 1);
+  const unclear = corrects ? shots.length !== called || wish.aim !== wanted : waiting !== undefined;
+  const level = setting.level ?? (call.bare ? LEVEL_AT_FIRST : 0);
+  const farBelow = shots.find(({ tenths }) => tenths + FAR_BELOW_TENTHS <= level);
+  const mayBeHour = call.endsOnHour && DIRECTION_WORDS[setting.language].afterHour !== undefined;
+
+  if (call.kind === "ring" && cutOff) return refuse({}, "cutOff", at);
+  // A call that is weak twice over is not worth a question, though a miss always is.
+  const flaws = [call.kind === "ring", farBelow?.tenths, call.doubt].filter(Boolean);
+  const seriesOver = justLogged(standing, timing) && setting.shots.length % SERIES_LENGTH === 0;
+  const total = call.doubt === "joined" && seriesOver && !corrects;
+  if (flaws.length > 1 || total) return refuse(standing, "notUnderstood", at);
+
+  const decide = (): Turn => {
+    if (call.kind === "ring") return hold(wish, "tenth", at);
+    if (call.doubt || unclear || farBelow) return hold(wish, "answer", at);
+    return mayBeHour ? hold(wish, cutOff ? "answer" : "hour", at) : carryOut(wish, at);
+  };
+  const givesWay = held && held !== waiting && !sameScores(held.shots, shots);
+  return { ...decide(), dropped: givesWay ? held : undefined };
 };
 
-const takeDirection = (standing: Standing, bearing: number, timing: Timing): Turn => {
-  const { held } = standing;
-  if (held?.shots.length)
-    return holding({
-      ...held,
-      shots: held.shots.map((shot, index, all) =>
-        index === all.length - 1 ? { ...shot, bearing } : shot,
-      ),
-    });
-  const shot = justLogged(standing, timing.startedAt);
-  return shot
-    ? { ...logged([{ ...shot, bearing }], "last", timing.endedAt), outcome: "logged" }
-    : refused(standing, "noShot");
+const takeDirection = (standing: Standing, bearing: number, timing: Timing, last?: Shot): Turn => {
+  if (!justLogged(standing, timing) || !last || last.position)
+    return refuse(standing, "noShot", timing.endedAt);
+  const shot = { tenths: last.tenths, innerTen: last.innerTen || undefined, bearing };
+  return carryOut({ aim: "direction", shots: [shot] }, timing.endedAt);
 };
 
-/** What one whole call does, given what stands. */
+export const drop = (held: Held, at: number): Turn => ({
+  outcome: "dropped",
+  dropped: held,
+  latest: { at, logged: 0, closed: true },
+});
+
+/** Speech that logged nothing may have been the next call, and be what the shooter takes back. */
+const takeUndo = (standing: Standing, at: number, { shots }: Setting): Turn => {
+  const waiting = waitingCall(standing);
+  const undo: Wish = { aim: "undo", shots: [] };
+  if (waiting) return drop(waiting, at);
+  if (standing.latest?.logged === 0 && shots.length > 0) return hold(undo, "answer", at);
+  return { outcome: "undo", edit: undo };
+};
+
+/** What one call does, given what stands: it is logged, held or refused. */
 export const takeTurn = (
   standing: Standing,
   call: SpokenCall | undefined,
   timing: Timing,
   setting: Setting,
 ): Turn => {
-  const { held } = standing;
+  const { endedAt: at, cutOff } = timing;
   if (hasScores(call)) return takeScores(standing, call, timing, setting);
-  if (call?.kind === "direction") return takeDirection(standing, call.bearing, timing);
+  if (call?.kind === "direction")
+    return takeDirection(standing, call.bearing, timing, setting.shots.at(-1));
   if (call?.kind === "correction")
-    return holding({
-      form: "correction",
-      shots: [],
-      aim: aimOfCorrection(standing, setting),
-      doubted: timing.cutOff,
-      until: timing.endedAt + TENTH_MS,
-    });
-  if (call?.kind === "yes" && held?.form === "question")
-    return logged(held.shots, held.aim, timing.endedAt);
-  if (held && (call?.kind === "undo" || (call?.kind === "no" && held.form === "question")))
-    return { outcome: "dropped", dropped: held, latest: "unlogged" };
-  if (call?.kind === "undo") return { outcome: "undo", latest: "unlogged" };
-  return refused(
-    standing,
-    call?.kind === "tooFine" ? "wholeRings" : timing.cutOff ? "cutOff" : "notUnderstood",
-  );
+    return hold({ aim: waitingCall(standing)?.aim ?? "last", shots: [] }, "score", at);
+  if (call?.kind === "undo") return takeUndo(standing, at, setting);
+  if (call?.kind === "tooFine") return refuse(standing, "wholeRings", at);
+  return refuse(standing, cutOff ? "cutOff" : "notUnderstood", at);
 };

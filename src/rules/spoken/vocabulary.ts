@@ -20,12 +20,14 @@ export type Vocabulary = {
   largeNumbers?: Record<number, string>;
   /** Nouns such as "a niner". They are never a tenth, and a number before one would count them. */
   ringNouns?: Record<number, string>;
-  /** Numbers that also mean "a", as in "a nine". */
+  /** "A", as in "a nine". Most are also the number one. */
   articles?: string;
   /** May follow a score, as "rings" does. */
   units?: string;
   /** "Tenths": after a decimal, or after a lone digit for a score under 1. */
   tenthsUnits?: string;
+  /** "And a half", beside a ring. */
+  half?: string;
   /** The lowest digit that makes one number with a "ten" before it: 7 for "dix-sept". */
   teensFrom?: number;
   /** A digit before "ten" multiplies it, and words need no space between them. */
@@ -39,10 +41,10 @@ const ENGLISH_NUMBERS = list("zero|nought|nil one two three four five six seven 
 export const VOCABULARIES: Record<Language, Vocabulary> = {
   en: {
     numbers: ENGLISH_NUMBERS,
-    point: "point|dot|decimal",
+    point: "point|points|dot|decimal",
     miss: "miss",
     undo: "take it back|take that back|scratch that|undo|delete",
-    innerTen: "inner ten|inner 10|in a ten|in a 10|in her ten|in her 10|ex",
+    innerTen: "inner ten|inner 10|in a ten|in a 10|in her ten|in her 10|in or ten|in our ten|ex",
     correction: "correction|make that",
     yes: "yes|yes please|confirm",
     no: "no",
@@ -53,8 +55,8 @@ export const VOCABULARIES: Record<Language, Vocabulary> = {
       2: "to|too",
       3: "tree|free",
       4: "for|fore",
-      8: "ate|a",
-      9: "line|mine",
+      8: "ate|a|eighth",
+      9: "line|mine|ninth",
     },
     articles: "a",
     largeNumbers: {
@@ -78,7 +80,15 @@ export const VOCABULARIES: Record<Language, Vocabulary> = {
     yes: "ja",
     no: "nein",
     fillers: "äh|ähm|also|okay|ok",
-    ringNouns: { 7: "Siebener", 8: "Achter", 9: "Neuner", 10: "Zehner" },
+    ringNouns: {
+      5: "Fünfer|5er",
+      6: "Sechser|6er",
+      7: "Siebener|7er",
+      8: "Achter|8er",
+      9: "Neuner|9er",
+      10: "Zehner|10er",
+    },
+    articles: "ein|eine",
     units: "Ringe",
   },
   fr: {
@@ -86,13 +96,15 @@ export const VOCABULARIES: Record<Language, Vocabulary> = {
     point: "virgule|point",
     miss: "manqué|raté",
     undo: "annuler|annule|annulez|effacer",
-    innerTen: "mouche",
+    innerTen: "mouche|dix mouche|10 mouche",
     correction: "correction|je corrige",
     yes: "oui",
     no: "non",
     fillers: "euh|alors|bon|okay|ok",
     soundAlikes: { 2: "de", 7: "cette|set" },
     articles: "un|une",
+    units: "points",
+    half: "et demi",
     teensFrom: 7,
   },
   es: {
@@ -106,18 +118,22 @@ export const VOCABULARIES: Record<Language, Vocabulary> = {
     no: "no",
     fillers: "eh|em|vale|bueno|okay|ok",
     articles: "un|una",
+    units: "puntos",
+    half: "y medio",
   },
   it: {
     numbers: list("zero uno|un due tre quattro cinque sei sette otto nove dieci"),
     point: "virgola|punto|e",
     miss: "mancato|fuori",
     undo: "annulla|cancella",
-    innerTen: "mouche|dieci interno|10 interno",
+    innerTen: "mouche|dieci mouche|10 mouche|dieci interno|10 interno",
     correction: "correzione|correggo",
     yes: "sì",
     no: "no",
     fillers: "ehm|allora|okay|ok",
     articles: "un",
+    units: "punti",
+    half: "e mezzo",
   },
   pt: {
     numbers: list("zero um|uma dois|duas três quatro cinco seis|meia sete oito nove dez"),
@@ -130,6 +146,8 @@ export const VOCABULARIES: Record<Language, Vocabulary> = {
     no: "não",
     fillers: "ahn|hum|então|okay|ok",
     articles: "um|uma",
+    units: "pontos",
+    half: "e meio",
   },
   pl: {
     numbers: list("zero jeden dwa trzy cztery pięć sześć siedem osiem dziewięć dziesięć"),
@@ -141,7 +159,16 @@ export const VOCABULARIES: Record<Language, Vocabulary> = {
     yes: "tak",
     no: "nie",
     fillers: "yyy|eee|dobra|okej|ok",
-    ringNouns: { 7: "siódemka", 8: "ósemka", 9: "dziewiątka", 10: "dziesiątka|dycha" },
+    ringNouns: {
+      5: "piątka",
+      6: "szóstka",
+      7: "siódemka",
+      8: "ósemka",
+      9: "dziewiątka",
+      10: "dziesiątka|dycha",
+    },
+    units: "punktów",
+    half: "i pół",
   },
   tr: {
     numbers: list("sıfır bir iki üç dört beş altı yedi sekiz dokuz on"),
@@ -166,7 +193,16 @@ export const VOCABULARIES: Record<Language, Vocabulary> = {
     yes: "да",
     no: "нет",
     fillers: "э|эм|ну|так|окей",
-    ringNouns: { 7: "семёрка", 8: "восьмёрка", 9: "девятка", 10: "десятка" },
+    ringNouns: {
+      5: "пятёрка",
+      6: "шестёрка",
+      7: "семёрка",
+      8: "восьмёрка",
+      9: "девятка",
+      10: "десятка",
+    },
+    units: "очков",
+    half: "с половиной",
     tenthsUnits: "десятых|десятая|десятые",
   },
   hi: {
@@ -176,14 +212,15 @@ export const VOCABULARIES: Record<Language, Vocabulary> = {
     point: "दशमलव|पॉइंट|प्वाइंट|पाइंट|point",
     miss: "मिस|चूक|miss",
     undo: "वापस|हटाओ|अनडू|undo",
-    innerTen: "इनर टेन|inner ten",
+    innerTen: "इनर टेन|इनर 10|inner ten",
     correction: "सुधार|करेक्शन|correction",
     yes: "हाँ|जी हाँ|yes",
     no: "नहीं|no",
     fillers: "उम|अच्छा|ओके|okay|ok",
+    half: "साढ़े",
   },
   zh: {
-    numbers: list("零|〇 一|幺 二|两|兩 三 四 五 六 七 八 九 十"),
+    numbers: list("零|〇 一|幺 二 三 四 五 六 七 八 九 十"),
     point: "点|點",
     miss: "脱靶",
     undo: "撤销|删除",
@@ -208,13 +245,13 @@ export const VOCABULARIES: Record<Language, Vocabulary> = {
     yes: "はい",
     no: "いいえ",
     fillers: "えー|えっと|ええと|あの|オーケー",
-    units: "点|てん",
+    units: "点|てん|です|点です",
     teensFrom: 1,
     eastAsian: true,
   },
   ko: {
     numbers: list(
-      "영|공 일|하나 이|둘 삼|셋 사|넷 오|다섯 육|륙|여섯 칠|일곱 팔|여덟 구|아홉 십|열",
+      "영|공 일|하나 이|둘 삼|셋 사|넷 오|다섯 육|륙|여섯 칠|일곱 팔|여덟 구|아홉 십|열|텐",
     ),
     point: "점|쩜",
     miss: "빗나감|미스",
@@ -224,7 +261,7 @@ export const VOCABULARIES: Record<Language, Vocabulary> = {
     yes: "네|예",
     no: "아니요|아니",
     fillers: "어|음|오케이",
-    units: "점",
+    units: "점|입니다|점입니다",
     teensFrom: 1,
     eastAsian: true,
   },

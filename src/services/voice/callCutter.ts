@@ -49,7 +49,9 @@ export const openCallCutter = ({
 
   const meaningOf = (text: string): string => {
     const call = read(text);
-    return hasScores(call) ? JSON.stringify(call) : plainText(text);
+    return hasScores(call)
+      ? JSON.stringify([call.kind, call.shots, call.corrects, call.doubt])
+      : plainText(text);
   };
 
   /** What follows the spent part, also where that was respelt: "Nine" becomes "9". */

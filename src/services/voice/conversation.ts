@@ -1,21 +1,21 @@
 import type { Undone } from "../../rules/session/moves";
-import {
-  confirm,
-  type Dialogue,
-  dismiss,
-  hear,
-  isSpokenRing,
-  keyedRing,
-  lapse,
-  reconsider,
-  SILENCE,
-  type Step,
-  unlogged,
-  type Utterance,
-} from "../../rules/spoken/dialogue";
+import { openListOf } from "../../rules/session/running";
+import type { ShotChange, ShotInput } from "../../rules/shots/shotChanges";
+import { hear, keyedRing, lapse, type Step } from "../../rules/spoken/dialogue";
+import type { Dialogue } from "../../rules/spoken/pauses";
 import type { CalledShot } from "../../rules/spoken/phrases";
 import { readCall } from "../../rules/spoken/readCall";
-import type { Held, Setting } from "../../rules/spoken/turn";
+import {
+  awaitsWords,
+  carryOut,
+  drop,
+  type Edit,
+  type Held,
+  type Setting,
+} from "../../rules/spoken/turn";
+import { mean } from "../../utils/numbers";
+import type { Language } from "../../validation/basics";
+import type { RunningSession } from "../../validation/records/runningSession";
 import { createSignal } from "../store/signal";
 import type { Audience } from "./listener";
 
@@ -30,16 +30,16 @@ export type LastCall = {
   undone?: Undone;
 };
 
-/** Where a conversation's calls go. */
+/** Where a conversation's calls go. A change gives true once it is stored. */
 export type CallLog = {
-  setting(): Setting;
-  /** True once the shots are stored. */
-  edit(edit: NonNullable<Step["edit"]>): boolean;
-  /** Takes back the latest edit, without a word. True once it is gone. */
-  takeBack(): boolean;
+  language(): Language;
+  running(): RunningSession | undefined;
+  add(shots: ShotInput[]): boolean;
+  change(change: ShotChange): boolean;
+  /** Gives the last shot a direction, as part of the change that logged it. */
+  direct(bearing: number): boolean;
   /** What it took back, if anything. */
   undo(): Undone | undefined;
-  sighting(): boolean;
   /** Gives the keypad the ring that a keyed tenth would complete, or takes it away. */
   pend(ring: number | null): void;
   /** Each outcome, once. */
@@ -57,10 +57,34 @@ export type Conversation = Omit<Audience, "start" | "onHearing" | "onRefusal"> &
   interrupt(ring?: number): void;
 };
 
+const settingOf = (log: CallLog): Setting => {
+  const running = log.running();
+  const { decimal = true, shots = [], sighters = [] } = running?.session ?? {};
+  const hits = [...sighters, ...shots].map(({ tenths }) => tenths).filter(Boolean);
+  return {
+    language: log.language(),
+    decimal,
+    shots: running?.session[openListOf(running)] ?? [],
+    level: hits.length > 0 ? mean(hits) : undefined,
+  };
+};
+
+const store = (log: CallLog, { aim, shots }: Edit): boolean => {
+  const running = log.running();
+  const insert = shots.map((shot) => ({ ...shot, source: "voice" as const }));
+  if (aim === "direction") return log.direct(shots[0]?.bearing ?? 0);
+  if (aim === "new" || !running) return log.add(insert);
+  const list = openListOf(running);
+  const remove = shots.length;
+  return log.change({ list, index: running.session[list].length - remove, remove, insert });
+};
+
 /** Runs the dialogue on the clock, and makes its edits. */
 export const openConversation = (log: CallLog, now: () => number): Conversation => {
   const { emit, subscribe } = createSignal();
-  let dialogue = SILENCE;
+  let dialogue: Dialogue = {};
+  /** What stood before the latest utterance, while that has changed nothing in the log. */
+  let beforeLatest: { dialogue: Dialogue; startedAt: number } | undefined;
   let lastCall: LastCall = { words: "" };
   /** What showed before the words under way, and when those began. */
   let underWay: { since: number; before: LastCall } | undefined;
@@ -70,13 +94,17 @@ export const openConversation = (log: CallLog, now: () => number): Conversation 
 
   const show = (call: LastCall): void => {
     lastCall = { ...call, held: dialogue.held };
+    clearTimeout(waiting);
+    const { held } = dialogue;
+    // Words that are under way may be what the call waits for.
+    if (held && held.until < Infinity && !underWay)
+      waiting = setTimeout(() => run(lapse(held, now())), held.until - now());
     emit();
   };
 
   const settle = (next: Dialogue, call: LastCall): void => {
     dialogue = next;
-    clearTimeout(waiting);
-    if (isSpokenRing(next.held)) waiting = setTimeout(timeUp, next.held.until - now());
+    beforeLatest = undefined;
     if (underWay) underWay.before = call;
     busy = true;
     show(call);
@@ -84,84 +112,64 @@ export const openConversation = (log: CallLog, now: () => number): Conversation 
     busy = false;
   };
 
-  // Words that are under way may be the tenth.
-  const timeUp = (): void => {
-    if (!underWay) run({ dialogue: lapse(dialogue), outcome: "held" }, lastCall.words);
-  };
-
-  /** The words under way have come to nothing. */
-  const resume = (): void => {
-    show(underWay?.before ?? lastCall);
-    underWay = undefined;
-    if (isSpokenRing(dialogue.held) && dialogue.held.until <= now()) timeUp();
-  };
-
-  const shownAs = (outcome: Step["outcome"], undone?: Undone): LastCall["outcome"] => {
-    if (outcome === "undo" && !undone) return "notUndone";
-    return outcome === "logged" && log.sighting() ? "sighter" : outcome;
-  };
-
-  const run = (
-    { dialogue: next, outcome, edit, takesBack, dropped }: Step,
-    words: string,
-  ): void => {
+  const run = ({ outcome, edit, dropped, ...next }: Step, words = lastCall.words): void => {
     busy = true;
-    const undone = outcome === "undo" ? log.undo() : undefined;
-    const failed = (takesBack && !log.takeBack()) || (edit && !log.edit(edit));
     const { held } = next;
-    const [ring] = held?.form === "ring" && held.aim === "new" && !held.doubted ? held.shots : [];
+    const [ring] = held?.awaits === "tenth" && held.aim === "new" ? held.shots : [];
     if (edit || held !== dialogue.held) log.pend(ring ? ring.tenths / 10 : null);
-    settle(failed ? unlogged(next) : next, {
-      words,
-      outcome: failed ? "notLogged" : shownAs(outcome, undone),
-      shots: edit?.shots,
-      dropped,
-      undone,
-    });
+    if (edit?.aim === "undo") {
+      const undone = log.undo();
+      return settle({}, { words, outcome: undone ? outcome : "notUndone", undone });
+    }
+    const call = { words, dropped, shots: edit?.shots };
+    if (edit && !store(log, edit))
+      return settle({ latest: { at: now(), logged: 0 } }, { ...call, outcome: "notLogged" });
+    const sighter = outcome === "logged" && log.running()?.stage === "sighting";
+    settle(next, { ...call, outcome: sighter ? "sighter" : outcome });
   };
 
-  const utterance = (texts: string[], cutOff: boolean): Utterance => ({
-    texts,
-    cutOff,
-    startedAt: underWay?.since ?? now(),
-    endedAt: now(),
-  });
+  /** The words under way are over. */
+  const resume = (): void => {
+    const before = underWay?.before ?? lastCall;
+    underWay = undefined;
+    show(before);
+  };
+
+  const take = (from: NonNullable<typeof beforeLatest>, texts: string[], cutOff: boolean): void => {
+    const utterance = { texts, cutOff, startedAt: from.startedAt, endedAt: now() };
+    const step = hear(from.dialogue, utterance, settingOf(log));
+    if (!step) return resume();
+    underWay = undefined;
+    run(step, texts.find(Boolean) ?? "");
+    if (!step.edit) beforeLatest = from;
+  };
 
   return {
     subscribe,
     lastCall: () => lastCall,
-    read: (text) => readCall(text, log.setting()),
-    expectsMore: () => (dialogue.held?.until ?? -Infinity) > now(),
+    read: (text) => readCall(text, settingOf(log)),
+    expectsMore: () => awaitsWords(dialogue.held) || dialogue.held?.awaits === "score",
     onWords: (words) => {
       if (words === "") return resume();
       underWay ??= { since: now(), before: lastCall };
       show({ words, outcome: "underWay" });
     },
-    onCall: (texts, cutOff) => {
-      const step = hear(dialogue, utterance(texts, cutOff), log.setting());
-      if (!step) return resume();
-      underWay = undefined;
-      run(step, texts.find(Boolean) ?? "");
-    },
+    onCall: (texts, cutOff) =>
+      take({ dialogue, startedAt: underWay?.since ?? now() }, texts, cutOff),
     onSecondOpinion: (texts) => {
-      const [words = ""] = texts;
-      const step = reconsider(dialogue, utterance(texts, false), log.setting());
-      if (step) run(step, words);
-      else settle(dialogue, { words, outcome: "doubted" });
+      if (beforeLatest) take(beforeLatest, texts, false);
+      else settle(dialogue, { words: texts[0] ?? "", outcome: "doubted" });
     },
-    confirm: () => {
-      const step = confirm(dialogue, now());
-      if (step) run(step, lastCall.words);
-    },
+    confirm: () => dialogue.held && run(carryOut(dialogue.held, now(), true)),
     dismiss: () => {
-      const step = dialogue.held?.keyed ? undefined : dismiss(dialogue);
-      if (step) run(step, lastCall.words);
-      return step !== undefined;
+      const held = busy || dialogue.held?.keyed ? undefined : dialogue.held;
+      if (held) run(drop(held, now()));
+      return held !== undefined;
     },
     interrupt: (ring) => {
       if (busy) return;
-      const dropped = dialogue.held?.form === "question" ? dialogue.held : undefined;
-      settle(ring === undefined ? SILENCE : keyedRing(ring, now()), {
+      const dropped = dialogue.held?.awaits === "tenth" ? undefined : dialogue.held;
+      settle(ring === undefined ? {} : keyedRing(ring, now()), {
         words: "",
         dropped,
         outcome: dropped && "dropped",

@@ -192,7 +192,7 @@ describe("where a restart does not take", () => {
   });
 
   test("a transcript that starts afresh without a final is a new call", async () => {
-    expect((await play([["10.1"], ["10.2"], ["1.0"]])).calls()).toEqual([10.1, 10.2, 1]);
+    expect((await play([["10.1"], ["10.2"], ["9.0"]])).calls()).toEqual([10.1, 10.2, 9]);
   });
 
   test("a late final is not a second shot, and one that differs is a doubt", async () => {

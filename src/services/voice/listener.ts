@@ -1,5 +1,5 @@
 import type { SpokenCall } from "../../rules/spoken/readCall";
-import { TENTH_MS } from "../../rules/spoken/turn";
+import { PAUSE_MS } from "../../rules/spoken/turn";
 import { openCallCutter } from "./callCutter";
 import type { Recogniser, SpeechEvent, VoiceRefusal } from "./recogniser";
 
@@ -90,7 +90,7 @@ export const openListener = (recogniser: Recogniser): Listener => {
       // A new run starts a new transcript, so two equal scores in a row stay two. It is also deaf
       // for a moment, which must not be the moment of a tenth.
       if (ending === "settled" && audience?.expectsMore())
-        enter("running", TENTH_MS, () => speaking || abort());
+        enter("running", PAUSE_MS, () => speaking || abort());
       else abort();
     },
   });

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { AppText, TapArea } from "../../../../components";
 import type { Conversation } from "../../../../services/voice/conversation";
 import { type TextSize, textSizes } from "../../../../theme";
-import { hourIn, wordCall, type Wording } from "./callWords";
+import { wordCall, type Wording } from "./callWords";
 
 type Props = { conversation: Conversation; wording: Wording; closed: boolean };
 
@@ -45,9 +45,8 @@ const sizeOf = (words: string, width: number): TextSize => {
 export const CallBoard = ({ conversation, wording, closed }: Props): ReactElement => {
   const { t } = wording;
   const call = useSyncExternalStore(conversation.subscribe, conversation.lastCall);
-  const { figure, figureTone, outcome, tone, asked, dropped } = wordCall(call, wording);
+  const { figure, figureTone, outcome, tone, asked, note, dropped } = wordCall(call, wording);
   const [room, setRoom] = useState({ width: 280, height: 120 });
-  const hour = hourIn(call.held?.shots, wording);
   const line = { maxFontSizeMultiplier: 1, className: "text-center" };
   return (
     <View className={`flex-1 border-2 ${asked ? "border-caution" : "border-faint"}`}>
@@ -81,17 +80,17 @@ export const CallBoard = ({ conversation, wording, closed }: Props): ReactElemen
           {...line}
           testID="heard"
           upper={closed || dropped !== undefined}
-          size={closed || dropped || hour ? "large" : "body"}
-          tone={closed ? "inverse" : dropped ? "alarm" : hour ? "caution" : "muted"}
+          size={closed || dropped || note ? "large" : "body"}
+          tone={closed ? "inverse" : dropped ? "alarm" : note ? "caution" : "muted"}
           numberOfLines={1}
         >
-          {closed ? t("voice.status.paused") : (dropped ?? hour ?? PROMPT + endOf(call.words))}
+          {closed ? t("voice.status.paused") : (dropped ?? note ?? PROMPT + endOf(call.words))}
         </AppText>
       </View>
       {asked && (
         <TapArea
           role="button"
-          aria-label={t("voice.confirm", { score: asked })}
+          aria-label={asked.label}
           onPress={conversation.confirm}
           className="absolute inset-0 active:bg-phosphor"
         />

@@ -17,21 +17,22 @@ export const CallLine = ({ conversation, wording, status, children }: Props): Re
   const { t } = wording;
   const call = useSyncExternalStore(conversation.subscribe, conversation.lastCall);
   const { figure, outcome, tone, asked, dropped } = wordCall(call, wording);
+  const question = call.held?.aim === "new" ? figure : outcome;
   if (asked)
     return (
       <TapArea
         role="button"
-        aria-label={t("voice.confirm", { score: asked })}
+        aria-label={asked.label}
         onPress={conversation.confirm}
         className="flex-1 items-center justify-center overflow-hidden border-2 border-caution active:bg-phosphor"
       >
         <AppText
           testID="call"
-          points={figure.length > 7 ? 20 : 44}
+          points={question.length > 7 ? 18 : 44}
           tone="caution"
           className="text-center"
         >
-          {figure}
+          {question}
         </AppText>
       </TapArea>
     );

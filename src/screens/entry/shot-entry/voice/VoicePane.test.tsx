@@ -47,6 +47,7 @@ test("calls are logged, undone and refused, and the keypad works beside them", a
   await press("8");
   await press("7");
   await say("miss");
+  await say("yes");
   await say("undo");
   await say("one hundred and four");
   expect(screen.getByTestId("outcome")).toHaveTextContent("Not understood");
@@ -57,9 +58,13 @@ test("calls are logged, undone and refused, and the keypad works beside them", a
 test("a breath with more shots than are left logs none, and undo works at the planned count", async () => {
   const { scores } = await openVoice({ decimal: false });
   await say("9 9 9 9 9 9 9 9 9");
+  expect(screen.getByTestId("outcome")).toHaveTextContent("One moment…");
+  await say("two o'clock");
   await say("ten ten");
+  await say("yes");
   expect(screen.getByTestId("outcome")).toHaveTextContent("Not logged");
   await say("inner ten");
+  await say("yes");
   expect(screen.getByTestId("total")).toHaveTextContent("91-1x");
   await say("undo");
   expect(scores()).toHaveLength(9);
@@ -126,6 +131,20 @@ test("a question is logged by a tap, dropped by Undo, and named when it gives wa
   await press("Keypad", "tab");
   await screen.findByText("9.5 not logged");
   expect(scores()).toEqual([9.8, 10.1]);
+});
+
+test("after talk, a correction and an undo name the shot and wait for a yes", async () => {
+  const { scores } = await openVoice();
+  await say("10.1 9.4");
+  await say("good shot");
+  await say("correction nine six");
+  await press("Change shot 2 from 9.4 to 9.6?");
+  await say("ten two");
+  await say("two left");
+  await say("take it back");
+  expect(screen.getByTestId("outcome")).toHaveTextContent("Undo? Shot 3: 10.2");
+  await say("yes");
+  expect(scores()).toEqual([10.1, 9.6]);
 });
 
 test("a direction is stored as an estimate, survives a correction, and is never a shot", async () => {

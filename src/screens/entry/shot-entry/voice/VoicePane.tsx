@@ -2,7 +2,7 @@ import { memo, type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText, Button, type Tone } from "../../../../components";
-import { useLanguage } from "../../../../hooks";
+import { useLanguage, useWorkspace } from "../../../../hooks";
 import { useFormat } from "../../../../i18n/format";
 import { LANGUAGE_NAMES } from "../../../../i18n/languages";
 import { useCell } from "../../hooks/cell";
@@ -37,9 +37,10 @@ const Pane = ({ decimal, entry, keys, keypad }: Props): ReactElement => {
   if (clearance && clearance.language !== language) setLanguage(clearance.language);
 
   const { said } = useUndoWords();
+  const { running } = useWorkspace().logbook;
   const wording = useMemo(
-    () => ({ t, format, language, decimal, said }),
-    [decimal, format, language, said, t],
+    () => ({ t, format, language, decimal, running, said }),
+    [decimal, format, language, running, said, t],
   );
   const ownVoice = useOwnVoice();
   const conversation = useConversation({ entry, keys, wording, announced: ownVoice.announced });

@@ -1,19 +1,22 @@
 import type { TFunction } from "i18next";
 import type { Tone } from "../../../../components";
 import type { Format } from "../../../../i18n/format";
-import type { Undone } from "../../../../rules/session/moves";
+import { nextUndo, type Undone } from "../../../../rules/session/moves";
+import { openListOf } from "../../../../rules/session/running";
 import { hourOf } from "../../../../rules/shots/bearing";
 import { examplesOf } from "../../../../rules/spoken/examples";
 import type { CalledShot } from "../../../../rules/spoken/phrases";
 import type { Held } from "../../../../rules/spoken/turn";
 import type { LastCall } from "../../../../services/voice/conversation";
 import type { Language } from "../../../../validation/basics";
+import type { RunningSession } from "../../../../validation/records/runningSession";
 
 export type Wording = {
   t: TFunction;
   format: Format;
   language: Language;
   decimal: boolean;
+  running(): RunningSession | undefined;
   said(undone: Undone, decimal: boolean): string;
 };
 
@@ -23,8 +26,10 @@ export type CallWords = {
   figureTone: Tone;
   outcome: string;
   tone: Tone;
-  /** The scores that a tap would log. */
-  asked?: string;
+  /** What a tap would do, and the same as a question. */
+  asked?: { label: string; question: string };
+  /** How to answer, where the outcome's line holds the question. Or else the held shot's direction. */
+  note?: string;
   /** That an earlier call gave way to this one. */
   dropped?: string;
 };
@@ -54,7 +59,7 @@ export const scoresIn = (shots: CalledShot[], { format, decimal }: Wording): str
   shots.map(({ tenths, innerTen = false }) => format.shot({ tenths, innerTen }, decimal)).join(" ");
 
 /** The direction of the last of the shots, if it has one. */
-export const hourIn = (shots: CalledShot[] | undefined, { t }: Wording): string | undefined => {
+const hourIn = (shots: CalledShot[] | undefined, { t }: Wording): string | undefined => {
   const last = shots?.at(-1);
   return last?.bearing === undefined || last.tenths < 10
     ? undefined
@@ -67,9 +72,9 @@ export const withHour = (
   wording: Wording,
 ): string => [words, hourIn(shots, wording)].filter(Boolean).join(", ");
 
-const heldScores = ({ form, shots }: Held, wording: Wording): string => {
+export const heldScores = ({ awaits, shots }: Held, wording: Wording): string => {
   const scores = scoresIn(shots, wording);
-  return form === "ring" ? scores.replace(/\d$/, "_") : scores;
+  return awaits === "tenth" ? scores.replace(/\d$/, "_") : scores;
 };
 
 export const droppedWords = (held: Held | undefined, wording: Wording): string | undefined =>
@@ -90,26 +95,59 @@ const outcomeOf = (call: LastCall, wording: Wording): string => {
       wording,
     );
   if (!held) return t("voice.hint", { example: examples[decimal ? "decimal" : "wholeRings"] });
-  if (held.form === "ring") return t("keypad.hints.tenth");
-  if (held.form === "correction") return t("voice.outcomes.correction");
-  return t(`voice.outcomes.${held.aim === "last" ? "askedLast" : "asked"}`, { yes: examples.yes });
+  if (held.awaits === "tenth") return t("keypad.hints.tenth");
+  return t(`voice.awaits.${held.awaits}`, { yes: examples.yes });
+};
+
+/** A question about a logged shot names it. */
+const changeAsked = ({ aim, shots }: Held, wording: Wording): string | undefined => {
+  const { t, decimal } = wording;
+  const running = wording.running();
+  if (aim === "new" || !running) return undefined;
+  if (aim === "undo") {
+    const undone = nextUndo(running, running.activeAt)?.undone;
+    const change =
+      undone?.kind === "added"
+        ? `${t(`undone.name.${undone.list}`, undone)}: ${wording.format.bareShot(undone.shot, decimal)}`
+        : undone && wording.said(undone, decimal);
+    return t("voice.askUndo", { change: change ?? "" });
+  }
+  const list = openListOf(running);
+  const logged = running.session[list];
+  return t(`voice.askChange.${list}`, {
+    number: [...new Set([logged.length - shots.length + 1, logged.length])].join("-"),
+    from: scoresIn(
+      logged.slice(-shots.length).map(({ tenths }) => ({ tenths })),
+      wording,
+    ),
+    to: scoresIn(shots, wording),
+  });
 };
 
 /** How the latest call is shown. */
 export const wordCall = (call: LastCall, wording: Wording): CallWords => {
   const { held, shots, outcome, dropped } = call;
   const tone = outcome ? TONES[outcome] : held ? "caution" : "muted";
-  const waiting = held && heldScores(held, wording);
-  const asked = held?.form === "question" ? waiting : undefined;
+  const score = held && heldScores(held, wording);
   const failed = tone === "alarm" && !shots;
-  return {
-    figure: asked
-      ? `${asked}?`
-      : waiting || (shots ? scoresIn(shots, wording) : failed ? "--" : "_"),
+  const words: CallWords = {
+    figure: score || (shots ? scoresIn(shots, wording) : failed ? "--" : "_"),
     figureTone: held ? "caution" : tone,
     outcome: outcomeOf(call, wording),
     tone,
-    asked,
+    note: hourIn(held?.shots, wording),
     dropped: outcome === "dropped" ? undefined : droppedWords(dropped, wording),
+  };
+  if (held?.awaits !== "answer" && held?.awaits !== "tap") return words;
+
+  const change = changeAsked(held, wording);
+  return {
+    ...words,
+    ...(change && { outcome: change, note: words.outcome, tone: "caution" }),
+    figure: `${score}?`,
+    asked: {
+      label: change ?? wording.t("voice.confirm", { score }),
+      question: change ?? wording.t("voice.question", { score }),
+    },
   };
 };

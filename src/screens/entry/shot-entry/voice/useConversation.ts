@@ -10,7 +10,7 @@ import {
 import type { Shot } from "../../../../validation/records/session";
 import type { KeypadState } from "../../hooks/useKeypad";
 import type { EntryActions } from "../pane";
-import { droppedWords, isTold, scoresIn, wordCall, type Wording } from "./callWords";
+import { droppedWords, heldScores, isTold, scoresIn, wordCall, type Wording } from "./callWords";
 import { useReadBack } from "./useReadBack";
 import { useSigns } from "./useSigns";
 
@@ -33,20 +33,11 @@ export const useConversation = ({ entry, keys, wording, announced }: Wiring): Co
       return running?.session[openListOf(running)] ?? [];
     };
     const log: CallLog = {
-      setting: () => ({ ...latest.current.wording, shots: openShots() }),
-      edit: ({ shots, replacesLast }) => {
-        const running = logbook.running();
-        const insert = shots.map((shot) => ({ ...shot, source: "voice" as const }));
-        return running && replacesLast
-          ? latest.current.entry.change({
-              list: openListOf(running),
-              index: openShots().length - 1,
-              remove: 1,
-              insert,
-            })
-          : latest.current.entry.add(insert);
-      },
-      takeBack: () => logbook.undo().fault === undefined,
+      language: () => latest.current.wording.language,
+      running: logbook.running,
+      add: (shots) => latest.current.entry.add(shots),
+      change: (change) => latest.current.entry.change(change),
+      direct: (bearing) => latest.current.entry.direct(bearing),
       undo: () => {
         const { entry, keys, wording } = latest.current;
         const running = logbook.running();
@@ -56,12 +47,12 @@ export const useConversation = ({ entry, keys, wording, announced }: Wiring): Co
         else keys.press("undo");
         return logbook.running() === running ? undefined : next?.undone;
       },
-      sighting: () => logbook.running()?.stage === "sighting",
       pend: (ring) => gone.current || latest.current.keys.pending.set(ring),
       tell: (call) => {
         const { entry, keys, wording, signs } = latest.current;
-        const { asked = null, tone, outcome } = wordCall(call, wording);
-        keys.asked.set(gone.current ? null : asked);
+        const { tone, outcome } = wordCall(call, wording);
+        const held = gone.current || call.held?.awaits === "tenth" ? undefined : call.held;
+        keys.asked.set((held && heldScores(held, wording)) || null);
         if (!gone.current) return signs(call, wording);
         // With no pane to show it on, whatever was not logged gets a message.
         const lost =

@@ -24,8 +24,9 @@ export const useSigns = ({
   return (call, wording) => {
     const { outcome, shots } = call;
     const { asked, dropped, tone, outcome: words } = wordCall(call, wording);
-    const asksAnew = asked !== undefined && asked !== lastAsked.current;
-    lastAsked.current = asked;
+    const question = asked?.question === lastAsked.current ? undefined : asked?.question;
+    lastAsked.current = asked?.question;
+    if (outcome === "held" && call.held?.awaits === "tap") return;
 
     if (isTold(call)) announced();
     else if (shots) readBack(withHour(scoresIn(shots, wording), shots, wording));
@@ -45,10 +46,10 @@ export const useSigns = ({
     }
 
     if (dropped && shots) announce(dropped);
-    if (asksAnew) {
-      announce(wording.t("voice.question", { score: asked }));
+    if (question) {
+      announce(question);
       announced();
-      readBack(wording.t("voice.question", { score: asked }));
+      readBack(question);
     }
   };
 };
