@@ -41,7 +41,7 @@ const ENGLISH_NUMBERS = list("zero|nought|nil one two three four five six seven 
 export const VOCABULARIES: Record<Language, Vocabulary> = {
   en: {
     numbers: ENGLISH_NUMBERS,
-    point: "point|points|dot|decimal",
+    point: "point|dot|decimal",
     miss: "miss",
     undo: "take it back|take that back|scratch that|undo|delete",
     innerTen: "inner ten|inner 10|in a ten|in a 10|in her ten|in her 10|in or ten|in our ten|ex",
