@@ -39,7 +39,7 @@ export const mayBeTail = (
   if (latest.logged > 0) return decimal ? outvoted === true : shots.length <= latest.logged;
   const begun = open && weigh(open.texts, setting);
   // Between series, the speech before may have begun a total.
-  if (kind === "ring" || (decimal && bare && setting.shots.length % SERIES_LENGTH === 0))
+  if (kind === "ring" || (decimal && bare && !held && setting.shots.length % SERIES_LENGTH === 0))
     return true;
   if (begun?.kind === "ring") return bare === true;
   if (breaksOff(open?.texts[0] ?? "", setting.language)) return true;
