@@ -1,3 +1,4 @@
+import type { Edits } from "../../validation/records/edits";
 import type { Session } from "../../validation/records/session";
 import { placeOf } from "../shots/shotChanges";
 import { mergeVersions } from "./mergeSessions";
@@ -32,4 +33,14 @@ export const chosenOver = (kept: Live, dropped: Live): Live => {
   const { editedAt, edits } = afterBoth(kept, dropped);
   const undone = editsBetween(dropped.record, kept.record, editedAt);
   return versionOf({ editedAt, edits: { ...edits, ...undone } }, kept.record);
+};
+
+/** An edit of `base` as a version that has not seen what `stored` has gained since then. */
+export const branchedOff = (stored: Live, base: Session, record: Session): Live => {
+  const editedAt = stored.editedAt + 1;
+  const since = (after: Session): Edits =>
+    versionOf({ editedAt, edits: editsBetween(base, after, editedAt) }, after).edits;
+  const unseen = since(stored.record);
+  const seen = Object.entries(stored.edits).filter(([part]) => !(part in unseen));
+  return { editedAt, edits: { ...Object.fromEntries(seen), ...since(record) }, record };
 };

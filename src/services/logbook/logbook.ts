@@ -25,7 +25,7 @@ import type { Move, RunningSession, Stage, Step } from "../../validation/records
 import type { Session, SessionPlan } from "../../validation/records/session";
 import type { Records } from "../store/records";
 import type { Store } from "../store/store";
-import { isFiled, toFile } from "./filing";
+import { fileForChoice, isFiled, toFile } from "./filing";
 import { attempt, type LogFault, type Logged } from "./logged";
 import { openRunningStore } from "./runningStore";
 
@@ -210,7 +210,7 @@ export const openLogbook = ({ store, sessions, userId, now, newId }: Needs): Log
     goOn: () => whileRunning((current) => keep(goneOn(current, now()))),
     finish: () =>
       whileRunning((current) => {
-        const outcome = save(toFile(sessions, current));
+        const outcome = fileForChoice(sessions, current) ?? save(toFile(sessions, current));
         if (typeof outcome === "string") return outcome;
         stored.clear();
         store.checkpoint();

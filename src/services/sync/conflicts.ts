@@ -1,5 +1,11 @@
 import { mergeVersions } from "../../rules/sync/mergeSessions";
-import { chosenOver, isLive, reconcile } from "../../rules/sync/reconcile";
+import {
+  branchedOff,
+  chosenOver,
+  isLive,
+  mayCountTwice,
+  reconcile,
+} from "../../rules/sync/reconcile";
 import { type Dated, fingerprint, type Version, versionOf } from "../../rules/sync/versions";
 import type { Session } from "../../validation/records/session";
 import type { Row } from "../store/collection";
@@ -52,6 +58,21 @@ export const takeIn = (
     if (outcome.record) sessions.put(outcome.record, stamp);
     else sessions.putDeletion(id, stamp);
   }
+};
+
+/**
+ * A session that was continued from `base` may have gained the very shot that sync has brought
+ * meanwhile. If so, this stores both versions to wait for a choice, and gives true.
+ */
+export const parkIfCountedTwice = (sessions: Sessions, base: Session, record: Session): boolean => {
+  const row = sessions.row(record.id);
+  if (!row?.data || row.rival) return false;
+  const theirs = liveVersionIn({ ...row, data: row.data });
+  const mine = branchedOff(theirs, base, record);
+  if (!mayCountTwice(mine, theirs)) return false;
+  sessions.put(record, { ...mine, mark: "pending" });
+  sessions.putRival(theirs.record, theirs);
+  return true;
 };
 
 /** Ends the wait of two versions. */

@@ -166,6 +166,23 @@ test.each<[Choice, number[]]>([
   expect(await settled(b, a)).toEqual([scores]);
 });
 
+test("a 6.6 that arrives while the session is continued with one is asked about at Finish", async () => {
+  const { id, a, b, settled } = await start([9.1]);
+  b.logbook.reopen(id);
+  b.logbook.add([shotInput(6.6), shotInput(8)]);
+  a.add(6.6);
+  for (const { sync } of [a, b]) await sync.run();
+  b.logbook.finish();
+  b.note("Still waiting");
+  await b.sync.run();
+  expect([b.logbook.running(), b.sessions.row(id)]).toMatchObject([
+    undefined,
+    { data: { totalTenths: 237 }, rival: { data: { totalTenths: 157 } } },
+  ]);
+  choose(b.sessions, id, "mine");
+  expect(await settled(b, a)).toEqual([[91, 66, 80]]);
+});
+
 test("of three versions that do not fit together, none is dropped", async () => {
   const { session, id, a } = await start([9.1]);
   for (const added of [101, 102, 103]) {
