@@ -230,8 +230,8 @@ test("offline, the range's screens need a connection and its forms keep what was
   await field(page, "Closes").fill("22:00");
   await saveAfterAnOutage("Save", "Closes", "22:00", "hours-form");
   await tap(page, "Closed date");
-  await field(page, "Date").fill(MONDAY);
-  await saveAfterAnOutage("Save", "Date", MONDAY, "closed-date-form");
+  await field(page, "Date").fill("2060-12-25");
+  await saveAfterAnOutage("Save", "Date", "2060-12-25", "closed-date-form");
   await expect(shown(page, "17:00–22:00")).toBeVisible();
   await snap(page, "timetable");
   await tap(page, "Back");

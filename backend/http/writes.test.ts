@@ -8,7 +8,7 @@ const BOOKKEEPING = ["changes", "cursors", "codes", "allowances"];
 const recordsIn = async (db) =>
   Object.entries(await tableRows(db))
     .filter(([table]) => !BOOKKEEPING.includes(table))
-    .flatMap(([table, rows]) => rows.map(({ changeSeq, ...row }) => table + JSON.stringify(row)))
+    .flatMap(([table, rows]) => rows.map((row) => table + JSON.stringify({ ...row, changeSeq: 0 })))
     .sort();
 
 type Trial = {
