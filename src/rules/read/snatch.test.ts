@@ -74,7 +74,9 @@ describe("the warning", () => {
   });
 
   test("rifle: several wild shots do not hide one another", () =>
-    expect(readOf([...scatter(seededRandom(2), 54, 1.3), ...times(6, 7.5)]).snatchCause).toBe(
-      "trigger",
-    ));
+    expect(
+      readOf(
+        scatter(seededRandom(2), 60, 1.3).map((shot, index) => (index % 10 === 4 ? 7.5 : shot)),
+      ).snatchCause,
+    ).toBe("trigger"));
 });
