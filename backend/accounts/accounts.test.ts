@@ -238,3 +238,12 @@ test("a profile cannot grant itself a role, a club or the paid tier", async () =
     premiumUntil: null,
   });
 });
+
+test("codes typed while none is out, as an expired one is, do not make the next code long", async () => {
+  const backend = await startBackend();
+  const { api, email } = await backend.addUser();
+  for (let count = 0; count < 10; count++)
+    await expect(api.verifyCode({ body: { email, code: "123456" } })).rejects.toThrow("wrongCode");
+  await api.requestCode({ body: { email } });
+  expect(backend.codes.get(email)).toHaveLength(6);
+});

@@ -1,7 +1,7 @@
 import { hasPaidAccess } from "../../src/rules/club/paidAccess";
 import { startClub, statusOf } from "../../testing/drivers/accessTable";
 import { startBackend } from "../../testing/drivers/testBackend";
-import { ADDRESS_GUESSES } from "../accounts/codes";
+import { ADDRESS_GUESSES, ADDRESS_REQUESTS } from "../accounts/codes";
 import { listInvoices } from "../commands/operator";
 import { Outage } from "../http/outage";
 import { allowanceOf } from "../limits/allowance";
@@ -260,6 +260,20 @@ test("an invoice that the operator marks shows as paid", async () => {
   expect(await open()).toEqual([]);
 });
 
+test("an owner sees no other club's invoice, and is told why there is no second trial", async () => {
+  const { backend, page, outsider } = await ownerAtPage();
+  await page.post("subscribe");
+  const other = await openPage(backend);
+  await other.signIn(outsider.email);
+  expect(await other.text()).not.toContain("Open: €29.00");
+  await other.post("trial");
+  for (const { post } of [page, other])
+    expect(await post("trial")).toMatchObject({
+      statusCode: 409,
+      body: expect.stringContaining("Test club"),
+    });
+});
+
 test("the club's name is text", async () => {
   const { page } = await ownerAtPage({ name: "<b>O'Neil</b>" });
   expect(await page.text()).toContain("&#60;b&#62;O&#39;Neil&#60;/b&#62;");
@@ -317,6 +331,8 @@ test("a bad email, a wrong code and too many codes each say so", async () => {
   await allowanceOf(backend, ADDRESS_GUESSES, "127.0.0.1").spend(199);
   const refused = await page.post("sign-in", { email, code: "12" });
   expect((await page.load(refused.headers.location)).body).toContain("Too many tries");
+  await allowanceOf(backend, ADDRESS_REQUESTS, "127.0.0.1").spend(194);
+  expect((await page.post("code", { email })).body).toMatch(/value="owner@example.org".*Too many/s);
 });
 
 test("an owner whose codes a stranger has guessed at signs in with the next", async () => {

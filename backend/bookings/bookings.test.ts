@@ -128,12 +128,17 @@ test("a clash refuses the whole series and lists the dates", async () => {
 });
 
 test("a retried request gets the same bookings, and nobody else can use its id", async () => {
-  const { athlete, coach } = await startClub();
+  const { backend, athlete, coach } = await startClub();
   const request = { id: randomUUID(), weeks: 3 };
   const first = await bookLane(athlete.api, request);
   expect(await bookLane(athlete.api, request)).toEqual(first);
   expect(await statusOf(bookLane(coach.api, { ...request, lane: 4 }))).toBe(400);
   expect([(await listed(athlete)).length, (await listed(coach)).length]).toEqual([3, 0]);
+  // Once its first week is over, the series cannot be moved as a whole.
+  backend.clock.set(Date.parse("2060-03-02"));
+  await expect(bookLane(athlete.api, { ...request, date: "2060-03-03" })).rejects.toThrow(
+    "bookingOver",
+  );
 });
 
 test("cancelling one, or it and those following, frees the lane and drops the reminders", async () => {
@@ -158,9 +163,8 @@ test("a booking is upcoming until it ends, and then cannot be made or cancelled"
   backend.clock.set(Date.parse(`${MONDAY}T18:01Z`));
   expect([await listed(athlete), await listed(athlete, "past")]).toEqual([[], bookings]);
   expect(await refusalOf(cancel(athlete, bookings[0]))).toMatchObject({ code: "bookingOver" });
-  expect(await refusalOf(bookLane(athlete.api, { lane: 1 }))).toMatchObject({
-    code: "bookingOver",
-  });
+  for (const fields of [{ lane: 1 }, { id: bookings[0].id, time: "20:00" }])
+    expect(await refusalOf(bookLane(athlete.api, fields))).toMatchObject({ code: "bookingOver" });
 });
 
 test("bookings keep to the club's timetable and lanes", async () => {
@@ -181,7 +185,7 @@ test("bookings keep to the club's timetable and lanes", async () => {
     code: "noSuchLane",
     details: { lanes: 10 },
   });
-  expect(await statusOf(bookLane(athlete.api))).toBe(200);
+  expect(await statusOf(bookLane(athlete.api, { lane: 10 }))).toBe(200);
 });
 
 test("the board's day is the club's, and shows a booking on both days that it touches", async () => {
@@ -224,7 +228,7 @@ test("leaving frees future bookings and draft places, and a deleted account leav
   const { backend, athlete, admin } = await startClub();
   await bookLane(athlete.api, { weeks: 2 });
   const fee = await saveFee(admin.api, { userId: athlete.id });
-  const draft = await saveCompetition(admin.api, { entrants: [athlete.id] });
+  const draft = await saveCompetition(admin.api, { entrants: [athlete.id, admin.id] });
   const seeded = await saveCompetition(admin.api, { entrants: [athlete.id] });
   await admin.api.seedCompetition({ params: seeded });
   const entries = async (params) =>
@@ -233,7 +237,7 @@ test("leaving frees future bookings and draft places, and a deleted account leav
   backend.clock.set(Date.parse("2060-03-02"));
   await athlete.api.leaveClub();
   expect(await board(admin, "2060-03-08")).toEqual([]);
-  expect(await entries(draft)).toEqual([]);
+  expect(await entries(draft)).toMatchObject([{ userName: "Admin" }]);
   expect(
     (await remindersIn(backend.db)).filter(
       ({ kind, fireAt }) => kind === "fee" || fireAt > backend.now(),

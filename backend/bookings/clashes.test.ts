@@ -3,6 +3,7 @@ import {
   MONDAY,
   refusalOf,
   remindersIn,
+  saveCompetition,
   seedCompetition,
 } from "../../testing/builders/rangeBuilders";
 import { startClub, statusOf } from "../../testing/drivers/accessTable";
@@ -111,4 +112,50 @@ test("a new time zone that leaves a booking outside the hours stops its reminder
   await bookLane(athlete.api);
   await admin.api.saveClub({ body: { name: "Moved", lanes: 10, timezone: "Asia/Tokyo" } });
   expect([await flags(athlete), await remindersIn(backend.db)]).toEqual([["closed"], []]);
+});
+
+const answerTo = async (call) => (await refusalOf(call)).code ?? "done";
+const openUntil = (closes) => ({
+  hours: [{ weekday: 1, opens: "09:00", closes }],
+  closedDates: [],
+});
+
+test("a new timetable asks first only where it shuts a booking out, or drops the last hours", async () => {
+  const { admin, athlete } = await startClub();
+  const save = (timetable, askFirst = true) =>
+    answerTo(admin.api.saveTimetable({ body: { ...timetable, askFirst } }));
+  const always = { hours: [], closedDates: [] };
+  await bookLane(athlete.api);
+  expect(await save(always)).toBe("done");
+  expect(await save(openUntil("21:00"))).toBe("done");
+  expect(await save(always)).toBe("opensAlways");
+  expect(await save(openUntil("18:00"))).toBe("shutsOutBookings");
+  expect(await save(openUntil("18:00"), false)).toBe("done");
+  expect(await save(openUntil("17:00"))).toBe("done");
+});
+
+test("seeding asks first only where a relay ends after closing time", async () => {
+  const { admin, coach } = await startClub();
+  const params = await saveCompetition(admin.api, { entrants: [admin.id, coach.id], relaySize: 1 });
+  const seed = async (closes, askFirst) => {
+    await admin.api.saveTimetable({ body: openUntil(closes) });
+    await admin.api.unseedCompetition({ params });
+    return answerTo(admin.api.seedCompetition({ params, body: { askFirst } }));
+  };
+  expect(await seed("12:30", true)).toBe("done");
+  expect(await seed("12:00", true)).toBe("relaysWhileClosed");
+  expect(await seed("12:00", false)).toBe("done");
+});
+
+test("a club's hours and lanes neither heed nor touch another club's", async () => {
+  const { backend, admin, outsider } = await startClub();
+  const theirs = { ...openUntil("21:00"), closedDates: ["2060-12-25"] };
+  await outsider.api.saveTimetable({ body: theirs });
+  await bookLane(outsider.api, { lane: 9 });
+  await saveCompetition(outsider.api);
+  await admin.api.saveClub({ body: { name: "Small", lanes: 2, timezone: "UTC" } });
+  const ours = { hours: [], closedDates: [MONDAY] };
+  expect(await admin.api.saveTimetable({ body: ours })).toMatchObject(ours);
+  expect(await outsider.api.getTimetable()).toMatchObject(theirs);
+  expect(await remindersIn(backend.db)).toMatchObject([{ userId: outsider.id }]);
 });

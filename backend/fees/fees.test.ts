@@ -175,3 +175,23 @@ test("a stale form does not bring back a deleted fee", async () => {
     code: "notFound",
   });
 });
+
+test("a screen that has missed a report can confirm it, but neither clear nor delete it", async () => {
+  const { admin, athlete } = await startClub();
+  const params = await saveFee(admin.api, { userId: athlete.id });
+  const seen = [{ paid: false, paymentRef: null }];
+  const mark = (paid, paymentRef?) =>
+    admin.api.markFee({ params, body: { paid, paymentRef, seen } });
+  await athlete.api.reportFeePaid({ params });
+  await expect(mark(false)).rejects.toThrow("changedMeanwhile");
+  await expect(admin.api.deleteFee({ params, body: { seen } })).rejects.toThrow("changedMeanwhile");
+  await mark(true, "Cash");
+  await expect(mark(true, "Card")).rejects.toThrow("changedMeanwhile");
+});
+
+test("the fee of a member who has left can still be corrected", async () => {
+  const { admin, athlete } = await startClub();
+  const fee = await saveFee(admin.api, { userId: athlete.id });
+  await athlete.api.leaveClub();
+  expect((await saveFee(admin.api, { ...fee, amountCents: 500 })).amountCents).toBe(500);
+});

@@ -145,11 +145,17 @@ test("a full account takes nothing more, but can still shrink, and fills no othe
   await put(buildSession([9], { userId: other.id }), 1, other.api);
   await remove(session.id).then(() => put(small));
   expect(await rowCounts()).toEqual([2, 2]);
+
+  await fill({ storedRecords: 2 * SYNC_LIMITS.records, storedBytes: 2 * SYNC_LIMITS.bytes });
+  await remove(small.id);
+  expect(await rowCounts()).toEqual([1, 1]);
 });
 
 test("cursors do not pile up: one that is 100,000 changes behind starts again", async () => {
   const { backend, user, put } = await start();
   const { cursor } = await user.api.pullChanges({ query: {} });
+  const other = await backend.addUser();
+  const query = { cursor: (await other.api.pullChanges({ query: {} })).cursor };
   await backend.db.updateTable("users").set({ changeSeq: SYNC_LIMITS.records }).execute();
   await put();
   await user.api.pullChanges({ query: {} });
@@ -157,6 +163,7 @@ test("cursors do not pile up: one that is 100,000 changes behind starts again", 
     restarted: true,
     changes: [{ kind: "session" }],
   });
+  expect((await other.api.pullChanges({ query })).restarted).toBe(false);
 });
 
 test("only its owner reads, changes, deletes or pulls a session", async () => {
@@ -171,9 +178,42 @@ test("only its owner reads, changes, deletes or pulls a session", async () => {
     await statusOf(coach.api.deleteSession({ params, query: {} })),
   ]).toEqual([404, 404, 404, 404]);
   const { cursor } = await user.api.pullChanges({ query: {} });
-  expect(await coach.api.pullChanges({ query: { cursor } })).toMatchObject({ changes: [] });
+  expect(await coach.api.pullChanges({ query: { cursor } })).toMatchObject({
+    changes: [],
+    restarted: true,
+  });
   expect((await coach.api.listSessions({ query: {} })).items).toEqual([]);
   expect(await user.api.getSession({ params })).toEqual(readAlone(session));
+});
+
+test("a new phone's first page is its own account's, whatever others have stored and deleted", async () => {
+  const { backend, user, session, put } = await start();
+  const other = await backend.addUser();
+  const params = { code: "firstSession" } as const;
+  const firstPage = async ({ api }) =>
+    (await api.pullChanges({ query: { backlog: "all" } })).changes;
+  for (const { id: userId, api } of [user, other])
+    await api.putBadge({
+      params,
+      body: { editedAt: 1, record: { ...params, userId, earnedAt: 1 } },
+    });
+  for (const owner of [user, other])
+    expect(await firstPage(owner)).toMatchObject([{ record: { userId: owner.id } }]);
+
+  await put();
+  for (let count = 0; count < 11; count++)
+    await put(buildSession([9], { userId: other.id }), 1, other.api);
+  await other.api.deleteBadge({ params, query: {} });
+  expect(await firstPage(user)).toMatchObject([{ record: session }, { record: params }]);
+});
+
+test("a session is not stored under another's path", async () => {
+  const { user, session: record } = await start();
+  const upload = user.api.putSession({
+    params: { id: randomUUID() },
+    body: { editedAt: 1, record },
+  });
+  expect(await statusOf(upload)).toBe(400);
 });
 
 test("bad input gets a 400 that names the cause, and stores nothing", async () => {
