@@ -93,9 +93,8 @@ test("every text field refuses a text that fills the request, having checked onl
   const { stops } = await startTour();
   const normalize = jest.spyOn(String.prototype, "normalize");
   const answers = [];
-  for (const [place, { name }] of stops.entries()) {
-    if (!calls[name].body) continue;
-    const stop = await stopAt(place);
+  for (const stop of stops) {
+    const { name } = stop;
     const good = await stop.input();
     for (const [path, value] of fieldsOf(good)) {
       const isText = path[0] === "body" && typeof value === "string";
@@ -106,7 +105,7 @@ test("every text field refuses a text that fills the request, having checked onl
         answers.push([name, path.join("/"), statusCode]);
       }
     }
-    await stop.close();
+    await stop.send(good);
   }
   expect(answers).toContainEqual(["requestCode", "body/email", 400]);
   expect(answers.filter(([, , status]) => status !== 400)).toEqual([]);
