@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
 import { colors, type TextSize } from "../../theme";
 import { AppText } from "../app-text/AppText";
@@ -20,7 +20,7 @@ type Props = TapRules & {
   className?: string;
 };
 
-const Outlined = ({
+export const Button = ({
   label,
   caption = label,
   busy = false,
@@ -52,5 +52,3 @@ const Outlined = ({
     </AppText>
   </TapArea>
 );
-
-export const Button = memo(Outlined);

@@ -1,9 +1,10 @@
-import { memo, type ReactElement, useId } from "react";
+import { type ReactElement, useId } from "react";
 import { View } from "react-native";
 import Svg, { Defs, Pattern, Rect } from "react-native-svg";
 import { colors } from "../../theme";
 
-const Lines = (): ReactElement => {
+/** A still texture behind a screen's content. */
+export const Scanlines = (): ReactElement => {
   const id = `lines${useId().replace(/\W/g, "")}`;
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0">
@@ -18,6 +19,3 @@ const Lines = (): ReactElement => {
     </View>
   );
 };
-
-/** A still texture behind a screen's content. */
-export const Scanlines = memo(Lines);

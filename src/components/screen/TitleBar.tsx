@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
@@ -14,7 +14,7 @@ const sizeFor = (title: string, crowded: boolean): TextSize => {
   return cells <= 15 ? "title" : cells <= 20 ? "heading" : "large";
 };
 
-const Back = ({ onPress }: { onPress(): void }): ReactElement => {
+export const BackButton = ({ onPress }: { onPress(): void }): ReactElement => {
   const { t } = useTranslation();
   return (
     <TapArea
@@ -29,8 +29,6 @@ const Back = ({ onPress }: { onPress(): void }): ReactElement => {
     </TapArea>
   );
 };
-
-export const BackButton = memo(Back);
 
 export const TitleBar = ({ title, verbatim = false, onBack, action }: Props): ReactElement => (
   <View className="min-h-14 flex-row items-center px-1">

@@ -31,7 +31,7 @@ const RIM = 4;
 const EDGE_MARK = 8;
 
 // All marks of a kind are one path, so that the sixtieth shot draws as fast as the first.
-const Marks = ({ d, colour, width, round }: StrokeProps): ReactElement | null =>
+const Stroke = memo(({ d, colour, width, round }: StrokeProps): ReactElement | null =>
   d ? (
     <Path
       d={d}
@@ -40,11 +40,11 @@ const Marks = ({ d, colour, width, round }: StrokeProps): ReactElement | null =>
       strokeLinecap={round ? "round" : "square"}
       fill="none"
     />
-  ) : null;
+  ) : null,
+);
 
-const Stroke = memo(Marks);
-
-const Group = ({
+/** Shots on the face, with a cross at the group's centre. Those out of view are squares at the edge. */
+export const ShotGroup = ({
   discipline,
   decimal,
   size,
@@ -108,6 +108,3 @@ const Group = ({
     </View>
   );
 };
-
-/** Shots on the face, with a cross at the group's centre. Those out of view are squares at the edge. */
-export const ShotGroup = memo(Group);

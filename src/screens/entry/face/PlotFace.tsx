@@ -38,50 +38,43 @@ const Picture = (face: Omit<ComponentProps<typeof ShotGroup>, keyof Hits>): Reac
   <ShotGroup {...face} {...useContext(HitsContext)} />
 );
 
-const Room = ({
-  discipline,
-  decimal,
-  span,
-  onPlot,
-  tools,
-  toolsOnTheRight,
-}: FrameProps): ReactElement => {
-  const [{ width, height }, setRoom] = useState({ width: 0, height: 0 });
-  const loupe = useRef<LoupeHandle>(null);
-  const under = Math.min(width, height - (tools ? TOOL_ROW : 0));
-  const beside = Math.min(width - TOOL_COLUMN, height);
-  const size = Math.floor(Math.max(under, beside));
-  const stacked = under >= beside;
-  const aiming = useAiming({ discipline, size, span }, loupe, onPlot);
+const Frame = memo(
+  ({ discipline, decimal, span, onPlot, tools, toolsOnTheRight }: FrameProps): ReactElement => {
+    const [{ width, height }, setRoom] = useState({ width: 0, height: 0 });
+    const loupe = useRef<LoupeHandle>(null);
+    const under = Math.min(width, height - (tools ? TOOL_ROW : 0));
+    const beside = Math.min(width - TOOL_COLUMN, height);
+    const size = Math.floor(Math.max(under, beside));
+    const stacked = under >= beside;
+    const aiming = useAiming({ discipline, size, span }, loupe, onPlot);
 
-  return (
-    <View className="flex-1" onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
-      <View
-        className={`absolute inset-0 items-center gap-1 ${stacked ? "justify-around" : `justify-between ${toolsOnTheRight ? "flex-row-reverse" : "flex-row"}`}`}
-      >
-        {tools && (
-          <View className={`gap-1 self-stretch ${stacked ? "h-12 flex-row" : "max-w-28 flex-1"}`}>
-            {tools}
-          </View>
-        )}
-        {size > 0 && (
-          <View ref={ownTouches}>
-            <GestureHandlerRootView style={{ width: size, height: size }}>
-              <GestureDetector gesture={aiming}>
-                <View collapsable={false} testID="face">
-                  <Picture discipline={discipline} decimal={decimal} span={span} size={size} />
-                </View>
-              </GestureDetector>
-            </GestureHandlerRootView>
-          </View>
-        )}
+    return (
+      <View className="flex-1" onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+        <View
+          className={`absolute inset-0 items-center gap-1 ${stacked ? "justify-around" : `justify-between ${toolsOnTheRight ? "flex-row-reverse" : "flex-row"}`}`}
+        >
+          {tools && (
+            <View className={`gap-1 self-stretch ${stacked ? "h-12 flex-row" : "max-w-28 flex-1"}`}>
+              {tools}
+            </View>
+          )}
+          {size > 0 && (
+            <View ref={ownTouches}>
+              <GestureHandlerRootView style={{ width: size, height: size }}>
+                <GestureDetector gesture={aiming}>
+                  <View collapsable={false} testID="face">
+                    <Picture discipline={discipline} decimal={decimal} span={span} size={size} />
+                  </View>
+                </GestureDetector>
+              </GestureHandlerRootView>
+            </View>
+          )}
+        </View>
+        <Loupe ref={loupe} discipline={discipline} decimal={decimal} />
       </View>
-      <Loupe ref={loupe} discipline={discipline} decimal={decimal} />
-    </View>
-  );
-};
-
-const Frame = memo(Room);
+    );
+  },
+);
 
 /** The face to plot on, as large as its room allows. The loupe takes the 180 pt above that room. */
 export const PlotFace = ({

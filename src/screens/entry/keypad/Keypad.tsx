@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useEffect, useId, useRef, useState } from "react";
+import { type ReactElement, useEffect, useId, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useFormat } from "../../../i18n/format";
@@ -21,7 +21,8 @@ const LARGEST_DIGIT = 80;
 /** A digit's size, as a share of the whole keypad's height. */
 const DIGIT_SHARE = 0.185;
 
-const Keys = ({ decimal, leftThumb, sighting = false, keys }: Props): ReactElement => {
+/** Twelve keys that fill the room they are given. Logging a shot does not redraw them. */
+export const Keypad = ({ decimal, leftThumb, sighting = false, keys }: Props): ReactElement => {
   const { t } = useTranslation();
   const { decimalMark } = useFormat();
   const group = useId();
@@ -72,6 +73,3 @@ const Keys = ({ decimal, leftThumb, sighting = false, keys }: Props): ReactEleme
     </View>
   );
 };
-
-/** Twelve keys that fill the room they are given. Logging a shot does not redraw them. */
-export const Keypad = memo(Keys);

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { memo, type ReactElement, useCallback, useEffect, useSyncExternalStore } from "react";
+import { type ReactElement, useCallback, useEffect, useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "../../../components";
 import { useWorkspace } from "../../../hooks";
@@ -28,8 +28,11 @@ const useLeftOpen = (): RunningSession | undefined => {
   });
 };
 
-/** `onAsk` drops what was half entered hours ago, so that no second question follows this one. */
-const Question = ({ onAsk }: { onAsk(): void }): ReactElement | null => {
+/**
+ * Keeps today's shots out of a session that was left open, unless the shooter wants them there.
+ * `onAsk` drops what was half entered hours ago, so that no second question follows this one.
+ */
+export const LeftOpenQuestion = ({ onAsk }: { onAsk(): void }): ReactElement | null => {
   const { t } = useTranslation();
   const format = useFormat();
   const { navigate, goBack } = useNavigation();
@@ -58,6 +61,3 @@ const Question = ({ onAsk }: { onAsk(): void }): ReactElement | null => {
     />
   );
 };
-
-/** Keeps today's shots out of a session that was left open, unless the shooter wants them there. */
-export const LeftOpenQuestion = memo(Question);

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText, BackButton, Button } from "../../../components";
@@ -16,7 +16,7 @@ const Counter = ({ points }: Pick<Props, "points">): ReactElement => {
   return <AppText testID="counter" points={points}>{`${shots.length}/${plannedShots}`}</AppText>;
 };
 
-const Bar = ({ sessionId, full, keys, points }: Props): ReactElement => {
+export const EntryBar = ({ sessionId, full, keys, points }: Props): ReactElement => {
   const { t } = useTranslation();
   const { goBack, navigate } = useNavigation();
   return (
@@ -37,5 +37,3 @@ const Bar = ({ sessionId, full, keys, points }: Props): ReactElement => {
     </View>
   );
 };
-
-export const EntryBar = memo(Bar);

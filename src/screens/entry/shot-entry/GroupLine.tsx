@@ -27,7 +27,7 @@ type LinesProps = { loud: boolean; quiet: boolean; onDirect?(open: true): void }
 
 const LINE = { size: "small", maxFontSizeMultiplier: 1 } as const;
 
-const Words = ({ loud, quiet, onDirect }: LinesProps): ReactElement => {
+const Lines = memo(({ loud, quiet, onDirect }: LinesProps): ReactElement => {
   const { t } = useTranslation();
   const lines = (
     <View testID="status" className="flex-1 justify-center">
@@ -46,9 +46,7 @@ const Words = ({ loud, quiet, onDirect }: LinesProps): ReactElement => {
       {lines}
     </TapArea>
   );
-};
-
-const Lines = memo(Words);
+});
 
 /** What Undo has just done, or where the latest shots lie, or else a hint. */
 export const GroupLine = ({ hint, directs, note, picked, entry }: Props): ReactElement => {

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "../../../components";
 import { useMoment, useServices, useWorkspace } from "../../../hooks";
@@ -25,12 +25,10 @@ const Elapsed = ({ since }: { since: number }): ReactElement => {
   );
 };
 
-const Clock = ({ since }: Props): ReactElement | null => {
+/** The minutes since counting began, or the clock of the programme that this session logs. */
+export const Minutes = ({ since }: Props): ReactElement | null => {
   const moment = useMoment();
   const ours = moment?.sessionId === useWorkspace().logbook.running()?.session.id;
   if (moment && ours && moment.state !== "finished") return <SimulatorClock moment={moment} />;
   return since === undefined ? null : <Elapsed key={since} since={since} />;
 };
-
-/** The minutes since counting began, or the clock of the programme that this session logs. */
-export const Minutes = memo(Clock);

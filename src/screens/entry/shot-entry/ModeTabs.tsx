@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { TextTabs } from "../../../components";
 import { usePreferences } from "../../../hooks";
@@ -17,7 +17,7 @@ export const modeOf = (preferences: Preferences): Preferences["entryMode"] =>
 export const showsKeys = (mode: Preferences["entryMode"]): boolean =>
   mode === "keypad" || mode === "voice";
 
-const Tabs = ({ settle }: Pick<KeypadState, "settle">): ReactElement => {
+export const ModeTabs = ({ settle }: Pick<KeypadState, "settle">): ReactElement => {
   const { t } = useTranslation();
   const [preferences, update] = usePreferences();
   return (
@@ -30,5 +30,3 @@ const Tabs = ({ settle }: Pick<KeypadState, "settle">): ReactElement => {
     />
   );
 };
-
-export const ModeTabs = memo(Tabs);

@@ -11,7 +11,8 @@ type Props = Pick<KeypadState, "settle"> & { sessionId: string; points: number }
 
 const HALF = SERIES_LENGTH / 2;
 
-const Shots = ({ sessionId, points, settle }: Props): ReactElement => {
+/** One series' scores, from the captions around it. It leads to Corrections. */
+export const SeriesShots = memo(({ sessionId, points, settle }: Props): ReactElement => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   return (
@@ -25,7 +26,4 @@ const Shots = ({ sessionId, points, settle }: Props): ReactElement => {
       <ScoreCells from={HALF} count={HALF} points={points} />
     </TapArea>
   );
-};
-
-/** One series' scores, from the captions around it. It leads to Corrections. */
-export const SeriesShots = memo(Shots);
+});

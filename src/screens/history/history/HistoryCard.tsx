@@ -12,22 +12,22 @@ type Props = {
   hasVerdict: boolean;
 };
 
-const MarkedCard = ({ session, mark = "synced", undecided, hasVerdict }: Props): ReactElement => {
-  const { t } = useTranslation();
-  const { navigate } = useNavigation();
-  const signs = [
-    session.status === "active" && t("log.running"),
-    hasVerdict && t("read.verdicts.title", { count: 1 }),
-    undecided ? t("sync.twoVersions") : mark !== "synced" && t(`history.${mark}`),
-  ];
-  return (
-    <SessionCard
-      session={session}
-      warning={signs.filter(Boolean).join(" · ")}
-      onPress={() => navigate("SessionRead", { sessionId: session.id })}
-    />
-  );
-};
-
 /** A session's card, which also says whether a coach wrote on it and whether the server has it. */
-export const HistoryCard = memo(MarkedCard);
+export const HistoryCard = memo(
+  ({ session, mark = "synced", undecided, hasVerdict }: Props): ReactElement => {
+    const { t } = useTranslation();
+    const { navigate } = useNavigation();
+    const signs = [
+      session.status === "active" && t("log.running"),
+      hasVerdict && t("read.verdicts.title", { count: 1 }),
+      undecided ? t("sync.twoVersions") : mark !== "synced" && t(`history.${mark}`),
+    ];
+    return (
+      <SessionCard
+        session={session}
+        warning={signs.filter(Boolean).join(" · ")}
+        onPress={() => navigate("SessionRead", { sessionId: session.id })}
+      />
+    );
+  },
+);

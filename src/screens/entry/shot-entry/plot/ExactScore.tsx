@@ -33,7 +33,7 @@ const rescored = (
   return moved ? { source, position: moved } : { source, ...score };
 };
 
-const Options = ({ count, current, entry, ...scoring }: RowProps): ReactElement => {
+const Row = memo(({ count, current, entry, ...scoring }: RowProps): ReactElement => {
   const { t } = useTranslation();
   const choose = (index: number): void =>
     entry.amendLast((last) =>
@@ -65,9 +65,7 @@ const Options = ({ count, current, entry, ...scoring }: RowProps): ReactElement 
       ))}
     </View>
   );
-};
-
-const Row = memo(Options);
+});
 
 /** The scores around the last shot's. One tap moves it along its bearing to that score. */
 export const ExactScore = ({ last, refused, entry, ...scoring }: Props): ReactElement => {
