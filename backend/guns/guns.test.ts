@@ -80,3 +80,17 @@ test("a serial number is taken once, however it is typed, but a stored pair can 
   const edited = { ...other, serial: "KBA1234", status: "retired" };
   expect(await saveGun(admin.api, edited)).toEqual(edited);
 });
+
+test("a coach who has left cannot rewrite their entry through a gun of their new club", async () => {
+  const { admin, coach } = await startClub();
+  const gun = await saveGun(admin.api);
+  const { entryId: id } = await logMaintenance(coach.api, gun);
+  await coach.api.leaveClub();
+  await coach.api.createClub({ body: { name: "Next", lanes: 4, timezone: "UTC" } });
+  const rewrite = logMaintenance(coach.api, await saveGun(coach.api), { id, work: "Nothing" });
+  await expect(rewrite).rejects.toThrow("notFound");
+  await expect(logMaintenance(admin.api, gun, { id, work: "Mine" })).rejects.toThrow("notFound");
+  expect((await admin.api.listMaintenance({ params: gun, query: {} })).items).toMatchObject([
+    { work: "New seal" },
+  ]);
+});

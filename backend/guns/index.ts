@@ -52,16 +52,19 @@ export const guns: Resource = ({ route, db, now }) => {
     const gun = await findGun(db, caller.clubId, params.id);
     const { timezone } = await loadClubRow(db, caller.clubId);
     if (body.date > wallTimeAt(timezone, now()).date) throw new Refusal("futureDate");
-    await db
+    const saved = await db
       .insertInto("maintenanceLogs")
       .values({ ...body, gunId: gun.id, byUserId: caller.userId, createdAt: now() })
       .onConflict((conflict) =>
         conflict
           .column("id")
           .doUpdateSet({ date: body.date, work: body.work })
-          .where("maintenanceLogs.byUserId", "=", caller.userId),
+          .where("maintenanceLogs.byUserId", "=", caller.userId)
+          .where("maintenanceLogs.gunId", "=", gun.id),
       )
-      .execute();
+      .returning("id")
+      .executeTakeFirst();
+    found(saved);
     return {};
   });
 
