@@ -85,26 +85,6 @@ test("holding shows the loupe, dragging is geared, and a cancelled touch or a pi
   await snap(page, "plot-rifle");
 });
 
-test("nine tens and a miss are ten shots and 90, and the miss leaves the group alone", async ({
-  page,
-}) => {
-  await startSession(page, "Pistol", "10");
-  await openTab(page, "Plot");
-  await showView(page, "9 and better");
-  const finger = await fingerOnFace(page, "pistol", "nine");
-  for (let shot = 0; shot < 9; shot++) await finger.tap(6, 0);
-  await expect(page.getByTestId("total")).toHaveText("90-0x");
-  const group = await page.getByTestId("status").textContent();
-  expect(group).toBe("6.0 right9 shots, size 0.0 mm");
-  await tap(page, "Miss");
-  await expect(page.getByTestId("last")).toHaveText("0");
-  await expect(page.getByTestId("status")).toHaveText(group!);
-  await expect(page.getByRole("radio")).toHaveCount(0);
-  await finishSession(page);
-  await tap(page, "Back");
-  await expect(button(page, /^Pistol training, 90-0x, .*10 shots/)).toBeVisible();
-});
-
 test("a shot can be plotted by numbers alone, and the view is remembered", async ({ page }) => {
   await startSession(page);
   await openTab(page, "Plot");

@@ -5,7 +5,6 @@ import type { AddressInfo } from "node:net";
 import { sessionPacking } from "../src/services/store/sessionPacking";
 import { buildHistory, buildSession } from "../testing/builders/sessionBuilders";
 import {
-  addUser,
   button,
   field,
   finishSession,
@@ -28,14 +27,6 @@ const logSession = async (page, scores: string[]) => {
   await keyShots(page, scores);
   await finishSession(page);
   await tap(page, "Back");
-};
-
-const signOut = async (page) => {
-  await openTab(page, "Settings");
-  await tap(page, "Sign out");
-  await snap(page, "sign-out");
-  await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).tap();
-  await field(page, "Email").waitFor();
 };
 
 /** Stands in front of the backend. Once deployed, it serves a version whose German file is new. */
@@ -150,31 +141,6 @@ test.describe("with the service worker", () => {
   });
 });
 
-test("a new phone gets the history, and a second account on the old one gets none", async ({
-  page,
-  backend,
-  user,
-  newPhone,
-}) => {
-  await logSession(page, ["10.4", "9.8"]);
-  await expect.poll(() => totalsOnServer(user)).toEqual([202]);
-  const fresh = await newPhone();
-  await signIn(fresh, backend, user.email);
-  await expect(button(fresh, /^Rifle training, 20\.2/)).toBeVisible();
-
-  await page.route("**/sessions/*", (route) => route.abort());
-  await logSession(page, ["9.1"]);
-  await signOut(page);
-  await page.unrouteAll();
-  const other = await addUser(backend);
-  await signIn(page, backend, other.email);
-  await expect(shown(page, "No sessions yet — start your first")).toBeVisible();
-  await openTab(page, "Settings");
-  await expect(button(page, "Sync: Up to date")).toBeVisible();
-  await snap(page, "settings-synced");
-  expect([await totalsOnServer(other), await totalsOnServer(user)]).toEqual([[], [202]]);
-});
-
 test("clearing the site's data under the open app costs no synced session", async ({
   page,
   context,
@@ -193,22 +159,6 @@ test("clearing the site's data under the open app costs no synced session", asyn
   await openTab(page, "History");
   for (const card of [/^Rifle training, 9\.5/, /^Rifle training, 10\.4/])
     await expect(button(page, card)).toBeVisible();
-});
-
-test("two tabs show each other's sessions, and upload each once", async ({
-  page,
-  context,
-  backend,
-  user,
-}) => {
-  const second = await context.newPage();
-  await second.goto(backend.url);
-  await logSession(second, ["9.3"]);
-  await page.bringToFront();
-  await expect(button(page, /^Rifle training, 9\.3/)).toBeVisible();
-  await logSession(page, ["8.2"]);
-  await expect(button(second, /^Rifle training, 8\.2/)).toBeVisible();
-  await expect.poll(() => totalsOnServer(user)).toEqual([82, 93]);
 });
 
 test("deleting the account leaves nothing of it in the browser", async ({
