@@ -16,13 +16,23 @@ export const ImportSheet = ({ file, onClose }: Props): ReactElement => {
   const workspace = useWorkspace();
   const { hand } = useProfile();
   const [preview, setPreview] = useState<Preview>();
+  const [refusal, setRefusal] = useState<string>();
   const [percent, setPercent] = useState(0);
   const showProgress = (share: number): void => setPercent(Math.floor(share * 100));
 
   const read = useAction(async () => {
     const { previewImport } = await import("../../../services/csvFiles");
-    return previewImport(workspace, file, { hand, region: deviceRegion().region }, showProgress);
-  }, setPreview);
+    const { region } = deviceRegion();
+    await previewImport(workspace, file, { hand, region }, showProgress).then(
+      setPreview,
+      (error) => {
+        if (!(error instanceof Refusal)) throw error;
+        setRefusal(
+          t(`import.refused.${error.fault}`, { replace: { ...IMPORT_LIMITS, ...error.place } }),
+        );
+      },
+    );
+  });
   const add = useAction(
     (chosen: Preview) => chosen.add(showProgress),
     (_, { fresh }) => {
@@ -32,12 +42,6 @@ export const ImportSheet = ({ file, onClose }: Props): ReactElement => {
   );
   const [start] = useState(() => read.run);
   useEffect(() => start(), [start]);
-
-  const { failure } = read;
-  const error =
-    failure instanceof Refusal
-      ? t(`import.refused.${failure.fault}`, { replace: { ...IMPORT_LIMITS, ...failure.place } })
-      : (read.error ?? add.error);
 
   return (
     <Sheet title={t("import.title")} busy={add.busy} onClose={onClose}>
@@ -51,7 +55,7 @@ export const ImportSheet = ({ file, onClose }: Props): ReactElement => {
         </>
       )}
       {(read.busy || add.busy) && <AppText>{t("import.progress", { percent })}</AppText>}
-      <Notice message={error} />
+      <Notice message={refusal ?? read.error ?? add.error} />
       {preview && preview.fresh.sessions > 0 && (
         <Button label={t("import.add")} busy={add.busy} onPress={() => add.run(preview)} />
       )}

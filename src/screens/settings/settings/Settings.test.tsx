@@ -57,7 +57,7 @@ describe("Export CSV", () => {
     await press("Settings", "tab");
     await press("Export CSV");
     await settle();
-    return workspace;
+    return { open, sessions: workspace.sessions };
   };
   const folderWith = (file) => async () => ({
     createFile: (name, type) => Object.assign(file, { name, type }),
@@ -65,7 +65,7 @@ describe("Export CSV", () => {
 
   test("writes into the folder that the user picks, and Import CSV brings a wiped log back", async () => {
     const file = { write: jest.fn() };
-    const { sessions } = await exportInto(folderWith(file));
+    const { open, sessions } = await exportInto(folderWith(file));
     expect(screen.getByText("Sessions exported: 1")).toBeOnTheScreen();
     expect(file).toMatchObject({
       name: expect.stringMatching(/^shot-log-.+\.csv$/),
@@ -81,7 +81,9 @@ describe("Export CSV", () => {
     };
     const [[text]] = file.write.mock.calls;
     const [{ id, ...before }] = sessions.all();
-    act(() => sessions.delete(id));
+    sessions.delete(id);
+    await open();
+    await press("Settings", "tab");
     await importText(text.replace(",9.5,", ",11,"));
     await screen.findByText("Row 2: “11” is not a shot's score from 0 to 10.9.");
     await press("Close");
