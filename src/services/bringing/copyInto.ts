@@ -7,7 +7,7 @@ import { SET_ASIDE_PREFIX } from "../store/slot";
 import { StoreError } from "../store/store";
 import { liveVersionIn, takeIn, versionIn } from "../sync/conflicts";
 import type { Holding } from "./holding";
-import { lackedRunning, lacks } from "./lacking";
+import { heldAsTwin, lackedRunning, lacks } from "./lacking";
 
 type Wanted = (row: Row<unknown>) => boolean;
 
@@ -69,7 +69,8 @@ export const copyRecords = async (
 ): Promise<void> => {
   copyRunning(target, source);
   await target.store.durable();
-  await copyRows(target, source, "session", wanted);
+  const hasTwin = heldAsTwin(target, source);
+  await copyRows(target, source, "session", (row) => wanted(row) && !hasTwin(row.id));
   await copyRows(target, source, "goal", wanted);
 };
 

@@ -1,7 +1,7 @@
 import type { Row } from "../store/collection";
 import { collectionOf } from "../store/records";
 import type { Holding } from "./holding";
-import { lackedRunning, lacks } from "./lacking";
+import { heldAsTwin, lackedRunning, lacks } from "./lacking";
 
 /** Records as a user counts them. A running session is one of the sessions. */
 export type Tally = {
@@ -39,10 +39,11 @@ export const tallyLacked = (target: Holding, sources: Holding[]): Tally | undefi
         ...sources.filter((other) => collectionOf(other, kind).row(id)?.data === null),
       ].every((holding) => lacks(holding, source, kind, id));
   return tallyOf(
-    sources.flatMap((source) => [
-      ...liveOf(source.sessions.list().filter(isNews(source, "session"))),
-      lackedRunning(target, source)?.session,
-    ]),
+    sources.flatMap((source) => {
+      const hasTwin = heldAsTwin(target, source);
+      const news = liveOf(source.sessions.list().filter(isNews(source, "session")));
+      return [...news.filter(({ id }) => !hasTwin(id)), lackedRunning(target, source)?.session];
+    }),
     sources.flatMap((source) => source.goals.list().filter(isNews(source, "goal"))),
   );
 };

@@ -6,11 +6,12 @@ import {
   buildSession,
   withDirections,
 } from "../../../testing/builders/sessionBuilders";
-import { goSolo, startRunning } from "../../../testing/drivers/accountSteps";
+import { goSolo, signInAt, startRunning } from "../../../testing/drivers/accountSteps";
 import { startBackend } from "../../../testing/drivers/testBackend";
 import { createPhone } from "../../../testing/drivers/testPhone";
 import { sessionFault } from "../../rules/shots/sessionFault";
 import { sessionSchema } from "../../validation/records/session";
+import { openBringing } from "../bringing/bringing";
 import { exportShots } from "../export/exportShots";
 import { readFromLog } from "../store/readFromLog";
 import { previewImport } from "./previewImport";
@@ -155,6 +156,25 @@ describe("an export", () => {
     const other = await signIn();
     await importInto(other.workspace, text);
     expect(await other.totals()).toEqual([70, 80, 95]);
+  });
+
+  test("imported before signing in, is brought into the account only where it has changed", async () => {
+    const backend = await startBackend();
+    const { email, id: userId } = await backend.addUser();
+    const old = (await createPhone(backend).signIn(email)).workspace()!;
+    buildHistory(2, userId).forEach(old.sessions.save);
+    await old.sync.run();
+
+    const services = createPhone(backend).launch();
+    const solo = await goSolo(services);
+    await importInto(solo, await textOf(old));
+    solo.sessions.save({ ...solo.sessions.all()[0], note: "Since" });
+    const { sync, sessions } = await signInAt(services, backend, email);
+    await sync.run();
+    const bringing = openBringing(services, services.workspace()!);
+    expect(bringing.offer()?.sessions).toBe(1);
+    await bringing.bring();
+    expect(sessions.all().map(({ note }) => note)).toEqual(["", "", "Since"]);
   });
 });
 

@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
 import fc from "fast-check";
 import { buildSession, shotInput } from "../../../testing/builders/sessionBuilders";
-import { startRunning } from "../../../testing/drivers/accountSteps";
+import { signInAt, startRunning } from "../../../testing/drivers/accountSteps";
+import { startBackend } from "../../../testing/drivers/testBackend";
+import { createPhone } from "../../../testing/drivers/testPhone";
 import { mmkvFiles } from "../../../testing/fakes/mmkvFiles";
 import { absorb } from "../bringing/bringing";
 import { openHolding } from "../bringing/holding";
@@ -209,4 +211,22 @@ test("a scrub and a wipe leave the text in neither file, and a wiped store is no
   expect([disk.keys(), namesAmong([...phone.files.keys()])]).toEqual([["name"], [MINE]]);
   wipeDisk(MINE);
   expect([texts(), afterCut(phone).platform.namesAmong([...phone.files.keys()])]).toEqual(["", []]);
+});
+
+test("stores that reach a new phone without their token ask for sign-in, and lose nothing", async () => {
+  jest.useRealTimers();
+  const backend = await startBackend();
+  const { email, api } = await backend.addUser();
+  const [old, phone] = [createPhone(backend), createPhone(backend)];
+  logSession((await old.signIn(email)).workspace(), 9.5);
+  old.disks.forEach((disk, name) => phone.disks.set(name, disk));
+
+  const services = phone.launch();
+  await services.workspace()!.sync.run();
+  expect([services.account.state.get().expired, totals(services.workspace()!)]).toEqual([
+    true,
+    [95],
+  ]);
+  await (await signInAt(services, backend, email)).sync.run();
+  expect((await api.listSessions({ query: {} })).items).toMatchObject([{ totalTenths: 95 }]);
 });
