@@ -50,14 +50,14 @@ test.each(["Stats", "Goals"])("%s fetches what another phone has logged", async 
 
 describe("Export CSV", () => {
   const exportInto = async (pick) => {
-    const { open, user, workspace } = await prepareApp();
+    const { open, phone, user, workspace } = await prepareApp();
     workspace.sessions.save(buildSession([9.5], { userId: user.id }));
     Directory.pickDirectoryAsync = pick;
     await open();
     await press("Settings", "tab");
     await press("Export CSV");
     await settle();
-    return { open, sessions: workspace.sessions };
+    return { open, phone, sessions: workspace.sessions };
   };
   const folderWith = (file) => async () => ({
     createFile: (name, type) => Object.assign(file, { name, type }),
@@ -65,7 +65,7 @@ describe("Export CSV", () => {
 
   test("writes into the folder that the user picks, and Import CSV brings a wiped log back", async () => {
     const file = { write: jest.fn() };
-    const { open, sessions } = await exportInto(folderWith(file));
+    const { open, phone, sessions } = await exportInto(folderWith(file));
     expect(screen.getByText("Sessions exported: 1")).toBeOnTheScreen();
     expect(file).toMatchObject({
       name: expect.stringMatching(/^shot-log-.+\.csv$/),
@@ -91,7 +91,9 @@ describe("Export CSV", () => {
     await screen.findByText("Shots: 1");
     await press("Add");
     await screen.findByText("Sessions added: 1");
-    expect(sessions.all().at(-1)).toMatchObject({ ...before, shots: [{ tenths: 95 }] });
+    expect(phone.launch().workspace()!.sessions.all()).toMatchObject([
+      { ...before, shots: [{ tenths: 95 }] },
+    ]);
     await settle();
   });
 
