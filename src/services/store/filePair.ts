@@ -90,10 +90,12 @@ export const openFilePair = (openFile: OpenFile, id: string, copyId: string): Fi
     main.set(GENERATION_KEY, String(generationOf(copy)));
   };
 
-  if (generationOf(main) === 0 && generationOf(copy) > 0) restore();
-  else if (generationOf(main) !== generationOf(copy) || generation === 0) {
+  if (generationOf(main) < generationOf(copy)) {
+    // A kill may have left the copy unflushed. That is safe to mend only while the other file is whole.
+    if (generationOf(main) > 0) flush(copy);
+    restore();
+  } else if (generationOf(copy) < generationOf(main) || generation === 0) {
     for (const key of [...keysOf(main), ...keysOf(copy)]) changed.add(key);
-    if (generationOf(main) < generationOf(copy)) align(copy, main, changed);
   }
 
   return {
