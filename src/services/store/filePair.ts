@@ -40,6 +40,13 @@ const flush = (file: MMKV): void => {
   file.trim();
 };
 
+/** Numbers a file that had no number. No cut then takes it back to a part, or to having none. */
+const seal = (file: MMKV, generation: number): void => {
+  flush(file);
+  file.set(GENERATION_KEY, String(generation));
+  flush(file);
+};
+
 /** MMKV appends, and cuts its file only at a page's end, so old bytes lie beyond the last value. */
 const overwriteOldBytes = (file: MMKV): void => {
   file.set(BLANK_KEY, " ".repeat(PAGE_BYTES + 2 * file.byteSize));
@@ -74,6 +81,7 @@ export const openFilePair = (openFile: OpenFile, id: string, copyId: string): Fi
     put(main, key, value);
   };
   const checkpoint = (): void => {
+    if (generationOf(main) === 0) putAhead(main);
     put(copy, GENERATION_KEY, undefined);
     align(main, copy, changed);
     putAhead(copy);
@@ -86,8 +94,7 @@ export const openFilePair = (openFile: OpenFile, id: string, copyId: string): Fi
   const restore = (): void => {
     main.clearAll();
     align(copy, main, keysOf(copy));
-    flush(main);
-    main.set(GENERATION_KEY, String(generationOf(copy)));
+    seal(main, generationOf(copy));
   };
 
   if (generationOf(main) < generationOf(copy)) {
@@ -113,9 +120,7 @@ export const openFilePair = (openFile: OpenFile, id: string, copyId: string): Fi
         // Until the file has a number again, a launch goes back to the copy.
         put(main, GENERATION_KEY, undefined);
         values.forEach((value, key) => main.set(key, value));
-        // Making room may have confirmed half of them, and a cut must not go back to that.
-        flush(main);
-        putAhead(main);
+        seal(main, ++generation);
       } catch (error) {
         restore();
         throw error;
