@@ -70,13 +70,11 @@ const createLexicon = (language: Language): Lexicon => {
   }));
   learnEach(words.ringNouns, (ring) => ({ ring, ringNoun: true }));
   learnEach(directions.hours, (hour) => (hour > 10 ? numberOf(hour) : { hour }));
-  learn(words.point, { point: true });
-  learn(words.miss, { miss: true });
+  for (const kind of ["point", "miss", "half"] as const) learn(words[kind], { [kind]: true });
   learn(`${words.innerTen}|x`, { innerTen: true });
   learn(words.articles, { article: true });
   learn(words.units, { unit: true });
   learn(words.tenthsUnits, { tenthsUnit: true });
-  learn(words.half, { half: true });
   learn(words.fillers, { filler: true });
   for (const command of ["undo", "yes", "no", "correction"] as const)
     learn(words[command], { command });
@@ -84,10 +82,9 @@ const createLexicon = (language: Language): Lexicon => {
   learn(directions.low, { up: -1 });
   learn(directions.left, { across: -1 });
   learn(directions.right, { across: 1 });
-  learn(directions.beforeHour, { beforeHour: true });
-  learn(directions.afterHour, { afterHour: true });
+  for (const kind of ["beforeHour", "afterHour", "everyday"] as const)
+    learn(directions[kind], { [kind]: true });
   learn(directions.halfPast, { afterHour: true, halfPast: true });
-  learn(directions.everyday, { everyday: true });
   learn(directions.links, { link: true });
   return [...meanings].sort(([a], [b]) => b.length - a.length);
 };

@@ -61,8 +61,8 @@ export const goingOn = (
     weigh(joined(open.texts, glue, utterance.texts), setting);
   const call = read(" ") ?? read(", ");
   // "Ninety", and then "nine", is a total.
-  if (call?.kind === "tooHigh") return wordsIn(open) + wordsIn(utterance) === 2 ? call : undefined;
-  if (!hasScores(call)) return hasScores(alone) ? undefined : call;
+  const total = call?.kind === "tooHigh" && wordsIn(open) === 1;
+  if (!hasScores(call)) return hasScores(alone) && !(total && alone.oneWord) ? undefined : call;
 
   const begun = held === open.before.held ? undefined : held;
   if ((hasScores(alone) && alone.corrects) || (!begun && call.doubt)) return undefined;

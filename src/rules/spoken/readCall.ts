@@ -1,5 +1,6 @@
 import type { Language } from "../../validation/basics";
 import { MAX_TENTHS } from "../../validation/records/session";
+import { DIRECTION_WORDS } from "./directionWords";
 import { withDirections } from "./directions";
 import { type CalledShot, type Phrase, phrasesOf } from "./phrases";
 import { plainText } from "./plainText";
@@ -107,7 +108,9 @@ const scoreCall = (tokens: Token[], reading: Reading): SpokenCall | undefined =>
   if (second?.everyday && !third) return decimal ? { kind: "talk" } : { ...call, doubt: "guessed" };
   if (article && first.ring) return { ...call, doubt: "guessed" };
   const [last, before] = [tokens.at(-1), call.shots.at(-2)];
-  const endsOnHour = !decimal && last?.hour !== undefined && before && before.bearing === undefined;
+  const hourFollows = !decimal && DIRECTION_WORDS[language].afterHour !== undefined;
+  const endsOnHour =
+    hourFollows && last?.hour !== undefined && before && before.bearing === undefined;
   const bare = second && tokens.every(({ ring }) => ring !== undefined);
   return { ...call, oneWord: !second && !first?.innerTen, bare, endsOnHour };
 };

@@ -1,6 +1,5 @@
 import type { Shot } from "../../validation/records/session";
 import { SERIES_LENGTH } from "../shots/scoring";
-import { DIRECTION_WORDS } from "./directionWords";
 import type { CalledShot } from "./phrases";
 import { hasScores, type Reading, type Scores, type SpokenCall } from "./readCall";
 import { sameScores } from "./weigh";
@@ -115,7 +114,6 @@ const takeScores = (standing: Standing, call: Scores, timing: Timing, setting: S
   const unclear = corrects ? shots.length !== called || wish.aim !== wanted : waiting !== undefined;
   const level = setting.level ?? (call.bare ? LEVEL_AT_FIRST : 0);
   const farBelow = shots.find(({ tenths }) => tenths + FAR_BELOW_TENTHS <= level);
-  const mayBeHour = call.endsOnHour && DIRECTION_WORDS[setting.language].afterHour !== undefined;
 
   if (call.kind === "ring" && cutOff) return refuse({}, "cutOff", at);
   // A call that is weak twice over is not worth a question, though a miss always is.
@@ -127,7 +125,7 @@ const takeScores = (standing: Standing, call: Scores, timing: Timing, setting: S
   const decide = (): Turn => {
     if (call.kind === "ring") return hold(wish, "tenth", at);
     if (call.doubt || unclear || farBelow) return hold(wish, "answer", at);
-    return mayBeHour ? hold(wish, cutOff ? "answer" : "hour", at) : carryOut(wish, at);
+    return call.endsOnHour ? hold(wish, cutOff ? "answer" : "hour", at) : carryOut(wish, at);
   };
   const givesWay = held && held !== waiting && !sameScores(held.shots, shots);
   return { ...decide(), dropped: givesWay ? held : undefined };

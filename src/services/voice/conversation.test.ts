@@ -59,6 +59,7 @@ test.each([
   [["ninety three", 300_000, (conversation) => conversation.confirm()], "9.3"],
   [["98", "yeah", "okay"], "[9.8?]"],
   [["98", "ten two"], "10.2"],
+  [["98", "9.4"], "9.4"],
   [["ten four", PAUSE, "two o'clock"], "10.4@60"],
   [["ten four", PAUSE, "two", PAUSE, "o'clock"], "10.4@60"],
   [["ten four", PAUSE, "Right."], "10.4"],

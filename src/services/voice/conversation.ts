@@ -162,13 +162,15 @@ export const openConversation = (log: CallLog, now: () => number): Conversation 
     },
     confirm: () => dialogue.held && run(carryOut(dialogue.held, now(), true)),
     dismiss: () => {
-      const held = busy || dialogue.held?.keyed ? undefined : dialogue.held;
-      if (held) run(drop(held, now()));
-      return held !== undefined;
+      const { held } = dialogue;
+      if (!held || held.keyed || held.aim === "undo" || busy) return false;
+      run(drop(held, now()));
+      return true;
     },
     interrupt: (ring) => {
       if (busy) return;
-      const dropped = dialogue.held?.awaits === "tenth" ? undefined : dialogue.held;
+      const { held } = dialogue;
+      const dropped = held?.shots.length && held.awaits !== "tenth" ? held : undefined;
       settle(ring === undefined ? {} : keyedRing(ring, now()), {
         words: "",
         dropped,

@@ -34,21 +34,9 @@ export type CallWords = {
   dropped?: string;
 };
 
-const TONES: Record<NonNullable<LastCall["outcome"]>, Tone> = {
-  underWay: "caution",
-  held: "caution",
-  doubted: "caution",
-  logged: "normal",
-  sighter: "caution",
-  corrected: "normal",
-  undo: "normal",
-  dropped: "alarm",
-  notLogged: "alarm",
-  notUndone: "alarm",
-  notUnderstood: "alarm",
-  wholeRings: "alarm",
-  cutOff: "alarm",
-  noShot: "alarm",
+const toneOf = (outcome: NonNullable<LastCall["outcome"]>): Tone => {
+  if (["logged", "corrected", "undo"].includes(outcome)) return "normal";
+  return ["underWay", "held", "doubted", "sighter"].includes(outcome) ? "caution" : "alarm";
 };
 
 /** The log turned the call down, and has said why. */
@@ -87,11 +75,12 @@ const outcomeOf = (call: LastCall, wording: Wording): string => {
   const { t, language, decimal } = wording;
   const examples = examplesOf(language);
   if (undone) return wording.said(undone, decimal);
+  if (outcome === "dropped" && dropped?.aim === "undo") return t("voice.outcomes.notUndone");
   if (outcome === "dropped") return droppedWords(dropped, wording) ?? t("voice.outcomes.notLogged");
   if (outcome && outcome !== "held" && outcome !== "undo")
     return withHour(
       t(`voice.outcomes.${outcome}`),
-      TONES[outcome] === "alarm" ? [] : shots,
+      toneOf(outcome) === "alarm" ? [] : shots,
       wording,
     );
   if (!held) return t("voice.hint", { example: examples[decimal ? "decimal" : "wholeRings"] });
@@ -99,19 +88,19 @@ const outcomeOf = (call: LastCall, wording: Wording): string => {
   return t(`voice.awaits.${held.awaits}`, { yes: examples.yes });
 };
 
+const nameOf = (undone: Undone, { t, format, decimal, said }: Wording): string => {
+  if (undone.kind === "several") return t("common.shots", undone);
+  if (undone.kind !== "added") return said(undone, decimal);
+  return `${t(`undone.name.${undone.list}`, undone)}: ${format.bareShot(undone.shot, decimal)}`;
+};
+
 /** A question about a logged shot names it. */
 const changeAsked = ({ aim, shots }: Held, wording: Wording): string | undefined => {
-  const { t, decimal } = wording;
+  const { t } = wording;
   const running = wording.running();
   if (aim === "new" || !running) return undefined;
-  if (aim === "undo") {
-    const undone = nextUndo(running, running.activeAt)?.undone;
-    const change =
-      undone?.kind === "added"
-        ? `${t(`undone.name.${undone.list}`, undone)}: ${wording.format.bareShot(undone.shot, decimal)}`
-        : undone && wording.said(undone, decimal);
-    return t("voice.askUndo", { change: change ?? "" });
-  }
+  const undone = nextUndo(running, running.activeAt)?.undone;
+  if (aim === "undo") return t("voice.askUndo", { change: undone ? nameOf(undone, wording) : "" });
   const list = openListOf(running);
   const logged = running.session[list];
   return t(`voice.askChange.${list}`, {
@@ -127,7 +116,7 @@ const changeAsked = ({ aim, shots }: Held, wording: Wording): string | undefined
 /** How the latest call is shown. */
 export const wordCall = (call: LastCall, wording: Wording): CallWords => {
   const { held, shots, outcome, dropped } = call;
-  const tone = outcome ? TONES[outcome] : held ? "caution" : "muted";
+  const tone = outcome ? toneOf(outcome) : held ? "caution" : "muted";
   const score = held && heldScores(held, wording);
   const failed = tone === "alarm" && !shots;
   const words: CallWords = {
