@@ -1,5 +1,5 @@
 import { withRows } from "./checkRows";
-import { playMatches } from "./voice/playMatches";
+import { FULL_RUN, playMatches } from "./voice/playMatches";
 import { hearAlone, readSpokenRow, type SpokenRow } from "./voice/spokenRows";
 
 /** The least that is logged right, the least that is right or asked, and the most that is wrong. */
@@ -29,7 +29,7 @@ const meetsGoals = (tally: Tally): boolean =>
   tally.othersLogged === 0;
 
 withRows(["lang", "mode", "text", "expected"], (rows) => {
-  const [, , , matches = "1000"] = process.argv;
+  const [, , , matches = String(FULL_RUN)] = process.argv;
   if (!/^\d+$/.test(matches)) throw new Error(`"${matches}" is not a number of matches`);
   const spokenRows: SpokenRow[] = [];
   const all = blank();

@@ -1,8 +1,10 @@
 import { install } from "@sinonjs/fake-timers";
-import { sum } from "../../src/utils/numbers";
+import { standardDeviation, sum } from "../../src/utils/numbers";
 import { LANGUAGES } from "../../src/validation/basics";
 import { type Match, MATCH_SHOTS, playMatch } from "./playMatch";
 import type { SpokenRow } from "./spokenRows";
+
+export const FULL_RUN = 1000;
 
 const LEAST_EXACT = 0.99;
 
@@ -37,9 +39,13 @@ export const playMatches = (all: SpokenRow[], count: number): boolean =>
           `${per100("questions").toFixed(1)} questions per 100 calls, ` +
           `${per100("keyed").toFixed(1)} keyed, ${total("strayDirections")} directions not called`,
       );
+      // A smaller sample is allowed three standard errors more.
+      const rates = matches.map(({ questions, calls }) => (100 * questions) / calls);
+      const chance =
+        count > 1 && count < FULL_RUN ? (3 * standardDeviation(rates)) / Math.sqrt(count) : 0;
       return (
         total("exact") >= LEAST_EXACT * count &&
-        per100("questions") <= mostQuestions &&
+        per100("questions") <= mostQuestions + chance &&
         total("strayDirections") === 0
       );
     }),
