@@ -20,7 +20,10 @@ export type Deletion = {
 
 /** Whether the phone holds records that were logged without an account, which no deletion touches. */
 export const holdsSoloRecords = (platform: Platform): boolean =>
-  storesOf(platform, [SOLO_ID]).some((name) => tallyUnsynced(openHolding(platform, name)));
+  storesOf(platform, [SOLO_ID]).some((name) => {
+    const { sessions, goals, logbook } = openHolding(platform, name);
+    return sessions.list().length + goals.list().length > 0 || logbook.running() !== undefined;
+  });
 
 export const openDeletion = (services: Services, userId: string): Deletion => {
   const { platform, account } = services;
