@@ -207,6 +207,18 @@ test("a new phone's first page is its own account's, whatever others have stored
   expect(await firstPage(user)).toMatchObject([{ record: session }, { record: params }]);
 });
 
+test("changes come ten to a page, in a first pull and after a cursor, and the last page says so", async () => {
+  const { user } = await start();
+  for (let count = 0; count < 20; count++)
+    await user.api.deleteSession({ params: { id: randomUUID() }, query: {} });
+  for (const query of [{}, { backlog: "all" }]) {
+    const { cursor, backlog, ...first } = await user.api.pullChanges({ query });
+    const last = await user.api.pullChanges({ query: { cursor, backlog } });
+    const ids = new Set([...first.changes, ...last.changes].map(({ id }) => id));
+    expect([first.changes.length, first.more, last.more, ids.size]).toEqual([10, true, false, 20]);
+  }
+});
+
 test("a session is not stored under another's path", async () => {
   const { user, session: record } = await start();
   const upload = user.api.putSession({

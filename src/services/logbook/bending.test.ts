@@ -192,6 +192,13 @@ test("the sights have just been moved until the next shot or sighter", () => {
   expect(moved(add(9))).toBe(false);
 });
 
+test("each of several changes is made to the result of the one before", () => {
+  const { logbook, add, id, scores } = started();
+  add(9);
+  logbook.change(id, [splice(1, 0, 8), splice(2, 0, 7)]);
+  expect(scores()).toEqual([90, 80, 70]);
+});
+
 test("a forgotten shot takes the time of the one after it, or of the session's end", () => {
   const { logbook, add, id, clock, sessions } = started();
   for (const score of [9, 8, 7]) add(score);
@@ -436,6 +443,16 @@ describe("a reopened session", () => {
     sessions.put({ ...copy, shots, note: "Theirs" }, pulled);
     logbook.finish();
     expect([stored(), sessions.get(id)!.note]).toEqual([[[55, 80, 70]], "Theirs"]);
+  });
+
+  test("waits for a choice where another phone has added the same score meanwhile", () => {
+    const { logbook, sessions, copy, pulled, stored, id } = reopened();
+    sessions.put(
+      { ...copy, shots: [...copy.shots, { ...copy.shots[0], id: 1, tenths: 70 }] },
+      pulled,
+    );
+    logbook.finish();
+    expect([stored(), sessions.row(id)!.mark]).toEqual([[[90, 80, 70]], "parked"]);
   });
 
   test("is kept beside a copy that it cannot be merged with", () => {

@@ -82,6 +82,7 @@ test("the screen hears of the start and of each shot, and not of other sessions"
   logbook.subscribe(heard);
   logbook.start(PLAN);
   add(9);
+  expect(heard).toHaveBeenCalledTimes(2);
   sessions.save(buildSession([9]));
   expect(heard).toHaveBeenCalledTimes(2);
 });

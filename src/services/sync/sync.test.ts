@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { recordChange } from "../../../backend/sync/recordChange";
-import { dropReminders, putReminder } from "../../../backend/sync/reminders";
+import { dropReminders, putReminders } from "../../../backend/sync/reminders";
 import { buildHistory, buildSession, shotInput } from "../../../testing/builders/sessionBuilders";
 import { backUpRecords } from "../../../testing/drivers/recordsBackup";
 import { startBackend } from "../../../testing/drivers/testBackend";
@@ -69,7 +69,14 @@ test("a fresh install gets the same sessions, positions, reads, goals, badges an
     achieved: false,
   });
   a.badges.save({ userId: user.id, code: "firstSession", earnedAt: 7 });
-  a.reminders.save({ id: randomUUID(), userId: user.id, kind: "practice", fireAt: 9, sent: false });
+  a.reminders.save({
+    id: randomUUID(),
+    userId: user.id,
+    kind: "practice",
+    fireAt: 9,
+    localTime: "2026-06-03T19:30",
+    sent: false,
+  });
   const kinds = ["goals", "badges", "reminders"] as const;
   const saved = kinds.map((kind) => a[kind].all());
   const b = await addPhone();
@@ -412,23 +419,27 @@ test("the server's reminder can be marked sent, but a late mark neither revives 
   };
   const afterSync = () => a.sync.run().then(() => a.reminders.rows());
 
-  await putReminder(db, reminder, now());
+  await putReminders(db, [reminder], now());
   await a.sync.run();
   await dropReminders(db, [id], now());
   markSent(1000);
   expect(await afterSync()).toMatchObject([{ mark: "synced", data: null }]);
 
-  await putReminder(db, reminder, now());
+  await putReminders(db, [reminder], now());
   expect(await afterSync()).toMatchObject([{ data: reminder }]);
 
-  await putReminder(db, { ...reminder, fireAt: 2000 }, now());
+  await putReminders(db, [{ ...reminder, fireAt: 2000 }], now());
   markSent(1000);
   expect(await afterSync()).toMatchObject([
     { mark: "synced", data: { fireAt: 2000, sent: false } },
   ]);
 
+  await putReminders(db, [{ ...reminder, id: randomUUID(), fireAt: 2000 }], now());
   markSent(2000);
-  expect(await afterSync()).toMatchObject([{ mark: "synced", data: { sent: true } }]);
+  expect(await afterSync()).toMatchObject([
+    { mark: "synced", data: { sent: true } },
+    { data: { sent: false } },
+  ]);
 });
 
 test("a run refreshes the profile, also when the records cannot sync", async () => {
