@@ -1,8 +1,14 @@
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { EmptyLine, Fact, Screen, Section, SessionCard } from "../../../components";
+import { EmptyLine, Fact, Loaded, Screen, Section, SessionCard } from "../../../components";
 import { UpgradePrompt } from "../upgrade-prompt/UpgradePrompt";
-import { usePaidAccess, useRecords, useSessionSummaries, useWorkspace } from "../../../hooks";
+import {
+  usePaidAccess,
+  useRecords,
+  useSessionSummaries,
+  useWholeHistory,
+  useWorkspace,
+} from "../../../hooks";
 import { useFormat } from "../../../i18n/format";
 import { badgesOf } from "../../../rules/achievements/badges";
 import { personalBestsOf } from "../../../rules/achievements/bests";
@@ -18,12 +24,14 @@ export const Achievements = ({ navigation }: ScreenProps<"Achievements">): React
   const { now } = workspace;
   const goals = useRecords(workspace.goals);
   const sessions = useSessionSummaries();
+  const history = useWholeHistory();
   const earned = useMemo(() => badgesOf(sessions, storedFactsOf, goals), [sessions, goals]);
   const streak = useMemo(() => streakOf(sessions, now()), [sessions, now]);
   const bests = useMemo(() => personalBestsOf(sessions), [sessions]);
   if (!usePaidAccess()) return <UpgradePrompt title={t("achievements.title")} />;
   return (
     <Screen title={t("achievements.title")}>
+      <Loaded remote={history}>{() => null}</Loaded>
       <Section title={t("achievements.streak")}>
         {(["current", "longest"] as const).map((which) => (
           <Fact
@@ -47,7 +55,7 @@ export const Achievements = ({ navigation }: ScreenProps<"Achievements">): React
         })}
       </Section>
       <Section title={t("achievements.bests")}>
-        {bests.length === 0 && <EmptyLine message={t("common.noSessions")} />}
+        {history.data && bests.length === 0 && <EmptyLine message={t("common.noSessions")} />}
         {bests.map((session) => (
           <SessionCard
             key={session.id}

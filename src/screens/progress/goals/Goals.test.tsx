@@ -21,7 +21,12 @@ test("a free user sets, meets and deletes a goal with no connection", async () =
   phone.network.fault = "offline";
   await open();
   await press("Goals");
-  expect(screen.getByText("No goals yet — set your first")).toBeOnTheScreen();
+  expect(await screen.findByText(/^Your history could not be fetched/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^No goals yet/)).toBeNull();
+  phone.network.fault = undefined;
+  await press("Retry");
+  expect(await screen.findByText("No goals yet — set your first")).toBeOnTheScreen();
+  phone.network.fault = "offline";
   await press("New goal");
   await type("Target, at least", "700");
   await press("Save");

@@ -24,6 +24,20 @@ test("a free user gets the prompt, and opening Stats finds a grant made meanwhil
   await expectLines("No sessions yet — start your first");
 });
 
+test("Stats and Achievements say that there are no sessions only once the history has arrived", async () => {
+  const { open, phone } = await prepareApp(paid);
+  phone.network.fault = "offline";
+  await open();
+  for (const show of [() => press("Stats", "tab"), () => press("Achievements")]) {
+    await show();
+    await expectLines(/^Your history could not be fetched/);
+    expect(screen.queryByText(/^No sessions yet/)).toBeNull();
+  }
+  phone.network.fault = undefined;
+  await press("Retry");
+  await expectLines("No sessions yet — start your first");
+});
+
 test("offline, the tier holds until it ends, and disciplines are never pooled", async () => {
   const { open, workspace, user, phone, backend } = await prepareApp(paid);
   const userId = user.id;
