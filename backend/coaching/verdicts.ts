@@ -6,7 +6,7 @@ import type { Backend } from "../backend";
 import { found } from "../http/refusal";
 import { mergeSave, requireSeen } from "../http/seen";
 import { lockUser, recordChange } from "../sync/recordChange";
-import { loadVerdicts } from "../sync/verdicts";
+import { dateVerdict, loadVerdicts } from "../sync/verdicts";
 import { findShooterOf } from "./findAthlete";
 
 type Coach = Pick<Member, "userId" | "clubId">;
@@ -48,6 +48,7 @@ const replaceVerdict = async (
         .executeTakeFirst(),
     );
     await announce(next.id, false);
+    await dateVerdict(transaction, userId, sessionId);
     return load();
   });
 };

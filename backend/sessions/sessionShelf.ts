@@ -2,7 +2,9 @@ import { type SessionFault, sessionFault } from "../../src/rules/shots/sessionFa
 import { versionOf } from "../../src/rules/sync/versions";
 import type { Session } from "../../src/validation/records/session";
 import { Refusal } from "../http/refusal";
+import { recordChange } from "../sync/recordChange";
 import { removeFrom, type Shelf } from "../sync/shelf";
+import { loadVerdicts } from "../sync/verdicts";
 import { loadSessions } from "./loadSessions";
 import { saveSession } from "./saveSession";
 import { weighUpload } from "./weighUpload";
@@ -31,17 +33,10 @@ export const sessionShelf: Shelf<Session> = {
     return true;
   },
   remove: async (transaction, userId, id) => {
-    // The session's deletion tells phones that its verdicts are gone too.
-    await transaction
-      .deleteFrom("changes")
-      .where("userId", "=", userId)
-      .where("kind", "=", "verdict")
-      .where(
-        "recordId",
-        "in",
-        transaction.selectFrom("verdicts").select("id").where("sessionId", "=", id),
-      )
-      .execute();
+    // Each verdict's going is announced, since a phone may next see the session alive again.
+    const gone = { userId, kind: "verdict", editedAt: 0, deleted: true } as const;
+    for (const verdict of await loadVerdicts(transaction, [id], "sessionId"))
+      await recordChange(transaction, { ...gone, recordId: verdict.id });
     await removeFrom("sessions")(transaction, userId, id);
   },
 };

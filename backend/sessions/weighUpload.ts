@@ -19,7 +19,7 @@ const orderOf = (session: Session | null): string | undefined =>
 const isBuiltOn = (held: Version, { record, editedAt, version }: Write<Session>): boolean => {
   if (!held.record) return false;
   if (version !== undefined) return version === versionTag(held.record);
-  const isUnedited = Object.keys(held.edits).every((part) => part === "*");
+  const isUnedited = Object.keys(held.edits).every((part) => part === "*" || part === "verdict");
   return isUnedited && (!record || editedAt > held.editedAt);
 };
 

@@ -1,5 +1,7 @@
+import { versionOf } from "../../src/rules/sync/versions";
 import type { Verdict } from "../../src/validation/records/verdict";
 import type { Db } from "../db/tables";
+import { changeRecord } from "./recordChange";
 
 /** Verdicts with their coaches' names, oldest first, by their own ids or by their sessions'. */
 export const loadVerdicts = async (
@@ -18,3 +20,14 @@ export const loadVerdicts = async (
         .orderBy("verdicts.createdAt")
         .orderBy("verdicts.id")
         .execute();
+
+/** Counts a new verdict as an edit of its session, which a deletion then has to have seen. */
+export const dateVerdict = (transaction: Db, userId: string, recordId: string): Promise<void> =>
+  changeRecord(
+    transaction,
+    { userId, kind: "session", recordId },
+    (held = { editedAt: 0, deleted: false }) => {
+      const editedAt = held.editedAt + 1;
+      return { ...held, editedAt, edits: { ...versionOf(held, null).edits, verdict: editedAt } };
+    },
+  );

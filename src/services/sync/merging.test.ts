@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+import { recordChange } from "../../../backend/sync/recordChange";
 import { buildSession, shotInput } from "../../../testing/builders/sessionBuilders";
 import { backUpRecords } from "../../../testing/drivers/recordsBackup";
 import { startBackend } from "../../../testing/drivers/testBackend";
@@ -149,6 +151,35 @@ test("a deletion that 0.2.0 stored takes a session as it was first stored, and n
     a.store.set(`session/${id}`, JSON.stringify(row));
     expect(await settled(b, a)).toEqual(added.map(() => [91, 84]));
   }
+});
+
+test("a deletion that a 0.2.0 server took is undone only by a phone with something new", async () => {
+  for (const unsent of [[], [7.5]]) {
+    const { backend, user, id, a, b, settled } = await start([9.1]);
+    a.add(8.4);
+    a.note("Cold hands");
+    await settled();
+    unsent.forEach(b.add);
+    await backend.db.deleteFrom("sessions").where("id", "=", id).execute();
+    const key = { userId: user.id, kind: "session", recordId: id } as const;
+    await recordChange(backend.db, { ...key, editedAt: backend.now() + 1000, deleted: true });
+    expect(await settled()).toEqual(unsent.map(() => [91, 84, 75]));
+  }
+});
+
+test("a deletion takes only a verdict that it has seen, and then takes it from every phone", async () => {
+  const { backend, user, id, a, b, settled } = await start([9.1]);
+  const coach = await backend.addUser();
+  await backend.addClub({ [coach.id]: "admin", [user.id]: "athlete" });
+  const verdicts = () => [a, b].flatMap((phone) => phone.verdicts.all().map(({ text }) => text));
+  await coach.api.saveVerdict({ body: { id: randomUUID(), sessionId: id, text: "Calm" } });
+  a.sessions.delete(id);
+  expect([await settled(), verdicts()]).toEqual([[[91]], ["Calm", "Calm"]]);
+
+  a.sessions.delete(id);
+  b.add(8.4);
+  expect([await settled(), verdicts()]).toEqual([[[91, 84]], []]);
+  expect((await coach.api.reviewSession({ params: { id } })).verdicts).toEqual([]);
 });
 
 test.each<[Choice, number[]]>([

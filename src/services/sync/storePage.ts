@@ -1,4 +1,4 @@
-import { versionOf } from "../../rules/sync/versions";
+import { type Version, versionOf } from "../../rules/sync/versions";
 import type { Change, ChangePage } from "../../validation/contract/sync";
 import { isUploaded, UPLOADED_KINDS } from "../../validation/contract/syncedKinds";
 import { collectionOf, type Records } from "../store/records";
@@ -11,9 +11,20 @@ import { writeQuietly } from "./writeQuietly";
 export const RESERVE_KEY = "reserve";
 const ROOM_FOR_LOGGING = " ".repeat(64_000);
 
+/**
+ * A deletion that 0.2.0 stored is dated as a whole, and does not say what it saw. It took all that
+ * the server held, so a synced copy has nothing new with which to undo it.
+ */
+const storeSession = ({ sessions }: Records, id: string, version: Version): void => {
+  const tookAll = !version.record && version.edits["*"] === version.editedAt;
+  if (tookAll && sessions.row(id)?.mark === "synced")
+    sessions.putDeletion(id, { ...version, mark: "synced" });
+  else takeIn(sessions, id, version, "synced");
+};
+
 const storeChange = (records: Records, change: Change): void => {
   const { kind, id, editedAt, record } = change;
-  if (kind === "session") return takeIn(records.sessions, id, versionOf(change, record), "synced");
+  if (kind === "session") return storeSession(records, id, versionOf(change, record));
   const collection = collectionOf(records, kind);
   const row = collection.row(id);
   if (row && isUploaded(kind) && row.editedAt > editedAt) {

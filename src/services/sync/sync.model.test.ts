@@ -11,11 +11,13 @@ import type { ShotChange } from "../../rules/shots/shotChanges";
 import type { Session } from "../../validation/records/session";
 import { createApi } from "../api/api";
 import { absorb } from "../bringing/bringing";
+import { UPGRADES } from "../store/formats";
 import { openWorkspace } from "../workspace";
 import { choose } from "./conflicts";
 
 const SCHEDULES = 500;
 const STEPS = 22;
+const format = String(UPGRADES.length + 1);
 const YEAR = 365 * 86_400_000;
 const PLAN = { discipline: "rifle", type: "training", plannedShots: 60, decimal: true } as const;
 const FAULTS: Fault[] = [
@@ -93,7 +95,7 @@ const playSchedule = async (backend: TestBackend, seed: number, happened: Set<st
         newId: randomUUID,
         wipeDisk: (name) => (spend(), disks.delete(name)),
         openDisk: (name) => {
-          const disk = disks.get(name) ?? disks.set(name, memoryDisk({ format: "2" })).get(name)!;
+          const disk = disks.get(name) ?? disks.set(name, memoryDisk({ format })).get(name)!;
           return {
             ...disk,
             set: (key, value) => (spend(), disk.set(key, value)),

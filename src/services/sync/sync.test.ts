@@ -405,7 +405,7 @@ test("a verdict comes down, loses the name of a deleted coach, and goes with its
 
   a.sessions.delete(session.id);
   await runAll(a, b);
-  expect([a.verdicts.rows(), b.verdicts.rows()]).toEqual([[], []]);
+  expect([a.verdicts.all(), b.verdicts.all()]).toEqual([[], []]);
 });
 
 test("the server's reminder can be marked sent, but a late mark neither revives nor silences it", async () => {

@@ -21,9 +21,9 @@ export const editsSchema = z.record(z.string(), editedAtSchema);
 export type Edits = z.infer<typeof editsSchema>;
 
 const { shots, sighters, finishedAt, ...head } = sessionSchema.shape;
-const FIELDS = [...Object.keys(head), "duration"].join("|");
+const FIELDS = [...Object.keys(head), "duration", "verdict"].join("|");
 
-/** A field, one wording of the note, a shot by its id, or a part of a shot. */
+/** A field, the latest verdict, one wording of the note, a shot by its id, or a part of a shot. */
 export const PART_NAME = new RegExp(
   `^(\\*|${FIELDS}|note\\.[0-9a-z]{1,7}|\\d{1,16}(\\.(list|time|sights|score))?)$`,
 );
