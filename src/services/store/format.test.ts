@@ -78,7 +78,7 @@ test("a store in format 1 opens with every record, wherever a kill cuts its upgr
     killed = killedAfter(writes, disks, (dying) => open(dying).workspace());
     expectEveryRecord(open(disks));
     for (const disk of Object.values(disks)) {
-      expect(disk.get("format")).toBe("2");
+      expect(disk.get("format")).toBe("3");
       expect(disk.keys().filter((key) => key.startsWith("upgrad"))).toEqual([]);
       expect(disk.get("sync") ?? "").not.toContain("cursor");
     }
@@ -107,6 +107,17 @@ test("a store in format 2 opens with every session, and replays the running one'
   logbook.undo();
   logbook.finish();
   expect(tenths(sessions.get(session.id)!.shots)).toEqual([106, 101, 98]);
+});
+
+test("a store in format 2 pulls everything again, also where clearing site data took its number", () => {
+  for (const cleared of [[], ["format"]]) {
+    const disks = sampleDisks(format2);
+    for (const disk of Object.values(disks)) cleared.forEach(disk.remove);
+    const { sync, store } = open(disks).workspace()!;
+    expect(sync.state().incomplete).toBe(true);
+    // By this, a server that was restored meanwhile is still noticed.
+    expect(store.get("sync")).toContain('"seen"');
+  }
 });
 
 test("each part converts each value once, through two kills, and spares a damaged one", () => {
@@ -140,5 +151,5 @@ test("each part converts each value once, through two kills, and spares a damage
 });
 
 test("a store in a newer format is refused", () => {
-  expect(() => open(sampleDisks(format2, { format: "3" }))).toThrow("newerFormat");
+  expect(() => open(sampleDisks(format2, { format: "4" }))).toThrow("newerFormat");
 });

@@ -12,7 +12,10 @@ export type UpgradePart = {
   convert(value: Record<string, unknown>): unknown;
 };
 
-/** A phone on format 1 left out of its pulls the shot fields that it did not know. */
+/**
+ * Pulls on format 1 left out the shot fields that the phone did not know. On format 2, a browser
+ * whose site data was cleared while the app was open left out all that it had held before.
+ */
 const pullEverythingAgain: UpgradePart = {
   keys: /^sync$/,
   convert: ({ cursor, ...progress }) => progress,
@@ -26,4 +29,5 @@ const journalTheRunningSession: UpgradePart = { keys: /^running$/, convert: runn
 /** What leads to format 2, to format 3, and so on. A released format's parts never change. */
 export const UPGRADES: readonly (readonly UpgradePart[])[] = [
   [pullEverythingAgain, journalTheRunningSession, dropAwardEvidence],
+  [pullEverythingAgain],
 ];

@@ -6,6 +6,8 @@ const FORMAT_KEY = "format";
 const UPGRADING_KEY = "upgrading";
 const STAGED_PREFIX = "upgraded/";
 const REMOVED = "";
+/** The app of this format wrote on, with no number, after a browser's site data was cleared. */
+const UNNUMBERED = 2;
 
 const converted = (text: string, part: UpgradePart): string => {
   try {
@@ -47,7 +49,8 @@ const settle = (disk: Disk): void => {
  */
 export const upgrade = (disk: Disk, upgrades = UPGRADES): boolean => {
   const latest = upgrades.length + 1;
-  if (disk.get(FORMAT_KEY) === undefined) disk.set(FORMAT_KEY, String(latest));
+  if (disk.get(FORMAT_KEY) === undefined)
+    disk.set(FORMAT_KEY, String(disk.keys().length > 0 ? UNNUMBERED : latest));
   const format = Number(disk.get(FORMAT_KEY));
   if (format > latest) return false;
   settle(disk);
