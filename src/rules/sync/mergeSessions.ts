@@ -26,14 +26,19 @@ const inOrder = (mine: SessionVersion, theirs: SessionVersion): Pair => {
 
 const BLANK_LINE = "\n\n";
 
-/** Where the later note was written without sight of the earlier, gives the paragraphs of both. */
+/** The paragraphs of both, with none repeated by the later. */
+export const joinNotes = (earlier: string, later: string): string => {
+  const kept = earlier.split(BLANK_LINE);
+  const added = later.split(BLANK_LINE).filter((text) => !kept.includes(text));
+  return [...kept, ...added].filter((text) => text !== "").join(BLANK_LINE);
+};
+
+/** Where the later note was written without sight of the earlier, gives both. */
 const bothNotes = ([first, second]: Pair): string | undefined => {
   const [earlier, later] =
     timeOf(second, "note") > timeOf(first, "note") ? [first, second] : [second, first];
   if (hasSeenPart(later, earlier, wordingOf(earlier.record))) return undefined;
-  const kept = earlier.record.note.split(BLANK_LINE);
-  const added = later.record.note.split(BLANK_LINE).filter((text) => !kept.includes(text));
-  return [...kept, ...added].filter((text) => text !== "").join(BLANK_LINE);
+  return joinNotes(earlier.record.note, later.record.note);
 };
 
 /** A shot that only the second has follows its neighbour, and any that were added there earlier. */

@@ -35,11 +35,17 @@ test("nothing changes before Save, a refusal says why, losing tenths is asked ab
   });
 });
 
-test("the form gives only what was changed, and takes no time in the future", () => {
+test("the form gives only what was changed, keeps a note that arrived, and takes no time in the future", () => {
   const session = buildSession([9], { startedAt: new Date(2020, 1, 29, 18, 30, 17).getTime() });
-  const parse = (changes) =>
-    editFormSchema(session).safeParse({ ...editFields(session), ...changes });
+  const parse = (changes, current = session) =>
+    editFormSchema(session, current).safeParse({ ...editFields(session), ...changes });
   expect(parse({ note: "Calm", plannedShots: " 10" }).data).toEqual({ note: "Calm" });
+  const synced = { ...session, note: "Cold" };
+  expect(parse({}, synced).data).toEqual({});
+  expect(parse({ note: "Calm" }, synced).data).toEqual({ note: "Cold\n\nCalm" });
+  expect(parse({ note: "x".repeat(4000) }, synced).error?.issues).toMatchObject([
+    { path: ["note"] },
+  ]);
   expect(parse({ day: "2021-03-01" }).data).toEqual({
     startedAt: new Date(2021, 2, 1, 18, 30).getTime(),
   });

@@ -48,7 +48,7 @@ const EditForm = ({ session }: { session: Session }): ReactElement => {
   const [done, setDone] = useState(false);
   const unwrap = useLogged(setError);
   const { control, handleSubmit, formState, subscribe } = useForm({
-    resolver: zodResolver(editFormSchema(opened)),
+    resolver: zodResolver(editFormSchema(opened, session)),
     defaultValues: editFields(opened),
   });
   const discipline = useField(control, "discipline");
