@@ -55,6 +55,14 @@ module.exports = {
       { path: "^backend/" },
       { path: "^src/", pathNot: `${shared}|^src/(i18n/locales/|theme/)` },
     ),
+    forbid(
+      "big-libraries-stay-out-of-the-launch",
+      { pathNot: "^src/components/big-libraries/" },
+      {
+        path: "^node_modules/(@gorhom|react-native-(chart-kit|gesture-handler|reanimated))/",
+        dependencyTypesNot: ["type-only"],
+      },
+    ),
     forbid("no-test-code-ships", {}, { path: "^testing/" }),
     forbid("app-holds-no-backend", { path: "^src/" }, { path: "^backend/" }),
   ],

@@ -1,5 +1,3 @@
-import { Handjet_400Regular } from "@expo-google-fonts/handjet/400Regular";
-import { VT323_400Regular } from "@expo-google-fonts/vt323/400Regular";
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useState } from "react";
@@ -12,6 +10,7 @@ import { createServices } from "../services/services";
 import { AccountGate } from "./AccountGate";
 import { CrashNotice } from "./CrashNotice";
 import { DiskGate } from "./DiskGate";
+import { FONTS } from "./headStart";
 import { phonePlatform } from "./phonePlatform";
 import { Words } from "./Words";
 
@@ -33,7 +32,7 @@ const Started = ({ platform }: Props): ReactElement => {
 };
 
 export const App = ({ platform }: Props): ReactElement => {
-  const [fontsLoaded, fontError] = useFonts({ VT323_400Regular, Handjet_400Regular });
+  const [fontsLoaded, fontError] = useFonts(FONTS);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <View onStartShouldSetResponderCapture={noteTouch} className="flex-1 items-center bg-ground">

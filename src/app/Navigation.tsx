@@ -8,7 +8,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement, ReactNode } from "react";
 import { Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
-import { leaveFlashBehind } from "../components";
+import { fetchBigLibrariesSoon, leaveFlashBehind } from "../components";
 import { colors } from "../theme";
 import type { Routes } from "../types/routes";
 import { Queries } from "./Queries";
@@ -35,6 +35,7 @@ export const Navigation = ({ initialState, children }: Props): ReactElement => (
     <NavigationContainer
       theme={theme}
       initialState={initialState}
+      onReady={fetchBigLibrariesSoon}
       onStateChange={leaveFlashBehind}
       documentTitle={{ enabled: false }}
     >

@@ -1,4 +1,9 @@
 export { type Tone, AppText } from "./app-text/AppText";
+export {
+  type BigLibraries,
+  fetchBigLibrariesSoon,
+  useBigLibraries,
+} from "./big-libraries/useBigLibraries";
 export { AddButton } from "./button/AddButton";
 export { Button } from "./button/Button";
 export { MainButton } from "./button/MainButton";

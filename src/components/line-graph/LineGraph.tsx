@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
-import { LineChart } from "react-native-chart-kit/v2";
 import { useFormat } from "../../i18n/format";
 import type { Point } from "../../rules/stats/points";
 import { colors, fonts, textSizes } from "../../theme";
 import { AppText } from "../app-text/AppText";
+import { useBigLibraries } from "../big-libraries/useBigLibraries";
 
 type Props = {
   /** What the vertical axis measures. */
@@ -33,6 +33,7 @@ const THEME = {
 export const LineGraph = ({ title, across, points }: Props): ReactElement => {
   const format = useFormat();
   const [width, setWidth] = useState(0);
+  const LineChart = useBigLibraries()?.LineChart;
   const heights = points.map(({ y }) => y);
   return (
     <View>
@@ -45,7 +46,7 @@ export const LineGraph = ({ title, across, points }: Props): ReactElement => {
         // A hidden tab is laid out with no width.
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
       >
-        {width > 0 && (
+        {LineChart && width > 0 && (
           <LineChart
             accessibilityLabel={title}
             data={points}

@@ -1,11 +1,10 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors } from "../../theme";
 import { AppText } from "../app-text/AppText";
+import { useBigLibraries } from "../big-libraries/useBigLibraries";
 import { Button } from "../button/Button";
 import { Overlay } from "../overlay/Overlay";
 import { TapArea } from "../tap-area/TapArea";
@@ -25,9 +24,12 @@ const styles = StyleSheet.create({
 });
 
 /** A bottom sheet, open while it is mounted. It covers flash messages, so show errors inside it. */
-export const Sheet = ({ title, busy = false, onClose, children }: Props): ReactElement => {
+export const Sheet = ({ title, busy = false, onClose, children }: Props): ReactElement | null => {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const libraries = useBigLibraries();
+  if (!libraries) return null;
+  const { BottomSheet, BottomSheetScrollView, GestureHandlerRootView } = libraries;
   const close = (): void => (busy ? undefined : onClose());
   return (
     <Overlay label={title} onClose={close}>

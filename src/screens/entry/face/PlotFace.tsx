@@ -9,13 +9,11 @@ import {
   useState,
 } from "react";
 import { View } from "react-native";
-import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import { ShotGroup } from "../../../components";
 import type { Scoring } from "../../../rules/shots/scoring";
 import type { Position } from "../../../validation/records/session";
-import { ownTouches } from "../hooks/ownTouches";
+import { AimArea } from "./AimArea";
 import { Loupe, type LoupeHandle } from "./Loupe";
-import { useAiming } from "./useAiming";
 
 type Hits = Omit<ComponentProps<typeof ShotGroup>, keyof Scoring | "size" | "span">;
 
@@ -46,7 +44,6 @@ const Frame = memo(
     const beside = Math.min(width - TOOL_COLUMN, height);
     const size = Math.floor(Math.max(under, beside));
     const stacked = under >= beside;
-    const aiming = useAiming({ discipline, size, span }, loupe, onPlot);
 
     return (
       <View className="flex-1" onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
@@ -59,15 +56,9 @@ const Frame = memo(
             </View>
           )}
           {size > 0 && (
-            <View ref={ownTouches}>
-              <GestureHandlerRootView style={{ width: size, height: size }}>
-                <GestureDetector gesture={aiming}>
-                  <View collapsable={false} testID="face">
-                    <Picture discipline={discipline} decimal={decimal} span={span} size={size} />
-                  </View>
-                </GestureDetector>
-              </GestureHandlerRootView>
-            </View>
+            <AimArea discipline={discipline} size={size} span={span} loupe={loupe} onPlot={onPlot}>
+              <Picture discipline={discipline} decimal={decimal} span={span} size={size} />
+            </AimArea>
           )}
         </View>
         <Loupe ref={loupe} discipline={discipline} decimal={decimal} />

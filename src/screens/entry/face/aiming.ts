@@ -1,10 +1,6 @@
-import { type RefObject, useMemo } from "react";
-import {
-  type ComposedGesture,
-  Gesture,
-  type GestureTouchEvent,
-} from "react-native-gesture-handler";
-import { BETWEEN_SHOTS_MS, tapCounts } from "../../../components";
+import type { RefObject } from "react";
+import type { ComposedGesture, GestureTouchEvent } from "react-native-gesture-handler";
+import { BETWEEN_SHOTS_MS, type BigLibraries, tapCounts } from "../../../components";
 import type { Point } from "../../../rules/shots/bearing";
 import { type Aim, aimAt, steered } from "../../../rules/shots/plot";
 import { tenthsAt } from "../../../rules/shots/scoring";
@@ -13,7 +9,7 @@ import type { Discipline } from "../../../validation/basics";
 import type { Position } from "../../../validation/records/session";
 import type { LoupeHandle } from "./Loupe";
 
-type Face = { discipline: Discipline; size: number; span: number };
+export type Face = { discipline: Discipline; size: number; span: number };
 
 const HOLD_MS = 180;
 const DRAG_POINTS = 3;
@@ -67,27 +63,27 @@ const followTouch = (
 };
 
 /** A tap, a hold or a geared drag on the face. Lifting the finger commits what the loupe shows. */
-export const useAiming = (
-  { discipline, size, span }: Face,
+export const aiming = (
+  { Gesture }: BigLibraries,
+  face: Face,
   loupe: RefObject<LoupeHandle | null>,
   onPlot: (position: Position) => void,
-): ComposedGesture =>
-  useMemo(() => {
-    const touch = followTouch({ discipline, size, span }, loupe, onPlot);
-    return Gesture.Race(
-      Gesture.Pan()
-        .runOnJS(true)
-        .minDistance(DRAG_POINTS)
-        .maxPointers(1)
-        .onBegin(touch.begin)
-        .onUpdate(touch.move)
-        .onEnd(touch.end)
-        .onFinalize(touch.putLoupeAway),
-      Gesture.Tap()
-        .runOnJS(true)
-        .maxDuration(LONGEST_HOLD_MS)
-        .onTouchesDown(touch.countFingers)
-        .onTouchesUp(touch.countFingers)
-        .onEnd(touch.end),
-    );
-  }, [discipline, loupe, onPlot, size, span]);
+): ComposedGesture => {
+  const touch = followTouch(face, loupe, onPlot);
+  return Gesture.Race(
+    Gesture.Pan()
+      .runOnJS(true)
+      .minDistance(DRAG_POINTS)
+      .maxPointers(1)
+      .onBegin(touch.begin)
+      .onUpdate(touch.move)
+      .onEnd(touch.end)
+      .onFinalize(touch.putLoupeAway),
+    Gesture.Tap()
+      .runOnJS(true)
+      .maxDuration(LONGEST_HOLD_MS)
+      .onTouchesDown(touch.countFingers)
+      .onTouchesUp(touch.countFingers)
+      .onEnd(touch.end),
+  );
+};
