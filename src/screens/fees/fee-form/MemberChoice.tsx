@@ -19,7 +19,8 @@ const membersFrom = async (api: Api, offset = 0): Promise<ClubMember[]> => {
   return next === null ? items : [...items, ...(await membersFrom(api, next))];
 };
 
-const Members = ({ control }: Props): ReactElement => {
+/** Typing in the fields above does not redraw a large club's list. */
+export const MemberChoice = memo(({ control }: Props): ReactElement => {
   const { t } = useTranslation();
   const members = useRemote(["everyMember"], membersFrom);
   const { value, onChange, error, anchor } = useField(control, "userIds");
@@ -57,7 +58,4 @@ const Members = ({ control }: Props): ReactElement => {
       </Section>
     </FieldAnchor>
   );
-};
-
-/** Typing in the fields above does not redraw a large club's list. */
-export const MemberChoice = memo(Members);
+});

@@ -27,7 +27,8 @@ const STATUS_TONES: Record<MicrophoneStatus, Tone> = {
   retrying: "caution",
 };
 
-const Pane = ({ decimal, entry, keys, keypad }: Props): ReactElement => {
+/** While listening, the last call has the pane. The keypad has it otherwise, or at one tap. */
+export const VoicePane = memo(({ decimal, entry, keys, keypad }: Props): ReactElement => {
   const { t } = useTranslation();
   const format = useFormat();
   const gate = useVoiceGate(true);
@@ -109,7 +110,4 @@ const Pane = ({ decimal, entry, keys, keypad }: Props): ReactElement => {
       )}
     </View>
   );
-};
-
-/** While listening, the last call has the pane. The keypad has it otherwise, or at one tap. */
-export const VoicePane = memo(Pane);
+});
