@@ -3,7 +3,7 @@ import { buildSession } from "../../../testing/builders/sessionBuilders";
 import { LIMITS } from "../../validation/basics";
 import type { Session } from "../../validation/records/session";
 import { mergeSessions, mergeVersions } from "./mergeSessions";
-import { reconcile } from "./reconcile";
+import { branchedOff, reconcile } from "./reconcile";
 import { editsBetween } from "./sessionParts";
 import { covers, fingerprint, replaces, versionOf } from "./versions";
 
@@ -140,7 +140,7 @@ describe("whichever phone syncs first", () => {
   test.each([
     [
       "a tie goes to the phone that was used last",
-      versionAfter([10, correct(0, 80)]),
+      versionAfter([9, moveADay], [10, correct(0, 80)]),
       versionAfter([10, correct(0, 70)], [11, feeling]),
       [70, 92, 97, 94],
     ],
@@ -184,6 +184,11 @@ describe("whichever phone syncs first", () => {
       expect(bothWays(earlier, later)).toEqual([later, later]);
     expect(replaces({ ...earlier, editedAt: 11 }, earlier)).toBe(true);
   });
+});
+
+test("a continued session is dated after the stored version, whose new shot it has not seen", () => {
+  const stored = versionAfter([10, add(900, 60)]);
+  expect(branchedOff(stored, base, edited(add(901, 60))).edits).toEqual({ "*": 1, 901: 11 });
 });
 
 test("a change of scoring does not hide the sights' mark that was set with it", () => {
