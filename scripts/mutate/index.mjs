@@ -44,12 +44,6 @@ const mutants = all
 const testFiles = files.filter((file) => area.tests.test(file) && file.endsWith(".test.ts"));
 const tests = await surveyTests(await bundleTests(testFiles, mutants, folder));
 console.log(`Trying ${mutants.length} of ${all.length} mutants on ${tests.length} tests.`);
-console.log(
-  tests
-    .filter((x) => x.ms > 1000)
-    .map((x) => `${x.bundle.split("/").at(-1)} ${x.index} ${x.ms | 0}`)
-    .join("; "),
-  process.uptime(),
 
 const brief = (code) => code.replace(/\s+/g, " ").replace(/^(.{50}).{4,}(.{70})$/, "$1 … $2");
 const counts = { caught: 0, hung: 0, survived: 0, unreached: 0 };
