@@ -40,5 +40,6 @@
   </head>
   <body>
     <div id="root"></div>
+    <div id="announcements" role="status" class="sr-only"></div>
   </body>
 </html>

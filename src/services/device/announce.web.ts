@@ -1,6 +1,6 @@
-const region = document.body.appendChild(document.createElement("div"));
-region.role = "status";
-region.className = "sr-only";
-
-/** A new node is read out even where its words are the same as the last. */
-export const announce = (message: string): void => region.replaceChildren(message);
+/**
+ * The region is in the page from the start, since a screen reader may miss one that arrives with its
+ * words. A new node is read out even where its words are the same as the last.
+ */
+export const announce = (message: string): void =>
+  document.getElementById("announcements")?.replaceChildren(message);
