@@ -197,6 +197,23 @@ test("a mail failure says so, and keeps the email", async () => {
   expect(reply.body).toMatch(/value="owner@example.org".*could not send the email/s);
 });
 
+test("a fault of the server's is not passed off as a refusal", async () => {
+  const backend = await startBackend({ LOG_LEVEL: "silent" });
+  const { id, email } = await backend.addUser();
+  await backend.addClub({ [id]: "admin" });
+  const page = await openPage(backend);
+  await page.signIn(email);
+  for (const method of ["transaction", "insertInto"] as const)
+    jest.spyOn(backend.db, method).mockImplementation(() => {
+      throw new Error("Down");
+    });
+  const statuses: number[] = [];
+  for (const action of ["trial", "code", "sign-in"])
+    statuses.push((await page.post(action, { email })).statusCode);
+  for (const method of ["transaction", "insertInto"]) backend.db[method].mockRestore();
+  expect(statuses).toEqual([500, 500, 500]);
+});
+
 test("of 50 trials at once one starts, and it gives the members 14 days", async () => {
   const { admin, athlete, backend } = await startClub();
   const statuses = await Promise.all(
@@ -261,12 +278,13 @@ test("an invoice that the operator marks shows as paid", async () => {
 });
 
 test("an owner sees no other club's invoice, and is told why there is no second trial", async () => {
-  const { backend, page, outsider } = await ownerAtPage();
+  const { backend, page, outsider, coach } = await ownerAtPage();
   await page.post("subscribe");
   const other = await openPage(backend);
   await other.signIn(outsider.email);
   expect(await other.text()).not.toContain("Open: €29.00");
   await other.post("trial");
+  await coach.api.signOutOthers();
   for (const { post } of [page, other])
     expect(await post("trial")).toMatchObject({
       statusCode: 409,

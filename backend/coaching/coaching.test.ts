@@ -172,6 +172,8 @@ test("history and verdicts follow an athlete to a new club, and the old one lose
   expect(await statusOf(coach.api.saveVerdict({ body }))).toBe(404);
 
   await athlete.api.joinClub({ body: { code: (await outsider.api.getClub()).inviteCode! } });
+  await storeSession(backend, coach);
+  expect((await outsider.api.getAthlete({ params: athlete })).results).toHaveLength(1);
   const { items } = await outsider.api.listAthleteSessions({ params: athlete, query: {} });
   expect(items).toMatchObject([{ id: session.id, totalTenths: 1000 }]);
   expect((await outsider.api.reviewSession({ params: session })).verdicts).toMatchObject([body]);

@@ -5,7 +5,9 @@ import {
   seededRandom,
   withDirections,
 } from "../../../testing/builders/sessionBuilders";
+import { spanAround } from "./groupSpan";
 import { makeRead } from "./makeRead";
+import { weakEnd } from "./orderFacts";
 
 const [good, poor] = [times(5, 9, 10), times(5, 8, 9)];
 const group = scatter(seededRandom(4), 60, 1.4);
@@ -52,6 +54,20 @@ describe("the plain facts", () => {
       expect.objectContaining({ code: "weakEnd", end: "start", count: 5, average: 8.6 }),
     );
   });
+
+  test("a weak start or finish needs its outermost shot to be weak", () => {
+    const ends = (...five) => {
+      const { shots } = buildSession([...five, ...times(25, 10)], PISTOL);
+      return [weakEnd("start", shots, []), weakEnd("finish", shots.toReversed(), [])].map(Boolean);
+    };
+    expect([...ends(8, 8, 8, 8, 10), ...ends(10, 8, 8, 8, 8)]).toEqual([true, true, false, false]);
+  });
+
+  test("two weak shots, each followed by a good one, are a recovery", () =>
+    expect(readOf([9, 6, 10, 9, 9, 6, 10, 9, 9, 9], PISTOL).held).toContainEqual({
+      code: "recovered",
+      tenths: 100,
+    }));
 
   test("one wild shot is named, and its series is no pattern", () => {
     const { slipped } = readOf([...times(5, ...good), ...good.slice(0, 9), 2], PISTOL);
@@ -157,4 +173,15 @@ describe("the ends of the scale", () => {
       flags: [],
       keyShotIdxs: [57, 0, 59],
     }));
+});
+
+test("the key shots are the furthest from the average first, high ones too", () =>
+  expect(readOf([6, 6, 6, 6, 10, 6, 6, 3, 6, 6], PISTOL).keyShotIdxs).toEqual([4, 7]));
+
+test("the face zooms to the placed hits, past one stray in forty, and no closer than the nine", () => {
+  const spanOf = (...shots) => spanAround("rifle", buildSession(shots).shots);
+  const [ten, seven, miss] = [at(12, 1), at(12, 9), at(12, 40)];
+  expect([spanOf(ten, 5, miss), spanOf(ten, seven), spanOf(seven, ...times(39, ten))]).toEqual([
+    725, 1225, 725,
+  ]);
 });

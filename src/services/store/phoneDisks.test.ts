@@ -180,6 +180,27 @@ test.each([MINE, `${MINE}~copy`].map((id, index) => [["in use", "copied"][index]
   },
 );
 
+test("a damaged file that has no copy yet gives up what it can", () => {
+  const phone = mmkvFiles();
+  const file = phone.open({ id: MINE });
+  for (const key of "abcdef") file.set(key, key);
+  phone.files.get(MINE)!.damage();
+  expect(launch(phone).platform.openDisk(MINE).keys()).not.toEqual([]);
+});
+
+test("a launch after a checkpoint rewrites nothing, and a removal is safe after a pause", () => {
+  const phone = mmkvFiles();
+  launch(phone).platform.openDisk(MINE).set("key", "value");
+  jest.advanceTimersByTime(IDLE_MS);
+  const { rewrites } = phone;
+  const disk = launch(phone).platform.openDisk(MINE);
+  expect(phone.rewrites).toBe(rewrites);
+  disk.remove("key");
+  jest.advanceTimersByTime(IDLE_MS);
+  phone.files.get(MINE)!.damage();
+  expect(launch(phone).platform.openDisk(MINE).keys()).toEqual([]);
+});
+
 test("a full disk refuses an import whole, still opens, and wipes no source", async () => {
   const phone = mmkvFiles();
   const { open, platform } = launch(phone);
