@@ -109,7 +109,9 @@ export const withSwitches = (text, mutants) => {
   const pieces = text.split("");
   // The innermost go in first.
   for (const { id, start, end, to, harmless } of mutants.toSorted((a, b) => a.end - b.end)) {
-    pieces[start] = `(isMutant(${id}) ? (${to}) : reach(${id}, ${harmless}, ${pieces[start]}`;
+    // Where the value does not matter, the note comes first, since the expression may throw.
+    const noted = harmless === undefined ? `(reach(${id}),` : `reach(${id}, ${harmless},`;
+    pieces[start] = `(isMutant(${id}) ? (${to}) : ${noted} ${pieces[start]}`;
     pieces[end - 1] += "))";
   }
   return pieces.join("");
