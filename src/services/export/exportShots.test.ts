@@ -35,7 +35,7 @@ test("where 10,4 is written, cells are parted by semicolons, and the new columns
     startedAt: Date.UTC(2030, 6, 7, 18),
   });
   expect(shotsCsv(true).rowsOf(session).split("\r\n")[10]).toBe(
-    `${session.id};2030-07-07 20:00:00;rifle;training;decimal;finished;false;11;2030-07-07 20:06:52;"10,4";true;;;false;false;keypad;;;2;2030-07-07;right;11;2030-07-07T18:06:52.370Z;;`,
+    `${session.id};2030-07-07T20:00:00;rifle;training;decimal;finished;false;11;2030-07-07T20:06:52;"10,4";true;;;false;false;keypad;;;2;2030-07-07;right;11;2030-07-07T18:06:52.370Z;;`,
   );
 });
 

@@ -49,11 +49,9 @@ export const unescapeNote = (cell: string): string =>
 /** Spreadsheets leave this as text, so it comes back from them exact. */
 const utcTime = (at: number | null): string => (at === null ? "" : new Date(at).toISOString());
 
-/** Spreadsheets of every region take this as a date; LibreOffice, unless asked, only its day alone. */
-const localTime = (at: number): string => {
-  const text = utcTime(at - new Date(at).getTimezoneOffset() * 60_000);
-  return `${text.slice(0, 10)} ${text.slice(11, 19)}`;
-};
+/** LibreOffice takes this as a date in every region, but not with an offset, or a space for the T. */
+const localTime = (at: number): string =>
+  utcTime(at - new Date(at).getTimezoneOffset() * 60_000).slice(0, 19);
 
 type ShotsCsv = {
   head: string;
