@@ -132,6 +132,7 @@ export const openLedger = (db: Db, club: ClubRow, now: number): Ledger => {
       for (const { id, userId } of plan.amend) await save(id, { ...terms, userId });
       for (const fee of plan.remove) await remove(fee);
       return {
+        added: plan.add.length,
         leftOut: plan.leftOut.map(({ userName }) => userName),
         kept: plan.kept.map(({ userName }) => userName),
       };

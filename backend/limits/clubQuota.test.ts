@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { bookLane, logMaintenance, saveGun } from "../../testing/builders/rangeBuilders";
 import { startClub } from "../../testing/drivers/accessTable";
 import { allowanceOf } from "./allowance";
@@ -15,6 +16,19 @@ test("booking and cancelling without end uses up one member's share, for 30 days
   expect((await bookLane(coach.api, { lane: 9, weeks: 52 })).bookings).toHaveLength(52);
   backend.clock.offset += 30 * 86_400_000;
   expect((await bookLane(athlete.api, { weeks: 52 })).bookings).toHaveLength(52);
+});
+
+test("a charge that is sent again counts only the fees that it adds", async () => {
+  const { backend, admin, athlete, coach } = await startClub();
+  await leaveRoom(backend, SHARE_BYTES, admin.id, 10_000);
+  const charge = async (amountCents) => {
+    const fees = [admin, athlete, coach].map(({ id }) => ({ id: randomUUID(), userId: id }));
+    const body = { fees, amountCents, dueDate: "2060-03-01" };
+    return (await admin.api.chargeMembers({ body })).added;
+  };
+  for (const added of [3, 0, 0]) expect(await charge(500)).toBe(added);
+  expect(await charge(600)).toBe(3);
+  await expect(charge(700)).rejects.toThrow("clubShareUsed");
 });
 
 test("founding another club brings no new share", async () => {

@@ -1,6 +1,7 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { calls, type RefusalCode } from "../../src/validation/contract";
 import type { clubCalls } from "../../src/validation/contract/clubs";
+import type { Charged } from "../../src/validation/contract/fees";
 import type { rangeCalls } from "../../src/validation/contract/range";
 import type { RestCall, RestCallInput } from "../../src/validation/contract/restCall";
 import type { User } from "../accounts/tokens";
@@ -65,12 +66,16 @@ const paidFrom = async <T>(
   bytes: number,
   refusal: RefusalCode,
   work: () => Promise<T>,
+  unusedBy: (reply: T) => number,
 ): Promise<T> => {
   if (!(await allowance.spend(bytes))) throw new Refusal(refusal);
-  return work().catch(async (error: unknown) => {
+  const reply = await work().catch(async (error: unknown) => {
     await allowance.refund(bytes);
     throw error;
   });
+  const unused = unusedBy(reply);
+  if (unused > 0) await allowance.refund(unused);
+  return reply;
 };
 
 /** Charges what a call can add to a club to the caller and to the club, before it runs. */
@@ -84,10 +89,16 @@ export const withClubQuota =
       if (records === 0) return serve();
       const { userId, clubId } = input.caller as User;
       const bytes = records * RECORD_BYTES + Buffer.byteLength(JSON.stringify(input.request.body));
-      return paidFrom(allowanceOf(backend, SHARE_BYTES, userId), bytes, "clubShareUsed", () =>
+      // A whole club's charge is a tenth of a share, and is sent again for a lost reply or a new member.
+      const unusedBy = (reply: unknown): number => {
+        const made = Math.max(1, (reply as Partial<Charged>).added ?? records);
+        return Math.floor(bytes * (1 - made / records));
+      };
+      const inClub = (): ReturnType<typeof handler> =>
         clubId
-          ? paidFrom(allowanceOf(backend, CLUB_BYTES, clubId), bytes, "clubFull", serve)
-          : serve(),
-      );
+          ? paidFrom(allowanceOf(backend, CLUB_BYTES, clubId), bytes, "clubFull", serve, unusedBy)
+          : serve();
+      const share = allowanceOf(backend, SHARE_BYTES, userId);
+      return paidFrom(share, bytes, "clubShareUsed", inClub, unusedBy);
     });
   };

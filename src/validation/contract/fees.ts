@@ -31,8 +31,9 @@ const chargeSchema = feeSaveSchema.omit({ userId: true }).extend({
   dropped: z.array(idSchema).max(RANGE_LIMITS.feesAtOnce).optional(),
 });
 
-/** The members, by name, for whom a charge did not do as it said. */
+/** How many fees a charge added, and the members, by name, for whom it did not do as it said. */
 const chargedSchema = z.object({
+  added: z.int(),
   /** They have a fee with this description, amount and date already. */
   leftOut: z.array(memberNameSchema),
   /** Their fee from an earlier try was reported, paid or changed meanwhile. */

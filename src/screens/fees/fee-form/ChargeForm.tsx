@@ -33,7 +33,7 @@ export const ChargeForm = (): ReactElement => {
       void sync.run();
     },
   });
-  const naming = (kind: keyof Charged): string | undefined =>
+  const naming = (kind: "leftOut" | "kept"): string | undefined =>
     exceptions?.[kind].length
       ? t(`fees.${kind}`, { names: exceptions[kind].map(memberName).join(", ") })
       : undefined;
