@@ -29,6 +29,17 @@ const start = async () => {
   return { backend, phone, account, workspace, signIn, expectNothingLost };
 };
 
+test("a profile that arrives late does not replace a newer one", async () => {
+  const { backend, phone, account, workspace } = await start();
+  phone.network.beforeReply = async () => {
+    phone.network.beforeReply = undefined;
+    await backend.addClub({ [workspace.userId]: "admin" });
+    await account.refreshProfile();
+  };
+  await account.refreshProfile();
+  expect(account.state.get().profile!.role).toBe("admin");
+});
+
 test.each(["PUT /sessions", "GET /changes", "GET /me"])(
   "another account that signs in during %s gets nothing, and the first loses nothing",
   async (interrupted) => {

@@ -65,8 +65,13 @@ export const openAccount = (
       },
     });
   const api = (): Api => apiFor(serverUrl(), currentId());
+  // Answers can overtake each other on a slow link, and an older profile must not replace a newer.
+  let turns = 0;
+  let keptTurn = 0;
   // An answer also shows that the token works, where the keychain was only locked for a while.
-  const keepProfile = (profile: Profile): void => {
+  const keepProfile = (profile: Profile, turn = ++turns): void => {
+    if (turn < keptTurn) return;
+    keptTurn = turn;
     const { profile: kept, expired } = state.get();
     if (kept?.id === profile.id && (expired || JSON.stringify(kept) !== JSON.stringify(profile)))
       state.update({ profile, expired: false });
@@ -123,7 +128,10 @@ export const openAccount = (
           : await api().saveProfile({ body: { ...changes, seen } }),
       );
     },
-    refreshProfile: async () => keepProfile(await api().getProfile()),
+    refreshProfile: async () => {
+      const turn = ++turns;
+      keepProfile(await api().getProfile(), turn);
+    },
     deleteAccount: async (code) => {
       const userId = currentId();
       await api().deleteAccount({ body: { code } });
