@@ -21,7 +21,11 @@ type Setup<Input, Output, Reply, Stored> = {
     /** Words it, for a user whose save would replace someone else's change. */
     describe(stored: Stored): string;
   };
-  send(output: Output, guards: { seen: Seen<NoInfer<Stored>>; askFirst: boolean }): Promise<Reply>;
+  /** `tried` holds the earlier saves that got no answer. `seen` has them too, after the stored version. */
+  send(
+    output: Output,
+    guards: { seen: Seen<NoInfer<Stored>>; tried: Output[]; askFirst: boolean },
+  ): Promise<Reply>;
   onSaved?(reply: Reply): void;
 };
 
@@ -64,8 +68,8 @@ export const useServerForm = <
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
   const { run, busy, error, failure, question, unanswered, startedAt } = useAction(
-    ({ output, seen }: { output: Output; seen: Seen<Stored> }, askFirst) =>
-      send(output, { seen, askFirst }),
+    ({ output, ...guards }: { output: Output; seen: Seen<Stored>; tried: Output[] }, askFirst) =>
+      send(output, { ...guards, askFirst }),
     onSaved,
   );
 
@@ -81,9 +85,9 @@ export const useServerForm = <
 
   const save = (output: Output): void => {
     const tries = new Map(unanswered.map((sent) => [JSON.stringify(sent.output), sent.output]));
-    const seen = [shown.stored ?? null, ...[...tries.values()].slice(1 - VERSIONS_SEEN)];
+    const tried = [...tries.values()].slice(1 - VERSIONS_SEEN);
     setSentOver(shown);
-    run({ output, seen: seen as Seen<Stored> });
+    run({ output, tried, seen: [shown.stored ?? null, ...tried] as Seen<Stored> });
   };
 
   return {

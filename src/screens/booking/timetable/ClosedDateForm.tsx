@@ -3,15 +3,21 @@ import { useTranslation } from "react-i18next";
 import { DateTimeField, FormSheet } from "../../../components";
 import { useClubWords, useField, useServerForm } from "../../../hooks";
 import { closedDateFormSchema } from "../../../validation/forms/rangeForms";
+import type { AddRow } from "./useTimetable";
 
-type Props = { add(date: string, askFirst: boolean): Promise<unknown>; onClose(): void };
+type Props = { add: AddRow; onClose(): void };
 
 export const ClosedDateForm = ({ add, onClose }: Props): ReactElement => {
   const { t } = useTranslation();
   const { control, submission } = useServerForm({
     schema: closedDateFormSchema,
     values: { date: useClubWords().today },
-    send: ({ date }, { askFirst }) => add(date, askFirst),
+    send: ({ date }, { tried, askFirst }) =>
+      add(
+        date,
+        tried.map((sent) => sent.date),
+        askFirst,
+      ),
     onSaved: onClose,
   });
   return (

@@ -2,17 +2,18 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { DateTimeField, FieldPair, FormSheet, SelectField } from "../../../components";
 import { useField, useServerForm } from "../../../hooks";
-import { type Opening, openingSchema } from "../../../validation/contract/timetable";
+import { openingSchema } from "../../../validation/contract/timetable";
+import type { AddRow } from "./useTimetable";
 import { useWeekdays } from "./useWeekdays";
 
-type Props = { add(opening: Opening, askFirst: boolean): Promise<unknown>; onClose(): void };
+type Props = { add: AddRow; onClose(): void };
 
 export const OpeningForm = ({ add, onClose }: Props): ReactElement => {
   const { t } = useTranslation();
   const { control, submission } = useServerForm({
     schema: openingSchema,
     values: { weekday: 1, opens: "17:00", closes: "21:00" },
-    send: (opening, { askFirst }) => add(opening, askFirst),
+    send: (opening, { tried, askFirst }) => add(opening, tried, askFirst),
     onSaved: onClose,
   });
   return (

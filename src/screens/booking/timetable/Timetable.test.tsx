@@ -4,12 +4,17 @@ import { bookLane, MONDAY } from "../../../../testing/builders/rangeBuilders";
 import { holdCalls, select } from "../../../../testing/drivers/rangeSteps";
 import { press, settle } from "../../../../testing/drivers/renderApp";
 
-test("a row is added beside another admin's, and each of two quick deletions acts", async () => {
+test("a row is added beside another admin's, in place of an unanswered try, and each of two quick deletions acts", async () => {
   const { user, phone } = await openClubApp("admin", "Club");
   await press("Timetable");
   await screen.findByText(/always open/);
   await user.api.saveTimetable({ body: { hours: [], closedDates: [MONDAY, "2060-03-02"] } });
   await press("Open hours");
+  phone.network.fault = (call) => (call.startsWith("PUT") ? "lostReply" : undefined);
+  await press("Save");
+  await screen.findByText("Needs connection");
+  await settle();
+  phone.network.fault = undefined;
   await select("Day", 2);
   await press("Save");
   expect(await screen.findAllByText("Closed")).toHaveLength(6);

@@ -8,7 +8,7 @@ import type { Opening } from "../../../validation/contract/timetable";
 import { ClosedDateForm } from "./ClosedDateForm";
 import { OpeningForm } from "./OpeningForm";
 import { TimetableRow } from "./TimetableRow";
-import { useTimetable } from "./useTimetable";
+import { type AddRow, useTimetable } from "./useTimetable";
 import { useWeekdays } from "./useWeekdays";
 
 export const Timetable = (): ReactElement => {
@@ -17,13 +17,20 @@ export const Timetable = (): ReactElement => {
   const { zoneNote, clashNote } = useClubWords();
   const weekdays = useWeekdays();
   const admin = useProfile().role === "admin";
-  const [adding, setAdding] = useState<"hours" | "closedDate">();
+  // A form keeps the `add` that it opened with, which knows the rows that were there before its tries.
+  const [adding, setAdding] = useState<{ Form: typeof OpeningForm; add: AddRow }>();
   const { timetable, add, remove } = useTimetable();
 
   const foot = admin && timetable.data && (
     <>
-      <AddButton label={t("timetable.addHours")} onPress={() => setAdding("hours")} />
-      <AddButton label={t("timetable.addClosedDate")} onPress={() => setAdding("closedDate")} />
+      <AddButton
+        label={t("timetable.addHours")}
+        onPress={() => setAdding({ Form: OpeningForm, add })}
+      />
+      <AddButton
+        label={t("timetable.addClosedDate")}
+        onPress={() => setAdding({ Form: ClosedDateForm, add })}
+      />
     </>
   );
 
@@ -68,8 +75,7 @@ export const Timetable = (): ReactElement => {
           </>
         )}
       </Loaded>
-      {adding === "hours" && <OpeningForm add={add} onClose={() => setAdding(undefined)} />}
-      {adding === "closedDate" && <ClosedDateForm add={add} onClose={() => setAdding(undefined)} />}
+      {adding && <adding.Form add={adding.add} onClose={() => setAdding(undefined)} />}
     </Screen>
   );
 };
