@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { flash } from "../components";
-import { ApiError, isRefusal, isUnanswered } from "../services/api/failure";
+import { isOffline, isRefusal, isUnanswered } from "../services/api/failure";
 import type { Question } from "../types/submission";
 import { QUESTIONS } from "../validation/contract/range";
 import { useReconnection } from "./useReconnection";
@@ -63,7 +63,7 @@ export const useAction = <Input = void, Output = unknown>(
     });
   };
 
-  const offline = error instanceof ApiError && error.failure.kind === "offline" ? error : null;
+  const offline = isOffline(error) ? error : null;
   const [outlived, setOutlived] = useState<Error>();
   useReconnection(offline === outlived ? null : offline, setOutlived);
   const reason = error && (error === outlived ? t("failures.reconnected") : wordError(t, error));

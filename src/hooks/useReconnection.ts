@@ -2,6 +2,7 @@ import { NavigationContext } from "@react-navigation/native";
 import { useContext, useEffect } from "react";
 import { isUnanswered } from "../services/api/failure";
 import { onChanceToConnect } from "../services/device/onChanceToConnect";
+import { inForeground } from "../services/device/onForeground";
 import { SignedInContext } from "./useServices";
 
 const PROBE_MS = 5000;
@@ -21,7 +22,7 @@ export const useReconnection = (
     if (!api || !failure || !isUnanswered(failure)) return undefined;
     let waiting = true;
     const probe = async (): Promise<void> => {
-      if (navigation?.isFocused() === false) return;
+      if (!inForeground() || navigation?.isFocused() === false) return;
       const outcome = await api.getProfile().catch((error: unknown) => error);
       if (waiting && !isUnanswered(outcome)) onReconnected(failure);
     };

@@ -8,6 +8,7 @@ export type Remote<T> = {
   retry(): void;
   /** Set while a paged list has another page. */
   more?: () => void;
+  loadingMore?: boolean;
 };
 
 export type AmendableRemote<T> = Remote<T> & {

@@ -9,7 +9,7 @@ type Props<T> = { remote: Remote<T>; children(data: T): ReactNode };
 
 /** Server data with its loading line, its error with Retry, and a button for the next page. */
 export const Loaded = <T,>({
-  remote: { data, error, denied, retry, more },
+  remote: { data, error, denied, retry, more, loadingMore },
   children,
 }: Props<T>): ReactElement => {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export const Loaded = <T,>({
     <>
       <PinnedNotice message={error} retry={denied ? undefined : retry} />
       {data === undefined ? !error && <EmptyLine message={t("common.loading")} /> : children(data)}
-      {more && <Button label={t("common.more")} onPress={more} />}
+      {more && <Button label={t("common.more")} busy={loadingMore} onPress={more} />}
     </>
   );
 };

@@ -1,12 +1,13 @@
 import { Fragment, type ReactElement, type ReactNode } from "react";
 import type { Remote } from "../../types/remote";
+import { type Listed, listKey } from "../../utils/listKey";
 import { EmptyLine } from "../empty-line/EmptyLine";
 import { Loaded } from "../loaded/Loaded";
 
 type Props<T> = { remote: Remote<T[]>; empty: string; children(item: T): ReactNode };
 
 /** A list from the server, with the line that shows while it is empty. */
-export const RemoteList = <T extends { id: string } | { userId: string }>({
+export const RemoteList = <T extends Listed>({
   remote,
   empty,
   children,
@@ -16,9 +17,7 @@ export const RemoteList = <T extends { id: string } | { userId: string }>({
       items.length === 0 ? (
         <EmptyLine message={empty} />
       ) : (
-        items.map((item) => (
-          <Fragment key={"id" in item ? item.id : item.userId}>{children(item)}</Fragment>
-        ))
+        items.map((item) => <Fragment key={listKey(item)}>{children(item)}</Fragment>)
       )
     }
   </Loaded>

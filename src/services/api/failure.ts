@@ -43,4 +43,7 @@ export const isRefusal = (error: unknown, ...codes: RefusalCode[]): boolean =>
 export const isUnanswered = (error: unknown): boolean =>
   error instanceof ApiError && error.failure.kind !== "refused";
 
+export const isOffline = (error: unknown): boolean =>
+  error instanceof ApiError && error.failure.kind === "offline";
+
 export const deniesAccess = (error: unknown): boolean => isRefusal(error, "forbidden", "notFound");

@@ -46,7 +46,7 @@ export const ClubMenu = ({ club, remote }: Props): ReactElement => {
         <Fact label={t("club.yourRole")} value={t(owned ? "members.owner" : `role.${role}`)} />
         {inviteCode ? <Fact label={t("club.inviteCode")} value={inviteCode} /> : null}
       </View>
-      <Notice message={remote.error} action={{ label: t("common.retry"), onPress: remote.retry }} />
+      <PinnedNotice message={remote.error} retry={remote.retry} />
       {owned && isRunningOut(owned, now()) && (
         <Notice
           tone="caution"

@@ -1,8 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useEffect, useRef, useState, useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
-import { AppState } from "react-native";
 import { flash } from "../../../components";
+import { inForeground, onAppState } from "../../../services/device/onForeground";
 import { recogniser } from "../../../services/device/recogniser";
 import { type Clearance, passGate } from "../../../services/voice/gate";
 import { useLanguage } from "../../../hooks/useLanguage";
@@ -18,13 +18,6 @@ export type VoiceGate = {
 };
 
 const DOWNLOAD_POLL_MS = 3000;
-
-const onAppState = (listener: () => void): (() => void) => {
-  const subscription = AppState.addEventListener("change", listener);
-  return () => subscription.remove();
-};
-
-const inForeground = (): boolean => AppState.currentState !== "background";
 
 /** What the device allows for the voice language, checked each time that the screen comes into sight. */
 export const useVoiceGate = (needsMicrophone: boolean): VoiceGate => {
