@@ -169,7 +169,7 @@ test("a charge sent again ends as it was last sent, but for fees that are report
 
 test("a stale form does not bring back a deleted fee", async () => {
   const { admin, athlete } = await startClub();
-  const fee = await saveFee(admin.api, { userId: athlete.id });
+  const fee = await saveFee(admin.api, { userId: athlete.id, seen: [null] });
   await admin.api.deleteFee({ params: fee });
   expect(await refusalOf(saveFee(admin.api, { ...fee, seen: [fee] }))).toMatchObject({
     code: "notFound",

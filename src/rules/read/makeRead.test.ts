@@ -8,6 +8,7 @@ import {
 import { spanAround } from "./groupSpan";
 import { makeRead } from "./makeRead";
 import { weakEnd } from "./orderFacts";
+import { sharedDirection } from "./sharedDirection";
 
 const [good, poor] = [times(5, 9, 10), times(5, 8, 9)];
 const group = scatter(seededRandom(4), 60, 1.4);
@@ -41,6 +42,20 @@ describe("the plain facts", () => {
     expect(fact(slipped, "weakSeries")).toMatchObject({ series: [3], beyondChance: true });
     expect(fact(slipped, "direction")).toMatchObject({ way: "low", count: 7, of: 8 });
     expect(held).toContainEqual({ code: "tenRun", from: 33, to: 60 });
+  });
+
+  test.each([
+    ["high", [11, 12, 1]],
+    ["right", [2, 3, 4]],
+    ["low", [5, 6, 7]],
+    ["left", [8, 9, 10]],
+    ["highRight", [12, 1, 2, 3]],
+    ["lowRight", [3, 4, 5, 6]],
+    ["lowLeft", [6, 7, 8, 9]],
+    ["highLeft", [9, 10, 11, 12]],
+  ])("weak shots went %s where they lie at %j o'clock", (way, hours) => {
+    const { shots } = buildSession(times(3, ...hours.map((hour) => at(hour, 6))));
+    expect(sharedDirection(shots, shots)).toMatchObject({ fact: { way }, hours });
   });
 
   test("a slow start is said once, as its shots or as its series", () => {

@@ -153,3 +153,9 @@ test("each part converts each value once, through two kills, and spares a damage
 test("a store in a newer format is refused", () => {
   expect(() => open(sampleDisks(format2, { format: "4" }))).toThrow("newerFormat");
 });
+
+test("a new store begins in the latest format, with one write", () => {
+  const disk = memoryDisk();
+  expect(killedAfter(1, { disk }, (dying) => upgrade(dying.disk, [[], []]))).toBe(false);
+  expect(Object.fromEntries(disk.values)).toEqual({ format: "3" });
+});

@@ -90,6 +90,8 @@ test.each([
   [["nine four", "two left", "take it back"], "9.4 [undo?]"],
   [["9.4", "and do", "undo", "yes"], ""],
   [["and do", "undo"], ""],
+  [["two o'clock nine point four ten point two"], ""],
+  [["nine", PAUSE_MS, "ten"], "[10_]"],
   [["yes"], ""],
 ])("decimal: %j leaves %j", (script, state) => {
   expect(play(script).state).toBe(state);
@@ -141,6 +143,7 @@ test.each([
   [WHOLE, "989|nine eight nine|9 8 9", "[9 8 9?]"],
   [WHOLE, "line", "[9?]"],
   [WHOLE, "line|nine", "9"],
+  [WHOLE, "ten|ten nine", "[10 9?]"],
   [WHOLE, "ten|10|ten nine", "[10?]"],
   [WHOLE, "10, 10, 10, 10, 10, 10|Ten, seven o'clock", "[10 10 10 10 10 10?]"],
 ])("alternatives, %j: %j leaves %j", (setting, texts, state) => {
