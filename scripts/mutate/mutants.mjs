@@ -65,7 +65,8 @@ const slipsOf = (node) => {
 
 /** The truth value, if any, at which the slip makes no difference. Tests that meet no other are not run. */
 const harmlessAt = (node, to) => {
-  if (isCondition(node) && (to === "true" || to === "false")) return to === "true";
+  if (!isCondition(node)) return undefined;
+  if (to === "true" || to === "false") return to === "true";
   return node.operatorToken?.getText() === "||" ? false : undefined;
 };
 
