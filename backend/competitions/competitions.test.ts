@@ -193,6 +193,13 @@ test("a draft needs lanes for its relay, members as entrants, and a time that ex
   });
 });
 
+test("a draft keeps the lanes that its relays need", async () => {
+  const { admin } = await startClub();
+  await saveCompetition(admin.api);
+  const body = { name: "Small", lanes: 5, timezone: "UTC" };
+  await expect(admin.api.saveClub({ body })).rejects.toThrow("lanesInUse");
+});
+
 test("a closed competition stays, also with no totals", async () => {
   const { admin } = await startClub();
   const params = await seedCompetition(admin.api, { entrants: [admin.id] });

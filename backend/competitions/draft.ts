@@ -12,10 +12,6 @@ export const requireDraft = ({ status }: Competition): void => {
   if (status !== "draft") throw new Refusal("notDraft");
 };
 
-export const requireLanes = ({ lanes }: ClubRow, relaySize: number): void => {
-  if (relaySize > lanes) throw new Refusal("relayTooLarge", { lanes });
-};
-
 /** A refusal after the write takes the write back with the transaction. */
 export const saveDraft = async (
   transaction: Db,
@@ -34,7 +30,7 @@ export const saveDraft = async (
     .execute();
   const competition = await findCompetition(transaction, club.id, id);
   requireDraft(competition);
-  requireLanes(club, input.relaySize);
+  if (input.relaySize > club.lanes) throw new Refusal("relayTooLarge", { lanes: club.lanes });
   return competition;
 };
 

@@ -8,7 +8,7 @@ import { currentMembers } from "../clubs/currentMembers";
 import type { Db } from "../db/tables";
 import type { ClubRow } from "../db/tables/clubs";
 import { Refusal } from "../http/refusal";
-import { requireDraft, requireLanes } from "./draft";
+import { requireDraft } from "./draft";
 import { loadEntrants } from "./loadEntrants";
 import { moveTo, relayLanesDuring } from "./queries";
 import { requireNoResults } from "./results";
@@ -21,7 +21,6 @@ export const seed = async (
   { now, askFirst }: { now: number; askFirst?: boolean },
 ): Promise<Competition> => {
   requireDraft(competition);
-  requireLanes(club, competition.relaySize);
   if (competition.entrants === 0) throw new Refusal("noEntrants");
   const first = { date: competition.date, time: competition.firstStart };
   if (isSkipped(club.timezone, first)) throw new Refusal("timeSkipped", { dates: [first.date] });
