@@ -283,6 +283,7 @@ test("an owner sees no other club's invoice, and is told why there is no second 
   const other = await openPage(backend);
   await other.signIn(outsider.email);
   expect(await other.text()).not.toContain("Open: €29.00");
+  expect((await outsider.api.getClub()).invoiceOpen).toBe(false);
   await other.post("trial");
   await coach.api.signOutOthers();
   for (const { post } of [page, other])

@@ -1,3 +1,5 @@
+import { daysAfter } from "../../src/rules/range/clubTime";
+import { RANGE_LIMITS } from "../../src/validation/rangeBasics";
 import {
   bookLane,
   MONDAY,
@@ -132,6 +134,16 @@ test("a new timetable asks first only where it shuts a booking out, or drops the
   expect(await save(openUntil("18:00"))).toBe("shutsOutBookings");
   expect(await save(openUntil("18:00"), false)).toBe("done");
   expect(await save(openUntil("17:00"))).toBe("done");
+});
+
+test("a stale screen cannot add a date to a timetable that has become full", async () => {
+  const { admin } = await startClub();
+  const closedDates = Array.from({ length: RANGE_LIMITS.closedDates }, (_, day) =>
+    daysAfter(MONDAY, day + 1),
+  );
+  await admin.api.saveTimetable({ body: { hours: [], closedDates } });
+  const body = { hours: [], closedDates: [MONDAY], seen: [{ hours: [], closedDates: [] }] };
+  expect(await answerTo(admin.api.saveTimetable({ body }))).toBe("invalid");
 });
 
 test("seeding asks first only where a relay ends after closing time", async () => {

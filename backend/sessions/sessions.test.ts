@@ -205,6 +205,8 @@ test("a new phone's first page is its own account's, whatever others have stored
     await put(buildSession([9], { userId: other.id }), 1, other.api);
   await other.api.deleteBadge({ params, query: {} });
   expect(await firstPage(user)).toMatchObject([{ record: session }, { record: params }]);
+  await user.api.deleteSession({ params: session, query: {} });
+  expect(await firstPage(user)).toMatchObject([{ record: params }, { record: null }]);
 });
 
 test("changes come ten to a page, in a first pull and after a cursor, and the last page says so", async () => {

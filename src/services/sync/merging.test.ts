@@ -214,6 +214,16 @@ test("a 6.6 that arrives while the session is continued with one is asked about 
   expect(await settled(b, a)).toEqual([[91, 66, 80]]);
 });
 
+test("a version that waits for a choice outlasts the arrival of an older one", async () => {
+  const { session, id, a, b } = await start();
+  for (const phone of [b, a]) {
+    phone.add(6.6);
+    await phone.sync.run();
+  }
+  takeIn(a.sessions, id, { record: session, editedAt: 1, edits: { "*": 1 } }, "synced");
+  expect(a.sessions.row(id)!.rival).toMatchObject({ data: { shotCount: 4 } });
+});
+
 test("of three versions that do not fit together, none is dropped", async () => {
   const { session, id, a } = await start([9.1]);
   for (const added of [101, 102, 103]) {

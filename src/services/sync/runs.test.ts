@@ -150,6 +150,17 @@ test("a page that a full disk cut short is asked for again, and named so that a 
   expect(sync.state().error).toBeUndefined();
 });
 
+test("a page that comes after another tab has moved on is dropped", async () => {
+  const { sync, api, progress, goals } = open();
+  await sync.run();
+  api.pullChanges.mockImplementationOnce(async () => {
+    progress.update({ cursor: randomUUID() });
+    return page({ changes: [goalChange()] });
+  });
+  await sync.run();
+  expect(goals.all()).toEqual([]);
+});
+
 test("a page that another tab stored first is no failure, and the pull asks again", async () => {
   const { sync, api, disk } = open();
   api.pullChanges.mockImplementationOnce(async () => {
