@@ -111,7 +111,8 @@ export const withSwitches = (text, mutants) => {
   // The innermost go in first.
   for (const { id, start, end, to, harmless } of mutants.toSorted((a, b) => a.end - b.end)) {
     // Where the value does not matter, the note comes first, since the expression may throw.
-    const noted = harmless === undefined ? `(reach(${id}),` : `reach(${id}, ${harmless},`;
+    const noted =
+      harmless === undefined ? `(reachMutant(${id}),` : `reachMutant(${id}, ${harmless},`;
     pieces[start] = `(isMutant(${id}) ? (${to}) : ${noted} ${pieces[start]}`;
     pieces[end - 1] += "))";
   }

@@ -39,7 +39,7 @@ const runFile = async ({ bundle, only, mutant }) => {
   const outsideTests = new Set();
   let reached = outsideTests;
   const isMutant = (id) => id === mutant;
-  const reach = (id, harmless, value) => {
+  const reachMutant = (id, harmless, value) => {
     if (!only && Boolean(value) !== harmless) reached.add(id);
     return value;
   };
@@ -54,9 +54,9 @@ const runFile = async ({ bundle, only, mutant }) => {
   compiled[bundle] ??= compileFunction(readFileSync(bundle, "utf8"), [
     "require",
     "isMutant",
-    "reach",
+    "reachMutant",
   ]);
-  compiled[bundle](require, isMutant, reach);
+  compiled[bundle](require, isMutant, reachMutant);
 
   const tests = testsOf(state.rootDescribeBlock);
   const skip = (which) => tests.filter(which).forEach((test) => (test.mode = "skip"));
