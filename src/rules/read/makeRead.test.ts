@@ -45,6 +45,10 @@ describe("the plain facts", () => {
   });
 
   test.each([
+    ["highRight", [1, 2]],
+    ["lowRight", [4, 5]],
+    ["lowLeft", [7, 8]],
+    ["highLeft", [10, 11]],
     ["high", [11, 12, 1]],
     ["right", [2, 3, 4]],
     ["low", [5, 6, 7]],
@@ -83,6 +87,11 @@ describe("the plain facts", () => {
       code: "recovered",
       tenths: 100,
     }));
+
+  test("a session that ends on a weak shot has not recovered", () =>
+    expect(codes(readOf([9, 6, 10, 9, 9, 9, 10, 9, 9, 6], PISTOL).held)).not.toContain(
+      "recovered",
+    ));
 
   test("one wild shot is named, and its series is no pattern", () => {
     const { slipped } = readOf([...times(5, ...good), ...good.slice(0, 9), 2], PISTOL);
