@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Directory, File } from "expo-file-system";
 import { buildSession } from "../../../../testing/builders/sessionBuilders";
 import { prepareApp, press, settle } from "../../../../testing/drivers/renderApp";
@@ -49,13 +49,16 @@ test.each(["Stats", "Goals"])("%s fetches what another phone has logged", async 
 });
 
 describe("Export CSV", () => {
+  // These work in steps on timers, which `findBy` may wait for but `act` would end in the midst of.
+  const begin = (name) => fireEvent.press(screen.getByRole("button", { name }));
   const exportInto = async (pick) => {
     const { open, phone, user, workspace } = await prepareApp();
     workspace.sessions.save(buildSession([9.5], { userId: user.id }));
     Directory.pickDirectoryAsync = pick;
     await open();
     await press("Settings", "tab");
-    await press("Export CSV");
+    begin("Export CSV");
+    await waitFor(() => expect(screen.queryByText(/Loading/)).toBeNull());
     await settle();
     return { open, phone, sessions: workspace.sessions };
   };
@@ -77,7 +80,7 @@ describe("Export CSV", () => {
       Object.assign(File, {
         pickFileAsync: async () => ({ result: { size: 1, text: async () => text } }),
       });
-      await press("Import CSV");
+      begin("Import CSV");
     };
     const [[text]] = file.write.mock.calls;
     const [{ id, ...before }] = sessions.all();
@@ -89,7 +92,7 @@ describe("Export CSV", () => {
     await press("Close");
     await importText(text);
     await screen.findByText("Shots: 1");
-    await press("Add");
+    begin("Add");
     await screen.findByText("Sessions added: 1");
     expect(phone.launch().workspace()!.sessions.all()).toMatchObject([
       { ...before, shots: [{ tenths: 95 }] },
