@@ -1,4 +1,4 @@
-import axios, { type AxiosAdapter } from "axios";
+import { type AxiosAdapter, create } from "axios";
 import { z } from "zod";
 import { calls } from "../../validation/contract";
 import type { RestCall, RestCallInput, RestCallOutput } from "../../validation/contract/restCall";
@@ -54,9 +54,7 @@ export const createApi = ({ serverUrl, token, onSignedOut, transport }: Connecti
     const bearer = call.access === "public" ? null : await token();
     try {
       const headers = bearer === null ? {} : { Authorization: `Bearer ${bearer}` };
-      return call.response.parse(
-        (await axios.request({ ...connection, ...request, headers })).data,
-      );
+      return call.response.parse((await create(connection).request({ ...request, headers })).data);
     } catch (error) {
       const failure = failureOf(error);
       const code = failure.kind === "refused" && failure.code;
