@@ -62,27 +62,28 @@ const inScripts = (text: string, size: TextSize): ReactNode => {
 const Content = createContext<ReactNode>(null);
 const CurrentContent = (): ReactNode => use(Content);
 
-const Look = ({
-  size = "body",
-  points,
-  tone = "normal",
-  upper = false,
-  className = "",
-  ...text
-}: Omit<Props, "children">): ReactElement => (
-  <Text
-    className={`font-console ${points ? "" : SIZES[size]} ${TONES[tone]} ${upper ? "uppercase" : ""} ${className}`}
-    lineBreakStrategyIOS="hangul-word"
-    {...(points && { allowFontScaling: false, style: { fontSize: points, lineHeight: points } })}
-    {...text}
-  >
-    <CurrentContent />
-  </Text>
+const Look = memo(
+  ({
+    size = "body",
+    points,
+    tone = "normal",
+    upper = false,
+    className = "",
+    ...text
+  }: Omit<Props, "children">): ReactElement => (
+    <Text
+      className={`font-console ${points ? "" : SIZES[size]} ${TONES[tone]} ${upper ? "uppercase" : ""} ${className}`}
+      lineBreakStrategyIOS="hangul-word"
+      {...(points && { allowFontScaling: false, style: { fontSize: points, lineHeight: points } })}
+      {...text}
+    >
+      <CurrentContent />
+    </Text>
+  ),
 );
 
-const SteadyLook = memo(Look);
-
-const Words = ({ children, ...look }: Props): ReactElement => {
+/** All text in the app. Upper case is a style, so screen readers get the text as written. */
+export const AppText = memo(({ children, ...look }: Props): ReactElement => {
   const { upper, size = "body" } = look;
   // A phone's textTransform does not know the app's language, and would lose the dot of a Turkish i.
   const dotted = (words: string): string =>
@@ -91,10 +92,7 @@ const Words = ({ children, ...look }: Props): ReactElement => {
     typeof child === "string" ? inScripts(dotted(child), size) : child;
   return (
     <Content value={typeof children === "string" ? drawn(children) : Children.map(children, drawn)}>
-      <SteadyLook {...look} />
+      <Look {...look} />
     </Content>
   );
-};
-
-/** All text in the app. Upper case is a style, so screen readers get the text as written. */
-export const AppText = memo(Words);
+});
