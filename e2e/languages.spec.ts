@@ -149,7 +149,9 @@ const openEveryTab = async ({ page, words, look, visit }: Walk) => {
   }
 };
 
-for (const language of LANGUAGES) {
+const wanted = process.env.WALK_LANGUAGES?.split(" ") ?? LANGUAGES;
+
+for (const language of LANGUAGES.filter((one) => wanted.includes(one))) {
   test(`nothing is cut off in ${language}`, async ({ page }) => {
     const walk = walkOn(page, language);
     await page.context().grantPermissions(["microphone"]);
