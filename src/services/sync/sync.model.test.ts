@@ -15,7 +15,7 @@ import { UPGRADES } from "../store/formats";
 import { openWorkspace } from "../workspace";
 import { choose } from "./conflicts";
 
-const SCHEDULES = Number(process.env.SCHEDULES ?? 150);
+const SCHEDULES = Number(process.env.SCHEDULES ?? 500);
 const STEPS = 22;
 const format = String(UPGRADES.length + 1);
 const YEAR = 365 * 86_400_000;
